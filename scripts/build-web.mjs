@@ -1,0 +1,46 @@
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
+import { join, relative } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+import { expoEnvironment, root, run } from "./run.mjs";
+
+const sourceFolders = ["app", "assets", "components", "hooks", "lib", "public", "shared"];
+const sourceFiles = /^(\.env|global\.css|package-lock\.json|(app|babel|metro|tailwind|theme)\.config\..*)$/;
+const output = join(root, "dist/web");
+const fingerprintFile = join(root, "dist/web.sha256");
+
+function filesUnder(folder) {
+  if (!existsSync(folder)) return [];
+  const paths = readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
+  return paths.filter((path) => statSync(path).isFile());
+}
+
+function fingerprint() {
+  const files = [
+    ...sourceFolders.flatMap((folder) => filesUnder(join(root, folder))),
+    ...readdirSync(root).flatMap((name) => (sourceFiles.test(name) ? [join(root, name)] : [])),
+  ];
+  const hash = createHash("sha256");
+  for (const file of files.sort()) hash.update(relative(root, file)).update(readFileSync(file));
+  hash.update(JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"))));
+  return hash.digest("hex");
+}
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+/** Exports the web app, unless nothing that goes into it has changed. */
+export async function buildWeb() {
+  const current = fingerprint();
+  if (existsSync(output) && existsSync(fingerprintFile) && readFileSync(fingerprintFile, "utf8") === current) return;
+  console.log("Building the app (a minute or two, only after a change)...");
+  run("npx expo export --platform web --output-dir dist/web", expoEnvironment);
+  console.log("Compressing...");
+  await Promise.all(filesUnder(output).flatMap((file) => (/\.(js|css|html)$/.test(file) ? [precompress(file)] : [])));
+  await writeFile(fingerprintFile, current);
+}
