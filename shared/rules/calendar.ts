@@ -4,7 +4,7 @@ import { visibleText } from "@/shared/rules/typed-text";
 
 const separatedDate = /^(\d\d?)[ ./-]+(\d\d?)[ ./-]+(\d{4}|\d\d)$/;
 const bareDate = /^(\d\d)(\d\d)(\d{4}|\d\d)$/;
-const clockTime = /^(\d\d?)(?: ?[h:.,]? ?(\d\d)(?::00)?)? ?(?:h|hs|hrs?|horas?|min|m)?$/i;
+const clockTime = /^(\d\d?)(?: ?[h:.,]? ?(\d\d)(?::00| ?min| ?m)?)? ?(?:hs?|hrs?|horas?)?$/i;
 
 /** A date with the day first, or already in ISO form, as `YYYY-MM-DD`. */
 export function readDate(text: string): Reading<string> {

@@ -23,7 +23,7 @@ const provisionalMarks = ["P"];
 
 const plainNumber = /^(?:\d+|\d{1,3}(?:[., ]\d{3})+)$/;
 /** Rio's medical council writes `52.12345-6`: a prefix of its own, and a last digit set apart. */
-const rioPrefix = /^52(?:[ .-]+(?=(?:\D*\d){4})|(?=(?:\D*\d){6}))/;
+const rioPrefix = /^52(?:[ .-]+(?=[\d.]{4})|(?=(?:\D*\d){6}))/;
 
 function otherCouncil({ council }: StampParts, { councilType }: ChosenCouncil): Refusal | undefined {
   if (!council || council.councilType === councilType) return undefined;
