@@ -2,12 +2,18 @@ import { expect, test } from "vitest";
 import { readDate, readTime } from "@/shared/rules/calendar";
 
 // The cases are model-labelled.
-test.each(["10/02/2027", "10/2/27", "10-02-2027", "10.02.2027", "10022027", "100227", "2027-02-10", "\u200e10 / 02 / 2027 "])(
-  "reads %j as 10 February",
-  (text) => {
-    expect(readDate(text)).toEqual({ value: "2027-02-10" });
-  },
-);
+test.each([
+  "10/02/2027",
+  "10/2/27",
+  "10-02-2027",
+  "10.02.2027",
+  "10022027",
+  "100227",
+  "2027-02-10",
+  "\u200e10 / 02 / 2027 ",
+])("reads %j as 10 February", (text) => {
+  expect(readDate(text)).toEqual({ value: "2027-02-10" });
+});
 
 test("knows a leap day", () => {
   expect(readDate("29/2/2028").value).toBe("2028-02-29");

@@ -5,7 +5,11 @@ import { pointAt } from "@/shared/rules/distance";
 const at = (dayAndTime: string) => new Date(`2027-02-${dayAndTime}-03:00`);
 const night = { startsAt: at("10T19:00"), endsAt: at("11T07:00") };
 const fence = { point: { lat: -23.5505, lng: -46.6333 }, geofenceM: 200 };
-const fixAt = (awayM: number, rest: Fix = {}): Fix => ({ point: pointAt(fence.point, awayM, 40), accuracyM: 10, ...rest });
+const fixAt = (awayM: number, rest: Fix = {}): Fix => ({
+  point: pointAt(fence.point, awayM, 40),
+  accuracyM: 10,
+  ...rest,
+});
 
 test("check-in opens half an hour before the start", () => {
   expect(checkInOpensAt(night)).toEqual(at("10T18:30"));

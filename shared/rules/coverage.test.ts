@@ -1,9 +1,19 @@
 import { describe, expect, test } from "vitest";
-import { type Coverage, coverageRefusal, coveringCredential, defaultSpecialties, grantableSpecialties } from "@/shared/rules/coverage";
+import {
+  type Coverage,
+  coverageRefusal,
+  coveringCredential,
+  defaultSpecialties,
+  grantableSpecialties,
+} from "@/shared/rules/coverage";
 import { categories, councilTypes, specialties, type Specialty } from "@/shared/rules/vocabulary";
 
 const date = "2027-02-10";
-const nurse: Coverage = { status: "approved", specialties: ["nursing", "nursing_technician"], validUntil: "2027-12-31" };
+const nurse: Coverage = {
+  status: "approved",
+  specialties: ["nursing", "nursing_technician"],
+  validUntil: "2027-12-31",
+};
 
 // Model-labelled. A pair that is not listed covers only what needs no council.
 const regulated: Record<string, Specialty[]> = {
@@ -33,12 +43,15 @@ test("someone with no credential is not verified", () => {
   expect(coverageRefusal([], "other", date)).toEqual({ code: "not_verified" });
 });
 
-test.each(["pending", "rejected", "expired", "suspended"] as const)("a credential that is %s covers nothing", (status) => {
-  const technician: Coverage = { ...nurse, specialties: ["nursing_technician"] };
-  expect(coverageRefusal([{ ...nurse, status }], "nursing", date)?.code).toBe("not_verified");
-  expect(coverageRefusal([{ ...nurse, status }, technician], "nursing", date)?.code).toBe("credential_mismatch");
-  expect(coverageRefusal([{ ...nurse, status }, nurse], "nursing", date)).toBeUndefined();
-});
+test.each(["pending", "rejected", "expired", "suspended"] as const)(
+  "a credential that is %s covers nothing",
+  (status) => {
+    const technician: Coverage = { ...nurse, specialties: ["nursing_technician"] };
+    expect(coverageRefusal([{ ...nurse, status }], "nursing", date)?.code).toBe("not_verified");
+    expect(coverageRefusal([{ ...nurse, status }, technician], "nursing", date)?.code).toBe("credential_mismatch");
+    expect(coverageRefusal([{ ...nurse, status }, nurse], "nursing", date)).toBeUndefined();
+  },
+);
 
 test("an approval holds through its last date and no further", () => {
   expect(coverageRefusal([nurse], "nursing", "2027-12-31")).toBeUndefined();

@@ -9,7 +9,10 @@ const inBrazil = fc.record({ lat: between(-34, 6), lng: between(-74, -28) });
 const bearing = between(0, 359);
 
 test("measures known distances", () => {
-  const [saoPaulo, rio] = [{ lat: -23.5505, lng: -46.6333 }, { lat: -22.9068, lng: -43.1729 }];
+  const [saoPaulo, rio] = [
+    { lat: -23.5505, lng: -46.6333 },
+    { lat: -22.9068, lng: -43.1729 },
+  ];
   expect(Math.round(distanceM(saoPaulo, rio) / 1000)).toBe(361);
   expect(distanceM({ lat: 0, lng: -50 }, { lat: 1, lng: -50 })).toBeCloseTo(111_195, 0);
   expect(distanceM({ lat: 0, lng: 0 }, { lat: 0, lng: 180 })).toBeCloseTo(Math.PI * earthRadiusM);
@@ -17,7 +20,12 @@ test("measures known distances", () => {
 });
 
 test("bearings run clockwise from north", () => {
-  const compass = [{ lat: 1, lng: 0 }, { lat: 0, lng: 1 }, { lat: -1, lng: 0 }, { lat: 0, lng: -1 }];
+  const compass = [
+    { lat: 1, lng: 0 },
+    { lat: 0, lng: 1 },
+    { lat: -1, lng: 0 },
+    { lat: 0, lng: -1 },
+  ];
   expect(compass.map((to) => bearingDeg({ lat: 0, lng: 0 }, to))).toEqual([0, 90, 180, 270]);
 });
 

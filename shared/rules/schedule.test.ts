@@ -1,15 +1,50 @@
 import { expect, test } from "vitest";
-import { isUrgent, repeatDates, scheduleAt, scheduledMinutes, scheduleRefusal, siteDate, siteMonth } from "@/shared/rules/schedule";
+import {
+  isUrgent,
+  repeatDates,
+  scheduleAt,
+  scheduledMinutes,
+  scheduleRefusal,
+  siteDate,
+  siteMonth,
+} from "@/shared/rules/schedule";
 
 test.each([
   ["a night in Manaus", "2027-02-10", "19:00", "07:00", "America/Manaus", "2027-02-10T23:00Z", "2027-02-11T11:00Z"],
   ["a day shift", "2027-02-10", "07:00", "19:00", "America/Sao_Paulo", "2027-02-10T10:00Z", "2027-02-10T22:00Z"],
-  ["equal times as 24 h", "2027-12-31", "07:00", "07:00", "America/Rio_Branco", "2027-12-31T12:00Z", "2028-01-01T12:00Z"],
+  [
+    "equal times as 24 h",
+    "2027-12-31",
+    "07:00",
+    "07:00",
+    "America/Rio_Branco",
+    "2027-12-31T12:00Z",
+    "2028-01-01T12:00Z",
+  ],
   ["an end at midnight", "2028-02-28", "18:00", "00:00", "America/Noronha", "2028-02-28T20:00Z", "2028-02-29T02:00Z"],
-  ["a start at midnight", "2027-02-10", "00:00", "06:00", "America/Sao_Paulo", "2027-02-10T03:00Z", "2027-02-10T09:00Z"],
-  ["a change to summer time", "2018-11-03", "19:00", "02:00", "America/Sao_Paulo", "2018-11-03T22:00Z", "2018-11-04T04:00Z"],
+  [
+    "a start at midnight",
+    "2027-02-10",
+    "00:00",
+    "06:00",
+    "America/Sao_Paulo",
+    "2027-02-10T03:00Z",
+    "2027-02-10T09:00Z",
+  ],
+  [
+    "a change to summer time",
+    "2018-11-03",
+    "19:00",
+    "02:00",
+    "America/Sao_Paulo",
+    "2018-11-03T22:00Z",
+    "2018-11-04T04:00Z",
+  ],
 ])("places %s on the site's clock", (_, date, startTime, endTime, timeZone, startsAt, endsAt) => {
-  expect(scheduleAt(date, startTime, endTime, timeZone)).toEqual({ startsAt: new Date(startsAt), endsAt: new Date(endsAt) });
+  expect(scheduleAt(date, startTime, endTime, timeZone)).toEqual({
+    startsAt: new Date(startsAt),
+    endsAt: new Date(endsAt),
+  });
 });
 
 test("an instant belongs to the site's date and month", () => {
