@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { classes } from "./classes";
+import type { StatusTone } from "./status-tone";
+import { Touchable } from "./touchable";
+
+const stripes: Record<StatusTone | "brand", string> = {
+  brand: "border-l-brand",
+  good: "border-l-good",
+  waiting: "border-l-waiting",
+  underway: "border-l-underway",
+  bad: "border-l-bad",
+  neutral: "border-l-edge",
+};
+
+type Props = {
+  children: ReactNode;
+  stripe?: keyof typeof stripes;
+  chosen?: boolean;
+  onPress?: () => void;
+  /** The spoken name of a pressable card. Without it, all of its text is read. */
+  label?: string;
+  /** Buttons of a pressable card go here, since one control may not hold another. */
+  footer?: ReactNode;
+  /** Placement only, such as `flex-1`. */
+  className?: string;
+  testID?: string;
+};
+
+export function Card({ children, stripe, chosen, onPress, label, footer, className, testID }: Props): ReactElement {
+  const resting = stripe ? ["border-l-4", stripes[stripe]] : "border border-hairline";
+  // The padding gives back what the thicker edge takes, so choosing a card moves nothing.
+  const body = classes("grow gap-2 rounded-card", chosen ? "p-[15px]" : "p-4");
+  return (
+    <View
+      testID={testID}
+      className={classes("rounded-card", chosen ? "border-2 border-accent bg-wash" : ["bg-card", resting], className)}
+    >
+      {onPress ? (
+        <Touchable aria-label={label} onPress={onPress} className={body} {...(chosen && { "aria-current": true })}>
+          {children}
+        </Touchable>
+      ) : (
+        <View className={body}>{children}</View>
+      )}
+      {footer ? <View className="gap-3 px-4 pb-4">{footer}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Chip } from "./chip";
+import type { Option } from "./field";
+
+type RowProps = {
+  label: string;
+  /** One line that slides sideways, where wrapping would push content down. */ scroll?: boolean;
+};
+
+export function ChipRow({
+  label,
+  scroll,
+  role = "group",
+  children,
+}: RowProps & { role?: "group" | "radiogroup"; children: ReactNode }): ReactElement {
+  const row = (
+    <View role={role} aria-label={label} className={scroll ? "flex-row gap-2 px-4 py-1" : "flex-row flex-wrap gap-2"}>
+      {children}
+    </View>
+  );
+  if (!scroll) return row;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 -my-1 grow-0"
+    >
+      {row}
+    </ScrollView>
+  );
+}
+
+type Props<Value> = RowProps & {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+/** One choice among a few short words. */
+export function Chips<Value extends string | number>({ options, value, onChange, ...row }: Props<Value>): ReactElement {
+  return (
+    <ChipRow {...row} role="radiogroup">
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { classes } from "./classes";
+
+/** The page's gutter and readable width. */
+export function Column({
+  wide,
+  className,
+  children,
+}: {
+  wide?: boolean;
+  className?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className={classes("w-full self-center px-4", wide ? "max-w-wide" : "max-w-readable", className)}>
+      {children}
+    </View>
+  );
+}

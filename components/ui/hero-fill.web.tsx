@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { classes } from "./classes";
+
+export function HeroFill({ shown }: { shown: boolean }): ReactElement {
+  return (
+    <View
+      className={classes(
+        "absolute inset-0 transition-colors duration-300 motion-reduce:transition-none",
+        shown && "bg-hero",
+      )}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { FlashList } from "@shopify/flash-list";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { Button } from "./button";
+import { Column } from "./column";
+import { EmptyState, type EmptyStateProps } from "./empty-state";
+import { LoadFailure, type Loadable } from "./load-failure";
+import { Section } from "./section";
+import { Skeleton } from "./skeleton";
+import { usePullToRefresh } from "./use-pull-to-refresh";
+
+export type ListQuery<Item> = Loadable & {
+  items: readonly Item[];
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+};
+
+export type PagedListProps<Item> = {
+  query: ListQuery<Item>;
+  renderItem: (item: Item) => ReactNode;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, above it, in every state. */
+  header?: ReactNode;
+  /** A heading stands over each run of items for which this gives the same words. */
+  groupOf?: (item: Item) => string;
+  /** At the right of a heading, given the first item under it. */
+  groupAside?: (item: Item) => ReactNode;
+  /** Replaces the query's own refetch, when the header has data to refresh too. */
+  onRefresh?: () => unknown;
+  wide?: boolean;
+};
+
+// Otherwise an item that arrives at the top lands out of sight, above the one that was first.
+const followTop = { disabled: true };
+
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+  const { query, renderItem, empty, header, groupOf, groupAside, onRefresh, wide } = props;
+  const { t } = useTranslation();
+  const { control, refresh, refreshing } = usePullToRefresh(onRefresh ?? query.refetch);
+  const { items, error } = query;
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const group = groupOf?.(item);
+    const previous = items[index - 1];
+    const opensGroup = previous === undefined || groupOf?.(previous) !== group;
+    // The key stops a recycled cell from carrying one item's half-typed text to another.
+    return (
+      <Column key={item.id} wide={wide} className="gap-3 pb-3">
+        {group && opensGroup ? <Section title={group} aside={groupAside?.(item)} /> : null}
+        {renderItem(item)}
+      </Column>
+    );
+  }
+
+  function renderAbsence(): ReactElement {
+    if (error) return <LoadFailure query={query} />;
+    return query.isPending ? <Skeleton /> : <EmptyState {...empty} />;
+  }
+
+  function renderEnd(): ReactNode {
+    if (query.hasNextPage)
+      return (
+        <Button label={t("ui.loadMore")} variant="secondary" small busy={query.isFetchingNextPage} onPress={loadMore} />
+      );
+    // A browser has no pull to refresh.
+    if (Platform.OS !== "web" || query.isPending || error) return null;
+    return (
+      <Button
+        label={t("ui.refresh")}
+        icon={RefreshCw}
+        variant="link"
+        small
+        busy={refreshing}
+        onPress={refresh}
+        className="self-center"
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderCell}
+      refreshControl={control}
+      onEndReached={error ? undefined : loadMore}
+      onEndReachedThreshold={0.5}
+      // Tab moves through drawn items only, and a browser's find does not see the others.
+      drawDistance={Platform.OS === "web" ? 1500 : undefined}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={followTop}
+      ListHeaderComponent={
+        <Column wide={wide} className="gap-4 py-4 md:pt-7">
+          {header}
+          {error && items.length > 0 && <LoadFailure query={query} stale />}
+        </Column>
+      }
+      ListEmptyComponent={
+        <Column wide={wide} className="pb-3">
+          {renderAbsence()}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column wide={wide} className="pb-8">
+          {renderEnd()}
+        </Column>
+      }
+    />
+  );
+}

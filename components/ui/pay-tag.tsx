@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { formatMoney } from "@/shared/locales/format";
+import { Text } from "./text";
+
+export function PayTag({ cents }: { cents: number }): ReactElement {
+  return (
+    <View className="self-start rounded-tag bg-brand px-3 py-1.5">
+      <Text variant="strong" tone="white">
+        {formatMoney(cents)}
+      </Text>
+    </View>
+  );
+}

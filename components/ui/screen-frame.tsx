@@ -1,0 +1,39 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "./column";
+import { KeyboardRoom } from "./keyboard-room";
+import { InDetailPane } from "./split-view";
+import { useIsWide } from "./use-is-wide";
+
+export type ScreenFrameProps = { /** Pinned under the scrolling content. */ footer?: ReactNode; wide?: boolean };
+
+/** Keeps a screen clear of the notch, the home bar and the keyboard. */
+export function ScreenFrame({ footer, wide, children }: ScreenFrameProps & { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inDetailPane = useContext(InDetailPane);
+  // The tab bar already covers the inset of the edge that it stands on.
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: inTabs && !isWide ? 0 : insets.bottom,
+    paddingLeft: inTabs && isWide ? 0 : insets.left,
+  };
+  return (
+    <View role={inDetailPane ? undefined : "main"} className="flex-1 bg-page" style={safeArea}>
+      <KeyboardRoom>
+        {children}
+        {footer ? (
+          <View className="border-t border-hairline">
+            <Column wide={wide} className="gap-2 py-3">
+              {footer}
+            </Column>
+          </View>
+        ) : null}
+      </KeyboardRoom>
+    </View>
+  );
+}
