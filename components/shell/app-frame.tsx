@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ConnectionBanner } from "@/components/shell/connection-banner";
+import { ScreenStack } from "@/components/shell/screen-stack";
+import { useColors, useScheme } from "@/components/ui/theme";
+import { ToastHost } from "@/components/ui/toast";
+
+/** What surrounds every screen. */
+export function AppFrame(): ReactElement {
+  const { page, ink, hairline, accent } = useColors();
+  const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, background: page, card: page, text: ink, border: hairline, primary: accent };
+  return (
+    <NavigationTheme value={{ ...base, colors }}>
+      <View className="flex-1 bg-page">
+        <ConnectionBanner>
+          <ScreenStack />
+        </ConnectionBanner>
+        <ToastHost />
+      </View>
+    </NavigationTheme>
+  );
+}

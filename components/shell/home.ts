@@ -1,0 +1,14 @@
+import type { Me } from "@/shared/contracts/accounts";
+
+const homes = { professional: "/feed", org_manager: "/org/dashboard", reviewer: "/review/queue" };
+
+/** The onboarding that this user has yet to go through, if any. */
+export function pendingOnboarding({ user, professional, organisation }: Me): string | undefined {
+  if (user.role === "professional" && !professional) return "/onboarding/professional";
+  if (user.role === "org_manager" && !organisation) return "/onboarding/organisation";
+  return undefined;
+}
+
+export function homeOf(me: Me): string {
+  return pendingOnboarding(me) ?? homes[me.user.role];
+}

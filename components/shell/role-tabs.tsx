@@ -1,0 +1,26 @@
+import { Tabs } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { TabBar } from "@/components/ui/tab-bar";
+import { useIsWide } from "@/components/ui/use-is-wide";
+import type english from "@/shared/locales/en/welcome";
+
+/** Route names, in order, with their icons. Each name has its title under `welcome.tabs`. */
+type Props = { tabs: [name: keyof typeof english.texts.tabs, icon: LucideIcon][] };
+
+export function RoleTabs({ tabs }: Props): ReactElement {
+  const { t } = useTranslation();
+  const tabBarPosition = useIsWide() ? "left" : "bottom";
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+      {tabs.map(([name, TabIcon]) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title: t(`welcome.tabs.${name}`), tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}

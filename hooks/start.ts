@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+import { attachToHost } from "@/lib/device/host";
+import { watchNetwork } from "@/lib/device/network";
+import { applyLanguage } from "@/lib/i18n/language";
+import { queryClient } from "@/lib/offline/query-cache";
+import { restorePreferences, usePreferences } from "@/lib/preferences";
+import { restoreServerClock } from "@/lib/server-clock";
+import { restoreSession } from "@/lib/session";
+
+function followLanguageChoice(): () => void {
+  return usePreferences.subscribe((now, before) => {
+    // The server words some answers, so they are read again.
+    if (now.language !== before.language) void applyLanguage().then(() => queryClient.invalidateQueries());
+  });
+}
+
+/** Brings back what the device remembers, and says when that is done. It waits for no API call, so it works offline. */
+export function useStart(): boolean {
+  const [state, setState] = useState<"starting" | "started" | Error>("starting");
+  useEffect(() => {
+    Promise.all([restorePreferences().then(applyLanguage), restoreServerClock(), restoreSession()]).then(
+      () => setState("started"),
+      (error: Error) => setState(error),
+    );
+  }, []);
+  useEffect(() => {
+    if (state !== "started") return undefined;
+    const stops = [watchNetwork(), followLanguageChoice(), attachToHost()];
+    return () => stops.forEach((stop) => stop());
+  }, [state]);
+  if (state instanceof Error) throw state;
+  return state === "started";
+}

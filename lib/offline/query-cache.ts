@@ -1,0 +1,65 @@
+import { dehydrate, hydrate, QueryClient, type DehydratedState } from "@tanstack/react-query";
+import { Unreachable } from "@/lib/api/errors";
+import { readStored, writeStored } from "@/lib/offline/stored";
+
+const keptForEachRoute = 20;
+const saveDelayMs = 100;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // "always": a phone that claims to be offline is often wrong, so every request is tried.
+    queries: {
+      networkMode: "always",
+      staleTime: 5_000,
+      retry: (failures, error) => failures === 0 && error instanceof Unreachable,
+      retryDelay: 500,
+    },
+    mutations: { networkMode: "always" },
+  },
+});
+
+const storageKey = (userId: string): string => `cache:${userId}`;
+
+/** The reads marked `offline`, each with its last good answer even if a later refresh failed. */
+function snapshot(): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: (query) => query.meta?.offline === true && query.state.data !== undefined,
+  });
+  const seen = new Map<unknown, number>();
+  const newest = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey: [, path] }) => {
+      const count = (seen.get(path) ?? 0) + 1;
+      seen.set(path, count);
+      return count <= keptForEachRoute;
+    });
+  const settled = { status: "success", error: null, fetchFailureReason: null, isInvalidated: true } as const;
+  return { mutations: [], queries: newest.map((query) => ({ ...query, state: { ...query.state, ...settled } })) };
+}
+
+let stopSaving: (() => void) | undefined;
+
+/** Restores one user's cached reads, and keeps them stored from then on. */
+export async function openQueryCache(userId: string): Promise<void> {
+  stopSaving?.();
+  const stored = await readStored<DehydratedState>(storageKey(userId));
+  if (stored) hydrate(queryClient, stored, { defaultOptions: { queries: { gcTime: Infinity } } });
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.action.type !== "success" || !event.query.meta?.offline) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void writeStored(storageKey(userId), snapshot());
+    }, saveDelayMs);
+  });
+  stopSaving = () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+export async function eraseQueryCache(userId: string): Promise<void> {
+  stopSaving?.();
+  queryClient.clear();
+  await writeStored(storageKey(userId), undefined);
+}
