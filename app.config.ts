@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { palette } from "./theme.config";
 
 const identifier = "br.com.plantonista.app";
 
@@ -35,7 +36,7 @@ const config: ExpoConfig = {
     package: identifier,
     // A restored backup would bring back one person's cached shifts and unsent events on another phone.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#0A4A35" },
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.hero.light },
     permissions: ["android.permission.POST_NOTIFICATIONS"],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
@@ -67,10 +68,18 @@ const config: ExpoConfig = {
     ],
     [
       "expo-splash-screen",
-      { image: "./assets/splash.png", imageWidth: 160, backgroundColor: "#FFFFFF", dark: { backgroundColor: "#0F172A" } },
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: palette.page.light,
+        dark: { backgroundColor: palette.page.dark },
+      },
     ],
     // Notifee ships its Android library inside its npm package, where Gradle does not look.
-    ["expo-build-properties", { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } }],
+    [
+      "expo-build-properties",
+      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+    ],
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
   ],

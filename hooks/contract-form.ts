@@ -1,5 +1,13 @@
 import { useEffect, useRef, useState } from "react";
-import { set, useForm, type DefaultValues, type FieldErrors, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
+import {
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from "react-hook-form";
 import type { z } from "zod";
 import { errorMessage, Refused } from "@/lib/api/errors";
 import { refusalMessage } from "@/lib/i18n/language";
@@ -54,7 +62,10 @@ export function useContractForm<Values extends FieldValues, Parsed>(
   const { subscribe } = form;
   useEffect(() => {
     if (!draft) return undefined;
-    return subscribe({ formState: { values: true }, callback: ({ values, name }) => name && writeDraft(draft, values) });
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values, name }) => name && writeDraft(draft, values),
+    });
   }, [draft, subscribe]);
 
   const showFailure = (error: unknown): void => {

@@ -1,8 +1,14 @@
-import { tzOffset } from "@date-fns/tz/tzOffset";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { translator } from "@/lib/i18n/language";
-import { formatDate, formatDistance, formatMonth, formatSiteDay, formatSiteMoment, formatSiteTime } from "@/shared/locales/format";
+import {
+  formatDate,
+  formatDistance,
+  formatMonth,
+  formatSiteDay,
+  formatSiteMoment,
+  formatSiteTime,
+} from "@/shared/locales/format";
 import { siteDate } from "@/shared/rules/schedule";
 
 type Instant = Date | string;
@@ -42,7 +48,8 @@ const zoneCities: Record<string, string> = {
 
 function zoneLabel(at: Instant, timeZone: string): string | undefined {
   const date = new Date(at);
-  if (tzOffset(timeZone, date) === -date.getTimezoneOffset()) return undefined;
+  const onThePhone = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
+  if (formatSiteTime(at, timeZone) === onThePhone) return undefined;
   const name = timeZone.slice(timeZone.lastIndexOf("/") + 1);
   return translator.t("welcome.time.zone", { city: zoneCities[name] ?? name.replaceAll("_", " ") });
 }

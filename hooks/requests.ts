@@ -77,7 +77,11 @@ export function usePages<C extends Contract>(
   const query = useInfiniteQuery({
     queryKey: [...readKey(contract, topic, options.key ?? input), "pages"],
     queryFn: ({ signal, pageParam }) =>
-      call(contract, { ...input, query: { ...(input as { query?: object }).query, cursor: pageParam ?? undefined } }, { signal }),
+      call(
+        contract,
+        { ...input, query: { ...(input as { query?: object }).query, cursor: pageParam ?? undefined } },
+        { signal },
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     ...cacheOptions(options),

@@ -7,6 +7,8 @@ import { restorePreferences, usePreferences } from "@/lib/preferences";
 import { restoreServerClock } from "@/lib/server-clock";
 import { restoreSession } from "@/lib/session";
 
+export { restartAtHome } from "@/lib/device/host";
+
 function followLanguageChoice(): () => void {
   return usePreferences.subscribe((now, before) => {
     // The server words some answers, so they are read again.

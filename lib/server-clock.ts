@@ -22,7 +22,10 @@ export async function restoreServerClock(): Promise<void> {
 export function noteServerTime(serverTimeMs: number): void {
   const measuredMs = serverTimeMs - Date.now();
   const { offsetMs } = useServerClock.getState();
-  const clock = { offsetMs: Math.abs(measuredMs - offsetMs) > jitterMs ? measuredMs : offsetMs, lastContactMs: serverTimeMs };
+  const clock = {
+    offsetMs: Math.abs(measuredMs - offsetMs) > jitterMs ? measuredMs : offsetMs,
+    lastContactMs: serverTimeMs,
+  };
   useServerClock.setState(clock);
   void writeStored(storageKey, clock);
 }

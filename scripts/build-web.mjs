@@ -4,6 +4,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
+import { buildServiceWorker } from "./build-service-worker.mjs";
 import { expoEnvironment, root, run } from "./run.mjs";
 
 const sourceFolders = ["app", "assets", "components", "hooks", "lib", "public", "shared"];
@@ -40,6 +41,7 @@ export async function buildWeb() {
   if (existsSync(output) && existsSync(fingerprintFile) && readFileSync(fingerprintFile, "utf8") === current) return;
   console.log("Building the app (a minute or two, only after a change)...");
   run("npx expo export --platform web --output-dir dist/web", expoEnvironment);
+  await buildServiceWorker();
   console.log("Compressing...");
   await Promise.all(filesUnder(output).flatMap((file) => (/\.(js|css|html)$/.test(file) ? [precompress(file)] : [])));
   await writeFile(fingerprintFile, current);

@@ -6,7 +6,9 @@ import { Note } from "@/components/ui/note";
 function unshownMessages(errors: object, shownFields: Set<string>, prefix = ""): string[] {
   return Object.entries(errors).flatMap(([name, error]: [string, { message?: unknown } | undefined]) => {
     if (!error || shownFields.has(prefix + name)) return [];
-    return typeof error.message === "string" ? [error.message] : unshownMessages(error, shownFields, `${prefix}${name}.`);
+    return typeof error.message === "string"
+      ? [error.message]
+      : unshownMessages(error, shownFields, `${prefix}${name}.`);
   });
 }
 

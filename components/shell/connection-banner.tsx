@@ -28,7 +28,11 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactEl
               action={{ label: t("welcome.connection.retry"), onPress: retry }}
             />
           ) : (
-            <Note tone="waiting" icon={WifiOff} text={t(signedIn ? "welcome.connection.offline" : "welcome.connection.offlineSignedOut")} />
+            <Note
+              tone="waiting"
+              icon={WifiOff}
+              text={t(signedIn ? "welcome.connection.offline" : "welcome.connection.offlineSignedOut")}
+            />
           )}
         </View>
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ThemeProvider } from "@/components/ui/theme";
-import { restartAtHome } from "@/lib/device/host";
+import { restartAtHome } from "@/hooks/start";
 import { usePreferences } from "@/lib/preferences";
 
 /** Stands in for the whole app, so it brings its own theme. The defaults serve when the texts themselves failed to load. */

@@ -18,7 +18,10 @@ export function RoleTabs({ tabs }: Props): ReactElement {
         <Tabs.Screen
           key={name}
           name={name}
-          options={{ title: t(`welcome.tabs.${name}`), tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} /> }}
+          options={{
+            title: t(`welcome.tabs.${name}`),
+            tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+          }}
         />
       ))}
     </Tabs>

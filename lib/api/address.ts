@@ -1,7 +1,10 @@
 import { apiBasePath } from "@/shared/contracts/route";
 
 /** The server's origin. A phone build needs `EXPO_PUBLIC_API_URL`; the web app defaults to where it was served from. */
-export const serverOrigin: string = (process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin || "").replace(/\/$/, "");
+export const serverOrigin: string = (process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin || "").replace(
+  /\/$/,
+  "",
+);
 
 /** The full address of a contract's path, with its `:params` filled in. */
 export function apiUrl(path: string, params: Record<string, string> = {}): string {

@@ -34,5 +34,7 @@ export function isFinalRefusal(error: unknown): error is Refused {
 
 /** A sentence for any failure, fit to show. */
 export function errorMessage(error: unknown): string {
-  return error instanceof Refused || error instanceof Unreachable ? error.message : translator.t("welcome.crash.unexpected");
+  return error instanceof Refused || error instanceof Unreachable
+    ? error.message
+    : translator.t("welcome.crash.unexpected");
 }

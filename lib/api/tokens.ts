@@ -58,7 +58,8 @@ async function tradeRefreshToken(followUps: number): Promise<string> {
       throw signedOut();
     }
     const delayMs = followUpDelaysMs[followUps];
-    if (error instanceof Unreachable && delayMs) followUp = setTimeout(() => renew(followUps + 1).catch(() => undefined), delayMs);
+    if (error instanceof Unreachable && delayMs)
+      followUp = setTimeout(() => renew(followUps + 1).catch(() => undefined), delayMs);
     throw error;
   }
 }
@@ -75,7 +76,9 @@ export async function accessToken(rejected?: string): Promise<string> {
 }
 
 /** Runs a request with the user's headers. A 401 causes one shared refresh and one more try, then a return to sign-in. */
-export async function authorised<Result>(request: (headers: Record<string, string>) => Promise<Result>): Promise<Result> {
+export async function authorised<Result>(
+  request: (headers: Record<string, string>) => Promise<Result>,
+): Promise<Result> {
   const { account } = useSession.getState();
   requireAccount(account);
   const attempt = async (rejected?: string): Promise<Result> => {

@@ -22,7 +22,9 @@ export async function loadTokens(): Promise<Tokens | undefined> {
 
 export async function storeTokens(tokens: Tokens | undefined): Promise<void> {
   try {
-    await (tokens ? SecureStore.setItemAsync(key, JSON.stringify(tokens), options) : SecureStore.deleteItemAsync(key, options));
+    await (tokens
+      ? SecureStore.setItemAsync(key, JSON.stringify(tokens), options)
+      : SecureStore.deleteItemAsync(key, options));
   } catch {
     // The tokens still serve from memory until the app closes. What the store kept is older, and must not come back.
     await SecureStore.deleteItemAsync(key, options).catch(() => undefined);

@@ -6,5 +6,14 @@ import type { ReactElement } from "react";
 import { RoleTabs } from "@/components/shell/role-tabs";
 
 export default function ProfessionalTabs(): ReactElement {
-  return <RoleTabs tabs={[["feed", Search], ["my-shifts", CalendarCheck], ["earnings", Wallet], ["profile", UserRound]]} />;
+  return (
+    <RoleTabs
+      tabs={[
+        ["feed", Search],
+        ["my-shifts", CalendarCheck],
+        ["earnings", Wallet],
+        ["profile", UserRound],
+      ]}
+    />
+  );
 }

@@ -2,7 +2,7 @@ export default {
   texts: {
     slogan: "Every shift covered",
     instruction: "Healthcare shifts near you, paid by Pix.",
-    language: "Language",
+    otherLanguage: "Português",
     mode: { label: "Sign in or create an account", signIn: "I have an account", signUp: "I am new here" },
     roleChoice: "Kind of account",
     roles: {

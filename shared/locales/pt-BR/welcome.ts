@@ -5,7 +5,7 @@ export default {
   texts: {
     slogan: "Todo plantão coberto",
     instruction: "Plantões de saúde perto de você, pagos por Pix.",
-    language: "Idioma",
+    otherLanguage: "English",
     mode: { label: "Entrar ou criar uma conta", signIn: "Já tenho conta", signUp: "Criar conta" },
     roleChoice: "Tipo de conta",
     roles: {

@@ -7,5 +7,15 @@ import type { ReactElement } from "react";
 import { RoleTabs } from "@/components/shell/role-tabs";
 
 export default function OrganisationTabs(): ReactElement {
-  return <RoleTabs tabs={[["dashboard", LayoutDashboard], ["live", Radio], ["hours", ClipboardCheck], ["payments", Wallet], ["profile", UserRound]]} />;
+  return (
+    <RoleTabs
+      tabs={[
+        ["dashboard", LayoutDashboard],
+        ["live", Radio],
+        ["hours", ClipboardCheck],
+        ["payments", Wallet],
+        ["profile", UserRound],
+      ]}
+    />
+  );
 }

@@ -6,5 +6,14 @@ import type { ReactElement } from "react";
 import { RoleTabs } from "@/components/shell/role-tabs";
 
 export default function ReviewerTabs(): ReactElement {
-  return <RoleTabs tabs={[["queue", ListChecks], ["cases", Scale], ["directory", BookUser], ["profile", UserRound]]} />;
+  return (
+    <RoleTabs
+      tabs={[
+        ["queue", ListChecks],
+        ["cases", Scale],
+        ["directory", BookUser],
+        ["profile", UserRound],
+      ]}
+    />
+  );
 }

@@ -1,0 +1,10 @@
+import type { TextInputProps } from "react-native";
+
+export const emailKeyboard = {
+  inputMode: "email",
+  autoComplete: "email",
+  autoCapitalize: "none",
+  autoCorrect: false,
+} satisfies TextInputProps;
+
+export const phoneKeyboard = { inputMode: "tel", autoComplete: "tel" } satisfies TextInputProps;
