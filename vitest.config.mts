@@ -4,7 +4,6 @@ export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
     include: ["{shared,server,lib,components}/**/*.test.ts", "tests/api/**/*.test.ts"],
-    globalSetup: "tests/support/database-template.ts",
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

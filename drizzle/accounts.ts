@@ -1,0 +1,92 @@
+import { sql } from "drizzle-orm";
+import { boolean, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId, ratingTotals } from "@/drizzle/columns";
+import type { NotificationKind, PixKeyType, Role, Specialty, Verification } from "@/shared/rules/vocabulary";
+
+/** Deletion keeps the row, which allocations and payouts point at, and empties its personal columns. */
+export const users = pgTable(
+  "users",
+  {
+    id: primaryId(),
+    /** What the user signs in with: their e-mail, trimmed and in lower case. */
+    authSubject: text().notNull(),
+    passwordHash: text().notNull(),
+    role: text().$type<Role>().notNull(),
+    name: text().notNull(),
+    phone: text().notNull(),
+    pushToken: text(),
+    /** Kinds that stay in the inbox without raising a notification on the device. */
+    mutedKinds: text().array().$type<NotificationKind[]>().notNull().default([]),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (t) => [
+    uniqueIndex("users_email")
+      .on(t.authSubject)
+      .where(sql`deleted_at is null`),
+    index("users_reviewers")
+      .on(t.id)
+      .where(sql`role = 'reviewer'`),
+  ],
+);
+
+/** One row for each signed-in device. Removing it ends its access and refresh tokens at once. */
+export const signIns = pgTable(
+  "sign_ins",
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index().on(t.userId), index().on(t.expiresAt)],
+);
+
+export const refreshTokens = pgTable(
+  "refresh_tokens",
+  {
+    hash: text().primaryKey(),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: "cascade" }),
+    replacedAt: instant(),
+  },
+  (t) => [index().on(t.signInId), index().on(t.replacedAt)],
+);
+
+/** Wrong guesses at a password or code, under a keyed hash of what was being guessed. */
+export const failedAttempts = pgTable("failed_attempts", {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const professionals = pgTable(
+  "professionals",
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    cpf: text().notNull(),
+    specialties: text().array().$type<Specialty[]>().notNull(),
+    /** Follows the professional's credentials; kept here so that searches and alerts need no join. */
+    verification: text().$type<Verification>().notNull().default("pending"),
+    pixKeyType: text().$type<PixKeyType>().notNull(),
+    pixKey: text().notNull(),
+    radiusKm: integer().notNull(),
+    homeLat: doublePrecision(),
+    homeLng: doublePrecision(),
+    /** Decides where the day of the urgent-alert cap begins. */
+    homeTimeZone: text().notNull(),
+    findable: boolean().notNull().default(true),
+    ...ratingTotals(),
+  },
+  (t) => [
+    index().on(t.cpf),
+    index("professionals_verified_homes")
+      .on(t.homeLat, t.homeLng)
+      .where(sql`verification = 'verified'`),
+  ],
+);

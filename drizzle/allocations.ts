@@ -1,0 +1,73 @@
+import { sql } from "drizzle-orm";
+import { check, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { professionals, users } from "@/drizzle/accounts";
+import { applications } from "@/drizzle/applications";
+import { geoPoint, instant, primaryId } from "@/drizzle/columns";
+import { organisations } from "@/drizzle/organisations";
+import { shifts } from "@/drizzle/shifts";
+import type { AllocationFlag, AllocationStatus } from "@/shared/rules/vocabulary";
+
+/**
+ * An allocation holds its slot and its hours until `cancelledAt` is set, whatever its status: a cancelled one can
+ * still be awarded minutes. The `allocations_no_overlap` constraint and the slot trigger are in the guards migration.
+ */
+export const allocations = pgTable(
+  "allocations",
+  {
+    id: primaryId(),
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    applicationId: uuid()
+      .notNull()
+      .references(() => applications.id),
+    professionalId: uuid()
+      .notNull()
+      .references(() => professionals.userId),
+    // Copies of the shift's terms, which are frozen from the first confirmation on.
+    orgId: uuid()
+      .notNull()
+      .references(() => organisations.id),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    siteDate: date().notNull(),
+
+    status: text().$type<AllocationStatus>().notNull().default("confirmed"),
+    flags: text().array().$type<AllocationFlag[]>().notNull().default([]),
+    confirmedAt: instant().notNull(),
+    checkInAt: instant(),
+    checkInPoint: geoPoint(),
+    checkInDistanceM: integer(),
+    checkOutAt: instant(),
+    checkOutPoint: geoPoint(),
+    checkOutDistanceM: integer(),
+    minutesWorked: integer(),
+    /** What the allocation is worth: the recorded minutes' pay, until a final decision replaces it. */
+    amountCents: integer(),
+    /** What has been approved or agreed so far. Its payouts add up to exactly this. */
+    awardedMinutes: integer(),
+    awardedCents: integer().notNull().default(0),
+    autoApproveAt: instant(),
+    approvedAt: instant(),
+    cancelledAt: instant(),
+    cancelledBy: uuid().references(() => users.id),
+    cancelReason: text(),
+  },
+  (t) => [
+    check("allocations_not_negative", sql`minutes_worked >= 0 and amount_cents >= 0 and awarded_cents >= 0`),
+    index().on(t.shiftId),
+    index().on(t.professionalId, t.startsAt, t.id),
+    index().on(t.orgId, t.startsAt, t.id),
+    index().on(t.orgId, t.status, t.startsAt),
+    index("allocations_unattended")
+      .on(t.startsAt)
+      .where(sql`status = 'confirmed'`),
+    index("allocations_running")
+      .on(t.endsAt)
+      .where(sql`status = 'checked_in'`),
+    index("allocations_awaiting_approval")
+      .on(t.autoApproveAt)
+      .where(sql`status = 'checked_out'`),
+  ],
+);
+export type AllocationRow = typeof allocations.$inferSelect;

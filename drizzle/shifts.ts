@@ -1,0 +1,58 @@
+import { sql } from "drizzle-orm";
+import { boolean, check, date, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant, primaryId } from "@/drizzle/columns";
+import { organisations, sites } from "@/drizzle/organisations";
+import type { ShiftStatus, Specialty } from "@/shared/rules/vocabulary";
+
+/** The feed's partial indexes serve only queries that repeat this condition to the letter. */
+export const isListed = sql`shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots`;
+
+export const shifts = pgTable(
+  "shifts",
+  {
+    id: primaryId(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organisations.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    /** The site's point, copied so that the feed filters without a join. */
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    specialty: text().$type<Specialty>().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    /** The site's calendar date at the start. */
+    siteDate: date().notNull(),
+    payCents: integer().notNull(),
+    slots: integer().notNull(),
+    /** Allocations that are not cancelled. Written only by the `allocations_take_slots` trigger. */
+    taken: integer().notNull().default(0),
+    description: text().notNull(),
+    requirements: text().notNull(),
+    urgent: boolean().notNull(),
+    status: text().$type<ShiftStatus>().notNull().default("draft"),
+    /** Rises with every edit, so that a stale save can be refused. */
+    version: integer().notNull().default(1),
+    createdAt: instant().notNull(),
+    publishedAt: instant(),
+    /** Set when publishing calls for urgent alerts, and cleared once they are sent. */
+    alertsDueAt: instant(),
+  },
+  (t) => [
+    check("shifts_not_oversold", sql`taken <= slots`),
+    check("shifts_end_after_start", sql`ends_at > starts_at`),
+    index("shifts_listed_by_start").on(t.startsAt, t.id, t.lat, t.lng, t.specialty).where(isListed),
+    index("shifts_listed_by_place").on(t.lat, t.lng, t.startsAt, t.id, t.specialty).where(isListed),
+    index().on(t.orgId, t.status, t.startsAt, t.id),
+    index().on(t.siteId),
+    index("shifts_unfinished")
+      .on(t.endsAt)
+      .where(sql`status in ('open', 'filled', 'in_progress')`),
+    index("shifts_alerts_due")
+      .on(t.alertsDueAt)
+      .where(sql`alerts_due_at is not null`),
+  ],
+);
+export type ShiftRow = typeof shifts.$inferSelect;

@@ -1,0 +1,56 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Connection, Database } from "@/server/db/database";
+import { migrationsFolder } from "@/server/db/migrations";
+
+const migrationLock = 0x706c616e;
+const relistenAfterMs = 1000;
+
+export function connectToPostgres(url: string, log: Logger): Connection {
+  // Compiling a short query costs more than running it.
+  const options = { connectionString: url, connectionTimeoutMillis: 10_000, options: "-c jit=off" };
+  const pool = new pg.Pool(options);
+  const onLost = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
+  // Without a listener on both, a database restart would end the process. Queries in flight reject by themselves.
+  pool.on("error", () => undefined).on("connect", (client) => client.on("error", onLost));
+  const listeners = new Set<pg.Client>();
+  let closed = false;
+
+  const listen: Connection["listen"] = async (channel, onMessage, onResume) => {
+    const client = new pg.Client({ ...options, keepAlive: true });
+    const relisten = (): void => {
+      if (closed) return;
+      setTimeout(() => void listen(channel, onMessage, onResume).then(onResume, relisten), relistenAfterMs).unref();
+    };
+    client.on("error", onLost).on("notification", ({ payload }) => onMessage(payload ?? ""));
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    if (closed) return client.end();
+    listeners.add(client);
+    client.once("end", () => {
+      listeners.delete(client);
+      relisten();
+    });
+  };
+
+  return {
+    db: drizzle(pool, { casing: "snake_case" }) as unknown as Database,
+    listen,
+    async migrate() {
+      const client = await pool.connect();
+      try {
+        await client.query("select pg_advisory_lock($1)", [migrationLock]);
+        await migrate(drizzle(client), { migrationsFolder });
+      } finally {
+        // Ending the session releases the lock.
+        client.release(true);
+      }
+    },
+    async close() {
+      closed = true;
+      await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
+    },
+  };
+}

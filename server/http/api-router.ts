@@ -1,0 +1,67 @@
+import { createHash } from "node:crypto";
+import { Router, type Request, type Response } from "express";
+import { languageOf, refusalAnswer, type Answer } from "@/server/http/answer";
+import { answerOnce } from "@/server/http/idempotency";
+import { rateLimiter } from "@/server/http/limits";
+import { readInput } from "@/server/http/read-input";
+import type { Download, ServedRoute } from "@/server/http/serve";
+import { authenticate } from "@/server/services/accounts/tokens";
+import type { Actor } from "@/server/services/actor";
+import type { Context } from "@/server/services/context";
+import { forbidden, Refused } from "@/server/services/refused";
+import { id } from "@/shared/contracts/fields";
+import type { Contract } from "@/shared/contracts/route";
+import type { Mode } from "@/shared/contracts/service";
+
+async function admit(ctx: Context, { role }: Contract, request: Request): Promise<Actor | undefined> {
+  if (role === "anyone") return undefined;
+  const actor = await authenticate(ctx, request.get("authorization")?.replace(/^Bearer +/i, "") ?? "");
+  if (role !== "signed_in" && ![role].flat().includes(actor.role)) throw forbidden();
+  return actor;
+}
+
+/** Sandboxed and marked as an attachment, so that a file can never run as a page of ours. */
+function sendDownload(response: Response, { content, contentType, fileName }: Download): void {
+  response.attachment(fileName).type(contentType).set("Content-Security-Policy", "sandbox").send(content);
+}
+
+/** Binds each contract to its handler: role check, limits, validation, idempotency and the shape of the answer. */
+export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Router {
+  const router = Router();
+  const limit = mode === "stand-in" ? undefined : rateLimiter();
+
+  for (const { contract, handle } of routes) {
+    router[contract.method](contract.path, async (request, response, next) => {
+      // Lets `/shifts/:id` and a fixed path beside it be declared in any order.
+      if (!Object.values(request.params).every((param) => id.safeParse(param).success)) return next();
+      const actor = await admit(ctx, contract, request);
+      await limit?.(request, response, actor);
+      const input = await readInput(contract, request, response);
+      const language = languageOf(request);
+      const call = { ...input, actor, params: request.params, language, mode, request, response };
+      const { output } = contract;
+      if (output === "file") return sendDownload(response, (await handle({ ...call, ctx })) as Download);
+
+      const act = async (actCtx: Context): Promise<Answer> => {
+        try {
+          const outcome = await handle({ ...call, ctx: actCtx });
+          return output ? { status: 200, body: output.parse(outcome) } : { status: 204 };
+        } catch (error) {
+          if (error instanceof Refused) return refusalAnswer(error, language);
+          throw error;
+        }
+      };
+      const key = contract.method === "get" ? undefined : request.get("idempotency-key");
+      const describeRequest = (): string => {
+        const files = input.files.map((file) => createHash("sha256").update(file).digest("hex"));
+        // A phone's retry restates when it was sent, and is still the same write.
+        return JSON.stringify([contract.method, request.path, { ...request.body, sentAt: undefined }, files]);
+      };
+      const answer = await (actor && key
+        ? answerOnce(ctx, { userId: actor.userId, key, request: describeRequest() }, act)
+        : act(ctx));
+      response.status(answer.status).json(answer.body);
+    });
+  }
+  return router;
+}

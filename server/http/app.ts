@@ -1,0 +1,61 @@
+import { randomUUID } from "node:crypto";
+import compression from "compression";
+import cors from "cors";
+import express, { type Express, type RequestHandler } from "express";
+import helmet from "helmet";
+import { apiRouter } from "@/server/http/api-router";
+import { errorStep } from "@/server/http/errors";
+import type { ServedRoute } from "@/server/http/serve";
+import { webApp } from "@/server/http/web-app";
+import type { Context } from "@/server/services/context";
+import { notFound } from "@/server/services/refused";
+import type { Settings } from "@/server/settings";
+import { apiBasePath } from "@/shared/contracts/route";
+import { serverTimeHeader } from "@/shared/contracts/service";
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      connectSrc: ["'self'", "blob:", "data:", "https://api.mapbox.com", "https://notify.bugsnag.com"],
+      imgSrc: ["'self'", "blob:", "data:"],
+      workerSrc: ["'self'", "blob:"],
+      // The demo is plain HTTP; in live mode the proxy in front holds the certificate.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+/** Logs the route's pattern, never the address, query or body, which can hold personal data. */
+function stampAndLog({ clock, log }: Context): RequestHandler {
+  return (request, response, next) => {
+    const requestId = randomUUID();
+    const startedAt = performance.now();
+    response.set({
+      "x-request-id": requestId,
+      [serverTimeHeader]: clock.now().toISOString(),
+      "Cache-Control": "no-store",
+    });
+    response.on("finish", () => {
+      const ms = Math.round(performance.now() - startedAt);
+      log.info({ requestId, method: request.method, route: request.route?.path, status: response.statusCode, ms });
+    });
+    next();
+  };
+}
+
+const refuseUnknown: RequestHandler = (_request, _response, next) => next(notFound());
+
+export function createApp(ctx: Context, settings: Settings, routes: ServedRoute[], controls?: RequestHandler): Express {
+  const app = express().set("trust proxy", settings.trustedProxies).set("etag", false);
+  app.use(securityHeaders);
+  if (settings.corsOrigins.length > 0) {
+    const exposedHeaders = [serverTimeHeader, "content-disposition"];
+    app.use(cors({ origin: settings.corsOrigins, credentials: true, exposedHeaders }));
+  }
+  app.use(apiBasePath, stampAndLog(ctx));
+  if (controls) app.use(controls);
+  app.use(apiBasePath, compression(), apiRouter(ctx, routes, settings.mode));
+  app.use(["/api", "/stand-in"], refuseUnknown);
+  app.use(webApp(), refuseUnknown, errorStep(ctx.log));
+  return app;
+}

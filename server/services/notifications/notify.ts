@@ -1,0 +1,47 @@
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import { union } from "drizzle-orm/pg-core";
+import { v7 } from "uuid";
+import { users } from "@/drizzle/accounts";
+import { notifications } from "@/drizzle/notifications";
+import { orgMembers } from "@/drizzle/organisations";
+import type { Transaction } from "@/server/services/context";
+import { signal, type Audience } from "@/server/services/signals";
+import type english from "@/shared/locales/en";
+import type { NotificationKind, RecordType } from "@/shared/rules/vocabulary";
+
+export interface Message {
+  kind: NotificationKind;
+  notice: keyof typeof english.notices;
+  /** What a tap opens. */
+  recordType: RecordType;
+  recordId: string;
+  /** The notice's values. Never a person's name or words, which deletion must be able to remove. */
+  payload?: Record<string, unknown>;
+}
+
+async function membersOf(tx: Transaction, { userIds = [], orgId, reviewers }: Audience): Promise<string[]> {
+  const present = isNull(users.deletedAt);
+  const named = tx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, userIds), present));
+  const managers = tx.db
+    .select({ id: orgMembers.userId })
+    .from(orgMembers)
+    .where(inArray(orgMembers.orgId, orgId ? [orgId] : []));
+  const staff = tx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(reviewers ? and(eq(users.role, "reviewer"), present) : inArray(users.id, []));
+  return (await union(named, managers, staff)).map((member) => member.id);
+}
+
+/** Puts a message in each member's inbox. It reaches their devices when the transaction commits. */
+export async function notify(tx: Transaction, audience: Audience, message: Message): Promise<void> {
+  const userIds = await membersOf(tx, audience);
+  if (userIds.length === 0) return;
+  const batchId = v7();
+  const row = { ...message, payload: message.payload ?? {}, batchId, sentAt: tx.now };
+  await tx.db.insert(notifications).values(userIds.map((userId) => ({ ...row, userId })));
+  await signal(tx, { type: "notified", batchId });
+}

@@ -1,0 +1,68 @@
+import { EventEmitter, once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import type { RequestHandler } from "express";
+import type { Connection } from "@/server/db/database";
+import { createApp } from "@/server/http/app";
+import type { ServedRoute } from "@/server/http/serve";
+import { sweeps } from "@/server/jobs/all";
+import { Sweeper } from "@/server/jobs/sweeper";
+import { productRoutes } from "@/server/routes/all";
+import { withServiceRoutes } from "@/server/routes/service";
+import type { Context } from "@/server/services/context";
+import { signalChannel, type Signal } from "@/server/services/signals";
+import { StartupError, type Settings } from "@/server/settings";
+
+/** What differs between demo, stand-in and live. Everything else is the one server below. */
+export interface Assembly {
+  settings: Settings;
+  connection: Connection;
+  ctx: Context;
+  extraRoutes?: ServedRoute[];
+  controls?: (sweeper: Sweeper) => RequestHandler;
+}
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  close(): Promise<void>;
+}
+
+const drainMs = 10_000;
+
+export async function startServer(assembly: Assembly): Promise<RunningServer> {
+  const { settings, connection, ctx, extraRoutes = [], controls } = assembly;
+  const sweeper = new Sweeper(ctx, sweeps);
+  const signals = new EventEmitter<{ signal: [Signal] }>();
+  signals.on("signal", ({ type }) => type === "work_due" && sweeper.wake());
+  await connection.listen(
+    signalChannel,
+    (payload) => signals.emit("signal", JSON.parse(payload) as Signal),
+    () => signals.emit("signal", { type: "resumed" }),
+  );
+
+  const routes = withServiceRoutes([...productRoutes, ...extraRoutes]);
+  // Longer than the idle time of common proxies and clients, which would otherwise reuse a socket as it closes.
+  const http = createServer({ keepAliveTimeout: 75_000 }, createApp(ctx, settings, routes, controls?.(sweeper)));
+  try {
+    await once(http.listen(settings.port, settings.host), "listening");
+  } catch (error) {
+    await connection.close();
+    const reason = (error as NodeJS.ErrnoException).code;
+    throw new StartupError(`Cannot listen on ${settings.host}:${settings.port} (${reason}). Set PORT or HOST.`);
+  }
+  sweeper.start();
+
+  return {
+    url: `http://${settings.host}:${(http.address() as AddressInfo).port}`,
+    ctx,
+    async close() {
+      const deadline = setTimeout(() => http.closeAllConnections(), drainMs);
+      const draining = setInterval(() => http.closeIdleConnections(), 50);
+      await Promise.all([once(http.close(), "close"), sweeper.stop()]);
+      clearTimeout(deadline);
+      clearInterval(draining);
+      await connection.close();
+    },
+  };
+}
