@@ -1,4 +1,5 @@
 // Redraws the app's icons from assets/mark.json and the theme: node scripts/draw-icons.mjs
+import { Buffer } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
@@ -8,10 +9,7 @@ const assets = new URL("../assets/", import.meta.url);
 const mark = JSON.parse(await readFile(new URL("mark.json", assets), "utf8"));
 const [green, white, gold] = ["hero", "white", "gold"].map((role) => theme.palette[role].light);
 
-const emblem = `
-  <path d="${mark.pin}" fill="${white}"/>
-  <path d="${mark.cross}" fill="${green}"/>
-  <path d="${mark.hands}" fill="none" stroke="${gold}" stroke-width="3.5" stroke-linecap="round" stroke-linejoin="round"/>`;
+const emblem = `<path d="${mark.pin}" fill="${white}"/><path d="${mark.cross}" fill="${gold}"/>`;
 
 function tile(corner) {
   return `<rect width="${mark.side}" height="${mark.side}" rx="${corner}" fill="${green}"/>${emblem}`;

@@ -16,6 +16,11 @@ body :is(input:not([type="range"]), textarea, [role="dialog"]):focus-visible {
   box-shadow: none;
 }
 
+/* Tailwind's own grey is too faint to read. */
+body :is(input, textarea)::placeholder {
+  color: var(--quiet);
+}
+
 body input:autofill {
   background-clip: text;
   -webkit-text-fill-color: var(--ink);

@@ -7,12 +7,8 @@ import { OnGreen } from "./tone";
 /** The screen's most important fact. Solid green unless `pale`; its text follows by itself. */
 export function Hero({ pale = false, children }: { pale?: boolean; children: ReactNode }): ReactElement {
   return (
-    <View
-      className={classes(
-        "overflow-hidden rounded-hero border",
-        pale ? "border-hairline bg-card" : "border-hero bg-card",
-      )}
-    >
+    <View className="overflow-hidden rounded-hero">
+      <View className="absolute inset-0 rounded-hero border border-hairline bg-card" />
       <HeroFill shown={!pale} />
       <View className="gap-4 p-5">
         <OnGreen value={!pale}>{children}</OnGreen>

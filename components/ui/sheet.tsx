@@ -39,7 +39,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
                 onAccessibilityEscape={onClose}
                 className={classes(
                   "z-10 w-full max-w-sheet shrink bg-page",
-                  isWide ? "rounded-hero border border-hairline" : "rounded-t-hero",
+                  isWide ? "rounded-hero border border-hairline" : "rounded-t-hero border-t border-hairline",
                 )}
                 style={{ paddingBottom: isWide ? 0 : insets.bottom }}
               >

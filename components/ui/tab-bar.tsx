@@ -37,7 +37,7 @@ function Tab({ state, descriptors, navigation, route, inRail }: TabProps): React
         "items-center rounded-control",
         inRail
           ? ["min-h-12 flex-row gap-2 px-2", focused && "bg-wash"]
-          : "min-h-[62px] shrink grow justify-center gap-1 px-0.5",
+          : "min-h-[62px] min-w-[18%] shrink grow justify-center gap-1 px-0.5",
       )}
     >
       <View aria-hidden className="w-9 items-center">

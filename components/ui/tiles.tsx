@@ -14,17 +14,16 @@ export type Tile = {
 
 const LONGEST_FIGURE = 5;
 
-/** Counts sit three to a row and four as two by two. Amounts take a smaller step, and wrap as whole tiles. */
+/** Counts sit three to a row and four as two by two. Amounts take a smaller step, two to a row. */
 export function Tiles({ tiles }: { tiles: Tile[] }): ReactElement {
   const hasAmounts = tiles.some(({ value }) => String(value).length > LONGEST_FIGURE);
-  const width = hasAmounts || tiles.length > 3 ? "min-w-[40%] md:min-w-[20%]" : "min-w-[28%]";
+  const paired = hasAmounts || tiles.length > 3;
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {tiles.map(({ label, value, solid = false, onPress }) => {
         const box = classes(
-          "justify-between gap-1 rounded-card border px-3 py-3.5",
-          width,
-          hasAmounts ? "grow" : "flex-1",
+          "justify-between gap-1 rounded-card border py-3.5 grow web:min-w-min",
+          paired ? "basis-[40%] px-3.5 md:basis-[20%]" : "basis-[28%] px-2 min-[360px]:px-3",
           solid ? "border-hero bg-hero" : "border-hairline bg-card",
         );
         const content = (
@@ -32,7 +31,9 @@ export function Tiles({ tiles }: { tiles: Tile[] }): ReactElement {
             <Text variant="detail" tone="quiet" className="font-semibold">
               {label}
             </Text>
-            <Text variant={hasAmounts ? "banner" : "figure"}>{value}</Text>
+            <Text variant={hasAmounts ? "banner" : "figure"} numberOfLines={1} adjustsFontSizeToFit>
+              {value}
+            </Text>
           </OnGreen>
         );
         return onPress ? (
