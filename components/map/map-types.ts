@@ -1,0 +1,45 @@
+import type { Point } from "@/shared/rules/vocabulary";
+
+export interface Pin {
+  id: string;
+  point: Point;
+  /** What a screen reader says. */
+  label: string;
+  /** A few characters shown on the pin, such as the pay. */
+  tag?: string;
+  /** `self` is the viewer's own dot, which cannot be pressed. */
+  tone?: "brand" | "urgent" | "underway" | "waiting" | "self";
+}
+
+export interface Ring {
+  radiusM: number;
+  /** The map's centre unless given. */
+  center?: Point;
+}
+
+export interface MapContent {
+  center: Point;
+  pins: readonly Pin[];
+  ring?: Ring;
+  /** The least distance to show around the centre. Pins and the ring widen it. */
+  reachM?: number;
+  /** Passed back from `onPinPress`, so that further taps step through pins that share a spot. */
+  selectedId?: string;
+  onPinPress?: (id: string, idsHere: string[]) => void;
+  /** Makes a tap on the map choose a point. */
+  onPick?: (point: Point) => void;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface SizedMapProps extends MapContent {
+  size: Size;
+}
+
+export interface StreetMapProps extends SizedMapProps {
+  token: string;
+  onFailure: () => void;
+}
