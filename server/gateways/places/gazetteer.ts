@@ -32,6 +32,9 @@ const ufByAdmin1: Record<string, Uf> = {
   "23": "RS", "24": "RO", "25": "RR", "26": "SC", "27": "SP", "28": "SE", "29": "GO", "30": "PE", "31": "TO",
 };
 
+/** GeoNames files this district of São Paulo, the one with its largest hospitals, under Guarulhos. */
+const correctedCodes: Record<string, string> = { "Jardim Paulista 3518800": "3550308" };
+
 /** Lower-case words without accents or punctuation, so that `sao joao del rei` finds São João del-Rei. */
 export function searchKey(text: string): string {
   return text
@@ -70,7 +73,7 @@ async function load(): Promise<Town[]> {
     if (!uf) continue;
     const listedName = row.name.replace(/ \(.*\)$/, "");
     const key = searchKey(listedName);
-    const official = officialNames.get(row.admin2) ?? listedName;
+    const official = officialNames.get(correctedCodes[`${row.name} ${row.admin2}`] ?? row.admin2) ?? listedName;
     const name = searchKey(official) === key ? official : listedName;
     // A name that differs from the IBGE's is a district only if the town itself is listed; else it is a spelling.
     const municipality = known.has(`${row.admin1} ${searchKey(official)}`) ? official : name;
