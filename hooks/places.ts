@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { useRead } from "@/hooks/requests";
 import { type Answer, call } from "@/lib/api/call";
+import { freshFix, roughFix } from "@/lib/device/location";
+import type { Located } from "@/lib/device/position";
 import { listTowns, proposePoint, readPlace } from "@/shared/contracts/places";
 import type { Point } from "@/shared/rules/vocabulary";
 
@@ -20,4 +22,15 @@ export function useCheckPoint(): UseMutationResult<Answer<typeof readPlace>, Err
 
 export function useProposePoint(): UseMutationResult<Answer<typeof proposePoint>, Error, string> {
   return useMutation({ mutationFn: (address) => call(proposePoint, { query: { address } }) });
+}
+
+/** The device's real position, even in the demo. Fails with the cause if that is outside Brazil. */
+export function useLocateMe(precision: "precise" | "rough"): UseMutationResult<Located, Error, void> {
+  return useMutation({
+    async mutationFn(): Promise<Located> {
+      const located = await (precision === "precise" ? freshFix() : roughFix());
+      if (located.fix) await call(readPlace, { query: located.fix.point });
+      return located;
+    },
+  });
 }
