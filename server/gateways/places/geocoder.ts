@@ -14,7 +14,7 @@ export interface Geocoder {
   propose(address: string): Promise<Proposal | undefined>;
 }
 
-interface GeocoderOptions {
+export interface GeocoderOptions {
   /** The operator's own Nominatim-compatible server. Without one, no address leaves this process. */
   url: string | undefined;
   onFailure: (error: unknown) => void;
