@@ -41,7 +41,12 @@ export function useRoughPosition(points: PretendPoints): RoughPosition {
   const pretended = usePretendFix(points);
   // Waiting for the mode keeps the demo from asking for a permission that it will not use.
   const enabled = modeKnown && !pretended;
-  const { data, isLoading, refetch } = useQuery({ queryKey: ["position"], queryFn: roughFix, enabled, staleTime: roughStaleMs });
+  const { data, isLoading, refetch } = useQuery({
+    queryKey: ["position"],
+    queryFn: roughFix,
+    enabled,
+    staleTime: roughStaleMs,
+  });
   const refresh = (): void => {
     if (enabled) void refetch();
   };
@@ -56,7 +61,10 @@ export function useFreshFix(points: PretendPoints = {}): () => Promise<Located> 
 }
 
 /** Follows the position while the app is in front, and looks again on each return, as from the settings. */
-export function useLiveFix(points: PretendPoints, enabled = true): Partial<{ fix: Fix; problem: LocationProblem }> & { retry: () => void } {
+export function useLiveFix(
+  points: PretendPoints,
+  enabled = true,
+): Partial<{ fix: Fix; problem: LocationProblem }> & { retry: () => void } {
   const pretended = usePretendFix(points);
   const [located, setLocated] = useState<Located>();
   const [attempt, setAttempt] = useState(0);

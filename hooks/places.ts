@@ -12,7 +12,12 @@ export function useTowns(name: string): UseQueryResult<Answer<typeof listTowns>>
 
 export function usePlace(point: Point | null | undefined): UseQueryResult<Answer<typeof readPlace>> {
   const query = point ?? { lat: 0, lng: 0 };
-  return useRead(readPlace, "organisations", { query }, { enabled: Boolean(point), keepPrevious: true, staleTime: Infinity });
+  return useRead(
+    readPlace,
+    "organisations",
+    { query },
+    { enabled: Boolean(point), keepPrevious: true, staleTime: Infinity },
+  );
 }
 
 /** Fails with the cause unless the point is in Brazil. */

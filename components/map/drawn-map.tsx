@@ -17,7 +17,10 @@ const markerBox = { width: 160, height: 48 };
 function Ground({ frame, stepWidth, ring }: { frame: Frame; stepWidth: number; ring?: Ring }): ReactElement {
   const colors = useColors();
   const { width, height } = frame;
-  const ranges = Array.from({ length: Math.ceil(Math.hypot(width, height) / 2 / stepWidth) }, (_, i) => (i + 1) * stepWidth);
+  const ranges = Array.from(
+    { length: Math.ceil(Math.hypot(width, height) / 2 / stepWidth) },
+    (_, i) => (i + 1) * stepWidth,
+  );
   const ringAt = spotOf(frame, ring?.center ?? frame.center);
   return (
     <Svg width={width} height={height} aria-hidden>
@@ -75,7 +78,9 @@ export function DrawnMap({ size, ...content }: SizedMapProps): ReactElement {
         <View
           className="absolute inset-0 cursor-crosshair"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={({ nativeEvent }) => onPick(pointOf(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }))}
+          onResponderRelease={({ nativeEvent }) =>
+            onPick(pointOf(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }))
+          }
         />
       )}
     </View>

@@ -16,7 +16,9 @@ test("north is up, east is right, and a tap comes back as the same point", () =>
 
 test("a pin beyond the ring widens the frame", () => {
   const far = pin("far", 40_000, 180);
-  expect(spotOf(frameFor({ center, pins: [far], ring: { radiusM: 200 } }, size), far.point).y).toBeLessThan(size.height);
+  expect(spotOf(frameFor({ center, pins: [far], ring: { radiusM: 200 } }, size), far.point).y).toBeLessThan(
+    size.height,
+  );
 });
 
 test("pins that would cover each other are joined, except the viewer's", () => {

@@ -41,7 +41,11 @@ export function spotOf(frame: Frame, point: Point): Spot {
 
 export function pointOf(frame: Frame, { x, y }: Spot): Point {
   const [east, north] = [x - frame.width / 2, frame.height / 2 - y];
-  return pointAt(frame.center, Math.hypot(east, north) * frame.metresPerPoint, (Math.atan2(east, north) * 180) / Math.PI);
+  return pointAt(
+    frame.center,
+    Math.hypot(east, north) * frame.metresPerPoint,
+    (Math.atan2(east, north) * 180) / Math.PI,
+  );
 }
 
 /** Joins pins that would cover each other, so that each can be reached. The viewer's dot stays apart. */
@@ -76,7 +80,10 @@ export function lngLat({ lat, lng }: Point): [number, number] {
 }
 
 /** The Mapbox camera that shows the same ground as the frame. Its world is 512 points wide at zoom 0. */
-export function cameraFor({ center, metresPerPoint }: Frame): { centerCoordinate: [number, number]; zoomLevel: number } {
+export function cameraFor({ center, metresPerPoint }: Frame): {
+  centerCoordinate: [number, number];
+  zoomLevel: number;
+} {
   const parallelM = 2 * Math.PI * earthRadiusM * Math.cos((center.lat * Math.PI) / 180);
   return { centerCoordinate: lngLat(center), zoomLevel: Math.log2(parallelM / 512 / metresPerPoint) };
 }

@@ -21,7 +21,12 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
 
   if (tone === "self") {
     return (
-      <View accessible role="img" aria-label={shown.label} className="size-7 items-center justify-center rounded-full bg-underway-tint">
+      <View
+        accessible
+        role="img"
+        aria-label={shown.label}
+        className="size-7 items-center justify-center rounded-full bg-underway-tint"
+      >
         <View className="size-4 rounded-full border-2 border-page bg-underway" />
       </View>
     );
@@ -40,7 +45,11 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
       )}
     >
       {caption ? (
-        <Text variant="detail" numberOfLines={1} className={clsx("font-bold", tone === "brand" ? "text-white" : "text-page")}>
+        <Text
+          variant="detail"
+          numberOfLines={1}
+          className={clsx("font-bold", tone === "brand" ? "text-white" : "text-page")}
+        >
           {caption}
         </Text>
       ) : (
@@ -61,7 +70,12 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPinPress(next.id, pins.map((pin) => pin.id))}
+      onPress={() =>
+        onPinPress(
+          next.id,
+          pins.map((pin) => pin.id),
+        )
+      }
       className="min-h-12 min-w-12 items-center justify-center active:opacity-70"
     >
       {body}

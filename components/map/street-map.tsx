@@ -1,4 +1,12 @@
-import { Camera, FillLayer, LineLayer, MapView, setAccessToken, setTelemetryEnabled, ShapeSource } from "@rnmapbox/maps";
+import {
+  Camera,
+  FillLayer,
+  LineLayer,
+  MapView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+} from "@rnmapbox/maps";
 import { type ReactElement, useEffect, useState } from "react";
 import { cameraFor, frameFor, ringShape } from "@/components/map/geometry";
 import type { StreetMapProps } from "@/components/map/map-types";
@@ -31,7 +39,11 @@ export default function StreetMap({ token, size, onFailure, ...content }: Street
       rotateEnabled={false}
       pitchEnabled={false}
       onMapLoadingError={onFailure}
-      onPress={({ geometry: { coordinates: [lng = 0, lat = 0] } }) => onPick?.({ lat, lng })}
+      onPress={({
+        geometry: {
+          coordinates: [lng = 0, lat = 0],
+        },
+      }) => onPick?.({ lat, lng })}
     >
       <Camera {...cameraFor(frame)} animationDuration={0} />
       {ring && (

@@ -1,8 +1,8 @@
 import "mapbox-gl/dist/mapbox-gl.css";
 import Mapbox from "@rnmapbox/maps";
-import type { GeoJSONSource, Map as GlMap, MapMouseEvent } from "mapbox-gl";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { cameraFor, frameFor, ringShape } from "@/components/map/geometry";
+import type { GlEvent, GlMap } from "@/components/map/gl-map";
 import type { StreetMapProps } from "@/components/map/map-types";
 import { StreetMarkers } from "@/components/map/street-markers";
 import { streetStyles } from "@/components/map/street-styles";
@@ -10,7 +10,7 @@ import { useColors, useScheme } from "@/components/ui/theme";
 
 function drawRing(map: GlMap, shape: GeoJSON.Polygon, color: string): void {
   const data = { type: "Feature", properties: {}, geometry: shape } as const;
-  const source = map.getSource("ring") as GeoJSONSource | undefined;
+  const source = map.getSource("ring");
   if (source) return void source.setData(data);
   map.addSource("ring", { type: "geojson", data });
   map.addLayer({ id: "ring-fill", type: "fill", source: "ring", paint: { "fill-color": color, "fill-opacity": 0.1 } });
@@ -27,7 +27,10 @@ export default function StreetMap({ token, size, onFailure, ...content }: Street
   const [loadedMap, setLoadedMap] = useState<GlMap>();
   const { ring, onPick } = content;
   const frame = frameFor(content, size);
-  const { centerCoordinate: [lng, lat], zoomLevel } = cameraFor(frame);
+  const {
+    centerCoordinate: [lng, lat],
+    zoomLevel,
+  } = cameraFor(frame);
 
   const hold = useCallback(
     (view: unknown) => {
@@ -44,7 +47,7 @@ export default function StreetMap({ token, size, onFailure, ...content }: Street
   useEffect(() => void map?.jumpTo({ center: [lng, lat], zoom: zoomLevel }), [map, lng, lat, zoomLevel]);
 
   useEffect(() => {
-    const pick = ({ lngLat }: MapMouseEvent): void => onPick?.({ lat: lngLat.lat, lng: lngLat.lng });
+    const pick = ({ lngLat }: GlEvent): void => onPick?.({ lat: lngLat.lat, lng: lngLat.lng });
     map?.on("click", pick);
     return () => void map?.off("click", pick);
   }, [map, onPick]);

@@ -7,7 +7,13 @@ import { useCheckPoint } from "@/hooks/places";
 import { readCoordinates } from "@/shared/rules/coordinates";
 import type { Point } from "@/shared/rules/vocabulary";
 
-export function CoordinatesSheet({ onPick, onClose }: { onPick: (point: Point) => void; onClose: () => void }): ReactElement {
+export function CoordinatesSheet({
+  onPick,
+  onClose,
+}: {
+  onPick: (point: Point) => void;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [pasted, setPasted] = useState("");
   const [error, setError] = useState<string>();

@@ -56,12 +56,36 @@ export function PointPicker({ label, hint, error, value, onChange, fenceM }: Poi
           </>
         )}
         <View className="flex-row flex-wrap gap-2">
-          <Button small variant="secondary" className="grow" icon={LocateFixed} label={t("places.picker.here")} busy={locate.isPending} onPress={pickHere} />
-          <Button small variant="secondary" className="grow" icon={Building2} label={t("places.picker.town")} onPress={() => setSheet("town")} />
-          <Button small variant="secondary" className="grow" icon={ClipboardPaste} label={t("places.picker.paste")} onPress={() => setSheet("coordinates")} />
+          <Button
+            small
+            variant="secondary"
+            className="grow"
+            icon={LocateFixed}
+            label={t("places.picker.here")}
+            busy={locate.isPending}
+            onPress={pickHere}
+          />
+          <Button
+            small
+            variant="secondary"
+            className="grow"
+            icon={Building2}
+            label={t("places.picker.town")}
+            onPress={() => setSheet("town")}
+          />
+          <Button
+            small
+            variant="secondary"
+            className="grow"
+            icon={ClipboardPaste}
+            label={t("places.picker.paste")}
+            onPress={() => setSheet("coordinates")}
+          />
         </View>
         {problem && <LocationHelp problem={problem} />}
-        {doubtM ? <Note tone="waiting" icon={LocateFixed} text={t("places.picker.imprecise", { accuracyM: doubtM })} /> : null}
+        {doubtM ? (
+          <Note tone="waiting" icon={LocateFixed} text={t("places.picker.imprecise", { accuracyM: doubtM })} />
+        ) : null}
       </View>
       {sheet === "town" && <TownSheet onPick={(town) => pick(town.point)} onClose={() => setSheet(undefined)} />}
       {sheet === "coordinates" && <CoordinatesSheet onPick={pick} onClose={() => setSheet(undefined)} />}

@@ -22,8 +22,12 @@ function TownRow({ town, onPress }: { town: Town; onPress: () => void }): ReactE
       onPress={onPress}
       className="min-h-12 flex-row items-center justify-between gap-3 border-b border-hairline py-2"
     >
-      <Text variant="strong" className="shrink">{town.name}</Text>
-      <Text tone="quiet" className="shrink text-right">{where}</Text>
+      <Text variant="strong" className="shrink">
+        {town.name}
+      </Text>
+      <Text tone="quiet" className="shrink text-right">
+        {where}
+      </Text>
     </Touchable>
   );
 }
@@ -58,13 +62,19 @@ export function TownSheet({ onPick, onClose }: { onPick: (town: Town) => void; o
               <EmptyState icon={SearchX} title={t("places.picker.noTown")} text={t("places.picker.noTownText")} />
             ) : (
               items.map((town) => (
-                <TownRow key={`${town.name} ${town.municipality} ${town.uf}`} town={town} onPress={() => onPick(town)} />
+                <TownRow
+                  key={`${town.name} ${town.municipality} ${town.uf}`}
+                  town={town}
+                  onPress={() => onPick(town)}
+                />
               ))
             )
           }
         </Loaded>
       </View>
-      <Text variant="detail" tone="quiet">{t("places.picker.credit")}</Text>
+      <Text variant="detail" tone="quiet">
+        {t("places.picker.credit")}
+      </Text>
     </Sheet>
   );
 }

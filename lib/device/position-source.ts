@@ -39,7 +39,9 @@ export const positionSource: PositionSource = {
     const held = await Location.getForegroundPermissionsAsync();
     const permission = held.granted || !mayAsk ? held : await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return "denied";
-    return permission.android?.accuracy === "coarse" || permission.ios?.accuracy === "reduced" ? "approximate" : undefined;
+    return permission.android?.accuracy === "coarse" || permission.ios?.accuracy === "reduced"
+      ? "approximate"
+      : undefined;
   },
 
   precise: (signal) => new Promise((resolve, reject) => void follow(resolve, signal).catch(reject)),

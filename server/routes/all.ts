@@ -1,7 +1,11 @@
 import type { ServedRoute } from "@/server/http/serve";
+import { organisationRoutes } from "@/server/routes/organisations";
+import { placeRoutes } from "@/server/routes/places";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
 export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
+  ...organisationRoutes,
+  ...placeRoutes,
 ];

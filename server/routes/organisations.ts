@@ -6,7 +6,9 @@ import * as contracts from "@/shared/contracts/organisations";
 
 export const organisationRoutes = [
   serve(contracts.createOrganisation, ({ ctx, actor, body }) => createOrganisation(ctx, actor, body)),
-  serve(contracts.renameOrganisation, ({ ctx, actor, params, body }) => renameOrganisation(ctx, actor, params.id, body.legalName)),
+  serve(contracts.renameOrganisation, ({ ctx, actor, params, body }) =>
+    renameOrganisation(ctx, actor, params.id, body.legalName),
+  ),
   serve(contracts.createSite, ({ ctx, actor, body }) => createSite(ctx, actor, body)),
   serve(contracts.listSites, ({ ctx, actor, query }) => listSites(ctx, actor, query)),
   serve(contracts.readSite, ({ ctx, actor, params }) => readSite(ctx, actor, params.id)),

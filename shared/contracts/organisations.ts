@@ -50,7 +50,11 @@ export type Site = z.output<typeof site>;
 
 /** An emptied field clears the value. */
 function clearable(schema: z.ZodType<string, string>): z.ZodType<string | null, string | null> {
-  return z.string().nullable().transform((given) => (given?.trim() ? given : null)).pipe(schema.nullable());
+  return z
+    .string()
+    .nullable()
+    .transform((given) => (given?.trim() ? given : null))
+    .pipe(schema.nullable());
 }
 
 const siteFields = z.object({

@@ -77,7 +77,8 @@ export function readCoordinates(pasted: string): Reading<Point> {
   const isLink = /https?:\/\/|geo:|\/maps/i.test(text);
   const point = isLink ? fromLink(text) : fromPair(text);
   if (!point) return { refusal: { code: isLink ? "link_without_coordinates" : "coordinates_unreadable" } };
-  if (!(Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180)) return { refusal: { code: "coordinates_out_of_range" } };
+  if (!(Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180))
+    return { refusal: { code: "coordinates_out_of_range" } };
   return { value: roundPoint(point) };
 }
 

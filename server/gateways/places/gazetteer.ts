@@ -78,7 +78,8 @@ async function load(): Promise<Town[]> {
     // A name that differs from the IBGE's is a district only if the town itself is listed; else it is a spelling.
     const municipality = known.has(`${row.admin1} ${searchKey(official)}`) ? official : name;
     const id = `${key} ${municipality} ${uf}`;
-    if (!towns.has(id)) towns.set(id, { name, municipality, uf, key, point: { lat: Number(row.lat), lng: Number(row.lng) } });
+    if (!towns.has(id))
+      towns.set(id, { name, municipality, uf, key, point: { lat: Number(row.lat), lng: Number(row.lng) } });
   }
   return byProminence([...towns.values()]);
 }

@@ -107,7 +107,10 @@ describe("the geocoder", () => {
   ])("proposes the town's centre when that server %s", async (_, answers, failures) => {
     const onFailure = vi.fn();
     const geocoder = createGeocoder({ url: await serverThat(answers), onFailure, timeLimitMs: 2000 });
-    expect(await geocoder.propose(address)).toMatchObject({ precision: "town", point: { lat: expect.closeTo(-3.1, 1) } });
+    expect(await geocoder.propose(address)).toMatchObject({
+      precision: "town",
+      point: { lat: expect.closeTo(-3.1, 1) },
+    });
     expect(onFailure).toHaveBeenCalledTimes(failures);
   });
 });

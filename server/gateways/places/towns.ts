@@ -30,7 +30,9 @@ function townEnding(words: string[], towns: readonly Town[], uf?: Uf): Town | un
 export async function townInAddress(address: string): Promise<Town | undefined> {
   const towns = await gazetteer();
   const withoutPostcode = address.replace(/(?:cep:?\s*)?\b\d{2}\.?\d{3}-?\d{3}\b/gi, " ");
-  const words = searchKey(withoutPostcode).replace(/ bra[sz]il$/, "").split(" ");
+  const words = searchKey(withoutPostcode)
+    .replace(/ bra[sz]il$/, "")
+    .split(" ");
   // A floor or a landmark may follow the state, so the last "town, state" is looked for anywhere.
   for (let end = words.length; end > 1; end--) {
     const state = splitState(words.slice(0, end));

@@ -96,13 +96,22 @@ export function removeManager(ctx: Context, actor: Actor, userId: string): Promi
   const orgId = orgIdOf(actor);
   return transact(ctx, async (tx) => {
     // Locked, so that two managers who remove each other at once leave one.
-    const members = await tx.db.select().from(orgMembers).where(eq(orgMembers.orgId, orgId)).orderBy(orgMembers.userId).for("update");
+    const members = await tx.db
+      .select()
+      .from(orgMembers)
+      .where(eq(orgMembers.orgId, orgId))
+      .orderBy(orgMembers.userId)
+      .for("update");
     const ids = members.map((member) => member.userId);
     if (!ids.includes(userId) || !ids.includes(actor.userId)) throw notFound();
     if (ids.length === 1) throw conflict("last_manager");
     await tx.db.delete(orgMembers).where(eq(orgMembers.userId, userId));
     await tx.db.delete(orgInvites).where(eq(orgInvites.createdBy, userId));
-    await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "manager_removed", facts: { userId } });
+    await recordHistory(tx, "organisation", orgId, {
+      actorId: actor.userId,
+      action: "manager_removed",
+      facts: { userId },
+    });
     await announce(tx, { orgId, userIds: [userId] }, ["me", "organisations"]);
     await signal(tx, { type: "access_changed", userId });
   });

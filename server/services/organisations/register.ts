@@ -14,7 +14,11 @@ export type Organisation = Written<typeof contracts.createOrganisation, "output"
 
 /** A manager has one organisation, whatever races: their id is the membership's key. */
 export async function enrol(tx: Transaction, userId: string, orgId: string): Promise<void> {
-  const added = await tx.db.insert(orgMembers).values({ userId, orgId, joinedAt: tx.now }).onConflictDoNothing().returning();
+  const added = await tx.db
+    .insert(orgMembers)
+    .values({ userId, orgId, joinedAt: tx.now })
+    .onConflictDoNothing()
+    .returning();
   if (added.length === 0) throw conflict("already_in_organisation");
   await signal(tx, { type: "access_changed", userId });
 }
@@ -28,7 +32,12 @@ export async function createOrganisation(
   return transact(
     ctx,
     async (tx) => {
-      const { id } = onlyRow(await tx.db.insert(organisations).values({ ...identity, createdAt: tx.now }).returning());
+      const { id } = onlyRow(
+        await tx.db
+          .insert(organisations)
+          .values({ ...identity, createdAt: tx.now })
+          .returning(),
+      );
       await enrol(tx, actor.userId, id);
       await recordHistory(tx, "organisation", id, { actorId: actor.userId, action: "registered" });
       return readOrganisation(tx, id);
@@ -37,7 +46,12 @@ export async function createOrganisation(
   );
 }
 
-export async function renameOrganisation(ctx: Context, actor: Actor, orgId: string, legalName: string): Promise<Organisation> {
+export async function renameOrganisation(
+  ctx: Context,
+  actor: Actor,
+  orgId: string,
+  legalName: string,
+): Promise<Organisation> {
   if (orgId !== orgIdOf(actor)) throw notFound();
   return transact(ctx, async (tx) => {
     const before = await readOrganisation(tx, orgId);

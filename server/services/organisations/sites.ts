@@ -34,7 +34,10 @@ async function placementAt(ctx: Context, point: Point, chosenUf?: Uf, formerUf?:
 }
 
 export async function readSite(ctx: Context, actor: Actor, id: string): Promise<contracts.Site> {
-  const [site] = await ctx.db.select(siteColumns).from(sites).where(and(eq(sites.id, id), eq(sites.orgId, orgIdOf(actor))));
+  const [site] = await ctx.db
+    .select(siteColumns)
+    .from(sites)
+    .where(and(eq(sites.id, id), eq(sites.orgId, orgIdOf(actor))));
   return found(site);
 }
 
@@ -98,7 +101,11 @@ export function updateSite(
 ): Promise<contracts.Site> {
   const orgId = orgIdOf(actor);
   return transact(ctx, async (tx) => {
-    const [row] = await tx.db.select().from(sites).where(and(eq(sites.id, id), eq(sites.orgId, orgId))).for("no key update");
+    const [row] = await tx.db
+      .select()
+      .from(sites)
+      .where(and(eq(sites.id, id), eq(sites.orgId, orgId)))
+      .for("no key update");
     const site = found(row);
     const former = { lat: site.lat, lng: site.lng };
     const placement = await placementAt(tx, point ?? former, uf, site.pointConfirmed ? site.uf : undefined);
@@ -106,16 +113,25 @@ export function updateSite(
     const moves = placement.lat !== site.lat || placement.lng !== site.lng;
 
     if ((moves || geofenceM < site.geofenceM) && (await expectsPeople(tx, id))) {
-      throw moves ? badValue({ code: "site_point_in_use" }, "point", 409) : badValue({ code: "site_fence_in_use" }, "geofenceM", 409);
+      throw moves
+        ? badValue({ code: "site_point_in_use" }, "point", 409)
+        : badValue({ code: "site_fence_in_use" }, "geofenceM", 409);
     }
     if (moves) await moveShifts(tx, site, placement);
     if (moves || geofenceM !== site.geofenceM) {
-      const facts = { siteId: id, from: { ...former, geofenceM: site.geofenceM }, to: { ...(point ?? former), geofenceM } };
+      const facts = {
+        siteId: id,
+        from: { ...former, geofenceM: site.geofenceM },
+        to: { ...(point ?? former), geofenceM },
+      };
       await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "fence_changed", facts });
     }
 
     const pointConfirmed = site.pointConfirmed || point !== undefined;
-    await tx.db.update(sites).set({ ...details, ...placement, pointConfirmed }).where(eq(sites.id, id));
+    await tx.db
+      .update(sites)
+      .set({ ...details, ...placement, pointConfirmed })
+      .where(eq(sites.id, id));
     await announce(tx, { orgId }, ["organisations", "shifts"]);
     return readSite(tx, actor, id);
   });

@@ -40,7 +40,8 @@ export default {
       contactHint: "Shown only to confirmed professionals. Left empty, they see the first manager's phone.",
       point: "Point",
       pointText: "Professionals can check in only inside the ring around this point.",
-      proposedTown: "This is only the centre of the town. Move it to the site's door, or nobody will be able to check in there.",
+      proposedTown:
+        "This is only the centre of the town. Move it to the site's door, or nobody will be able to check in there.",
       proposedAddress: "We found this point from the address. Check that it is at the site's door.",
       notProposed: "We found no town in the address. Choose the point below.",
       confirmPoint: "Confirm this point",
@@ -91,9 +92,12 @@ export default {
     invite_invalid: "This code is wrong, used or expired. Ask for a new one.",
     last_manager: "An organisation needs at least one manager. Invite another first.",
     state_elsewhere: "This point is in {{uf}}, and not near that state.",
-    site_point_in_use: "Professionals are confirmed at this site, so its point cannot move. Release them first, or add a new site.",
-    site_fence_in_use: "Professionals are confirmed at this site, so the check-in distance cannot shrink until their shifts end.",
-    site_zone_fixed: "This site has published shifts, so it cannot move to another region's time zone. Add a new site instead.",
+    site_point_in_use:
+      "Professionals are confirmed at this site, so its point cannot move. Release them first, or add a new site.",
+    site_fence_in_use:
+      "Professionals are confirmed at this site, so the check-in distance cannot shrink until their shifts end.",
+    site_zone_fixed:
+      "This site has published shifts, so it cannot move to another region's time zone. Add a new site instead.",
   },
   notices: {},
 };

@@ -66,7 +66,8 @@ export default {
     point_swapped: "Latitude and longitude are swapped. Latitude comes first, as in -23.5575, -46.6700.",
     coordinates_unreadable: "Give a latitude and a longitude, such as -23.5575, -46.6700, or a link to a map.",
     coordinates_out_of_range: "Latitude goes up to 90°, longitude up to 180°, and minutes and seconds up to 59.",
-    link_without_coordinates: "This link holds no coordinates. Open it, then copy the place's numbers or the full address bar.",
+    link_without_coordinates:
+      "This link holds no coordinates. Open it, then copy the place's numbers or the full address bar.",
     town_not_found: "We found no town in this address. End it with the town and state, as in “Campinas - SP”.",
   },
   notices: {},

@@ -43,7 +43,8 @@ export default {
       contactHint: "Só profissionais confirmados veem. Se ficar vazio, eles veem o telefone do primeiro gestor.",
       point: "Ponto",
       pointText: "O check-in só é aceito dentro do círculo em volta deste ponto.",
-      proposedTown: "Este é só o centro da cidade. Leve o ponto até a porta da unidade, ou ninguém conseguirá fazer check-in lá.",
+      proposedTown:
+        "Este é só o centro da cidade. Leve o ponto até a porta da unidade, ou ninguém conseguirá fazer check-in lá.",
       proposedAddress: "Achamos este ponto pelo endereço. Confira se ele está na porta da unidade.",
       notProposed: "Não achamos a cidade no endereço. Escolha o ponto abaixo.",
       confirmPoint: "Confirmar este ponto",
@@ -94,9 +95,12 @@ export default {
     invite_invalid: "Este código está errado, já foi usado ou venceu. Peça um novo.",
     last_manager: "A instituição precisa de pelo menos um gestor. Convide outro antes.",
     state_elsewhere: "Este ponto fica em {{uf}}, longe desse estado.",
-    site_point_in_use: "Há profissionais confirmados nesta unidade, então o ponto não pode mudar. Libere-os antes ou adicione outra unidade.",
-    site_fence_in_use: "Há profissionais confirmados nesta unidade, então a distância para check-in só pode diminuir depois desses plantões.",
-    site_zone_fixed: "Esta unidade já publicou plantões e não pode ir para o fuso horário de outra região. Adicione outra unidade.",
+    site_point_in_use:
+      "Há profissionais confirmados nesta unidade, então o ponto não pode mudar. Libere-os antes ou adicione outra unidade.",
+    site_fence_in_use:
+      "Há profissionais confirmados nesta unidade, então a distância para check-in só pode diminuir depois desses plantões.",
+    site_zone_fixed:
+      "Esta unidade já publicou plantões e não pode ir para o fuso horário de outra região. Adicione outra unidade.",
   },
   notices: {},
 } satisfies Translation<typeof english>;

@@ -69,7 +69,8 @@ export default {
     point_swapped: "Latitude e longitude estão invertidas. A latitude vem primeiro, como em -23.5575, -46.6700.",
     coordinates_unreadable: "Informe latitude e longitude, como -23.5575, -46.6700, ou um link de mapa.",
     coordinates_out_of_range: "A latitude vai até 90°, a longitude até 180°, e minutos e segundos até 59.",
-    link_without_coordinates: "Este link não traz coordenadas. Abra-o e copie os números do local ou o endereço completo da página.",
+    link_without_coordinates:
+      "Este link não traz coordenadas. Abra-o e copie os números do local ou o endereço completo da página.",
     town_not_found: "Não achamos a cidade neste endereço. Termine com cidade e estado, como em “Campinas - SP”.",
   },
   notices: {},
