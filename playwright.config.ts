@@ -1,0 +1,29 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+import { defineConfig } from "@playwright/test";
+
+const installedChromium = (process.env.PATH ?? "")
+  .split(delimiter)
+  .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
+  .find((path) => existsSync(path));
+
+export default defineConfig({
+  testDir: "tests/journeys",
+  globalSetup: "./tests/journeys/support/global-setup.mjs",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    // With neither, Playwright uses the browser from `npx playwright install chromium`.
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH || installedChromium },
+    viewport: { width: 390, height: 844 },
+    locale: "en",
+    timezoneId: "America/Sao_Paulo",
+    // It would download every route in every journey. Those that reload offline allow it.
+    serviceWorkers: "block",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
