@@ -1,11 +1,13 @@
 import type { ServedRoute } from "@/server/http/serve";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { placeRoutes } from "@/server/routes/places";
+import { allocationRoutes } from "@/server/routes/allocations";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
 export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
+  ...allocationRoutes,
   ...organisationRoutes,
   ...placeRoutes,
 ];

@@ -74,6 +74,9 @@ export const caseKinds = [
 ] as const;
 export type CaseKind = (typeof caseKinds)[number];
 
+/** The cases that a reviewer closes by awarding minutes. The others concern one payout. */
+export const hoursCaseKinds = ["dispute", "contest", "unanswered_request", "cancelled_check_in"] as const;
+
 export const notificationKinds = [
   "urgent_shift",
   "application_update",

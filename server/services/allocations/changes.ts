@@ -1,0 +1,79 @@
+import { and, eq } from "drizzle-orm";
+import { allocations, type AllocationRow } from "@/drizzle/allocations";
+import { sites } from "@/drizzle/organisations";
+import type { ShiftRow } from "@/drizzle/shifts";
+import { onlyRow } from "@/server/db/database";
+import type { Actor } from "@/server/services/actor";
+import { allocationsVisibleTo } from "@/server/services/allocations/queries";
+import type { Transaction } from "@/server/services/context";
+import { recordHistory, type Act } from "@/server/services/history/record";
+import { notify, type Message } from "@/server/services/notifications/notify";
+import { found } from "@/server/services/refused";
+import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
+import { announce } from "@/server/services/signals";
+import type english from "@/shared/locales/en";
+
+/** An allocation under its shift's lock. `changeAllocation` keeps `allocation` current. */
+export interface Locked {
+  allocation: AllocationRow;
+  shift: ShiftRow;
+  site: typeof sites.$inferSelect;
+}
+
+export interface AllocationAct extends Act {
+  /** Names the timeline's sentence in the locales, which the facts fill in. */
+  action: keyof typeof english.lines;
+}
+
+/** Refuses an allocation that the actor may not see. A timed rule passes no actor. */
+export async function lockAllocation(tx: Transaction, allocationId: string, actor?: Actor): Promise<Locked> {
+  const thisOne = eq(allocations.id, allocationId);
+  const [visible] = await tx.db
+    .select({ shiftId: allocations.shiftId })
+    .from(allocations)
+    .where(and(thisOne, actor && allocationsVisibleTo(actor)));
+  const shift = await lockShift(tx, found(visible).shiftId);
+  const row = onlyRow(
+    await tx.db
+      .select({ allocation: allocations, site: sites })
+      .from(allocations)
+      .innerJoin(sites, eq(sites.id, shift.siteId))
+      .where(thisOne),
+  );
+  return { ...row, shift };
+}
+
+/** Adds a line to the timeline, and refreshes both sides' screens. */
+export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, act: AllocationAct): Promise<void> {
+  await recordHistory(tx, "allocation", allocation.id, act);
+  const bothSides = { userIds: [allocation.professionalId], orgId: allocation.orgId };
+  await announce(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
+}
+
+/** The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow. */
+export async function changeAllocation(
+  tx: Transaction,
+  locked: Locked,
+  changes: Partial<AllocationRow>,
+  act: AllocationAct,
+): Promise<void> {
+  const thisOne = eq(allocations.id, locked.allocation.id);
+  locked.allocation = onlyRow(await tx.db.update(allocations).set(changes).where(thisOne).returning());
+  await settleShiftStatus(tx, locked.shift.id);
+  await noteOnAllocation(tx, locked, act);
+}
+
+/** Notifies one side, or both. Its notice can use `{{site}}` and `{{startsAt, moment}}` besides the payload given. */
+export function tellAbout(
+  tx: Transaction,
+  { allocation, site }: Locked,
+  side: "professional" | "organisation" | "both",
+  message: Pick<Message, "kind" | "notice"> & Partial<Message>,
+): Promise<void> {
+  const audience = {
+    userIds: side === "organisation" ? [] : [allocation.professionalId],
+    orgId: side === "professional" ? undefined : allocation.orgId,
+  };
+  const payload = { site: site.name, startsAt: allocation.startsAt, timeZone: site.timeZone, ...message.payload };
+  return notify(tx, audience, { recordType: "allocation", recordId: allocation.id, ...message, payload });
+}

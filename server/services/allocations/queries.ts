@@ -1,0 +1,93 @@
+import { and, eq, gte, inArray, isNull, lte, not, sql, type SQL } from "drizzle-orm";
+import type { z } from "zod";
+import { users } from "@/drizzle/accounts";
+import { allocations } from "@/drizzle/allocations";
+import { cases } from "@/drizzle/cases";
+import { organisations, sites } from "@/drizzle/organisations";
+import { payouts } from "@/drizzle/payouts";
+import { ratings } from "@/drizzle/ratings";
+import { shifts } from "@/drizzle/shifts";
+import type { Actor } from "@/server/services/actor";
+import type { Context } from "@/server/services/context";
+import { cutPage, keyset } from "@/server/services/paging";
+import { found } from "@/server/services/refused";
+import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
+import type { allocation, listAllocations as listContract } from "@/shared/contracts/allocations";
+import type { Page } from "@/shared/contracts/fields";
+import type { Read } from "@/shared/contracts/route";
+import type { CaseKind } from "@/shared/rules/vocabulary";
+
+export type AllocationView = z.input<typeof allocation>;
+
+/** A professional's own, an organisation's own, and for reviewers those that have come to them as a case. */
+export function allocationsVisibleTo(actor: Actor): SQL {
+  if (actor.role === "professional") return eq(allocations.professionalId, actor.userId);
+  if (actor.role === "org_manager") return eq(allocations.orgId, actor.orgId ?? sql`null`);
+  return sql`exists (select from ${cases} where ${cases.allocationId} = ${allocations.id})`;
+}
+
+/** The allocations that match `where`, among those that the actor may see. */
+export async function selectAllocations(
+  ctx: Context,
+  actor: Actor,
+  where: SQL | undefined,
+  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
+): Promise<AllocationView[]> {
+  const ratedSide = actor.role === "professional" ? "organisation" : "professional";
+  const paid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
+  const open = and(eq(cases.allocationId, allocations.id), isNull(cases.closedAt));
+  const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
+  const rows = await ctx.db
+    .select({
+      ...shiftSummaryColumns,
+      record: allocations,
+      professionalName: users.name,
+      contact: { name: sites.contactName, phone: sites.contactPhone },
+      paidCents: sql<number>`(select coalesce(sum(${payouts.amountCents}), 0)::int from ${payouts} where ${paid})`,
+      openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
+      rated: sql<boolean>`(select true from ${ratings} where ${rating}) is not null`,
+    })
+    .from(allocations)
+    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(organisations, eq(organisations.id, allocations.orgId))
+    .innerJoin(users, eq(users.id, allocations.professionalId))
+    .where(and(allocationsVisibleTo(actor), where))
+    .orderBy(...order)
+    .limit(limit);
+  return rows.map((row) => ({
+    ...row,
+    ...row.record,
+    shift: toShiftSummary(row),
+    professional: { id: row.record.professionalId, name: row.professionalName || null },
+  }));
+}
+
+export async function readAllocation(ctx: Context, actor: Actor, allocationId: string): Promise<AllocationView> {
+  return found((await selectAllocations(ctx, actor, eq(allocations.id, allocationId)))[0]);
+}
+
+export async function listAllocations(
+  ctx: Context,
+  actor: Actor,
+  query: Read<typeof listContract, "query">,
+): Promise<Page<AllocationView>> {
+  const page = keyset(query, query.order, allocations.startsAt, allocations.id);
+  const notEnded = gte(allocations.endsAt, ctx.clock.now());
+  const current = sql`(${allocations.status} in ('confirmed', 'checked_in', 'no_show')
+    and (${allocations.status} <> 'no_show' or ${notEnded}))`;
+  const filters = [
+    query.status && inArray(allocations.status, query.status),
+    query.phase && (query.phase === "current" ? current : not(current)),
+    query.flagged !== undefined && sql`(cardinality(${allocations.flags}) > 0) = ${query.flagged}`,
+    query.shiftId && eq(allocations.shiftId, query.shiftId),
+    query.orgId && eq(allocations.orgId, query.orgId),
+    query.siteId && eq(shifts.siteId, query.siteId),
+    query.specialty && eq(shifts.specialty, query.specialty),
+    // The instants, a day wider than any zone needs, let the index narrow what the dates then decide.
+    query.from && and(gte(allocations.siteDate, query.from), gte(allocations.startsAt, new Date(query.from))),
+    query.to && and(lte(allocations.siteDate, query.to), sql`${allocations.startsAt} < ${query.to}::date + 2`),
+  ].map((filter) => filter || undefined);
+  const rows = await selectAllocations(ctx, actor, and(page.after, ...filters), page);
+  return cutPage(rows, query.limit, (row) => row.shift.startsAt);
+}

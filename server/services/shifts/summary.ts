@@ -1,0 +1,44 @@
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
+import type { z } from "zod";
+import { organisations, sites } from "@/drizzle/organisations";
+import { shifts } from "@/drizzle/shifts";
+import { reputationOf } from "@/server/services/ratings/reputation";
+import type { shiftSummary } from "@/shared/contracts/shift-summary";
+
+/** Spread into a select that joins shifts, sites and organisations; `toShiftSummary` shapes each row. */
+export const shiftSummaryColumns = {
+  shift: {
+    id: shifts.id,
+    orgId: shifts.orgId,
+    siteId: shifts.siteId,
+    specialty: shifts.specialty,
+    startsAt: shifts.startsAt,
+    endsAt: shifts.endsAt,
+    siteDate: shifts.siteDate,
+    payCents: shifts.payCents,
+    slots: shifts.slots,
+    taken: shifts.taken,
+    urgent: shifts.urgent,
+    status: shifts.status,
+  },
+  site: {
+    name: sites.name,
+    address: sites.address,
+    town: sites.town,
+    uf: sites.uf,
+    timeZone: sites.timeZone,
+    lat: sites.lat,
+    lng: sites.lng,
+    geofenceM: sites.geofenceM,
+  },
+  organisation: { legalName: organisations.legalName, ...reputationOf(organisations) },
+};
+
+export function toShiftSummary(row: SelectResultFields<typeof shiftSummaryColumns>): z.input<typeof shiftSummary> {
+  const { shift, site, organisation } = row;
+  return {
+    ...shift,
+    site: { ...site, id: shift.siteId, point: { lat: site.lat, lng: site.lng } },
+    organisation: { ...organisation, id: shift.orgId },
+  };
+}
