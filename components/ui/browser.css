@@ -17,6 +17,7 @@ body :is(input:not([type="range"]), textarea, [role="dialog"]):focus-visible {
 }
 
 /* Tailwind's own grey is too faint to read. */
+body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: var(--quiet);
 }
