@@ -1,21 +1,36 @@
 import { call } from "@/lib/api/call";
 import { heldTokens, holdTokens } from "@/lib/api/tokens";
 import type { Tokens } from "@/lib/device/token-store";
+import { readStored, writeStored } from "@/lib/offline/stored";
 import { beginSession, endSession, type Account } from "@/lib/session";
 import { signOut } from "@/shared/contracts/accounts";
 
 const signOutTimeoutMs = 4_000;
+const untoldKey = "untold-sign-out";
+
+async function tellServerOfSignOut(): Promise<void> {
+  const body = { refreshToken: (await heldTokens())?.refreshToken };
+  const untold = await call(signOut, { body }, { timeout: signOutTimeoutMs }).then(
+    () => undefined,
+    () => true,
+  );
+  await writeStored(untoldKey, untold);
+}
+
+/** Only the server can remove a browser's refresh cookie, so a sign-out made offline is finished once it answers. */
+export async function finishOfflineSignOut(): Promise<void> {
+  if (await readStored(untoldKey)) await tellServerOfSignOut();
+}
 
 /** Takes the answer of any route that signs someone in. The guards then leave the welcome screen. */
 export async function enter({ user, ...tokens }: Tokens & { user: Account }): Promise<void> {
-  await holdTokens(tokens);
+  await Promise.all([holdTokens(tokens), writeStored(untoldKey, undefined)]);
   await beginSession({ id: user.id, role: user.role });
 }
 
 /** Signs out on this device even when the server cannot be told. */
 export async function leave(): Promise<void> {
-  const body = { refreshToken: (await heldTokens())?.refreshToken };
-  await call(signOut, { body }, { timeout: signOutTimeoutMs }).catch(() => undefined);
+  await tellServerOfSignOut();
   await holdTokens(undefined);
   await endSession("signed_out");
 }

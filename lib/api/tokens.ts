@@ -87,7 +87,7 @@ export async function authorised<Result>(
     try {
       return await request({ Authorization: `Bearer ${token}`, "Accept-Language": translator.language });
     } catch (error) {
-      if (!(error instanceof Refused && error.status === 401)) throw error;
+      if (!(error instanceof Refused && error.code === "signed_out")) throw error;
       requireAccount(account);
       if (!rejected) return attempt(token);
       await expireSession();

@@ -4,15 +4,16 @@ import { AppState } from "react-native";
 import { apiUrl } from "@/lib/api/address";
 import { call } from "@/lib/api/call";
 import { onReconnect, useConnection } from "@/lib/api/connection";
+import { finishOfflineSignOut } from "@/lib/api/sign-in";
 import { queryClient } from "@/lib/offline/query-cache";
 import { health, serverTimeHeader } from "@/shared/contracts/service";
 
 const probeEveryMs = 4_000;
 const probeTimeoutMs = 10_000;
 
-/** Any request records whether our server answered, so the outcome needs no handling here. */
+/** Any request records whether our server answered, so a failure needs no handling here. */
 function probe(): void {
-  call(health, {}, { background: true, timeout: probeTimeoutMs }).catch(() => undefined);
+  call(health, {}, { background: true, timeout: probeTimeoutMs }).then(finishOfflineSignOut, () => undefined);
 }
 
 /** Keeps "online" true to whether our server answers, and refreshes what is on screen when it does again. */
@@ -23,6 +24,7 @@ export function watchNetwork(): () => void {
     reachabilityTest: async (response) => response.headers.has(serverTimeHeader),
     useNativeReachability: false,
   });
+  void finishOfflineSignOut();
   const timer = setInterval(() => {
     if (!useConnection.getState().online && focusManager.isFocused()) probe();
   }, probeEveryMs);

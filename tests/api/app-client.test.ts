@@ -1,0 +1,185 @@
+// The phone's own API client and session, against the stand-in. Only the device's two stores are played by maps.
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { readMe, signIn } from "@/shared/contracts/accounts";
+import { createSite, listSites, renameOrganisation } from "@/shared/contracts/organisations";
+import { dayBefore, hospitalPoint } from "../support/cast";
+import { withStandIn } from "../support/stand-in";
+
+const device = vi.hoisted(() => ({ storage: new Map(), keychain: new Map(), keychainBroken: false }));
+
+vi.mock("@react-native-async-storage/async-storage", () => ({
+  default: {
+    getItem: async (key) => device.storage.get(key) ?? null,
+    setItem: async (key, value) => void device.storage.set(key, value),
+    removeItem: async (key) => void device.storage.delete(key),
+  },
+}));
+vi.mock("expo-secure-store", () => {
+  const keychain = () => {
+    if (device.keychainBroken) throw new Error("Could not decrypt the value");
+    return device.keychain;
+  };
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getItemAsync: async (key) => keychain().get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain().set(key, value),
+    deleteItemAsync: async (key) => void keychain().delete(key),
+  };
+});
+vi.mock("expo-crypto", () => import("node:crypto"));
+vi.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
+
+const world = withStandIn();
+const fault = (fields) => world.cast.controls.post("/faults", fields);
+const hoursLater = (hours) => Date.parse(dayBefore) + hours * 3_600_000;
+const ward = { name: "Ala Norte", address: "Rua Augusta, 100, São Paulo, SP", point: hospitalPoint };
+
+/** Starts the app afresh on the same device. */
+async function launch() {
+  vi.resetModules();
+  vi.stubEnv("EXPO_PUBLIC_API_URL", world.url);
+  const app = {
+    ...(await import("@/lib/api/call")),
+    ...(await import("@/lib/api/connection")),
+    ...(await import("@/lib/api/sign-in")),
+    ...(await import("@/lib/i18n/language")),
+    ...(await import("@/lib/offline/drafts")),
+    ...(await import("@/lib/offline/query-cache")),
+    ...(await import("@/lib/server-clock")),
+    ...(await import("@/lib/session")),
+  };
+  await Promise.all([app.applyLanguage(), app.restoreServerClock(), app.restoreSession()]);
+  return app;
+}
+
+async function launchAs(person) {
+  const app = await launch();
+  await app.enter(await app.call(signIn, { body: person.account }));
+  return app;
+}
+
+function readForOffline(app) {
+  const queryFn = () => app.call(readMe, {});
+  return app.queryClient.fetchQuery({ queryKey: ["me"], queryFn, meta: { offline: true }, staleTime: 0, retry: false });
+}
+
+beforeEach(() => Object.assign(device, { storage: new Map(), keychain: new Map(), keychainBroken: false }));
+afterEach(() => vi.unstubAllEnvs());
+
+describe("tokens", () => {
+  it("stays signed in when five calls get 401 after 12 h and the refresh reply is lost", async () => {
+    const ana = await world.cast.newcomer("professional");
+    const app = await launchAs(ana);
+    const fiveCalls = () => Promise.allSettled([1, 2, 3, 4, 5].map(() => app.call(readMe, {})));
+    const before = device.keychain.get("tokens");
+    await world.cast.setClock(hoursLater(12));
+    // The delay lets all five get their 401. A second refresh would meet no fault, and its caller would succeed.
+    await fault({ path: "/auth/refresh", delayMs: 1500, drop: true, times: 1 });
+
+    expect(await fiveCalls()).toMatchObject(Array(5).fill({ reason: { name: "Unreachable" } }));
+    expect(app.useSession.getState().account?.id).toBe(ana.id);
+
+    // It asks again by itself, while the server still honours the replaced token.
+    await expect.poll(() => device.keychain.get("tokens"), { timeout: 20_000 }).not.toBe(before);
+    await world.cast.setClock(hoursLater(13));
+    expect(await fiveCalls()).toMatchObject(Array(5).fill({ value: { user: { id: ana.id } } }));
+  });
+
+  it("signs out on a refused refresh, but not on a failing server", async () => {
+    const app = await launchAs(await world.cast.newcomer("professional"));
+    await world.cast.setClock(hoursLater(1));
+    await fault({ path: "/auth/refresh", status: 500, times: 1 });
+    await expect(app.call(readMe, {})).rejects.toMatchObject({ status: 500 });
+    expect(app.useSession.getState().account).toBeDefined();
+
+    await fault({ path: "/auth/refresh", status: 401, times: 1 });
+    await expect(app.call(readMe, {})).rejects.toMatchObject({ code: "signed_out" });
+    expect(app.useSession.getState()).toEqual({ account: undefined, endedBy: "expired" });
+    expect(device.keychain.size).toBe(0);
+  });
+
+  it("survives a secure store that throws, and keeps the draft for the same user only", async () => {
+    const ana = await world.cast.newcomer("professional");
+    (await launchAs(ana)).writeDraft("form", { cpf: "529", password: "secret" });
+    device.keychainBroken = true;
+
+    const app = await launch();
+    await expect(app.call(readMe, {})).rejects.toMatchObject({ code: "signed_out" });
+    expect((await launchAs(await world.cast.newcomer("professional"))).readDraft("form")).toBeUndefined();
+
+    const again = await launchAs(ana);
+    expect((await again.call(readMe, {})).user.id).toBe(ana.id);
+    expect(again.readDraft("form")).toEqual({ cpf: "529" });
+  });
+});
+
+describe("writes", () => {
+  it("acts once when a write is repeated after a lost reply, and again when it is meant again", async () => {
+    const app = await launchAs(await world.cast.manager());
+    const wards = async () => (await app.call(listSites, {})).items.filter(({ name }) => name === ward.name);
+    await fault({ path: "/sites", drop: true, times: 1 });
+    await expect(app.call(createSite, { body: ward })).rejects.toMatchObject({ name: "Unreachable" });
+
+    const repeated = await app.call(createSite, { body: ward });
+    expect(await wards()).toEqual([repeated]);
+    await app.call(createSite, { body: ward });
+    expect(await wards()).toHaveLength(2);
+  });
+
+  it("does not replay an unanswered change after a newer one", async () => {
+    const manager = await world.cast.manager();
+    const app = await launchAs(manager);
+    const rename = (legalName) =>
+      app.call(renameOrganisation, { params: { id: manager.organisation.id }, body: { legalName } });
+    await fault({ path: "/organisations", drop: true, times: 1 });
+    await expect(rename("Primeira Ltda")).rejects.toMatchObject({ name: "Unreachable" });
+    await rename("Segunda Ltda");
+    await rename("Primeira Ltda");
+    expect((await manager.get("/me")).organisation.legalName).toBe("Primeira Ltda");
+  });
+
+  it("hands over a 422 with its fields", async () => {
+    const app = await launchAs(await world.cast.manager());
+    await expect(app.call(createSite, { body: { ...ward, name: " " } })).rejects.toMatchObject({
+      status: 422,
+      fields: { name: "Fill this in." },
+    });
+  });
+});
+
+describe("what the device keeps", () => {
+  it("takes a captive portal's 200 for no answer, and reopens on the cached read and the server's time", async () => {
+    const ana = await world.cast.newcomer("professional");
+    const app = await launchAs(ana);
+    await readForOffline(app);
+    await fault({ path: "/", status: 200 });
+    await expect(readForOffline(app)).rejects.toMatchObject({ name: "Unreachable" });
+    expect(app.useConnection.getState().online).toBe(false);
+    await expect.poll(() => device.storage.has(`cache:${ana.id}`), { timeout: 20_000 }).toBe(true);
+
+    const reopened = await launch();
+    expect(reopened.queryClient.getQueryState(["me"])).toMatchObject({
+      status: "success",
+      data: { user: { id: ana.id } },
+    });
+    expect(reopened.lastContactAt()).toEqual(new Date(dayBefore));
+    expect(reopened.serverNow().toISOString()).toMatch(/^2027-02-09T12/);
+  });
+
+  it("warns before sign-out, then keeps nothing of the user and ends the sign-in", async () => {
+    const ana = await world.cast.newcomer("professional");
+    const app = await launchAs(ana);
+    const { refreshToken } = JSON.parse(device.keychain.get("tokens"));
+    const cleanUp = vi.fn();
+    app.onSignOut({ warning: () => "One check-in is unsent.", cleanUp });
+    app.writeDraft("form", { cpf: "529" });
+    await readForOffline(app);
+    await expect.poll(() => device.storage.has(`cache:${ana.id}`), { timeout: 20_000 }).toBe(true);
+    expect(app.signOutWarnings()).toEqual(["One check-in is unsent."]);
+
+    await app.leave();
+    expect(cleanUp).toHaveBeenCalledWith({ id: ana.id, role: "professional" }, "signed_out");
+    expect([...device.storage.keys(), ...device.keychain.keys()]).toEqual(["server-clock"]);
+    expect(await world.cast.nobody.refusal("post", "/auth/refresh", { refreshToken })).toMatchObject({ status: 401 });
+  });
+});
