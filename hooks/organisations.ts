@@ -11,8 +11,8 @@ export function useRenameOrganisation(): Write<typeof contracts.renameOrganisati
 }
 
 /** In the largest pages, so that a picker of sites has them all at once. */
-export function useSites(enabled = true): Pages<typeof contracts.listSites> {
-  return usePages(contracts.listSites, "organisations", { query: { limit: 100 } }, { offline: true, enabled });
+export function useSites(): Pages<typeof contracts.listSites> {
+  return usePages(contracts.listSites, "organisations", { query: { limit: 100 } }, { offline: true });
 }
 
 export function useSite(id: string): UseQueryResult<contracts.Site> {
@@ -20,7 +20,7 @@ export function useSite(id: string): UseQueryResult<contracts.Site> {
 }
 
 export function useCreateSite(): Write<typeof contracts.createSite> {
-  return useWrite(contracts.createSite, { refreshes: ["organisations"] });
+  return useWrite(contracts.createSite, { refreshes: ["organisations", "me"] });
 }
 
 export function useUpdateSite(): Write<typeof contracts.updateSite> {

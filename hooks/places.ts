@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { useRead } from "@/hooks/requests";
 import { type Answer, call } from "@/lib/api/call";
+import { Refused } from "@/lib/api/errors";
 import { freshFix, roughFix } from "@/lib/device/location";
 import type { Located } from "@/lib/device/position";
 import { listTowns, proposePoint, readPlace } from "@/shared/contracts/places";
@@ -25,8 +26,20 @@ export function useCheckPoint(): UseMutationResult<Answer<typeof readPlace>, Err
   return useMutation({ mutationFn: (query) => call(readPlace, { query }) });
 }
 
-export function useProposePoint(): UseMutationResult<Answer<typeof proposePoint>, Error, string> {
-  return useMutation({ mutationFn: (address) => call(proposePoint, { query: { address } }) });
+export type Proposal = Answer<typeof proposePoint>;
+
+async function proposalFor(address: string): Promise<Proposal | undefined> {
+  try {
+    return await call(proposePoint, { query: { address } });
+  } catch (error) {
+    if (error instanceof Refused && error.code === "town_not_found") return undefined;
+    throw error;
+  }
+}
+
+/** Gives nothing for an address with no known town, which leaves the manager to place the point. */
+export function useProposePoint(): UseMutationResult<Proposal | undefined, Error, string> {
+  return useMutation({ mutationFn: proposalFor });
 }
 
 /** The device's real position, even in the demo. Fails with the cause if that is outside Brazil. */

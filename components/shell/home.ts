@@ -5,7 +5,7 @@ const homes = { professional: "/feed", org_manager: "/org/dashboard", reviewer: 
 /** The onboarding that this user has yet to go through, if any. */
 export function pendingOnboarding({ user, professional, organisation }: Me): string | undefined {
   if (user.role === "professional" && !professional) return "/onboarding/professional";
-  if (user.role === "org_manager" && !organisation) return "/onboarding/organisation";
+  if (user.role === "org_manager" && !organisation?.hasSite) return "/onboarding/organisation";
   return undefined;
 }
 

@@ -46,6 +46,8 @@ export const organisation = z.object({
   legalName: z.string(),
   cnpj: z.string(),
   suspendedAt: instant.nullable(),
+  /** False until onboarding has added the first. */
+  hasSite: z.boolean(),
   ...reputation,
 });
 

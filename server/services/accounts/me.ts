@@ -2,7 +2,7 @@ import { desc, eq, getTableColumns, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { professionals, users } from "@/drizzle/accounts";
 import { credentials } from "@/drizzle/credentials";
-import { organisations } from "@/drizzle/organisations";
+import { organisations, sites } from "@/drizzle/organisations";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
@@ -36,9 +36,10 @@ export async function readProfile(ctx: Context, userId: string): Promise<Profile
 }
 
 export async function readOrganisation(ctx: Context, orgId: string): Promise<z.input<typeof organisation>> {
+  const hasSite = sql<boolean>`exists (select from ${sites} where sites.org_id = ${orgId})`;
   return onlyRow(
     await ctx.db
-      .select({ ...getTableColumns(organisations), ...reputationOf(organisations) })
+      .select({ ...getTableColumns(organisations), ...reputationOf(organisations), hasSite })
       .from(organisations)
       .where(eq(organisations.id, orgId)),
   );

@@ -62,7 +62,7 @@ export async function createSite(
   return transact(ctx, async (tx) => {
     const values = { ...details, ...placement, orgId, pointConfirmed: point !== undefined, createdAt: tx.now };
     const { id } = onlyRow(await tx.db.insert(sites).values(values).returning());
-    await announce(tx, { orgId }, ["organisations"]);
+    await announce(tx, { orgId }, ["organisations", "me"]);
     return readSite(tx, actor, id);
   });
 }
