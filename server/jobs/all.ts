@@ -1,7 +1,9 @@
 import type { Sweep } from "@/server/jobs/sweeper";
 import { forgetExpired } from "@/server/services/accounts/forget-expired";
+import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
 
 // prettier-ignore
 export const sweeps: Sweep[] = [
   forgetExpired,
+  completeEndedShifts,
 ];

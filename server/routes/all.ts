@@ -2,6 +2,8 @@ import type { ServedRoute } from "@/server/http/serve";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
+import { applicationRoutes } from "@/server/routes/applications";
+import { shiftRoutes } from "@/server/routes/shifts";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
@@ -10,4 +12,6 @@ export const productRoutes: ServedRoute[] = [
   ...allocationRoutes,
   ...organisationRoutes,
   ...placeRoutes,
+  ...shiftRoutes,
+  ...applicationRoutes,
 ];

@@ -3,6 +3,45 @@ import type { Translation } from "@/shared/locales/translation";
 
 export default {
   texts: {},
-  refusals: {},
-  notices: {},
+  refusals: {
+    overlap: "Você já tem outro plantão confirmado neste horário.",
+    overlap_applicant: "Esta pessoa já tem outro plantão confirmado neste horário.",
+    not_verified_applicant: "Esta pessoa está sem registro aprovado no momento.",
+    credential_mismatch_applicant: "O registro desta pessoa não cobre esta especialidade na data do plantão.",
+    application_confirmed: "Sua vaga neste plantão está confirmada. Para cancelar, fale com a instituição.",
+    application_confirmed_applicant: "Esta pessoa já está confirmada. Libere-a para reabrir a vaga.",
+    application_declined: "A instituição recusou sua candidatura a este plantão.",
+    application_declined_applicant: "Esta candidatura já foi recusada.",
+    application_withdrawn: "Esta candidatura foi retirada.",
+    not_releasable: "Só é possível liberar quem está confirmado ou faltou.",
+  },
+  notices: {
+    application_received: {
+      title: "Nova candidatura",
+      body: "Alguém se candidatou ao plantão de {{startsAt, moment}} em {{site}}.",
+    },
+    application_confirmed: { title: "Plantão confirmado", body: "{{site}} espera você: {{startsAt, moment}}." },
+    application_declined: {
+      title: "Candidatura recusada",
+      body: "{{site}} recusou sua candidatura ao plantão de {{startsAt, moment}}.",
+    },
+    allocation_released: {
+      title: "Você saiu da escala",
+      body: "{{site}} liberou você do plantão de {{startsAt, moment}}. Abra para ver o motivo.",
+    },
+    allocation_shift_cancelled: {
+      title: "Seu plantão foi cancelado",
+      body: "{{site}} cancelou o plantão de {{startsAt, moment}}. Não é preciso comparecer.",
+    },
+    allocation_account_deleted: {
+      title: "Uma vaga reabriu",
+      body: "A pessoa confirmada para {{startsAt, moment}} em {{site}} excluiu a conta.",
+    },
+  },
+  lines: {
+    allocation_confirmed: "Confirmação pela instituição",
+    allocation_released: "Liberação pela instituição",
+    allocation_shift_cancelled: "O plantão foi cancelado",
+    allocation_account_deleted: "Escala cancelada: a conta do profissional foi excluída",
+  },
 } satisfies Translation<typeof english>;
