@@ -1,4 +1,5 @@
-import { Redirect, useUnstableGlobalHref } from "expo-router";
+import { findFocusedRoute } from "@react-navigation/native";
+import { Redirect, useNavigation, useUnstableGlobalHref } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,10 @@ import { useSession } from "@/lib/session";
 import type { Role } from "@/shared/rules/vocabulary";
 
 function ToSignIn(): ReactElement {
-  const [href] = useState(useUnstableGlobalHref());
+  const state = useNavigation().getState();
+  const shownHref = useUnstableGlobalHref();
+  // The router's address reaches only as far as the screens that have mounted. A link's whole path is on its last route.
+  const [href] = useState((state && findFocusedRoute(state)?.path) ?? shownHref);
   useEffect(() => {
     // After a deliberate sign-out the next person starts at their own home.
     if (useSession.getState().endedBy !== "signed_out") rememberLink(href);

@@ -66,6 +66,21 @@ test("signing in leaves no token where a script can read it", async ({ page, cas
   expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(accessToken);
 });
 
+test("a link opened while signed out is returned to after sign-in, by a role that it is for", async ({
+  cast,
+  openAs,
+}) => {
+  const manager = await cast.manager();
+  const path = `/org/sites/${manager.site.id}`;
+  const desk = await openAs(undefined, { path });
+  await signInByForm(desk, manager);
+  await expect(desk).toHaveURL(path);
+
+  const phone = await openAs(undefined, { path });
+  await signInByForm(phone, await cast.newcomer("professional"));
+  await expect(phone).toHaveURL("/onboarding/professional");
+});
+
 test("an unknown address offers the way back", async ({ page }) => {
   await page.goto("/no/such/page");
   await page.getByRole("button", { name: "Back to the start" }).click();
