@@ -84,6 +84,35 @@ CREATE TABLE "applications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attendance_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"allocation_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"event_id" uuid NOT NULL,
+	"happened_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"captured_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"point" jsonb,
+	"accuracy_m" double precision,
+	"mocked" boolean,
+	"distance_m" integer,
+	"flags" text[] NOT NULL,
+	"outcome" text NOT NULL,
+	"refusal" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "time_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"allocation_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"reason" text,
+	"asked_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"escalated_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -262,6 +291,8 @@ ALTER TABLE "allocations" ADD CONSTRAINT "allocations_org_id_organisations_id_fk
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_professional_id_professionals_user_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."professionals"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_requests" ADD CONSTRAINT "time_requests_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_opened_by_users_id_fk" FOREIGN KEY ("opened_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +331,10 @@ CREATE INDEX "allocations_running" ON "allocations" USING btree ("ends_at") WHER
 CREATE INDEX "allocations_awaiting_approval" ON "allocations" USING btree ("auto_approve_at") WHERE status = 'checked_out';--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_each" ON "applications" USING btree ("shift_id","professional_id");--> statement-breakpoint
 CREATE INDEX "applications_professional_id_created_at_id_index" ON "applications" USING btree ("professional_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_events_once" ON "attendance_events" USING btree ("allocation_id","kind","event_id");--> statement-breakpoint
+CREATE INDEX "time_requests_allocation_id_index" ON "time_requests" USING btree ("allocation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "time_requests_one_pending" ON "time_requests" USING btree ("allocation_id","kind") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "time_requests_unanswered" ON "time_requests" USING btree ("asked_at") WHERE status = 'pending' and escalated_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_one_open" ON "cases" USING btree ("kind",coalesce(payout_id, allocation_id)) WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "cases_queue" ON "cases" USING btree ("opened_at","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "cases_allocation_id_index" ON "cases" USING btree ("allocation_id");--> statement-breakpoint

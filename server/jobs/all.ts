@@ -1,9 +1,17 @@
 import type { Sweep } from "@/server/jobs/sweeper";
 import { forgetExpired } from "@/server/services/accounts/forget-expired";
+import {
+  closeForgottenCheckOuts,
+  escalateUnansweredRequests,
+  markNoShows,
+} from "@/server/services/attendance/timed-rules";
 import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
 
 // prettier-ignore
 export const sweeps: Sweep[] = [
   forgetExpired,
+  escalateUnansweredRequests,
+  markNoShows,
+  closeForgottenCheckOuts,
   completeEndedShifts,
 ];

@@ -1,4 +1,5 @@
 import type { ServedRoute } from "@/server/http/serve";
+import { attendanceRoutes } from "@/server/routes/attendance";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
@@ -10,6 +11,7 @@ import { signInRoutes } from "@/server/routes/sign-in";
 export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
   ...allocationRoutes,
+  ...attendanceRoutes,
   ...organisationRoutes,
   ...placeRoutes,
   ...shiftRoutes,

@@ -1,0 +1,85 @@
+import { subHours } from "date-fns/subHours";
+import { subMilliseconds } from "date-fns/subMilliseconds";
+import { and, eq, lte, notExists, sql } from "drizzle-orm";
+import { allocations } from "@/drizzle/allocations";
+import { timeRequests } from "@/drizzle/attendance";
+import { changeAllocation, lockAllocation, tellAbout } from "@/server/services/allocations/changes";
+import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
+import { recordLeaving } from "@/server/services/attendance/record-times";
+import { openCase } from "@/server/services/cases/open-case";
+import type { Context } from "@/server/services/context";
+import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
+import {
+  autoCloseAfterMs,
+  awaitsArrival,
+  awaitsLeaving,
+  noShowAfterMs,
+  requestAnswerHours,
+} from "@/shared/rules/attendance";
+
+const unanswered = sql`${timeRequests.status} = 'pending' and ${timeRequests.escalatedAt} is null`;
+
+/** Someone who has told the manager that they are there is not marked absent while the manager can still answer. */
+export async function markNoShows(ctx: Context): Promise<number> {
+  const dueBy = subMilliseconds(ctx.clock.now(), noShowAfterMs);
+  const asked = ctx.db
+    .select({ id: timeRequests.id })
+    .from(timeRequests)
+    .where(and(eq(timeRequests.allocationId, allocations.id), eq(timeRequests.kind, "check_in"), unanswered));
+  const late = and(lte(allocations.startsAt, dueBy), lte(allocations.confirmedAt, dueBy));
+  const due = await ctx.db
+    .select({ id: allocations.id })
+    .from(allocations)
+    .where(and(sql`${allocations.status} = 'confirmed'`, late, notExists(asked)))
+    .limit(sweepBatch);
+  return sweepEach(ctx, due, async (tx, { id }) => {
+    const locked = await lockAllocation(tx, id);
+    const arrival = (await pendingRequests(tx, locked)).check_in;
+    if (locked.allocation.status !== "confirmed" || (arrival && !arrival.escalatedAt)) return false;
+    await changeAllocation(tx, locked, { status: "no_show" }, { actorId: null, action: "marked_no_show" });
+    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "you_no_show" });
+    await tellAbout(tx, locked, "organisation", { kind: "attendance", notice: "no_show" });
+    return true;
+  });
+}
+
+export async function closeForgottenCheckOuts(ctx: Context): Promise<number> {
+  const dueBy = subMilliseconds(ctx.clock.now(), autoCloseAfterMs);
+  const due = await ctx.db
+    .select({ id: allocations.id })
+    .from(allocations)
+    .where(and(sql`${allocations.status} = 'checked_in'`, lte(allocations.endsAt, dueBy)))
+    .limit(sweepBatch);
+  return sweepEach(ctx, due, async (tx, { id }) => {
+    const locked = await lockAllocation(tx, id);
+    const { status, endsAt } = locked.allocation;
+    if (status !== "checked_in") return false;
+    const act = { actorId: null, action: "closed_automatically", facts: { at: endsAt } } as const;
+    await recordLeaving(tx, locked, { at: endsAt, flags: ["auto_closed"] }, act);
+    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "you_forgot_check_out" });
+    return true;
+  });
+}
+
+/** A request on an allocation that was released meanwhile goes to the reviewers too: releasing is not an answer. */
+export async function escalateUnansweredRequests(ctx: Context): Promise<number> {
+  const due = await ctx.db
+    .select()
+    .from(timeRequests)
+    .where(and(unanswered, lte(timeRequests.askedAt, subHours(ctx.clock.now(), requestAnswerHours))))
+    .limit(sweepBatch);
+  return sweepEach(ctx, due, async (tx, { id, allocationId, kind }) => {
+    const locked = await lockAllocation(tx, allocationId);
+    const request = (await pendingRequests(tx, locked))[kind];
+    if (request?.id !== id || request.escalatedAt) return false;
+    const { allocation } = locked;
+    if (!awaitsArrival(allocation) && !awaitsLeaving(allocation) && allocation.status !== "cancelled") {
+      await endRequests(tx, locked, [kind], "lapsed");
+      return true;
+    }
+    await tx.db.update(timeRequests).set({ escalatedAt: tx.now }).where(eq(timeRequests.id, id));
+    await openCase(tx, locked, { kind: "unanswered_request" });
+    await tellAbout(tx, locked, "both", { kind: "case", notice: "time_unanswered", payload: { at: request.at } });
+    return true;
+  });
+}
