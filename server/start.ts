@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import type { Connection } from "@/server/db/database";
 import { createApp } from "@/server/http/app";
+import { Live } from "@/server/http/live";
 import type { ServedRoute } from "@/server/http/serve";
 import { sweeps } from "@/server/jobs/all";
 import { Sweeper } from "@/server/jobs/sweeper";
@@ -51,6 +52,8 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
     const reason = (error as NodeJS.ErrnoException).code;
     throw new StartupError(`Cannot listen on ${settings.host}:${settings.port} (${reason}). Set PORT or HOST.`);
   }
+  const live = new Live(ctx, http);
+  signals.on("signal", (signal) => live.hear(signal));
   sweeper.start();
 
   return {
@@ -59,7 +62,7 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
     async close() {
       const deadline = setTimeout(() => http.closeAllConnections(), drainMs);
       const draining = setInterval(() => http.closeIdleConnections(), 50);
-      await Promise.all([once(http.close(), "close"), sweeper.stop()]);
+      await Promise.all([once(http.close(), "close"), live.close(), sweeper.stop()]);
       clearTimeout(deadline);
       clearInterval(draining);
       await connection.close();

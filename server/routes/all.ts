@@ -1,5 +1,6 @@
 import type { ServedRoute } from "@/server/http/serve";
 import { attendanceRoutes } from "@/server/routes/attendance";
+import { notificationRoutes } from "@/server/routes/notifications";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
@@ -14,6 +15,7 @@ export const productRoutes: ServedRoute[] = [
   ...attendanceRoutes,
   ...organisationRoutes,
   ...placeRoutes,
+  ...notificationRoutes,
   ...shiftRoutes,
   ...applicationRoutes,
 ];

@@ -2,7 +2,49 @@ import type english from "@/shared/locales/en/notifications";
 import type { Translation } from "@/shared/locales/translation";
 
 export default {
-  texts: {},
+  texts: {
+    inbox: "Avisos",
+    unread: "Não lido",
+    markAllRead: "Marcar todos como lidos",
+    open: "Abrir",
+    today: "Hoje",
+    emptyTitle: "Nenhum aviso ainda",
+    emptyText: "As novidades dos seus plantões e pagamentos ficam aqui, mesmo que você perca a notificação.",
+    unknownNotice: "Abra para ver o que mudou.",
+    kinds: {
+      urgent_shift: "Plantões urgentes",
+      application_update: "Candidaturas e convites",
+      check_reminder: "Lembretes de check-in e check-out",
+      payout: "Pagamentos",
+      credential: "Registros",
+      attendance: "Presença e horas",
+      case: "Contestações e casos",
+    },
+    choices: {
+      title: "Notificações",
+      subtitle: "As mensagens que você desligar continuam chegando em Avisos.",
+      openAppOnly: "Os alertas só chegam com o Plantonista aberto. O que você perder fica em Avisos.",
+    },
+    permission: {
+      askTitle: "Ative as notificações",
+      askProfessional: "Saiba de plantões urgentes perto de você e receba lembretes de check-in e check-out.",
+      askOthers: "Saiba o que precisa de você enquanto estiver em outra janela.",
+      allow: "Ativar",
+      notNow: "Agora não",
+      deniedTitle: "As notificações estão bloqueadas",
+      deniedPhone: "Libere nos ajustes do aparelho. As mensagens continuam chegando em Avisos.",
+      deniedBrowser:
+        "Libere nas configurações do site, ao lado do endereço. As mensagens continuam chegando em Avisos.",
+      unsupported: "Este navegador não mostra notificações do Plantonista. As mensagens continuam chegando em Avisos.",
+      openSettings: "Abrir ajustes",
+    },
+    reminders: {
+      checkInTitle: "O check-in está liberado",
+      checkInBody: "{{site}}, {{startsAt, moment}}. Faça o check-in ao chegar.",
+      checkOutTitle: "Hora do check-out",
+      checkOutBody: "Seu plantão em {{site}} terminou. Faça o check-out antes de sair.",
+    },
+  },
   refusals: {},
   notices: {},
 } satisfies Translation<typeof english>;
