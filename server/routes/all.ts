@@ -6,11 +6,15 @@ import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
 import { applicationRoutes } from "@/server/routes/applications";
 import { shiftRoutes } from "@/server/routes/shifts";
+import { credentialRoutes } from "@/server/routes/credentials";
+import { profileRoutes } from "@/server/routes/professional-profile";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
 export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
+  ...profileRoutes,
+  ...credentialRoutes,
   ...allocationRoutes,
   ...attendanceRoutes,
   ...organisationRoutes,

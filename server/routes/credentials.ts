@@ -1,0 +1,16 @@
+import { serve } from "@/server/http/serve";
+import { approveCredential, rejectCredential } from "@/server/services/credentials/decide";
+import { readDocument } from "@/server/services/credentials/documents";
+import { countQueue, listQueue } from "@/server/services/credentials/queue";
+import { submitCredential } from "@/server/services/credentials/submit";
+import * as review from "@/shared/contracts/credential-review";
+import * as own from "@/shared/contracts/credentials";
+
+export const credentialRoutes = [
+  serve(own.submitCredential, ({ ctx, actor, body, files }) => submitCredential(ctx, actor, body, files)),
+  serve(own.readDocument, ({ ctx, actor, params, query }) => readDocument(ctx, actor, params.id, query.documentId)),
+  serve(review.listQueue, ({ ctx, query }) => listQueue(ctx, query)),
+  serve(review.countQueue, ({ ctx, query }) => countQueue(ctx, query)),
+  serve(review.approveCredential, ({ ctx, actor, params, body }) => approveCredential(ctx, actor, params.id, body)),
+  serve(review.rejectCredential, ({ ctx, actor, params, body }) => rejectCredential(ctx, actor, params.id, body)),
+];

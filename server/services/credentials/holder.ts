@@ -1,0 +1,70 @@
+import { and, desc, eq, isNull } from "drizzle-orm";
+import { professionals } from "@/drizzle/accounts";
+import { credentials, suspensions } from "@/drizzle/credentials";
+import { onlyRow } from "@/server/db/database";
+import type { Transaction } from "@/server/services/context";
+import type { CredentialRow } from "@/server/services/credentials/held";
+import { recordHistory, type Act } from "@/server/services/history/record";
+import { announce } from "@/server/services/signals";
+import type { Verification } from "@/shared/rules/vocabulary";
+
+export interface Holder {
+  userId: string;
+  cpf: string;
+  suspended: boolean;
+  /** Those not replaced, the latest first. */
+  credentials: CredentialRow[];
+}
+
+function currentCredentials(tx: Transaction, userId: string): Promise<CredentialRow[]> {
+  return tx.db
+    .select()
+    .from(credentials)
+    .where(and(eq(credentials.userId, userId), isNull(credentials.replacedAt)))
+    .orderBy(desc(credentials.submittedAt), desc(credentials.id));
+}
+
+async function isSuspended(tx: Transaction, userId: string): Promise<boolean> {
+  return (await tx.db.$count(suspensions, eq(suspensions.userId, userId))) > 0;
+}
+
+/** Every change to a professional's credentials starts here, so that they happen one at a time. */
+export async function lockHolder(tx: Transaction, userId: string): Promise<Holder | undefined> {
+  const [profile] = await tx.db
+    .select({ cpf: professionals.cpf })
+    .from(professionals)
+    .where(eq(professionals.userId, userId))
+    .for("no key update");
+  if (!profile) return undefined;
+  return {
+    userId,
+    cpf: profile.cpf,
+    suspended: await isSuspended(tx, userId),
+    credentials: await currentCredentials(tx, userId),
+  };
+}
+
+export async function changeCredential(
+  tx: Transaction,
+  id: string,
+  change: Partial<CredentialRow>,
+  act: Act,
+): Promise<CredentialRow> {
+  await recordHistory(tx, "credential", id, act);
+  return onlyRow(await tx.db.update(credentials).set(change).where(eq(credentials.id, id)).returning());
+}
+
+function verificationOf(held: CredentialRow[]): Verification {
+  const statuses = held.map(({ status }) => status);
+  if (statuses.includes("approved")) return "verified";
+  return statuses.includes("rejected") && !statuses.includes("pending") ? "rejected" : "pending";
+}
+
+/** Ends every change: the profile follows its credentials, and open screens follow the profile. */
+export async function settleVerification(tx: Transaction, userId: string): Promise<void> {
+  const suspended = await isSuspended(tx, userId);
+  const verification = suspended ? "rejected" : verificationOf(await currentCredentials(tx, userId));
+  await tx.db.update(professionals).set({ verification }).where(eq(professionals.userId, userId));
+  await announce(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
+  await announce(tx, { reviewers: true }, ["credentials"]);
+}

@@ -1,0 +1,24 @@
+import type { Transaction } from "@/server/services/context";
+import { changeCredential, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import type { Act } from "@/server/services/history/record";
+
+const undecided = { reviewedBy: null, reviewedAt: null, councilCheck: null, specialties: [], validUntil: null };
+
+/** Sends approved credentials back to the queue, and makes stale whatever a reviewer has open of the pending ones. */
+export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Promise<void> {
+  const pending = holder.credentials.filter(({ status }) => status === "pending");
+  for (const { id, version } of pending) await changeCredential(tx, id, { version: version + 1 }, act);
+
+  for (const { id, version, lineageId } of holder.credentials.filter(({ status }) => status === "approved")) {
+    const renewalWaits = pending.some((each) => each.lineageId === lineageId);
+    await changeCredential(
+      tx,
+      id,
+      renewalWaits
+        ? { status: "expired", replacedAt: tx.now }
+        : { ...undecided, status: "pending", version: version + 1, submittedAt: tx.now },
+      act,
+    );
+  }
+  await settleVerification(tx, holder.userId);
+}
