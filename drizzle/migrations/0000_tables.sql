@@ -130,6 +130,7 @@ CREATE TABLE "credential_documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"credential_id" uuid NOT NULL,
 	"content_type" text NOT NULL,
+	"pages" integer NOT NULL,
 	"sha256" text NOT NULL,
 	"content" "bytea" NOT NULL
 );
@@ -137,11 +138,16 @@ CREATE TABLE "credential_documents" (
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"lineage_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"council_type" text NOT NULL,
+	"council_name" text,
 	"council_number" text,
 	"council_uf" text,
 	"category" text,
+	"registration" text,
 	"number_as_typed" text,
+	"secondary" boolean DEFAULT false NOT NULL,
+	"provisional" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
@@ -149,8 +155,18 @@ CREATE TABLE "credentials" (
 	"reviewed_at" timestamp (3) with time zone,
 	"reason" text,
 	"council_check" jsonb,
+	"approved_cpf" text,
 	"specialties" text[] DEFAULT '{}' NOT NULL,
-	"valid_until" date
+	"valid_until" date,
+	"reminded_days" integer,
+	"replaced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "suspensions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"cpf_hash" text NOT NULL,
+	"reason" text,
+	"suspended_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "history" (
@@ -300,6 +316,7 @@ ALTER TABLE "cases" ADD CONSTRAINT "cases_closed_by_users_id_fk" FOREIGN KEY ("c
 ALTER TABLE "credential_documents" ADD CONSTRAINT "credential_documents_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_professionals_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."professionals"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history" ADD CONSTRAINT "history_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +360,8 @@ CREATE INDEX "credential_documents_sha256_index" ON "credential_documents" USING
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credentials_council_number_index" ON "credentials" USING btree ("council_number");--> statement-breakpoint
 CREATE INDEX "credentials_queue" ON "credentials" USING btree ("submitted_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "credentials_expiry" ON "credentials" USING btree ("valid_until") WHERE status = 'approved';--> statement-breakpoint
+CREATE INDEX "suspensions_cpf_hash_index" ON "suspensions" USING btree ("cpf_hash");--> statement-breakpoint
 CREATE INDEX "history_record_id_at_id_index" ON "history" USING btree ("record_id","at","id");--> statement-breakpoint
 CREATE INDEX "history_notes" ON "history" USING btree ("actor_id") WHERE note is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sent_at_id_index" ON "notifications" USING btree ("user_id","sent_at","id");--> statement-breakpoint

@@ -31,3 +31,9 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER payouts_within_award AFTER INSERT OR UPDATE OF amount_cents, allocation_id ON payouts
   FOR EACH ROW EXECUTE FUNCTION keep_within_award();
+--> statement-breakpoint
+ALTER TABLE credentials ADD CONSTRAINT credentials_one_cpf
+  EXCLUDE USING gist (approved_cpf WITH =, user_id WITH <>) WHERE (status = 'approved');
+--> statement-breakpoint
+ALTER TABLE credentials ADD CONSTRAINT credentials_one_registration
+  EXCLUDE USING gist (registration WITH =, user_id WITH <>) WHERE (status = 'approved');

@@ -84,7 +84,12 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
   });
 }
 
-export function rejectCredential(ctx: Context, actor: Actor, id: string, rejection: Rejection): Promise<HeldCredential> {
+export function rejectCredential(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  rejection: Rejection,
+): Promise<HeldCredential> {
   return transact(ctx, async (tx) => {
     const { holder } = await lockPending(tx, id, rejection.version);
     const rejected = await changeCredential(

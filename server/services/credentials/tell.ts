@@ -5,5 +5,9 @@ import { notify, type Message } from "@/server/services/notifications/notify";
 export function tellHolder(tx: Transaction, credential: CredentialRow, notice: Message["notice"]): Promise<void> {
   const { id, userId, councilType, status, validUntil } = credential;
   const payload = { councilType, status, validUntil };
-  return notify(tx, { userIds: [userId] }, { kind: "credential", notice, recordType: "credential", recordId: id, payload });
+  return notify(
+    tx,
+    { userIds: [userId] },
+    { kind: "credential", notice, recordType: "credential", recordId: id, payload },
+  );
 }
