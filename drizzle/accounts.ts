@@ -63,6 +63,9 @@ export const failedAttempts = pgTable("failed_attempts", {
   expiresAt: instant().notNull(),
 });
 
+/** The average rating in hundredths of a star, and 0 for the unrated. Its index serves only this very expression. */
+export const ratingScore = sql<number>`((rating_sum * 200 + rating_count) / greatest(rating_count * 2, 1))`;
+
 export const professionals = pgTable(
   "professionals",
   {
@@ -88,5 +91,8 @@ export const professionals = pgTable(
     index("professionals_verified_homes")
       .on(t.homeLat, t.homeLng)
       .where(sql`verification = 'verified'`),
+    index("professionals_by_rating")
+      .on(ratingScore, t.userId)
+      .where(sql`verification = 'verified' and findable`),
   ],
 );

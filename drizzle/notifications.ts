@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
-import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { instant, primaryId } from "@/drizzle/columns";
+import { shifts } from "@/drizzle/shifts";
 import type { NotificationKind, RecordType } from "@/shared/rules/vocabulary";
 
 export const notifications = pgTable(
@@ -29,5 +30,35 @@ export const notifications = pgTable(
     index("notifications_unread")
       .on(t.userId)
       .where(sql`read_at is null`),
+    uniqueIndex("notifications_one_urgent_alert")
+      .on(t.recordId, t.userId)
+      .where(sql`kind = 'urgent_shift'`),
   ],
+);
+
+/** Urgent alerts sent to a person on one calendar day at their home. Racing publishes queue on this row. */
+export const urgentAlertDays = pgTable(
+  "urgent_alert_days",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    day: date().notNull(),
+    sent: integer().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.userId, t.day] })],
+);
+
+export const shiftInvitations = pgTable(
+  "shift_invitations",
+  {
+    professionalId: uuid()
+      .notNull()
+      .references(() => users.id),
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    sentAt: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.professionalId, t.shiftId] })],
 );

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { LiveAlerts } from "@/components/notifications/live-alerts";
 import { ConnectionBanner } from "@/components/shell/connection-banner";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { useColors, useScheme } from "@/components/ui/theme";
@@ -18,6 +19,7 @@ export function AppFrame(): ReactElement {
           <ScreenStack />
         </ConnectionBanner>
         <ToastHost />
+        <LiveAlerts />
       </View>
     </NavigationTheme>
   );

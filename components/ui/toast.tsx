@@ -1,27 +1,51 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
+import type { Action } from "./button";
 import { Icon } from "./icon";
 import { Text } from "./text";
+import { Touchable } from "./touchable";
 
-type Toast = { text: string; tone: "success" | "error" };
+type Toast = { text: string; tone: "success" | "error" | "news"; action?: Action };
+
+const icons = { success: CircleCheck, error: CircleAlert, news: BellRing };
 
 const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and a pinned button. */
 const LIFT = 88;
 
+/** Only the action takes a touch. A browser lets a child opt back in, and a phone needs `box-none` for that. */
+const passesTouches = { pointerEvents: Platform.OS === "web" ? "none" : "box-none" } as const;
+
 const useToast = create<{ toast?: Toast }>(() => ({}));
 
-/** Says that something is done. A failure that needs correcting belongs in a Note beside its cause. */
-export function showToast(text: string, tone: Toast["tone"] = "success"): void {
-  useToast.setState({ toast: { text, tone } });
+function show(toast: Toast): void {
+  useToast.setState({ toast });
   if (Platform.OS === "web") return;
-  AccessibilityInfo.announceForAccessibility(text);
-  void notificationAsync(tone === "success" ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
+  AccessibilityInfo.announceForAccessibility(toast.text);
+  void notificationAsync(toast.tone === "error" ? NotificationFeedbackType.Error : NotificationFeedbackType.Success);
+}
+
+/** Says that something is done. A failure that needs correcting belongs in a Note beside its cause. */
+export function showToast(text: string, tone: "success" | "error" = "success"): void {
+  show({ text, tone });
+}
+
+/** Says that something has arrived. It waits for the outcome of the user's own act, if that is showing. */
+export function showNews(text: string, action: Action): void {
+  const showing = useToast.getState().toast;
+  if (showing && showing.tone !== "news") setTimeout(() => showNews(text, action), SHOWN_MS / 4);
+  else show({ text, tone: "news", action });
+}
+
+function dismiss(): void {
+  useToast.setState({ toast: undefined });
 }
 
 export function ToastHost(): ReactElement {
@@ -30,7 +54,7 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS);
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -39,14 +63,27 @@ export function ToastHost(): ReactElement {
     <View
       role="status"
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: bottom + LIFT, pointerEvents: "none" }}
+      style={[passesTouches, { bottom: bottom + LIFT }]}
     >
       {toast && (
-        <View className="max-w-full flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3">
-          <Icon icon={toast.tone === "success" ? CircleCheck : CircleAlert} tone="inverse" />
+        <View style={passesTouches} className="max-w-full flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3">
+          <Icon icon={icons[toast.tone]} tone="inverse" />
           <Text variant="label" tone="inverse" className="shrink">
             {toast.text}
           </Text>
+          {toast.action && (
+            <Touchable
+              onPress={() => {
+                dismiss();
+                toast.action?.onPress();
+              }}
+              className="-my-3 -mr-3 min-h-12 min-w-12 items-center justify-center px-3 web:pointer-events-auto"
+            >
+              <Text variant="strong" tone="inverse" className="underline">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { v7 } from "uuid";
 import { users } from "@/drizzle/accounts";
@@ -36,12 +36,21 @@ async function membersOf(tx: Transaction, { userIds = [], orgId, reviewers }: Au
   return (await union(named, managers, staff)).map((member) => member.id);
 }
 
+/** `notify` for any number of people known to exist: one statement, whose size does not grow with them. */
+export async function notifyEach(tx: Transaction, userIds: string[], message: Message): Promise<void> {
+  if (userIds.length === 0) return;
+  const { kind, notice, recordType, recordId, payload = {} } = message;
+  const batchId = v7();
+  const ids = userIds.map(() => v7());
+  await tx.db.execute(sql`
+    insert into ${notifications} (id, user_id, kind, notice, record_type, record_id, payload, batch_id, sent_at)
+    select id, user_id, ${kind}, ${notice}, ${recordType}, ${recordId}::uuid, ${JSON.stringify(payload)}::text::jsonb,
+      ${batchId}::uuid, ${tx.now.toISOString()}::timestamptz
+    from unnest(${sql.param(ids)}::uuid[], ${sql.param(userIds)}::uuid[]) as recipients (id, user_id)`);
+  await signal(tx, { type: "notified", batchId });
+}
+
 /** Puts a message in each member's inbox. It reaches their devices when the transaction commits. */
 export async function notify(tx: Transaction, audience: Audience, message: Message): Promise<void> {
-  const userIds = await membersOf(tx, audience);
-  if (userIds.length === 0) return;
-  const batchId = v7();
-  const row = { ...message, payload: message.payload ?? {}, batchId, sentAt: tx.now };
-  await tx.db.insert(notifications).values(userIds.map((userId) => ({ ...row, userId })));
-  await signal(tx, { type: "notified", batchId });
+  await notifyEach(tx, await membersOf(tx, audience), message);
 }

@@ -27,7 +27,6 @@ export default {
       askProfessional: "Hear of urgent shifts near you, and be reminded to check in and out.",
       askOthers: "Hear of what needs you while you are in another window.",
       allow: "Turn on",
-      notNow: "Not now",
       deniedTitle: "Notifications are blocked",
       deniedPhone: "Allow them in the device's settings. Messages still reach your inbox.",
       deniedBrowser: "Allow them in this site's settings, beside the address bar. Messages still reach your inbox.",

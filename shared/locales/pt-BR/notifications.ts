@@ -30,7 +30,6 @@ export default {
       askProfessional: "Saiba de plantões urgentes perto de você e receba lembretes de check-in e check-out.",
       askOthers: "Saiba o que precisa de você enquanto estiver em outra janela.",
       allow: "Ativar",
-      notNow: "Agora não",
       deniedTitle: "As notificações estão bloqueadas",
       deniedPhone: "Libere nos ajustes do aparelho. As mensagens continuam chegando em Avisos.",
       deniedBrowser:

@@ -1,0 +1,25 @@
+import type { Subject } from "@/shared/contracts/live";
+import type { RecordType, Role } from "@/shared/rules/vocabulary";
+
+/** The screen on which this role acts on a message's subject, if it has one. */
+export function subjectLink(role: Role, { kind, recordType, recordId: id }: Subject): string | undefined {
+  const allocation = `/allocations/${id}`;
+  const links: Record<Role, Partial<Record<RecordType, string>>> = {
+    professional: {
+      user: kind === "payout" ? "/pix-key" : "/profile",
+      credential: "/credentials",
+      shift: `/shifts/${id}`,
+      allocation: kind === "check_reminder" ? `/check-in/${id}` : allocation,
+      payout: "/payouts",
+    },
+    org_manager: {
+      user: "/org/profile",
+      organisation: "/org/profile",
+      shift: `/org/shifts/${id}`,
+      allocation,
+      payout: `/org/pay/${id}`,
+    },
+    reviewer: { credential: `/review/credentials/${id}`, allocation, case: `/review/case/${id}` },
+  };
+  return links[role][recordType];
+}
