@@ -43,7 +43,12 @@ export default function InboxScreen(): ReactElement {
       back
       title={t("notifications.inbox")}
       actions={
-        <IconButton icon={CheckCheck} label={t("notifications.markAllRead")} disabled={unread === 0} onPress={markAllRead} />
+        <IconButton
+          icon={CheckCheck}
+          label={t("notifications.markAllRead")}
+          disabled={unread === 0}
+          onPress={markAllRead}
+        />
       }
       header={<AlertsPrompt />}
       query={inbox}

@@ -66,7 +66,10 @@ export function ToastHost(): ReactElement {
       style={[passesTouches, { bottom: bottom + LIFT }]}
     >
       {toast && (
-        <View style={passesTouches} className="max-w-full flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3">
+        <View
+          style={passesTouches}
+          className="max-w-full flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3"
+        >
           <Icon icon={icons[toast.tone]} tone="inverse" />
           <Text variant="label" tone="inverse" className="shrink">
             {toast.text}

@@ -193,6 +193,20 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "shift_invitations" (
+	"professional_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shift_invitations_professional_id_shift_id_pk" PRIMARY KEY("professional_id","shift_id")
+);
+--> statement-breakpoint
+CREATE TABLE "urgent_alert_days" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"sent" integer NOT NULL,
+	CONSTRAINT "urgent_alert_days_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "org_invites" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -319,6 +333,9 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_reviewed_by_users_id_fk" F
 ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history" ADD CONSTRAINT "history_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_invitations" ADD CONSTRAINT "shift_invitations_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_invitations" ADD CONSTRAINT "shift_invitations_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "urgent_alert_days" ADD CONSTRAINT "urgent_alert_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +350,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organisations_id_fk" FOREIGN 
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "professionals_cpf_index" ON "professionals" USING btree ("cpf");--> statement-breakpoint
 CREATE INDEX "professionals_verified_homes" ON "professionals" USING btree ("home_lat","home_lng") WHERE verification = 'verified';--> statement-breakpoint
+CREATE INDEX "professionals_by_rating" ON "professionals" USING btree (((rating_sum * 200 + rating_count) / greatest(rating_count * 2, 1)),"user_id") WHERE verification = 'verified' and findable;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_replaced_at_index" ON "refresh_tokens" USING btree ("replaced_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
@@ -367,6 +385,7 @@ CREATE INDEX "history_notes" ON "history" USING btree ("actor_id") WHERE note is
 CREATE INDEX "notifications_user_id_sent_at_id_index" ON "notifications" USING btree ("user_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_batch_id_index" ON "notifications" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_one_urgent_alert" ON "notifications" USING btree ("record_id","user_id") WHERE kind = 'urgent_shift';--> statement-breakpoint
 CREATE INDEX "org_members_org_id_index" ON "org_members" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "organisations_cnpj" ON "organisations" USING btree ("cnpj") WHERE suspended_at is null;--> statement-breakpoint
 CREATE INDEX "sites_org_id_index" ON "sites" USING btree ("org_id");--> statement-breakpoint
