@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { hospitalPoint } from "../support/cast";
+import { shifts } from "@/drizzle/shifts";
+import { hospitalPoint, metresFromHospital, usualShift } from "../support/cast";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -75,6 +76,36 @@ describe("changing a site", () => {
     expect(await stranger.refusal("get", `/sites/${site.id}`)).toMatchObject({ status: 404 });
     expect(await stranger.refusal("patch", `/sites/${site.id}`, { name: "X" })).toMatchObject({ status: 404 });
     expect((await stranger.get("/sites")).items).toEqual([stranger.site]);
+  });
+});
+
+describe("a site with shifts", () => {
+  const nextDoor = metresFromHospital(300);
+
+  test("takes its open shifts along when it moves, but not to another zone", async () => {
+    const manager = await world.cast.manager();
+    await world.cast.publishedShift(manager);
+    const path = `/sites/${manager.site.id}`;
+    await manager.patch(path, { point: nextDoor });
+    expect(await manager.refusal("patch", path, { point: manaus })).toMatchObject({ status: 409, code: "site_zone_fixed" });
+    expect(await world.ctx.db.select().from(shifts)).toMatchObject([nextDoor]);
+  });
+
+  test("with only drafts it may change zone, and their dates follow", async () => {
+    const manager = await world.cast.manager();
+    await manager.post("/shifts", { ...usualShift, siteId: manager.site.id, startsAt: "2027-02-11T00:30:00-03:00" });
+    await manager.patch(`/sites/${manager.site.id}`, { point: manaus });
+    expect(await world.ctx.db.select().from(shifts)).toMatchObject([{ ...manaus, siteDate: "2027-02-10" }]);
+  });
+
+  test("neither moves nor shrinks under a confirmed professional, until the shift is off", async () => {
+    const { manager, shift } = await world.cast.confirmed();
+    const path = `/sites/${manager.site.id}`;
+    expect(await manager.refusal("patch", path, { point: nextDoor })).toMatchObject({ status: 409, code: "site_point_in_use" });
+    expect(await manager.refusal("patch", path, { geofenceM: 199 })).toMatchObject({ status: 409, code: "site_fence_in_use" });
+    expect(await manager.patch(path, { point: hospitalPoint, geofenceM: 400 })).toMatchObject({ geofenceM: 400 });
+    await manager.post(`/shifts/${shift.id}/cancel`);
+    expect(await manager.patch(path, { point: nextDoor, geofenceM: 50 })).toMatchObject({ point: nextDoor, geofenceM: 50 });
   });
 });
 

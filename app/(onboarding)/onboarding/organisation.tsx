@@ -17,7 +17,8 @@ export default function OrganisationOnboarding(): ReactElement {
   const { organisation } = useMe();
   const hasSite = organisation?.hasSite ?? false;
   const afterIdentity: Stage = hasSite ? "summary" : "site";
-  const [stage, setStage] = useState<Stage>(organisation ? afterIdentity : "identity");
+  const [chosenStage, setStage] = useState<Stage>();
+  const stage = chosenStage ?? afterIdentity;
   const finish = (): void => router.replace("/");
 
   if (stage === "identity" || !organisation) {
