@@ -25,10 +25,10 @@ const edgeMargin = 30;
 const touchSize = 44;
 const taggedWidth = 76;
 
-/** The frame that shows every pin and the whole ring. */
-export function frameFor({ center, pins, ring, reachM = leastReachM }: MapContent, size: Size): Frame {
+/** The frame that shows every pin and the whole ring, unless a reach is given. */
+export function frameFor({ center, pins, ring, reachM }: MapContent, size: Size): Frame {
   const ringReachM = ring ? distanceM(center, ring.center ?? center) + ring.radiusM : 0;
-  const farthestM = Math.max(reachM, ringReachM, ...pins.map((pin) => distanceM(center, pin.point)));
+  const farthestM = reachM ?? Math.max(leastReachM, ringReachM, ...pins.map((pin) => distanceM(center, pin.point)));
   const room = Math.max(1, Math.min(size.width, size.height) / 2 - edgeMargin);
   return { ...size, center, metresPerPoint: farthestM / room };
 }

@@ -21,7 +21,7 @@ export interface MapContent {
   center: Point;
   pins: readonly Pin[];
   ring?: Ring;
-  /** The least distance to show around the centre. Pins and the ring widen it. */
+  /** The distance to show around the centre. Without it, the map fits its pins and ring. */
   reachM?: number;
   /** Passed back from `onPinPress`, so that further taps step through pins that share a spot. */
   selectedId?: string;

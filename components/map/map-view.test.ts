@@ -33,7 +33,9 @@ const pins = [
 ];
 
 async function show(props = {}) {
-  const map = await act(() => create(createElement(MapView, { label: "Map", center, pins, ring: { radiusM: 3000 }, ...props })));
+  const map = await act(() =>
+    create(createElement(MapView, { label: "Map", center, pins, ring: { radiusM: 3000 }, ...props })),
+  );
   await act(async () => map.root.findByProps({ testID: "map-area" }).props.onLayout({ nativeEvent: { layout: size } }));
   await act(() => vi.dynamicImportSettled());
   return map.root;
@@ -76,7 +78,9 @@ test("when tiles fail, the drawing takes over and says so", async () => {
 
 test("in a browser, the camera, the ring and failures go through the inner map, which is freed", async () => {
   const listeners = {};
-  const inner = Object.fromEntries(["off", "jumpTo", "resize", "remove", "getSource", "addSource", "addLayer"].map((name) => [name, vi.fn()]));
+  const inner = Object.fromEntries(
+    ["off", "jumpTo", "resize", "remove", "getSource", "addSource", "addLayer"].map((name) => [name, vi.fn()]),
+  );
   inner.on = vi.fn((event, listener) => Object.assign(listeners, { [event]: listener }) && inner);
   const onFailure = vi.fn();
   const props = { token: "pk.test", size, center, pins, ring: { radiusM: 200 }, onFailure };

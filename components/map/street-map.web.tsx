@@ -1,4 +1,3 @@
-import "mapbox-gl/dist/mapbox-gl.css";
 import Mapbox from "@rnmapbox/maps";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { cameraFor, frameFor, ringShape } from "@/components/map/geometry";

@@ -13,6 +13,7 @@ import { useDraft } from "@/hooks/draft";
 import { useCreateSite } from "@/hooks/organisations";
 import { type Proposal, useProposePoint } from "@/hooks/places";
 import { createSite, geofenceLimitsM } from "@/shared/contracts/organisations";
+import { samePoint } from "@/shared/rules/coordinates";
 import type { Point } from "@/shared/rules/vocabulary";
 
 interface NewSiteStepsProps {
@@ -37,7 +38,7 @@ function proposalNote(
   proposal?: Proposal,
 ): "notProposed" | "proposedTown" | "proposedAddress" | undefined {
   if (!point) return "notProposed";
-  if (point.lat !== proposal?.point.lat || point.lng !== proposal.point.lng) return undefined;
+  if (!proposal || !samePoint(point, proposal.point)) return undefined;
   return proposal.precision === "town" ? "proposedTown" : "proposedAddress";
 }
 
@@ -94,11 +95,20 @@ export function NewSiteSteps({ title, firstStep, totalSteps, onBack, onSaved }: 
       back={() => setProgress({ ...progress, onPoint: false })}
       title={t("organisations.onboarding.pointTitle")}
       subtitle={t("organisations.site.pointText")}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={t("organisations.site.confirmPoint")}
+            disabled={!point}
+            busy={create.isPending}
+            onPress={save}
+          />
+        </>
+      }
     >
       {note && <Note tone="waiting" icon={MapPin} text={t(`organisations.site.${note}`)} />}
       <SitePointFields form={form} />
-      <FormError form={form} />
-      <Button label={t("organisations.site.confirmPoint")} disabled={!point} busy={create.isPending} onPress={save} />
     </Screen>
   );
 }

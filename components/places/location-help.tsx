@@ -9,11 +9,13 @@ import { type LocationProblem, useLocationSettings } from "@/hooks/location";
 
 interface LocationHelpProps {
   problem: LocationProblem;
+  /** Replaces the explanation, which speaks of checking in. */
+  text?: string;
   onRetry?: () => void;
 }
 
 /** Why there is no position, and the way to the device's settings. A browser cannot open them, so it gets the steps. */
-export function LocationHelp({ problem, onRetry }: LocationHelpProps): ReactElement {
+export function LocationHelp({ problem, text, onRetry }: LocationHelpProps): ReactElement {
   const { t } = useTranslation();
   const openSettings = useLocationSettings();
   const [stepsShown, setStepsShown] = useState(false);
@@ -27,7 +29,7 @@ export function LocationHelp({ problem, onRetry }: LocationHelpProps): ReactElem
         tone="waiting"
         icon={MapPinOff}
         title={t(`places.help.${problem}.title`)}
-        text={t(`places.help.${problem}.text`)}
+        text={text ?? t(`places.help.${problem}.text`)}
         action={problem === "timeout" ? undefined : settingsAction}
       />
       {stepsShown && problem !== "timeout" && (

@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MapView } from "@/components/map/map-view";
 import { IconButton } from "@/components/ui/icon-button";
-import { distanceM } from "@/shared/rules/distance";
+import { roundPoint, samePoint } from "@/shared/rules/coordinates";
 import type { Point } from "@/shared/rules/vocabulary";
 
-const reachLimitsM = { least: 150, most: 40_000 };
+const usualReachM = { site: 400, home: 3000 };
+const zoomLimits = { nearest: 2, farthest: -4 };
 
 interface PointMapProps {
   point: Point;
@@ -16,13 +17,23 @@ interface PointMapProps {
   onPick: (point: Point) => void;
 }
 
-/** A tap moves the pin while the ground stays still. The view follows only a zoom, or a pin that has left it. */
+/** A tap moves the pin while the ground stays still. A zoom, or a point chosen any other way, centres on the pin. */
 export function PointMap({ point, fenceM, onPick }: PointMapProps): ReactElement {
   const { t } = useTranslation();
-  const [view, setView] = useState({ center: point, reachM: fenceM ? 400 : 3000 });
-  const center = distanceM(view.center, point) > view.reachM * 2 ? point : view.center;
-  const zoom = (factor: number): void =>
-    setView({ center: point, reachM: Math.min(reachLimitsM.most, Math.max(reachLimitsM.least, view.reachM * factor)) });
+  const [zoom, setZoom] = useState(0);
+  const [lastTap, setLastTap] = useState<{ point: Point; center: Point }>();
+  const center = lastTap && samePoint(lastTap.point, point) ? lastTap.center : point;
+  const reachM = (fenceM ? Math.max(usualReachM.site, fenceM) : usualReachM.home) / 2 ** zoom;
+
+  function tap(tapped: Point): void {
+    setLastTap({ point: roundPoint(tapped), center });
+    onPick(tapped);
+  }
+
+  function zoomBy(steps: number): void {
+    setLastTap(undefined);
+    setZoom(zoom + steps);
+  }
 
   return (
     <View>
@@ -30,14 +41,24 @@ export function PointMap({ point, fenceM, onPick }: PointMapProps): ReactElement
         label={t("places.picker.map")}
         size="compact"
         center={center}
-        reachM={view.reachM}
+        reachM={reachM}
         pins={[{ id: "chosen", point, label: t("places.picker.chosen") }]}
         ring={fenceM ? { center: point, radiusM: fenceM } : undefined}
-        onPick={onPick}
+        onPick={tap}
       />
       <View className="absolute left-2 top-2 gap-1">
-        <IconButton icon={Plus} label={t("places.picker.zoomIn")} onPress={() => zoom(1 / 2)} />
-        <IconButton icon={Minus} label={t("places.picker.zoomOut")} onPress={() => zoom(2)} />
+        <IconButton
+          icon={Plus}
+          label={t("places.picker.zoomIn")}
+          disabled={zoom >= zoomLimits.nearest}
+          onPress={() => zoomBy(1)}
+        />
+        <IconButton
+          icon={Minus}
+          label={t("places.picker.zoomOut")}
+          disabled={zoom <= zoomLimits.farthest}
+          onPress={() => zoomBy(-1)}
+        />
       </View>
     </View>
   );

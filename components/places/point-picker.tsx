@@ -82,7 +82,7 @@ export function PointPicker({ label, hint, error, value, onChange, fenceM }: Poi
             onPress={() => setSheet("coordinates")}
           />
         </View>
-        {problem && <LocationHelp problem={problem} />}
+        {problem && <LocationHelp problem={problem} text={t("places.picker.noPosition")} />}
         {doubtM ? (
           <Note tone="waiting" icon={LocateFixed} text={t("places.picker.imprecise", { accuracyM: doubtM })} />
         ) : null}

@@ -66,6 +66,10 @@ function fromPair(typed: string): Point | undefined {
     : { lat: first.degrees, lng: second.degrees };
 }
 
+export function samePoint(a: Point, b: Point): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
+}
+
 /** Six decimals are about 10 cm. */
 export function roundPoint({ lat, lng }: Point, decimals = 6): Point {
   return { lat: Number(lat.toFixed(decimals)), lng: Number(lng.toFixed(decimals)) };

@@ -87,7 +87,10 @@ describe("a site with shifts", () => {
     await world.cast.publishedShift(manager);
     const path = `/sites/${manager.site.id}`;
     await manager.patch(path, { point: nextDoor });
-    expect(await manager.refusal("patch", path, { point: manaus })).toMatchObject({ status: 409, code: "site_zone_fixed" });
+    expect(await manager.refusal("patch", path, { point: manaus })).toMatchObject({
+      status: 409,
+      code: "site_zone_fixed",
+    });
     expect(await world.ctx.db.select().from(shifts)).toMatchObject([nextDoor]);
   });
 
@@ -101,11 +104,20 @@ describe("a site with shifts", () => {
   test("neither moves nor shrinks under a confirmed professional, until the shift is off", async () => {
     const { manager, shift } = await world.cast.confirmed();
     const path = `/sites/${manager.site.id}`;
-    expect(await manager.refusal("patch", path, { point: nextDoor })).toMatchObject({ status: 409, code: "site_point_in_use" });
-    expect(await manager.refusal("patch", path, { geofenceM: 199 })).toMatchObject({ status: 409, code: "site_fence_in_use" });
+    expect(await manager.refusal("patch", path, { point: nextDoor })).toMatchObject({
+      status: 409,
+      code: "site_point_in_use",
+    });
+    expect(await manager.refusal("patch", path, { geofenceM: 199 })).toMatchObject({
+      status: 409,
+      code: "site_fence_in_use",
+    });
     expect(await manager.patch(path, { point: hospitalPoint, geofenceM: 400 })).toMatchObject({ geofenceM: 400 });
     await manager.post(`/shifts/${shift.id}/cancel`);
-    expect(await manager.patch(path, { point: nextDoor, geofenceM: 50 })).toMatchObject({ point: nextDoor, geofenceM: 50 });
+    expect(await manager.patch(path, { point: nextDoor, geofenceM: 50 })).toMatchObject({
+      point: nextDoor,
+      geofenceM: 50,
+    });
   });
 });
 

@@ -14,6 +14,7 @@ import { announce } from "@/server/services/signals";
 import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/organisations";
 import type { Read } from "@/shared/contracts/route";
+import { samePoint } from "@/shared/rules/coordinates";
 import type { Point, Uf } from "@/shared/rules/vocabulary";
 
 type SiteRow = typeof sites.$inferSelect;
@@ -110,7 +111,7 @@ export function updateSite(
     const former = { lat: site.lat, lng: site.lng };
     const placement = await placementAt(tx, point ?? former, uf, site.pointConfirmed ? site.uf : undefined);
     const geofenceM = details.geofenceM ?? site.geofenceM;
-    const moves = placement.lat !== site.lat || placement.lng !== site.lng;
+    const moves = !samePoint(placement, former);
 
     if ((moves || geofenceM < site.geofenceM) && (await expectsPeople(tx, id))) {
       throw moves

@@ -35,7 +35,7 @@ export default {
       real: "My real position",
     },
     map: {
-      unavailable: "Street map unavailable. Pins show direction and distance.",
+      unavailable: "Street map unavailable. Pins drawn to scale.",
       north: "N",
       several: "{{label}}, and {{more}} more here",
     },
@@ -50,6 +50,7 @@ export default {
       map: "Map of the chosen point",
       tapToMove: "Tap the map to move the pin.",
       imprecise: "Your device is sure only to within {{accuracyM, distance}}. Check the pin.",
+      noPosition: "You can also choose a town or paste coordinates.",
       townName: "Town",
       townExample: "São Paulo, Manaus, Recife…",
       district: "{{municipality}}, {{uf}}",

@@ -38,7 +38,7 @@ export default {
       real: "Na posição real",
     },
     map: {
-      unavailable: "Mapa de ruas indisponível. Os pinos mostram direção e distância.",
+      unavailable: "Mapa de ruas indisponível. Pinos em escala.",
       north: "N",
       several: "{{label}}, e mais {{more}} aqui",
     },
@@ -53,6 +53,7 @@ export default {
       map: "Mapa do ponto escolhido",
       tapToMove: "Toque no mapa para mover o pino.",
       imprecise: "Seu aparelho tem margem de erro de {{accuracyM, distance}}. Confira o pino.",
+      noPosition: "Você também pode escolher uma cidade ou colar coordenadas.",
       townName: "Cidade",
       townExample: "São Paulo, Manaus, Recife…",
       district: "{{municipality}}, {{uf}}",

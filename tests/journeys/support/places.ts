@@ -2,7 +2,10 @@
 export async function pickTown(page, name) {
   await page.getByRole("button", { name: "Choose a town" }).click();
   await page.getByRole("textbox", { name: "Town" }).fill(name);
-  await page.getByRole("button", { name: new RegExp(`^${name}, [A-Z]{2}$`) }).first().click();
+  await page
+    .getByRole("button", { name: new RegExp(`^${name}, [A-Z]{2}$`) })
+    .first()
+    .click();
 }
 
 /** Gives a point picker pasted coordinates, in English. */
