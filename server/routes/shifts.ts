@@ -1,7 +1,9 @@
 import { serve } from "@/server/http/serve";
 import { readShiftDetail } from "@/server/services/applications/shift-detail";
 import { cancelShift } from "@/server/services/shifts/cancel";
-import { createShift, publishShift } from "@/server/services/shifts/post";
+import { listOwnShifts, readDashboard } from "@/server/services/shifts/dashboard";
+import { deleteDraft, updateShift } from "@/server/services/shifts/edit";
+import { createSeries, createShift, publishShift } from "@/server/services/shifts/post";
 import * as contracts from "@/shared/contracts/shifts";
 
 export const shiftRoutes = [
@@ -9,4 +11,9 @@ export const shiftRoutes = [
   serve(contracts.readShift, ({ ctx, actor, params, query }) => readShiftDetail(ctx, actor, params.id, query)),
   serve(contracts.publishShift, ({ ctx, actor, params }) => publishShift(ctx, actor, params.id)),
   serve(contracts.cancelShift, ({ ctx, actor, params }) => cancelShift(ctx, actor, params.id)),
+  serve(contracts.createSeries, ({ ctx, actor, body }) => createSeries(ctx, actor, body)),
+  serve(contracts.updateShift, ({ ctx, actor, params, body }) => updateShift(ctx, actor, params.id, body)),
+  serve(contracts.deleteDraft, ({ ctx, actor, params }) => deleteDraft(ctx, actor, params.id)),
+  serve(contracts.listOwnShifts, ({ ctx, actor, query }) => listOwnShifts(ctx, actor, query)),
+  serve(contracts.readDashboard, ({ ctx, actor }) => readDashboard(ctx, actor)),
 ];

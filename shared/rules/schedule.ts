@@ -61,6 +61,11 @@ export function siteDate(at: Date | string, timeZone: string): string {
   return siteClock(at, timeZone).slice(0, 10);
 }
 
+/** `HH:mm` at the site. */
+export function siteTime(at: Date | string, timeZone: string): string {
+  return siteClock(at, timeZone).slice(11);
+}
+
 /** `YYYY-MM` at the site. */
 export function siteMonth(at: Date | string, timeZone: string): string {
   return siteClock(at, timeZone).slice(0, 7);

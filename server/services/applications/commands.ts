@@ -9,7 +9,7 @@ import type { Actor } from "@/server/services/actor";
 import { lockAllocation, noteOnAllocation, tellAbout } from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { applicationsVisibleTo, readApplication } from "@/server/services/applications/queries";
-import { aboutApplicant, approvedCredentials, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
+import { approvedCredentials, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { conflict, found, notFound } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, tellAboutShift } from "@/server/services/shifts/changes";
@@ -48,10 +48,7 @@ async function decide(
 ): Promise<ShiftRow> {
   const shift = await lockShift(tx, seen.shiftId);
   const current = await findApplication(tx, actor, seen.id);
-  if (current.status !== "applied") {
-    const details = actor.role === "org_manager" ? { context: "applicant" } : undefined;
-    throw conflict(`application_${current.status}`, details);
-  }
+  if (current.status !== "applied") throw conflict(`application_${current.status}`);
   await tx.db.update(applications).set({ status }).where(eq(applications.id, seen.id));
   return shift;
 }
@@ -94,7 +91,7 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
     await holdProfessional(tx, professionalId);
     const shift = await decide(tx, actor, application, "confirmed");
     const refusal = slotRefusal(shift, await approvedCredentials(tx, [professionalId]), tx.now);
-    if (refusal) throw refuseSlot(aboutApplicant(refusal));
+    if (refusal) throw refuseSlot(refusal);
 
     const { orgId, startsAt, endsAt, siteDate } = shift;
     const values = { shiftId, applicationId, professionalId, orgId, startsAt, endsAt, siteDate, confirmedAt: tx.now };
@@ -108,7 +105,7 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
     return readAllocation(tx, actor, id);
   };
   return transact(ctx, confirm, {
-    allocations_no_overlap: () => refuseSlot(aboutApplicant({ code: "overlap" })),
+    allocations_no_overlap: () => conflict("overlap"),
     shifts_not_oversold: () => conflict("shift_full"),
   });
 }

@@ -4,13 +4,7 @@ import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
-import {
-  aboutApplicant,
-  approvedCredentials,
-  isBusy,
-  otherStateUf,
-  slotRefusal,
-} from "@/server/services/applications/standing";
+import { approvedCredentials, isBusy, otherStateUf, slotRefusal } from "@/server/services/applications/standing";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { reputationOf } from "@/server/services/ratings/reputation";
@@ -78,7 +72,7 @@ export async function selectApplications(
       shift,
       name: row.name || null,
       available: waiting ? !refusal : record.status === "confirmed",
-      refusal: refusal && manages ? aboutApplicant(refusal) : (refusal ?? null),
+      refusal: refusal ?? null,
       otherStateUf: otherStateUf(shift, held),
     };
   });

@@ -37,11 +37,6 @@ export function slotRefusal(shift: Vacancy, held: Credential[], now: Date, busy 
   );
 }
 
-/** The same code, worded for the manager and not for the professional. */
-export function aboutApplicant({ code }: Refusal): Refusal {
-  return { code, details: { context: "applicant" } };
-}
-
 export function refuseSlot({ code, details }: Refusal): Refused {
   return code === "not_verified" || code === "credential_mismatch" ? forbidden(code, details) : conflict(code, details);
 }

@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, asc, eq, inArray } from "drizzle-orm";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
@@ -7,10 +7,11 @@ import { transact, type Context, type Transaction } from "@/server/services/cont
 import { recordHistory } from "@/server/services/history/record";
 import { badValue, conflict, found } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, lockOwnShift } from "@/server/services/shifts/changes";
-import { readShift } from "@/server/services/shifts/queries";
+import { readShift, selectShifts } from "@/server/services/shifts/queries";
 import { wakeSweeps } from "@/server/services/signals";
-import type { ShiftTerms, ShiftView } from "@/shared/contracts/shifts";
-import { isUrgent, siteDate } from "@/shared/rules/schedule";
+import type { Page } from "@/shared/contracts/fields";
+import type { ShiftSeries, ShiftTerms, ShiftView } from "@/shared/contracts/shifts";
+import { isUrgent, scheduleAt, siteDate, siteTime } from "@/shared/rules/schedule";
 import { closedRefusal } from "@/shared/rules/vacancy";
 
 type SiteRow = typeof sites.$inferSelect;
@@ -36,12 +37,17 @@ async function insertDraft(tx: Transaction, site: SiteRow, terms: ShiftTerms): P
   return onlyRow(await tx.db.insert(shifts).values(values).returning());
 }
 
-async function openDraft(tx: Transaction, actor: Actor, site: SiteRow, draft: ShiftRow): Promise<void> {
+/** The alerts' sweep sends them once this commits, and skips whoever the shift has alerted before. */
+export async function callForAlerts(tx: Transaction, shiftId: string): Promise<void> {
+  await tx.db.update(shifts).set({ alertsDueAt: tx.now }).where(eq(shifts.id, shiftId));
+  await wakeSweeps(tx);
+}
+
+export async function openDraft(tx: Transaction, actor: Actor, site: SiteRow, draft: ShiftRow): Promise<void> {
   checkPublishable(site, draft, tx.now);
-  const alertsDueAt = isUrgent(draft, tx.now) ? tx.now : null;
-  await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now, alertsDueAt }).where(eq(shifts.id, draft.id));
+  await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now }).where(eq(shifts.id, draft.id));
   await recordHistory(tx, "shift", draft.id, { actorId: actor.userId, action: "published" });
-  if (alertsDueAt) await wakeSweeps(tx);
+  if (isUrgent(draft, tx.now)) await callForAlerts(tx, draft.id);
 }
 
 export function createShift(ctx: Context, actor: Actor, terms: ShiftTerms): Promise<ShiftView> {
@@ -65,5 +71,32 @@ export function publishShift(ctx: Context, actor: Actor, shiftId: string): Promi
       if (closed) throw conflict(closed.code);
     }
     return readShift(tx, actor, shiftId);
+  });
+}
+
+/** Each further date gets the first shift's time on the site's clock, and its length. */
+export function createSeries(ctx: Context, actor: Actor, series: ShiftSeries): Promise<Page<ShiftView>> {
+  const { alsoOn, publish, ...terms } = series;
+  const lengthMs = terms.endsAt.getTime() - terms.startsAt.getTime();
+  return transact(ctx, async (tx) => {
+    if (publish) await holdActiveOrganisation(tx, actor);
+    const site = await holdSite(tx, actor, terms.siteId);
+    const first = await insertDraft(tx, site, terms);
+    const drafts = [first];
+    const time = siteTime(terms.startsAt, site.timeZone);
+    for (const date of new Set(alsoOn.filter((other) => other !== first.siteDate))) {
+      const { startsAt } = scheduleAt(date, time, time, site.timeZone);
+      const endsAt = new Date(startsAt.getTime() + lengthMs);
+      if (publish && tx.now >= endsAt) throw badValue({ code: "series_date_past", details: { date } }, "alsoOn", 409);
+      drafts.push(await insertDraft(tx, site, { ...terms, startsAt, endsAt }));
+    }
+    if (publish) for (const draft of drafts) await openDraft(tx, actor, site, draft);
+    await announceShift(tx, first, []);
+    const made = inArray(
+      shifts.id,
+      drafts.map((draft) => draft.id),
+    );
+    const items = await selectShifts(tx, actor, made, { order: [asc(shifts.startsAt)], limit: drafts.length });
+    return { items, nextCursor: null };
   });
 }

@@ -8,6 +8,9 @@ import { found } from "@/server/services/refused";
 import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
 import type { ShiftView } from "@/shared/contracts/shifts";
 
+const hasStarted = sql<boolean>`exists (select from allocations holder where holder.shift_id = ${shifts.id}
+  and holder.cancelled_at is null and holder.status not in ('confirmed', 'no_show'))`;
+
 export const waitingOnShift = and(eq(applications.shiftId, shifts.id), eq(applications.status, "applied"));
 
 /** Managers see their organisation's shifts, and professionals any that was ever published. */
@@ -27,6 +30,7 @@ export async function selectShifts(
         version: shifts.version,
         publishedAt: shifts.publishedAt,
       },
+      started: hasStarted,
       waiting: sql<number>`(select count(*)::int from ${applications} where ${waitingOnShift})`,
     })
     .from(shifts)
@@ -38,7 +42,7 @@ export async function selectShifts(
   return rows.map((row) => ({
     ...toShiftSummary(row),
     ...row.details,
-    applicantsWaiting: manages ? row.waiting : undefined,
+    ...(manages && { applicantsWaiting: row.waiting, started: row.started }),
   }));
 }
 

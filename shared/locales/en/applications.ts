@@ -1,14 +1,9 @@
 export default {
   texts: {},
   refusals: {
-    overlap: "You are already confirmed for another shift at these hours.",
-    overlap_applicant: "This professional is confirmed for another shift at these hours.",
-    not_verified_applicant: "This professional has no approved credential at present.",
-    credential_mismatch_applicant: "This professional's credential does not cover this specialty on the shift's date.",
-    application_confirmed: "You are confirmed for this shift. To cancel, contact the organisation.",
-    application_confirmed_applicant: "This professional is already confirmed. Release them to free the slot.",
-    application_declined: "The organisation declined your application to this shift.",
-    application_declined_applicant: "This application was already declined.",
+    overlap: "These hours overlap another shift that the professional is confirmed for.",
+    application_confirmed: "This application is already confirmed. Only the organisation can release the slot.",
+    application_declined: "The organisation declined this application.",
     application_withdrawn: "This application was withdrawn.",
     not_releasable: "Only a professional who is confirmed or absent can be released.",
   },

@@ -4,14 +4,9 @@ import type { Translation } from "@/shared/locales/translation";
 export default {
   texts: {},
   refusals: {
-    overlap: "Você já tem outro plantão confirmado neste horário.",
-    overlap_applicant: "Esta pessoa já tem outro plantão confirmado neste horário.",
-    not_verified_applicant: "Esta pessoa está sem registro aprovado no momento.",
-    credential_mismatch_applicant: "O registro desta pessoa não cobre esta especialidade na data do plantão.",
-    application_confirmed: "Sua vaga neste plantão está confirmada. Para cancelar, fale com a instituição.",
-    application_confirmed_applicant: "Esta pessoa já está confirmada. Libere-a para reabrir a vaga.",
-    application_declined: "A instituição recusou sua candidatura a este plantão.",
-    application_declined_applicant: "Esta candidatura já foi recusada.",
+    overlap: "Este horário coincide com outro plantão já confirmado para o profissional.",
+    application_confirmed: "Esta candidatura já foi confirmada. Só a instituição pode liberar a vaga.",
+    application_declined: "A instituição recusou esta candidatura.",
     application_withdrawn: "Esta candidatura foi retirada.",
     not_releasable: "Só é possível liberar quem está confirmado ou faltou.",
   },
