@@ -1,7 +1,8 @@
 // The demo server and Metro side by side. Saving a file restarts the server or reloads the app.
 import "./install.mjs";
 import { spawn } from "node:child_process";
-import { join } from "node:path";
+import { once } from "node:events";
+import { serverBundle } from "./build-server.mjs";
 import { expoEnvironment, root } from "./run.mjs";
 
 const serverPort = process.env.PORT || "3000";
@@ -9,39 +10,39 @@ const appPort = process.env.APP_PORT || "8081";
 // Both on one host name, since the refresh cookie is sent only within its own site.
 const appOrigin = `http://localhost:${appPort}`;
 
-function start(script, args, env, stdin) {
-  return spawn(process.execPath, [join(root, "node_modules", script), ...args], {
+let server;
+
+/** Waits for the exit, since only one process may hold the data folder. */
+async function stopServer() {
+  if (server?.kill()) await once(server, "exit");
+}
+
+async function restartServer({ errors }) {
+  if (errors.length > 0) return;
+  await stopServer();
+  server = spawn(process.execPath, ["--enable-source-maps", "dist/server/cli.mjs", "demo"], {
     cwd: root,
-    env,
-    stdio: [stdin, "inherit", "inherit"],
+    env: { ...process.env, PORT: serverPort, CORS_ORIGINS: appOrigin },
+    stdio: ["ignore", "inherit", "inherit"],
   });
 }
 
-const children = [
-  start(
-    "tsx/dist/cli.mjs",
-    ["watch", "--clear-screen=false", "server/cli.ts", "demo"],
-    { ...process.env, PORT: serverPort, CORS_ORIGINS: appOrigin },
-    "ignore",
-  ),
-  start(
-    "expo/bin/cli",
-    ["start", "--port", appPort],
-    { EXPO_PUBLIC_API_URL: `http://localhost:${serverPort}`, ...expoEnvironment },
-    "inherit",
-  ),
-];
+const { context } = await import("esbuild");
+const bundler = await context({
+  ...serverBundle,
+  plugins: [{ name: "restart", setup: (build) => build.onEnd(restartServer) }],
+});
+await bundler.watch();
 
-function stop() {
-  for (const child of children) child.kill();
-}
-
-for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, stop);
-for (const child of children) {
-  child.once("exit", (code) => {
-    process.exitCode ||= code ?? 0;
-    stop();
-  });
-}
-
+const metro = spawn(process.execPath, ["node_modules/expo/bin/cli", "start", "--port", appPort], {
+  cwd: root,
+  env: { EXPO_PUBLIC_API_URL: `http://localhost:${serverPort}`, ...expoEnvironment },
+  stdio: "inherit",
+});
+for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => metro.kill());
 console.log(`Open ${appOrigin} for the app with reload on save.`);
+
+const [exitCode] = await once(metro, "exit");
+await bundler.dispose();
+await stopServer();
+process.exitCode = exitCode ?? 0;

@@ -10,7 +10,7 @@ export function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation();
   const language = i18n.language === "en" ? "pt-BR" : "en";
   return (
-    <View className="-mb-6 self-end">
+    <View className="-mb-4 self-end">
       <Button
         variant="link"
         small

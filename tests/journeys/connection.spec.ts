@@ -65,3 +65,26 @@ test("with no network the app reopens signed in, even on a route never visited",
   await page.context().setOffline(false);
   await expect(page.getByText("You are offline.")).toBeHidden();
 });
+
+test("a form survives a restart, and a write tapped again after a lost reply acts once", async ({ cast, openAs }) => {
+  const page = await openAs(await cast.newcomer("org_manager"));
+  await page.getByLabel("Legal name").fill("Hospital Aurora Ltda");
+  await page.getByLabel("CNPJ").fill("11.222.333/0001-81");
+  await page.reload();
+  await expect(page.getByLabel("Legal name")).toHaveValue("Hospital Aurora Ltda");
+
+  // Chromium itself resends on a closed connection, so the fault holds until it is cleared.
+  await cast.controls.post("/faults", { path: "/organisations", drop: true });
+  // The app must not learn of the first write by reading it back.
+  await cast.controls.post("/faults", { path: "/me", drop: true });
+  await page.getByRole("button", { name: "Continue" }).click();
+  await expect(page.getByText("We could not reach the server.")).toBeVisible();
+
+  await page.route("**/api/v1/organisations", async (route) => {
+    await cast.controls.delete("/faults");
+    await route.continue();
+  });
+  // Acting twice would be refused, as the CNPJ is now taken.
+  await page.getByRole("button", { name: "Continue" }).click();
+  await expect(page.getByRole("heading", { name: "Your first site" })).toBeVisible();
+});
