@@ -48,6 +48,8 @@ export const allocations = pgTable(
     awardedMinutes: integer(),
     awardedCents: integer().notNull().default(0),
     autoApproveAt: instant(),
+    /** The `autoApproveAt` that managers were last warned of, so that a deadline that moves is announced again. */
+    warnedOfDeadline: instant(),
     approvedAt: instant(),
     cancelledAt: instant(),
     cancelledBy: uuid().references(() => users.id),

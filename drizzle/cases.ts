@@ -30,6 +30,7 @@ export const cases = pgTable(
     index("cases_queue")
       .on(t.openedAt, t.id)
       .where(sql`closed_at is null`),
+    index().on(t.openedAt, t.id),
     index().on(t.allocationId),
   ],
 );

@@ -69,6 +69,7 @@ CREATE TABLE "allocations" (
 	"awarded_minutes" integer,
 	"awarded_cents" integer DEFAULT 0 NOT NULL,
 	"auto_approve_at" timestamp (3) with time zone,
+	"warned_of_deadline" timestamp (3) with time zone,
 	"approved_at" timestamp (3) with time zone,
 	"cancelled_at" timestamp (3) with time zone,
 	"cancelled_by" uuid,
@@ -372,6 +373,7 @@ CREATE UNIQUE INDEX "time_requests_one_pending" ON "time_requests" USING btree (
 CREATE INDEX "time_requests_unanswered" ON "time_requests" USING btree ("asked_at") WHERE status = 'pending' and escalated_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_one_open" ON "cases" USING btree ("kind",coalesce(payout_id, allocation_id)) WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "cases_queue" ON "cases" USING btree ("opened_at","id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "cases_opened_at_id_index" ON "cases" USING btree ("opened_at","id");--> statement-breakpoint
 CREATE INDEX "cases_allocation_id_index" ON "cases" USING btree ("allocation_id");--> statement-breakpoint
 CREATE INDEX "credential_documents_credential_id_index" ON "credential_documents" USING btree ("credential_id");--> statement-breakpoint
 CREATE INDEX "credential_documents_sha256_index" ON "credential_documents" USING btree ("sha256");--> statement-breakpoint

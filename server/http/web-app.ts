@@ -20,7 +20,7 @@ export function webApp(): Router {
   return Router()
     .use(files)
     .get(/^[^.]*$/, (request, response, next) => {
-      request.url = "/";
+      request.url = "/index.html";
       files(request, response, next);
     });
 }

@@ -6,6 +6,7 @@ import {
   markNoShows,
 } from "@/server/services/attendance/timed-rules";
 import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
+import { approveOverdueHours, warnOfAutomaticApproval } from "@/server/services/approvals/automatic";
 
 // prettier-ignore
 export const sweeps: Sweep[] = [
@@ -14,4 +15,6 @@ export const sweeps: Sweep[] = [
   markNoShows,
   closeForgottenCheckOuts,
   completeEndedShifts,
+  warnOfAutomaticApproval,
+  approveOverdueHours,
 ];

@@ -8,6 +8,8 @@ import { applicationRoutes } from "@/server/routes/applications";
 import { shiftRoutes } from "@/server/routes/shifts";
 import { credentialRoutes } from "@/server/routes/credentials";
 import { profileRoutes } from "@/server/routes/professional-profile";
+import { approvalRoutes } from "@/server/routes/approvals";
+import { caseRoutes } from "@/server/routes/cases";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
@@ -16,6 +18,8 @@ export const productRoutes: ServedRoute[] = [
   ...profileRoutes,
   ...credentialRoutes,
   ...allocationRoutes,
+  ...approvalRoutes,
+  ...caseRoutes,
   ...attendanceRoutes,
   ...organisationRoutes,
   ...placeRoutes,

@@ -63,3 +63,8 @@ export async function closeCases(tx: Transaction, locked: Locked, closing: Closi
   if (closed.length > 0) await announce(tx, { reviewers: true }, ["cases"]);
   return closed.length;
 }
+
+export async function openCaseKinds(tx: Transaction, { allocation }: Locked): Promise<CaseKind[]> {
+  const open = and(eq(cases.allocationId, allocation.id), isNull(cases.closedAt));
+  return (await tx.db.select({ kind: cases.kind }).from(cases).where(open)).map((row) => row.kind);
+}

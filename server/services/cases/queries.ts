@@ -1,0 +1,50 @@
+import { and, asc, eq, inArray, isNotNull, isNull, notInArray } from "drizzle-orm";
+import { allocations } from "@/drizzle/allocations";
+import { cases } from "@/drizzle/cases";
+import type { Actor } from "@/server/services/actor";
+import { readAllocation, selectAllocations, type AllocationView } from "@/server/services/allocations/queries";
+import type { Context } from "@/server/services/context";
+import { cutPage, keyset } from "@/server/services/paging";
+import { found } from "@/server/services/refused";
+import type { listCases as listContract } from "@/shared/contracts/cases";
+import type { Page } from "@/shared/contracts/fields";
+import type { Read } from "@/shared/contracts/route";
+import { hoursCaseKinds } from "@/shared/rules/vocabulary";
+
+type CaseRow = typeof cases.$inferSelect;
+type CaseView = CaseRow & { allocation: AllocationView };
+
+export async function listCases(
+  ctx: Context,
+  actor: Actor,
+  query: Read<typeof listContract, "query">,
+): Promise<Page<CaseView>> {
+  const open = query.status === "open";
+  const page = keyset(query, open ? "asc" : "desc", cases.openedAt, cases.id);
+  const ofKind = query.about && (query.about === "hours" ? inArray : notInArray)(cases.kind, [...hoursCaseKinds]);
+  const rows = await ctx.db
+    .select()
+    .from(cases)
+    .where(and((open ? isNull : isNotNull)(cases.closedAt), ofKind, page.after))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  const ids = rows.map((row) => row.allocationId);
+  const records = await selectAllocations(ctx, actor, inArray(allocations.id, ids), { limit: page.limit });
+  const views = rows.map((row) => ({ ...row, allocation: found(records.find(({ id }) => id === row.allocationId)) }));
+  return cutPage(views, query.limit, (view) => view.openedAt);
+}
+
+export async function readCase(ctx: Context, actor: Actor, caseId: string): Promise<CaseView> {
+  const row = found((await ctx.db.select().from(cases).where(eq(cases.id, caseId)))[0]);
+  return { ...row, allocation: await readAllocation(ctx, actor, row.allocationId) };
+}
+
+export async function listAllocationCases(ctx: Context, actor: Actor, allocationId: string): Promise<Page<CaseRow>> {
+  await readAllocation(ctx, actor, allocationId);
+  const items = await ctx.db
+    .select()
+    .from(cases)
+    .where(eq(cases.allocationId, allocationId))
+    .orderBy(asc(cases.openedAt), asc(cases.id));
+  return { items, nextCursor: null };
+}
