@@ -1,6 +1,8 @@
 import type { ServedRoute } from "@/server/http/serve";
 import { attendanceRoutes } from "@/server/routes/attendance";
+import { feedRoutes } from "@/server/routes/feed";
 import { notificationRoutes } from "@/server/routes/notifications";
+import { ratingRoutes } from "@/server/routes/ratings";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
@@ -25,5 +27,7 @@ export const productRoutes: ServedRoute[] = [
   ...placeRoutes,
   ...notificationRoutes,
   ...shiftRoutes,
+  ...feedRoutes,
+  ...ratingRoutes,
   ...applicationRoutes,
 ];

@@ -1,5 +1,23 @@
 export default {
-  texts: {},
-  refusals: {},
+  texts: {
+    rate: "Rate",
+    rateSpoken: "Rate {{name}}, {{day}}",
+    question: { organisation: "How was working there?", professional: "How was their work?" },
+    comment: "Comment (optional)",
+    commentHint: "Others can read it, without your name. Leave out anything about patients.",
+    chooseStars: "Choose from 1 to 5 stars.",
+    send: "Send rating",
+    sent: "Rating sent. Thank you!",
+    offline: "Connect to send your rating.",
+    seeRatings: "See ratings",
+    title: "Ratings",
+    count_one: "From {{count}} rating, given after a worked shift",
+    count_other: "From {{count}} ratings, each given after a worked shift",
+    empty: { title: "No ratings yet", text: "Ratings appear here after the first worked shift." },
+  },
+  refusals: {
+    already_rated: "This shift has already been rated.",
+    not_worked_yet: "A shift can be rated only after its check-out.",
+  },
   notices: {},
 };

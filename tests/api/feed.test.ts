@@ -1,0 +1,153 @@
+import { describe, expect, test } from "vitest";
+import { pointAt } from "@/shared/rules/distance";
+import { dayBefore, hospitalPoint, metresFromHospital, usualShift } from "../support/cast";
+import { withStandIn } from "../support/stand-in";
+
+const world = withStandIn();
+const feedIds = async (professional, query = "") =>
+  (await professional.get(`/shifts?${query}`)).items.map((shift) => shift.id);
+const after = (instant, hours) => new Date(Date.parse(instant) + hours * 3_600_000).toISOString();
+const startingIn = (hours, length = 6) => ({
+  startsAt: after(dayBefore, hours),
+  endsAt: after(dayBefore, hours + length),
+});
+
+describe("distance", () => {
+  test("a shift 5 km away is absent at 3 km and present at 10 km", async () => {
+    const shift = await world.cast.publishedShift(await world.cast.manager());
+    const homePoint = metresFromHospital(5000);
+    const professional = await world.cast.professional({ radiusKm: 3, homePoint });
+    expect(await feedIds(professional)).toEqual([]);
+    expect(await feedIds(professional, "radiusKm=10")).toEqual([shift.id]);
+
+    await professional.patch("/me/professional", { radiusKm: 10 });
+    expect(await professional.get("/shifts")).toMatchObject({
+      items: [{ id: shift.id, distanceM: 5000, payCents: 24_000, requirements: usualShift.requirements }],
+      nextCursor: null,
+      origin: homePoint,
+    });
+  });
+
+  test("the radius is a circle around the given position, not its box", async () => {
+    const shift = await world.cast.publishedShift(await world.cast.manager());
+    const professional = await world.cast.professional({ radiusKm: 10 });
+    for (const bearing of [0, 45, 90, 225]) {
+      const from = (metres) => `${new URLSearchParams(pointAt(hospitalPoint, metres, bearing) as never)}`;
+      expect(await feedIds(professional, from(9999))).toEqual([shift.id]);
+      expect(await feedIds(professional, from(10_001))).toEqual([]);
+    }
+    const atTheDoor = await professional.get(`/shifts?lat=${hospitalPoint.lat}&lng=${hospitalPoint.lng}`);
+    expect(atTheDoor.items[0].distanceM).toBe(0);
+  });
+
+  test("with no home point, a position is needed", async () => {
+    const professional = await world.cast.professional({ homePoint: null, verified: false });
+    expect(await professional.refusal("get", "/shifts")).toMatchObject({ status: 422, code: "no_position" });
+    expect(await feedIds(professional, "lat=90&lng=180")).toEqual([]);
+  });
+});
+
+describe("what is listed", () => {
+  test("drafts, cancelled and full shifts are hidden, and a released slot returns", async () => {
+    const { manager, shift, allocation } = await world.cast.confirmed();
+    await manager.post("/shifts", { ...usualShift, siteId: manager.site.id });
+    await manager.post(`/shifts/${(await world.cast.publishedShift(manager)).id}/cancel`);
+    const onlooker = await world.cast.professional({ verified: false });
+    expect(await feedIds(onlooker)).toEqual([]);
+
+    await manager.post(`/allocations/${allocation.id}/release`, { reason: "Asked to swap" });
+    expect(await feedIds(onlooker)).toEqual([shift.id]);
+  });
+
+  test("a 24-hour shift stays until its last moment", async () => {
+    const shift = await world.cast.publishedShift(await world.cast.manager(), startingIn(1, 24));
+    const professional = await world.cast.professional();
+    await world.cast.setClock(Date.parse(shift.endsAt) - 1);
+    expect(await feedIds(professional)).toEqual([shift.id]);
+    await world.cast.setClock(shift.endsAt);
+    expect(await feedIds(professional)).toEqual([]);
+  });
+
+  test("each shift carries the caller's own application", async () => {
+    const shift = await world.cast.publishedShift(await world.cast.manager());
+    const [applicant, other] = [await world.cast.professional(), await world.cast.professional()];
+    const { id } = await applicant.post(`/shifts/${shift.id}/applications`);
+    expect((await applicant.get("/shifts")).items).toMatchObject([{ application: { id, status: "applied" } }]);
+    expect((await other.get("/shifts")).items).toMatchObject([{ application: null }]);
+  });
+
+  test("pages follow the start and repeat nothing, also among equal starts", async () => {
+    const manager = await world.cast.manager();
+    const made = [];
+    for (const hours of [40, 20, 20, 20, 30])
+      made.push((await world.cast.publishedShift(manager, startingIn(hours))).id);
+    const professional = await world.cast.professional();
+    const pages = [];
+    for (let cursor = ""; cursor !== null;) {
+      const page = await professional.get(`/shifts?limit=2&cursor=${cursor}`);
+      pages.push(page.items.map((shift) => shift.id));
+      cursor = page.nextCursor;
+    }
+    expect(pages).toEqual([[made[1], made[2]], [made[3], made[4]], [made[0]]]);
+  });
+});
+
+describe("filters", () => {
+  test("specialties come from the profile unless one is asked for", async () => {
+    const manager = await world.cast.manager();
+    const nursing = await world.cast.publishedShift(manager);
+    const doctor = await world.cast.publishedShift(manager, { specialty: "doctor" });
+    const professional = await world.cast.professional();
+    expect(await feedIds(professional)).toEqual([nursing.id]);
+    expect(await feedIds(professional, "specialty=doctor")).toEqual([doctor.id]);
+  });
+
+  test("the date is the site's, on which the shift starts", async () => {
+    const point = { lat: -3.1, lng: -60.02 };
+    const manager = await world.cast.manager({ site: { point, address: "Av. Djalma Batista, 100, Manaus - AM" } });
+    const startingAt = (startsAt) => world.cast.publishedShift(manager, { startsAt, endsAt: after(startsAt, 8) });
+    const late = await startingAt("2027-02-10T23:30:00-04:00");
+    const early = await startingAt("2027-02-11T00:00:00-04:00");
+    const professional = await world.cast.professional({ homePoint: point });
+    expect(await feedIds(professional, "date=2027-02-10")).toEqual([late.id]);
+    expect(await feedIds(professional, "date=2027-02-11")).toEqual([early.id]);
+    expect(await feedIds(professional, "date=2027-01-01")).toEqual([]);
+  });
+
+  test("urgent means the flag or a start within 12 hours", async () => {
+    const manager = await world.cast.manager();
+    const soon = await world.cast.publishedShift(manager, startingIn(12));
+    const later = await world.cast.publishedShift(manager, startingIn(12.1));
+    const flagged = await world.cast.publishedShift(manager, { ...startingIn(72), urgent: true });
+    const professional = await world.cast.professional();
+    expect(await feedIds(professional, "urgent=true")).toEqual([soon.id, flagged.id]);
+    expect(await feedIds(professional, "urgent=false")).toEqual([soon.id, later.id, flagged.id]);
+  });
+
+  test("a bad value is refused beside its field", async () => {
+    const professional = await world.cast.professional({ verified: false });
+    const bad = {
+      "lat=-23.5": "lng",
+      "lat=&lng=-46": "lat",
+      "lat=91&lng=0": "lat",
+      "radiusKm=0": "radiusKm",
+      "radiusKm=101": "radiusKm",
+      "radiusKm=far": "radiusKm",
+      "specialty=pilot": "specialty",
+      "date=2027-02-30": "date",
+      "urgent=maybe": "urgent",
+      "cursor=nonsense": "cursor",
+    };
+    for (const [query, field] of Object.entries(bad)) {
+      const refusal = await professional.refusal("get", `/shifts?${query}`);
+      expect(refusal, query).toMatchObject({ status: 422, fields: { [field]: expect.any(String) } });
+    }
+  });
+});
+
+test("the feed is for professionals with a profile", async () => {
+  const [manager, newcomer] = [await world.cast.manager(), await world.cast.newcomer("professional")];
+  expect(await world.cast.nobody.refusal("get", "/shifts")).toMatchObject({ status: 401 });
+  expect(await manager.refusal("get", "/shifts")).toMatchObject({ status: 403 });
+  expect(await newcomer.refusal("get", "/shifts")).toMatchObject({ status: 403, code: "onboarding_needed" });
+});
