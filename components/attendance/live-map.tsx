@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LiveCard } from "@/components/attendance/live-card";
+import { MapView } from "@/components/map/map-view";
+import { presenceOf } from "@/hooks/live-allocations";
+import type { Allocation } from "@/shared/contracts/allocations";
+
+const tones = { late: "urgent", working: "underway", expected: "brand" } as const;
+
+/** A pin stands where its professional checked in, or else on the site. Nobody's position is followed. */
+export function LiveMap({ allocations, now }: { allocations: Allocation[]; now: Date }): ReactElement | null {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useState<string>();
+  const selected = allocations.find(({ id }) => id === selectedId);
+  const [first] = allocations;
+  if (!first) return null;
+  const pins = allocations.map((allocation) => {
+    const presence = presenceOf(allocation, now);
+    const name = allocation.professional.name ?? t("common.deletedPerson");
+    return {
+      id: allocation.id,
+      point: allocation.checkInPoint ?? allocation.shift.site.point,
+      label: `${name}: ${t(`attendance.live.presence.${presence}`)}`,
+      tag: name.split(" ")[0],
+      tone: tones[presence],
+    };
+  });
+  const { site } = first.shift;
+  const oneSite = allocations.every(({ shift }) => shift.site.id === site.id);
+  return (
+    <>
+      <MapView
+        label={t("attendance.live.map")}
+        size="compact"
+        center={site.point}
+        ring={oneSite ? { radiusM: site.geofenceM } : undefined}
+        pins={pins}
+        selectedId={selected?.id}
+        onPinPress={setSelectedId}
+      />
+      {selected && <LiveCard allocation={selected} now={now} />}
+    </>
+  );
+}
