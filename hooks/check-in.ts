@@ -64,8 +64,7 @@ export function useClocking(
 }
 
 export type Delivery = { kind: EventKind; at: Date } & (
-  | { state: "saved" | "only_in_memory" | "received" }
-  | { state: "refused"; message: string }
+  { state: "saved" | "only_in_memory" | "received" } | { state: "refused"; message: string }
 );
 
 /** What became of the latest tap for an allocation. A refused check-in is told before the check-out that it undid. */

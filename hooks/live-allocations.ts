@@ -1,11 +1,13 @@
 import { usePages } from "@/hooks/requests";
 import { listAllocations, type Allocation } from "@/shared/contracts/allocations";
+import { lateAfterMinutes } from "@/shared/contracts/shifts";
+import { minutesBetween } from "@/shared/rules/pay";
 
 export type Presence = "late" | "working" | "expected";
 
 export function presenceOf({ status, shift }: Allocation, now: Date): Presence {
   if (status === "checked_in") return "working";
-  return new Date(shift.startsAt) < now ? "late" : "expected";
+  return minutesBetween(new Date(shift.startsAt), now) >= lateAfterMinutes ? "late" : "expected";
 }
 
 interface LiveAllocations {

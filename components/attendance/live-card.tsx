@@ -22,7 +22,7 @@ export function LiveCard({ allocation, now }: { allocation: Allocation; now: Dat
   const { id, status, shift, checkInAt, checkInDistanceM: distanceM } = allocation;
   const { name, timeZone } = shift.site;
   const presence = presenceOf(allocation, now);
-  const minutes = Math.max(1, minutesBetween(new Date(shift.startsAt), now));
+  const minutes = minutesBetween(new Date(shift.startsAt), now);
   const badge =
     presence === "late" && status === "confirmed" ? (
       <Badge tone="bad" label={t("attendance.live.lateBy", { minutes })} />

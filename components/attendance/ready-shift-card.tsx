@@ -48,7 +48,10 @@ export function ReadyShiftCard(): ReactElement {
           tone="error"
           title={t(`attendance.delivery.refused.${refused.kind}`)}
           text={refused.message}
-          action={{ label: t("attendance.ready.sortOut"), onPress: () => router.push(`/check-in/${refused.allocationId}`) }}
+          action={{
+            label: t("attendance.ready.sortOut"),
+            onPress: () => router.push(`/check-in/${refused.allocationId}`),
+          }}
         />
       )}
       {items.filter(isReady).map((allocation) => (

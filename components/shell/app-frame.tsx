@@ -6,9 +6,11 @@ import { ConnectionBanner } from "@/components/shell/connection-banner";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { useColors, useScheme } from "@/components/ui/theme";
 import { ToastHost } from "@/components/ui/toast";
+import { useAttendanceSync } from "@/hooks/attendance";
 
 /** What surrounds every screen. */
 export function AppFrame(): ReactElement {
+  useAttendanceSync();
   const { page, ink, hairline, accent } = useColors();
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: page, card: page, text: ink, border: hairline, primary: accent };

@@ -30,7 +30,9 @@ export function attendanceOf(allocation: Allocation, arrivalAsked: boolean): Att
 function after(allocation: Allocation, { kind, serverMs }: QueuedEvent): Allocation {
   const at = new Date(serverMs);
   if (kind === "check_in") {
-    return awaitsArrival(allocation) ? { ...allocation, status: "checked_in", checkInAt: at.toISOString() } : allocation;
+    return awaitsArrival(allocation)
+      ? { ...allocation, status: "checked_in", checkInAt: at.toISOString() }
+      : allocation;
   }
   if (!awaitsLeaving(allocation) || !allocation.checkInAt) return allocation;
   return {

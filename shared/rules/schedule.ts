@@ -36,7 +36,7 @@ function siteClock(at: Date | string, timeZone: string): string {
   return `${year}-${month}-${day}T${hour}:${minute}`;
 }
 
-function instantAt(date: string, time: string, timeZone: string): Date {
+export function instantAt(date: string, time: string, timeZone: string): Date {
   const wantedMs = Date.parse(`${date}T${time}Z`);
   const corrected = (guess: Date): Date =>
     new Date(guess.getTime() + wantedMs - Date.parse(`${siteClock(guess, timeZone)}Z`));

@@ -32,7 +32,8 @@ export default {
       unsent: "Waiting to be sent",
       rate: "Rate the organisation",
       noShow: "You are marked absent for now. Checking in removes that.",
-      autoClosed: "No check-out came, so the shift was closed at its scheduled end. If you left at another time, ask the manager.",
+      autoClosed:
+        "No check-out came, so the shift was closed at its scheduled end. If you left at another time, ask the manager.",
       cancelled: "This allocation was cancelled, so there is no check-in to make.",
       cancelledButKept: "This allocation was cancelled, but your times are kept. A reviewer decides what you are paid.",
     },

@@ -35,9 +35,11 @@ export default {
       unsent: "Aguardando envio",
       rate: "Avaliar a instituição",
       noShow: "Por enquanto consta uma falta. Ela some quando você fizer o check-in.",
-      autoClosed: "Sem check-out, o plantão foi encerrado no horário previsto. Se você saiu em outro horário, peça ao gestor para confirmar.",
+      autoClosed:
+        "Sem check-out, o plantão foi encerrado no horário previsto. Se você saiu em outro horário, peça ao gestor para confirmar.",
       cancelled: "Esta escala foi cancelada, então não há check-in a fazer.",
-      cancelledButKept: "Esta escala foi cancelada, mas seus horários ficam guardados. Um revisor decide quanto você recebe.",
+      cancelledButKept:
+        "Esta escala foi cancelada, mas seus horários ficam guardados. Um revisor decide quanto você recebe.",
     },
     distance: {
       finding: "Buscando sua localização…",
@@ -71,7 +73,8 @@ export default {
     ask: {
       open: { check_in: "Pedir confirmação da chegada", check_out: "Pedir confirmação da saída" },
       title: { check_in: "Quando você chegou?", check_out: "Quando você saiu?" },
-      explanation: "Para quando o celular não consegue mostrar onde você está. O horário vale depois que o gestor confirmar.",
+      explanation:
+        "Para quando o celular não consegue mostrar onde você está. O horário vale depois que o gestor confirmar.",
       date: "Data",
       time: "Hora na unidade",
       reason: "O que aconteceu?",
