@@ -3,57 +3,16 @@ import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { readMe, signIn } from "@/shared/contracts/accounts";
 import { createSite, listSites, renameOrganisation } from "@/shared/contracts/organisations";
 import { dayBefore, hospitalPoint } from "../support/cast";
+import { device, launch, resetDevice } from "../support/phone";
 import { withStandIn } from "../support/stand-in";
-
-const device = vi.hoisted(() => ({ storage: new Map(), keychain: new Map(), keychainBroken: false }));
-
-vi.mock("@react-native-async-storage/async-storage", () => ({
-  default: {
-    getItem: async (key) => device.storage.get(key) ?? null,
-    setItem: async (key, value) => void device.storage.set(key, value),
-    removeItem: async (key) => void device.storage.delete(key),
-  },
-}));
-vi.mock("expo-secure-store", () => {
-  const keychain = () => {
-    if (device.keychainBroken) throw new Error("Could not decrypt the value");
-    return device.keychain;
-  };
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-    getItemAsync: async (key) => keychain().get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain().set(key, value),
-    deleteItemAsync: async (key) => void keychain().delete(key),
-  };
-});
-vi.mock("expo-crypto", () => import("node:crypto"));
-vi.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
 
 const world = withStandIn();
 const fault = (fields) => world.cast.controls.post("/faults", fields);
 const hoursLater = (hours) => Date.parse(dayBefore) + hours * 3_600_000;
 const ward = { name: "Ala Norte", address: "Rua Augusta, 100, São Paulo, SP", point: hospitalPoint };
 
-/** Starts the app afresh on the same device. */
-async function launch() {
-  vi.resetModules();
-  vi.stubEnv("EXPO_PUBLIC_API_URL", world.url);
-  const app = {
-    ...(await import("@/lib/api/call")),
-    ...(await import("@/lib/api/connection")),
-    ...(await import("@/lib/api/sign-in")),
-    ...(await import("@/lib/i18n/language")),
-    ...(await import("@/lib/offline/drafts")),
-    ...(await import("@/lib/offline/query-cache")),
-    ...(await import("@/lib/server-clock")),
-    ...(await import("@/lib/session")),
-  };
-  await Promise.all([app.applyLanguage(), app.restoreServerClock(), app.restoreSession()]);
-  return app;
-}
-
 async function launchAs(person) {
-  const app = await launch();
+  const app = await launch(world.url);
   await app.enter(await app.call(signIn, { body: person.account }));
   return app;
 }
@@ -63,7 +22,7 @@ function readForOffline(app) {
   return app.queryClient.fetchQuery({ queryKey: ["me"], queryFn, meta: { offline: true }, staleTime: 0, retry: false });
 }
 
-beforeEach(() => Object.assign(device, { storage: new Map(), keychain: new Map(), keychainBroken: false }));
+beforeEach(resetDevice);
 afterEach(() => vi.unstubAllEnvs());
 
 describe("tokens", () => {
@@ -103,7 +62,7 @@ describe("tokens", () => {
     (await launchAs(ana)).writeDraft("form", { cpf: "529", password: "secret" });
     device.keychainBroken = true;
 
-    const app = await launch();
+    const app = await launch(world.url);
     await expect(app.call(readMe, {})).rejects.toMatchObject({ code: "signed_out" });
     expect((await launchAs(await world.cast.newcomer("professional"))).readDraft("form")).toBeUndefined();
 
@@ -157,7 +116,7 @@ describe("what the device keeps", () => {
     expect(app.useConnection.getState().online).toBe(false);
     await expect.poll(() => device.storage.has(`cache:${ana.id}`), { timeout: 20_000 }).toBe(true);
 
-    const reopened = await launch();
+    const reopened = await launch(world.url);
     expect(reopened.queryClient.getQueryState(["me"])).toMatchObject({
       status: "success",
       data: { user: { id: ana.id } },
