@@ -248,6 +248,24 @@ CREATE TABLE "sites" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payout_attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"payout_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"rail" text NOT NULL,
+	"status" text DEFAULT 'live' NOT NULL,
+	"pix_key_type" text NOT NULL,
+	"pix_key" text NOT NULL,
+	"payee_cpf" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"started_by" uuid,
+	"ended_at" timestamp (3) with time zone,
+	"provider_ref" text,
+	"paid_cents" integer,
+	"rejection" text,
+	"bank_code" text
+);
+--> statement-breakpoint
 CREATE TABLE "payouts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"allocation_id" uuid NOT NULL,
@@ -261,9 +279,22 @@ CREATE TABLE "payouts" (
 	"status" text DEFAULT 'pending' NOT NULL,
 	"provider_ref" text,
 	"failure_reason" text,
+	"step" text,
+	"rail" text,
+	"due_at" timestamp (3) with time zone,
+	"faults" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"waited_minutes" integer DEFAULT 0 NOT NULL,
+	"remind_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
-	CONSTRAINT "payouts_positive" CHECK (amount_cents > 0)
+	CONSTRAINT "payouts_positive" CHECK (amount_cents > 0),
+	CONSTRAINT "payouts_paid_or_waiting" CHECK ((status = 'paid') = (step is null))
+);
+--> statement-breakpoint
+CREATE TABLE "rail_choices" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"rail" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "ratings" (
@@ -342,9 +373,12 @@ ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_created_by_users_id_fk" FO
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_attempts" ADD CONSTRAINT "payout_attempts_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_attempts" ADD CONSTRAINT "payout_attempts_started_by_users_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_professional_id_professionals_user_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."professionals"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rail_choices" ADD CONSTRAINT "rail_choices_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -391,7 +425,16 @@ CREATE UNIQUE INDEX "notifications_one_urgent_alert" ON "notifications" USING bt
 CREATE INDEX "org_members_org_id_index" ON "org_members" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "organisations_cnpj" ON "organisations" USING btree ("cnpj") WHERE suspended_at is null;--> statement-breakpoint
 CREATE INDEX "sites_org_id_index" ON "sites" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payout_attempts_numbers" ON "payout_attempts" USING btree ("payout_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "payout_attempts_one_live" ON "payout_attempts" USING btree ("payout_id") WHERE status = 'live';--> statement-breakpoint
+CREATE UNIQUE INDEX "payout_attempts_one_paid" ON "payout_attempts" USING btree ("payout_id") WHERE status = 'paid';--> statement-breakpoint
+CREATE UNIQUE INDEX "payout_attempts_end_to_end_id" ON "payout_attempts" USING btree (upper(provider_ref)) WHERE rail = 'pix_code';--> statement-breakpoint
+CREATE INDEX "payout_attempts_reversed" ON "payout_attempts" USING btree ("ended_at") WHERE status = 'reversed';--> statement-breakpoint
 CREATE INDEX "payouts_allocation_id_index" ON "payouts" USING btree ("allocation_id");--> statement-breakpoint
+CREATE INDEX "payouts_due" ON "payouts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "payouts_to_remind" ON "payouts" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "payouts_unpaid" ON "payouts" USING btree ("org_id","created_at","id") WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX "payouts_paid" ON "payouts" USING btree ("org_id","paid_at") WHERE status = 'paid';--> statement-breakpoint
 CREATE INDEX "payouts_professional_id_created_at_id_index" ON "payouts" USING btree ("professional_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_org_id_created_at_id_index" ON "payouts" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_one_a_side" ON "ratings" USING btree ("allocation_id","target_type");--> statement-breakpoint

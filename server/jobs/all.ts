@@ -7,6 +7,8 @@ import {
 } from "@/server/services/attendance/timed-rules";
 import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
 import { approveOverdueHours, warnOfAutomaticApproval } from "@/server/services/approvals/automatic";
+import { driveAutomaticRail } from "@/server/services/payouts/automatic";
+import { remindOfDebts } from "@/server/services/payouts/overdue";
 
 // prettier-ignore
 export const sweeps: Sweep[] = [
@@ -17,4 +19,6 @@ export const sweeps: Sweep[] = [
   completeEndedShifts,
   warnOfAutomaticApproval,
   approveOverdueHours,
+  driveAutomaticRail,
+  remindOfDebts,
 ];

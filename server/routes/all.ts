@@ -4,6 +4,7 @@ import { feedRoutes } from "@/server/routes/feed";
 import { notificationRoutes } from "@/server/routes/notifications";
 import { ratingRoutes } from "@/server/routes/ratings";
 import { organisationRoutes } from "@/server/routes/organisations";
+import { payoutRoutes } from "@/server/routes/payouts";
 import { placeRoutes } from "@/server/routes/places";
 import { allocationRoutes } from "@/server/routes/allocations";
 import { applicationRoutes } from "@/server/routes/applications";
@@ -30,4 +31,5 @@ export const productRoutes: ServedRoute[] = [
   ...feedRoutes,
   ...ratingRoutes,
   ...applicationRoutes,
+  ...payoutRoutes,
 ];

@@ -29,6 +29,7 @@ export function withStandIn(environment = {}) {
     world.cast = new Cast(server.url);
     await world.cast.controls.delete("/faults");
     await world.cast.setClock(dayBefore);
+    await world.cast.controls.delete("/pix");
     await server.ctx.db.execute(emptyEveryTable);
     loggedErrors.mockClear();
   });

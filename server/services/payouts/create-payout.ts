@@ -1,26 +1,21 @@
-import { eq } from "drizzle-orm";
-import { professionals, users } from "@/drizzle/accounts";
 import { payouts } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
 import type { Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
-import { wakeSweeps } from "@/server/services/signals";
+import { currentPayee, noteOnPayout, startRound } from "@/server/services/payouts/state";
 
 /** Records a debt. The allocation's `awardedCents` must already include it. */
-export async function createPayout(tx: Transaction, { allocation }: Locked, amountCents: number): Promise<void> {
-  const { id: allocationId, orgId, professionalId } = allocation;
-  const payee = onlyRow(
+export async function createPayout(tx: Transaction, locked: Locked, amountCents: number): Promise<void> {
+  const { id: allocationId, orgId, professionalId } = locked.allocation;
+  const { key, name, cpf } = await currentPayee(tx, professionalId);
+  const debt = { allocationId, orgId, professionalId, amountCents, createdAt: tx.now };
+  const payout = onlyRow(
     await tx.db
-      .select({
-        payeeName: users.name,
-        payeeCpf: professionals.cpf,
-        pixKeyType: professionals.pixKeyType,
-        pixKey: professionals.pixKey,
-      })
-      .from(professionals)
-      .innerJoin(users, eq(users.id, professionals.userId))
-      .where(eq(professionals.userId, professionalId)),
+      .insert(payouts)
+      .values({ ...debt, ...key, payeeName: name, payeeCpf: cpf, step: "pay" })
+      .returning(),
   );
-  await tx.db.insert(payouts).values({ ...payee, allocationId, orgId, professionalId, amountCents, createdAt: tx.now });
-  await wakeSweeps(tx);
+  const created = { ...locked, payout };
+  await startRound(tx, created);
+  await noteOnPayout(tx, created, { actorId: null, action: "payout_created" });
 }

@@ -1,0 +1,119 @@
+import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
+import type { z } from "zod";
+import { users } from "@/drizzle/accounts";
+import { allocations } from "@/drizzle/allocations";
+import { cases } from "@/drizzle/cases";
+import { organisations, sites } from "@/drizzle/organisations";
+import { payoutAttempts, payouts, type PayoutRow } from "@/drizzle/payouts";
+import { shifts } from "@/drizzle/shifts";
+import type { Actor } from "@/server/services/actor";
+import { allocationsVisibleTo } from "@/server/services/allocations/queries";
+import type { Context } from "@/server/services/context";
+import { cutPage, keyset } from "@/server/services/paging";
+import { payBy } from "@/server/services/payouts/overdue";
+import { found } from "@/server/services/refused";
+import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
+import type { Page } from "@/shared/contracts/fields";
+import type * as contracts from "@/shared/contracts/payouts";
+import type { Read, Written } from "@/shared/contracts/route";
+import { payoutSteps } from "@/shared/rules/payouts";
+import { maskPixKey } from "@/shared/rules/pix-key";
+import type { CaseKind } from "@/shared/rules/vocabulary";
+
+export type PayoutView = z.input<typeof contracts.payout>;
+export type PayoutDetail = Written<typeof contracts.readPayout, "output">;
+
+export function payoutsVisibleTo(actor: Actor): SQL {
+  if (actor.role === "professional") return eq(payouts.professionalId, actor.userId);
+  if (actor.role === "org_manager") return eq(payouts.orgId, actor.orgId ?? sql`null`);
+  return allocationsVisibleTo(actor);
+}
+
+function nextOf({ step, dueAt, waitingSince }: PayoutRow): PayoutView["next"] {
+  return step && { step, actor: payoutSteps[step].actor, at: waitingSince ? payBy(waitingSince) : dueAt };
+}
+
+/** The payouts that match `where`, among those that the actor may see. */
+export async function selectPayouts(
+  ctx: Context,
+  actor: Actor,
+  where: SQL | undefined,
+  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
+): Promise<PayoutView[]> {
+  const open = and(
+    eq(cases.allocationId, payouts.allocationId),
+    eq(cases.payoutId, payouts.id),
+    isNull(cases.closedAt),
+  );
+  const rows = await ctx.db
+    .select({
+      ...shiftSummaryColumns,
+      record: payouts,
+      currentName: users.name,
+      deletedAt: users.deletedAt,
+      openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
+    })
+    .from(payouts)
+    .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
+    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(organisations, eq(organisations.id, payouts.orgId))
+    .innerJoin(users, eq(users.id, payouts.professionalId))
+    .where(and(payoutsVisibleTo(actor), where))
+    .orderBy(...order)
+    .limit(limit);
+  const now = ctx.clock.now();
+  return rows.map((row) => {
+    const { record, deletedAt } = row;
+    const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
+    const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
+    return {
+      ...record,
+      pixKey: hidden ? null : shownKey,
+      payee: {
+        id: record.professionalId,
+        name: (!hidden && (row.currentName || record.payeeName)) || null,
+        deleted: deletedAt !== null,
+      },
+      next: nextOf(record),
+      overdue: record.waitingSince !== null && payBy(record.waitingSince) < now,
+      openCases: row.openCases,
+      shift: toShiftSummary(row),
+    };
+  });
+}
+
+export async function listPayouts(
+  ctx: Context,
+  actor: Actor,
+  query: Read<typeof contracts.listPayouts, "query">,
+): Promise<Page<PayoutView>> {
+  const page = keyset(query, query.order, payouts.createdAt, payouts.id);
+  const filters = [
+    query.status && inArray(payouts.status, query.status),
+    query.orgId && eq(payouts.orgId, query.orgId),
+    query.allocationId && eq(payouts.allocationId, query.allocationId),
+    query.from && gte(allocations.siteDate, query.from),
+    query.to && lte(allocations.siteDate, query.to),
+  ].map((filter) => filter || undefined);
+  const rows = await selectPayouts(ctx, actor, and(page.after, ...filters), page);
+  return cutPage(rows, query.limit, (row) => row.createdAt);
+}
+
+export async function readPayout(ctx: Context, actor: Actor, payoutId: string): Promise<PayoutDetail> {
+  const payout = found((await selectPayouts(ctx, actor, eq(payouts.id, payoutId)))[0]);
+  const attempts = await ctx.db
+    .select({ attempt: payoutAttempts, starter: users.name })
+    .from(payoutAttempts)
+    .leftJoin(users, eq(users.id, payoutAttempts.startedBy))
+    .where(eq(payoutAttempts.payoutId, payoutId))
+    .orderBy(payoutAttempts.number);
+  return {
+    ...payout,
+    attempts: attempts.map(({ attempt, starter }) => ({
+      ...attempt,
+      pixKey: payout.pixKey && maskPixKey(attempt.pixKeyType, attempt.pixKey),
+      startedByName: starter || null,
+    })),
+  };
+}

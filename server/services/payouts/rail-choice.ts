@@ -1,0 +1,56 @@
+import { and, eq } from "drizzle-orm";
+import { payouts, railChoices } from "@/drizzle/payouts";
+import { orgIdOf, type Actor } from "@/server/services/actor";
+import { transact, type Context } from "@/server/services/context";
+import { recordHistory } from "@/server/services/history/record";
+import { lockPayout, noteOnPayout, queuePayout, railOf } from "@/server/services/payouts/state";
+import { badValue, conflict } from "@/server/services/refused";
+import { announce } from "@/server/services/signals";
+import { payoutRails, type PayoutRail } from "@/shared/rules/vocabulary";
+
+interface RailChoice {
+  rail: PayoutRail;
+  available: PayoutRail[];
+}
+
+export async function readRailChoice(ctx: Context, actor: Actor): Promise<RailChoice> {
+  const available = payoutRails.filter((rail) => rail !== "automatic" || ctx.gateways.pixRail);
+  return { rail: await railOf(ctx, orgIdOf(actor)), available };
+}
+
+/** Payouts that have no live attempt move to the new rail. */
+export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promise<RailChoice> {
+  const orgId = orgIdOf(actor);
+  if (rail === "automatic" && !ctx.gateways.pixRail) throw badValue({ code: "no_automatic_rail" }, "rail");
+  return transact(ctx, async (tx) => {
+    await tx.db
+      .insert(railChoices)
+      .values({ orgId, rail })
+      .onConflictDoUpdate({ target: railChoices.orgId, set: { rail } });
+    const leftBehind = rail === "automatic" ? "pay" : "send";
+    const moving = await tx.db
+      .select({ id: payouts.id })
+      .from(payouts)
+      .where(and(eq(payouts.orgId, orgId), eq(payouts.status, "pending"), eq(payouts.step, leftBehind)))
+      .orderBy(payouts.id);
+    for (const { id } of moving) {
+      const locked = await lockPayout(tx, id);
+      if (locked.payout.step === leftBehind) await queuePayout(tx, locked);
+    }
+    await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "rail_chosen", facts: { rail } });
+    await announce(tx, { orgId }, ["payouts"]);
+    return readRailChoice(tx, actor);
+  });
+}
+
+/** After a lack of funds. A payout that is already on its way, or paid, is left as it is. */
+export function sendAgain(ctx: Context, actor: Actor, payoutId: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const locked = await lockPayout(tx, payoutId, actor);
+    if (locked.payout.status === "failed") throw conflict("payout_is_failed");
+    if (locked.payout.step !== "pay") return;
+    if ((await railOf(tx, locked.payout.orgId)) !== "automatic") throw conflict("rail_is_manual");
+    await queuePayout(tx, locked, { failureReason: null });
+    await noteOnPayout(tx, locked, { actorId: actor.userId, action: "payout_retried" });
+  });
+}

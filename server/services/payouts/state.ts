@@ -1,0 +1,140 @@
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { subMinutes } from "date-fns/subMinutes";
+import { eq } from "drizzle-orm";
+import { professionals, users } from "@/drizzle/accounts";
+import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
+import { onlyRow } from "@/server/db/database";
+import type { Actor } from "@/server/services/actor";
+import {
+  lockAllocation,
+  noteOnAllocation,
+  tellAbout,
+  type AllocationAct,
+  type Locked,
+} from "@/server/services/allocations/changes";
+import type { Context, Transaction } from "@/server/services/context";
+import type { Message } from "@/server/services/notifications/notify";
+import { found } from "@/server/services/refused";
+import { wakeSweeps } from "@/server/services/signals";
+import { overdueAfterMs, payoutSteps, type PayoutStep } from "@/shared/rules/payouts";
+import type { PayoutRail, PixKeyType } from "@/shared/rules/vocabulary";
+
+/** A payout under its allocation's lock and its own. `updatePayout` keeps `payout` current. */
+export interface LockedPayout extends Locked {
+  payout: PayoutRow;
+}
+
+export interface PixKey {
+  pixKeyType: PixKeyType;
+  pixKey: string;
+}
+
+/** Refuses a payout that the actor may not see. A timed rule passes no actor. */
+export async function lockPayout(tx: Transaction, payoutId: string, actor?: Actor): Promise<LockedPayout> {
+  const thisOne = eq(payouts.id, payoutId);
+  const [owner] = await tx.db.select({ allocationId: payouts.allocationId }).from(payouts).where(thisOne);
+  const locked = await lockAllocation(tx, found(owner).allocationId, actor);
+  return { ...locked, payout: onlyRow(await tx.db.select().from(payouts).where(thisOne).for("no key update")) };
+}
+
+/** Holds off a change of key until this transaction ends, so that the change cannot miss what it writes. */
+export async function currentPayee(
+  tx: Transaction,
+  professionalId: string,
+): Promise<{ key: PixKey; name: string; cpf: string; deletedAt: Date | null }> {
+  const { pixKeyType, pixKey, cpf } = professionals;
+  return onlyRow(
+    await tx.db
+      .select({ key: { pixKeyType, pixKey }, cpf, name: users.name, deletedAt: users.deletedAt })
+      .from(professionals)
+      .innerJoin(users, eq(users.id, professionals.userId))
+      .where(eq(professionals.userId, professionalId))
+      .for("share", { of: professionals }),
+  );
+}
+
+/** The organisation's choice, where this server can honour it. */
+export async function railOf(ctx: Context, orgId: string): Promise<PayoutRail> {
+  const [choice] = await ctx.db.select().from(railChoices).where(eq(railChoices.orgId, orgId));
+  const rail = choice?.rail ?? "automatic";
+  return rail === "automatic" && !ctx.gateways.pixRail ? "pix_code" : rail;
+}
+
+export async function updatePayout(tx: Transaction, locked: LockedPayout, changes: Partial<PayoutRow>): Promise<void> {
+  locked.payout = onlyRow(await tx.db.update(payouts).set(changes).where(eq(payouts.id, locked.payout.id)).returning());
+}
+
+/** The organisation's 14 days run only while the next step is its own. */
+function organisationClock(payout: PayoutRow, step: PayoutStep | null, now: Date): Partial<PayoutRow> {
+  const runs = step !== null && payoutSteps[step].actor === "organisation";
+  if (runs && !payout.waitingSince) {
+    const waitingSince = subMinutes(now, payout.waitedMinutes);
+    return { waitingSince, remindAt: addMilliseconds(waitingSince, overdueAfterMs / 2) };
+  }
+  if (!runs && payout.waitingSince) {
+    return {
+      waitingSince: null,
+      remindAt: null,
+      waitedMinutes: Math.max(0, differenceInMinutes(now, payout.waitingSince)),
+    };
+  }
+  return {};
+}
+
+/** The one way that a payout changes step, so that its status and deadlines always follow. No step means paid. */
+export function moveTo(
+  tx: Transaction,
+  locked: LockedPayout,
+  step: PayoutStep | null,
+  changes: Partial<PayoutRow> = {},
+): Promise<void> {
+  const status = step ? payoutSteps[step].status : "paid";
+  return updatePayout(tx, locked, {
+    step,
+    status,
+    dueAt: null,
+    ...organisationClock(locked.payout, step, tx.now),
+    ...changes,
+  });
+}
+
+/** Hands a payout with no live attempt to its organisation's rail. The automatic one sends it at `sendAt`. */
+export async function queuePayout(
+  tx: Transaction,
+  locked: LockedPayout,
+  changes: Partial<PayoutRow> = {},
+  sendAt = tx.now,
+): Promise<void> {
+  const idle = { rail: null, ...changes };
+  if ((await railOf(tx, locked.payout.orgId)) !== "automatic") return moveTo(tx, locked, "pay", idle);
+  await moveTo(tx, locked, "send", { ...idle, dueAt: sendAt });
+  await wakeSweeps(tx);
+}
+
+/** Adds a line to the allocation's timeline. Its sentence can use the payout's `{{amountCents}}`. */
+export function noteOnPayout(tx: Transaction, locked: LockedPayout, act: AllocationAct): Promise<void> {
+  const { id: payoutId, amountCents } = locked.payout;
+  return noteOnAllocation(tx, locked, { ...act, facts: { payoutId, amountCents, ...act.facts } });
+}
+
+export function tellOfPayout(
+  tx: Transaction,
+  locked: LockedPayout,
+  side: "professional" | "organisation" | "both",
+  notice: Message["notice"],
+): Promise<void> {
+  const { id, allocationId, amountCents } = locked.payout;
+  const payload = { payoutId: id, allocationId, amountCents };
+  return tellAbout(tx, locked, side, { kind: "payout", notice, recordType: "payout", recordId: id, payload });
+}
+
+/** Queues it again with all its retries, and tells the organisation if it has to pay by hand. */
+export async function startRound(
+  tx: Transaction,
+  locked: LockedPayout,
+  changes: Partial<PayoutRow> = {},
+): Promise<void> {
+  await queuePayout(tx, locked, { faults: 0, failureReason: null, ...changes });
+  if (locked.payout.step === "pay") await tellOfPayout(tx, locked, "organisation", "payout_to_pay");
+}
