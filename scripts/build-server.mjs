@@ -4,7 +4,7 @@ import { root } from "./run.mjs";
 /** One bundle of our own code. Libraries stay in node_modules; demo and stand-in code is split off and loaded on demand. */
 export const serverBundle = {
   absWorkingDir: root,
-  entryPoints: { cli: "server/cli.ts" },
+  entryPoints: { cli: "server/cli.ts", "pdf-worker": "server/services/credentials/pdf-worker.mjs" },
   outdir: join(root, "dist/server"),
   outExtension: { ".js": ".mjs" },
   bundle: true,

@@ -5,6 +5,7 @@ import {
   escalateUnansweredRequests,
   markNoShows,
 } from "@/server/services/attendance/timed-rules";
+import { expireCredentials, remindOfExpiry } from "@/server/services/credentials/expiry";
 import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
 import { approveOverdueHours, warnOfAutomaticApproval } from "@/server/services/approvals/automatic";
 import { driveAutomaticRail } from "@/server/services/payouts/automatic";
@@ -13,6 +14,8 @@ import { remindOfDebts } from "@/server/services/payouts/overdue";
 // prettier-ignore
 export const sweeps: Sweep[] = [
   forgetExpired,
+  expireCredentials,
+  remindOfExpiry,
   escalateUnansweredRequests,
   markNoShows,
   closeForgottenCheckOuts,

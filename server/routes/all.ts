@@ -10,6 +10,7 @@ import { allocationRoutes } from "@/server/routes/allocations";
 import { applicationRoutes } from "@/server/routes/applications";
 import { shiftRoutes } from "@/server/routes/shifts";
 import { credentialRoutes } from "@/server/routes/credentials";
+import { directoryRoutes } from "@/server/routes/directory";
 import { profileRoutes } from "@/server/routes/professional-profile";
 import { approvalRoutes } from "@/server/routes/approvals";
 import { caseRoutes } from "@/server/routes/cases";
@@ -20,6 +21,7 @@ export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
   ...profileRoutes,
   ...credentialRoutes,
+  ...directoryRoutes,
   ...allocationRoutes,
   ...approvalRoutes,
   ...caseRoutes,

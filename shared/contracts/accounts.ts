@@ -2,7 +2,15 @@ import { z } from "zod";
 import { id, instant, point, requiredText, typed } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
 import { readPhone } from "@/shared/rules/phone";
-import { councilTypes, pixKeyTypes, roles, specialties, ufs, verifications } from "@/shared/rules/vocabulary";
+import {
+  councilTypes,
+  credentialStatuses,
+  pixKeyTypes,
+  roles,
+  specialties,
+  ufs,
+  verifications,
+} from "@/shared/rules/vocabulary";
 
 export const email = z.string().trim().toLowerCase().max(254).min(1).pipe(z.email());
 export const newPassword = z.string().min(8).max(200);
@@ -31,6 +39,8 @@ export const professionalProfile = z.object({
   councilNumber: z.string().nullable(),
   councilUf: z.enum(ufs).nullable(),
   verification: z.enum(verifications),
+  /** Tells an expired or suspended credential from one that waits or was rejected. */
+  credentialStatus: z.enum(credentialStatuses).nullable(),
   rejectReason: z.string().nullable(),
   pixKeyType: z.enum(pixKeyTypes),
   pixKey: z.string(),

@@ -2,10 +2,11 @@ import { z } from "zod";
 import { credentialBadge } from "@/shared/contracts/credential-badge";
 import { id, instant, pageOf, reportRefusal, text } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
+import { mostDocumentBytes } from "@/shared/rules/document-file";
 import { readRegistration } from "@/shared/rules/registration";
 import { categories, councilTypes, credentialStatuses, specialties, ufs } from "@/shared/rules/vocabulary";
 
-export const documentLimits = { field: "document", maxFiles: 4, maxBytes: 10 * 2 ** 20 };
+export const documentLimits = { field: "document", maxFiles: 4, maxBytes: mostDocumentBytes };
 
 export const credentialDocument = z.object({ id, contentType: z.string(), pages: z.int() });
 export type CredentialDocument = z.output<typeof credentialDocument>;
@@ -32,7 +33,7 @@ export type Credential = z.output<typeof credential>;
 
 export const credentialAct = z.object({
   id,
-  credentialId: id,
+  recordId: id,
   action: z.string(),
   at: instant,
   /** Null for the professional's own acts and for timed rules. */
@@ -45,6 +46,7 @@ export type CredentialAct = z.output<typeof credentialAct>;
 export const credentialRecord = credential.extend({
   documents: z.array(credentialDocument),
   history: z.array(credentialAct),
+  replaced: z.boolean(),
   /** A later submission for the same registration waits for review. */
   renewing: z.boolean(),
 });
@@ -83,7 +85,9 @@ export const listCredentials = route({
   path: "/credentials",
   summary: "My credentials, each with its history",
   role: "professional",
-  output: pageOf(credentialRecord),
+  output: pageOf(credentialRecord).extend({
+    suspension: z.object({ reason: z.string().nullable(), suspendedAt: instant }).nullable(),
+  }),
 });
 
 export const readDocument = route({

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { professionals, users } from "@/drizzle/accounts";
 import { credentials } from "@/drizzle/credentials";
@@ -17,7 +17,7 @@ export async function readProfile(ctx: Context, userId: string): Promise<Profile
   const [row] = await ctx.db
     .select({ profile: { ...getTableColumns(professionals), ...reputationOf(professionals) }, main: credentials })
     .from(professionals)
-    .leftJoin(credentials, eq(credentials.userId, professionals.userId))
+    .leftJoin(credentials, and(eq(credentials.userId, professionals.userId), isNull(credentials.replacedAt)))
     .where(eq(professionals.userId, userId))
     .orderBy(desc(sql`${credentials.status} = 'approved'`), desc(credentials.submittedAt), desc(credentials.id))
     .limit(1);
@@ -31,6 +31,7 @@ export async function readProfile(ctx: Context, userId: string): Promise<Profile
     councilType: main?.councilType ?? null,
     councilNumber: main?.councilNumber ?? null,
     councilUf: main?.councilUf ?? null,
+    credentialStatus: main?.status ?? null,
     rejectReason: profile.verification === "rejected" ? (main?.reason ?? null) : null,
   };
 }

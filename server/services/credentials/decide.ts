@@ -4,8 +4,8 @@ import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { present, type CredentialRow, type HeldCredential } from "@/server/services/credentials/held";
 import { changeCredential, lockHolder, settleVerification, type Holder } from "@/server/services/credentials/holder";
-import { tellHolder } from "@/server/services/credentials/tell";
-import { badValue, conflict, found } from "@/server/services/refused";
+import { tellHolder, tellOrganisations } from "@/server/services/credentials/tell";
+import { badValue, conflict, found, type Refused } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";
 import type { Read } from "@/shared/contracts/route";
 import { councilLookUps } from "@/shared/rules/council-look-up";
@@ -15,6 +15,11 @@ import { specialties, type Specialty } from "@/shared/rules/vocabulary";
 
 type Approval = Read<typeof contracts.approveCredential, "body">;
 type Rejection = Read<typeof contracts.rejectCredential, "body">;
+
+export const approvedElsewhere: Record<string, () => Refused> = {
+  credentials_one_cpf: () => conflict("cpf_approved_elsewhere"),
+  credentials_one_registration: () => conflict("registration_approved_elsewhere"),
+};
 
 async function lockPending(
   tx: Transaction,
@@ -61,7 +66,8 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
       specialties: granted(pending, approval.specialties),
       validUntil: lastValidDate(tx.now, approval.validUntil),
     };
-    for (const renewed of holder.credentials.filter((each) => each.lineageId === pending.lineageId && each.id !== id)) {
+    const renewed = holder.credentials.find((each) => each.lineageId === pending.lineageId && each.id !== id);
+    if (renewed) {
       await tx.db
         .update(credentials)
         .set({ status: "expired", replacedAt: tx.now })
@@ -76,12 +82,11 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
     );
     await settleVerification(tx, holder.userId);
     await tellHolder(tx, approved, "credential_approved");
+    const dropped = renewed?.specialties.filter((each) => !terms.specialties.includes(each)) ?? [];
+    if (dropped.length > 0) await tellOrganisations(tx, holder.userId, dropped);
     return present(approved);
   };
-  return transact(ctx, approve, {
-    credentials_one_cpf: () => conflict("cpf_approved_elsewhere"),
-    credentials_one_registration: () => conflict("registration_approved_elsewhere"),
-  });
+  return transact(ctx, approve, approvedElsewhere);
 }
 
 export function rejectCredential(

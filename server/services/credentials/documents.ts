@@ -1,11 +1,17 @@
 import { and, asc, eq } from "drizzle-orm";
+import sharp, { type Sharp } from "sharp";
 import { credentialDocuments, credentials } from "@/drizzle/credentials";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
+import { drawPdfPage } from "@/server/services/credentials/pdf";
 import { recordHistory } from "@/server/services/history/record";
-import { found } from "@/server/services/refused";
+import { conflict, found, notFound } from "@/server/services/refused";
+import type * as contracts from "@/shared/contracts/credentials";
+import type { Params, Written } from "@/shared/contracts/route";
 
 type DocumentRow = typeof credentialDocuments.$inferSelect;
+
+const pageSidePx = 2400;
 
 /** The one way to a document's bytes: for its owner, or for a reviewer, whose view is logged first. */
 async function openDocument(ctx: Context, actor: Actor, id: string, documentId?: string): Promise<DocumentRow> {
@@ -39,4 +45,30 @@ export async function readDocument(
 ): Promise<{ content: Buffer; contentType: string; fileName: string }> {
   const { content, contentType } = await openDocument(ctx, actor, id, documentId);
   return { content, contentType, fileName: `document.${contentType.split("/")[1]}` };
+}
+
+async function pictureOf({ content, contentType }: DocumentRow, page: number): Promise<Sharp> {
+  if (contentType !== "application/pdf") return sharp(content);
+  const { pixels, width, height } = await drawPdfPage(content, page, pageSidePx).catch(() => {
+    throw conflict("page_unreadable");
+  });
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
+}
+
+/** A picture, so that phone and browser show a PDF in place and nothing in it can run. */
+export async function readDocumentPage(
+  ctx: Context,
+  actor: Actor,
+  { id, documentId }: Params<typeof contracts.readDocumentPage>,
+  page: number,
+): Promise<Written<typeof contracts.readDocumentPage, "output">> {
+  const document = await openDocument(ctx, actor, id, documentId);
+  if (page > document.pages) throw notFound();
+  const { data, info } = await (
+    await pictureOf(document, page)
+  )
+    .resize(pageSidePx, pageSidePx, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 85 })
+    .toBuffer({ resolveWithObject: true });
+  return { dataUri: `data:image/jpeg;base64,${data.toString("base64")}`, width: info.width, height: info.height };
 }

@@ -16,7 +16,7 @@ export interface Holder {
   credentials: CredentialRow[];
 }
 
-function currentCredentials(tx: Transaction, userId: string): Promise<CredentialRow[]> {
+export function currentCredentials(tx: Transaction, userId: string): Promise<CredentialRow[]> {
   return tx.db
     .select()
     .from(credentials)

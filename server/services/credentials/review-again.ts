@@ -1,5 +1,6 @@
 import type { Transaction } from "@/server/services/context";
 import { changeCredential, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import { tellOrganisations } from "@/server/services/credentials/tell";
 import type { Act } from "@/server/services/history/record";
 
 const undecided = { reviewedBy: null, reviewedAt: null, councilCheck: null, specialties: [], validUntil: null };
@@ -9,7 +10,8 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
   const pending = holder.credentials.filter(({ status }) => status === "pending");
   for (const { id, version } of pending) await changeCredential(tx, id, { version: version + 1 }, act);
 
-  for (const { id, version, lineageId } of holder.credentials.filter(({ status }) => status === "approved")) {
+  const approved = holder.credentials.filter(({ status }) => status === "approved");
+  for (const { id, version, lineageId } of approved) {
     const renewalWaits = pending.some((each) => each.lineageId === lineageId);
     await changeCredential(
       tx,
@@ -21,4 +23,9 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
     );
   }
   await settleVerification(tx, holder.userId);
+  await tellOrganisations(
+    tx,
+    holder.userId,
+    approved.flatMap(({ specialties }) => specialties),
+  );
 }

@@ -1,13 +1,45 @@
+import { and, eq, gt, inArray } from "drizzle-orm";
+import { allocations } from "@/drizzle/allocations";
+import { sites } from "@/drizzle/organisations";
+import { shifts } from "@/drizzle/shifts";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
+import { currentCredentials } from "@/server/services/credentials/holder";
 import { notify, type Message } from "@/server/services/notifications/notify";
+import { announce } from "@/server/services/signals";
+import { coverageRefusal } from "@/shared/rules/coverage";
+import type { Specialty } from "@/shared/rules/vocabulary";
 
 export function tellHolder(tx: Transaction, credential: CredentialRow, notice: Message["notice"]): Promise<void> {
   const { id, userId, councilType, status, validUntil } = credential;
-  const payload = { councilType, status, validUntil };
-  return notify(
-    tx,
-    { userIds: [userId] },
-    { kind: "credential", notice, recordType: "credential", recordId: id, payload },
+  const about = { recordType: "credential", recordId: id, payload: { councilType, status, validUntil } } as const;
+  return notify(tx, { userIds: [userId] }, { kind: "credential", notice, ...about });
+}
+
+/** Call it after the change. Nothing is cancelled: whether to release the professional is the organisation's choice. */
+export async function tellOrganisations(tx: Transaction, userId: string, lost: Specialty[]): Promise<void> {
+  const ahead = await tx.db
+    .select({ allocation: allocations, specialty: shifts.specialty, site: sites.name, timeZone: sites.timeZone })
+    .from(allocations)
+    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .where(
+      and(
+        eq(allocations.professionalId, userId),
+        eq(allocations.status, "confirmed"),
+        gt(allocations.endsAt, tx.now),
+        inArray(shifts.specialty, lost),
+      ),
+    );
+  // One that expired at midnight still covers the night shift that began on its last date.
+  const held = (await currentCredentials(tx, userId)).map((each) =>
+    each.status === "expired" ? { ...each, status: "approved" as const } : each,
   );
+  for (const { allocation, specialty, site, timeZone } of ahead) {
+    if (!coverageRefusal(held, specialty, allocation.siteDate)) continue;
+    const { id, orgId, startsAt } = allocation;
+    const about = { recordType: "allocation", recordId: id, payload: { site, startsAt, timeZone } } as const;
+    await notify(tx, { orgId }, { kind: "credential", notice: "allocation_uncovered", ...about });
+    await announce(tx, { orgId }, ["applications"]);
+  }
 }

@@ -3,6 +3,20 @@ import type { Translation } from "@/shared/locales/translation";
 
 export default {
   texts: {
+    badge: {
+      checkedOn: "conferido em {{checkedOn, date}}",
+      identity: "Identidade conferida",
+      unverified: "Não verificado",
+      otherState: "Registro em {{councilUf}}, unidade em {{siteUf}}",
+    },
+    category: {
+      ENF: "Enfermeiro(a)",
+      TE: "Técnico(a) de enfermagem",
+      AE: "Auxiliar de enfermagem",
+      OBST: "Obstetriz",
+      F: "Fisioterapeuta",
+      TO: "Terapeuta ocupacional",
+    },
     subject: {
       COREN: "registro no COREN",
       CRM: "registro no CRM",
@@ -15,16 +29,18 @@ export default {
     category_needed: "Escolha sua categoria ou digite-a depois do número, como em 123456-ENF.",
     category_differs: "O número termina em {{stamped}}, mas você escolheu {{chosen}}. Corrija um dos dois.",
     category_other_council: "Esta categoria é de outro conselho. Corrija um dos dois.",
-    file_empty: "Este arquivo está vazio. Salve ou digitalize o documento de novo.",
+    file_empty: "Este arquivo está vazio. Salve-o ou baixe-o de novo.",
     file_type: "Apesar do nome, este arquivo não é PDF nem foto. Envie um PDF, JPEG ou PNG.",
     file_heic: "Esta foto está no formato HEIC. Envie pelo aplicativo do celular ou salve como JPEG.",
     file_damaged: "Este arquivo está danificado ou incompleto. Baixe-o de novo ou tire outra foto.",
     file_locked: "Este PDF pede senha. Salve uma cópia sem senha ou envie uma foto.",
     file_too_many_pages: "Este PDF tem {{pages}} páginas. Envie só o documento, em até {{maximum}}.",
     picture_too_big: "Esta imagem mede {{width}} × {{height}} pixels, o que é grande demais. Envie uma menor.",
+    page_unreadable: "Não foi possível exibir esta página. O arquivo pode estar danificado.",
+    cnpj_registered_since: "Outra instituição cadastrou este CNPJ depois da suspensão.",
     too_many_credentials: "Uma conta pode ter até {{maximum}} registros. Corrija ou reenvie um dos seus.",
     professional_suspended: "Esta conta está suspensa. Antes, um revisor precisa reativá-la.",
-    professional_not_suspended: "Esta conta não está suspensa.",
+    not_suspended: "Esta conta não está suspensa.",
     nothing_to_recheck: "Este profissional não tem registro aprovado para conferir de novo.",
     already_suspended: "Esta suspensão já foi feita.",
     credential_decided: "Este registro já foi decidido.",

@@ -1,0 +1,91 @@
+import { and, desc, eq, inArray, isNotNull, isNull, type SQL } from "drizzle-orm";
+import { professionals, users } from "@/drizzle/accounts";
+import { suspensions } from "@/drizzle/credentials";
+import { history } from "@/drizzle/history";
+import { organisations } from "@/drizzle/organisations";
+import type { Context } from "@/server/services/context";
+import { credentialsOf } from "@/server/services/credentials/held";
+import { actsOn, recordsOf } from "@/server/services/credentials/records";
+import { hasWords, matchesPerson } from "@/server/services/credentials/search";
+import { cutPage, keyset } from "@/server/services/paging";
+import { found } from "@/server/services/refused";
+import type * as contracts from "@/shared/contracts/directory";
+import type { Read, Written } from "@/shared/contracts/route";
+import { readCnpj } from "@/shared/rules/cnpj";
+
+type Query = Read<typeof contracts.findProfessionals, "query">;
+type Dossier = Written<typeof contracts.readProfessional, "output">;
+type Person = Omit<Dossier, "credentials" | "history">;
+
+function selectPeople(ctx: Context, where: SQL | undefined, order: SQL[], limit: number): Promise<Person[]> {
+  return ctx.db
+    .select({
+      id: users.id,
+      name: users.name,
+      email: users.authSubject,
+      phone: users.phone,
+      createdAt: users.createdAt,
+      cpf: professionals.cpf,
+      specialties: professionals.specialties,
+      verification: professionals.verification,
+      suspendedAt: suspensions.suspendedAt,
+    })
+    .from(users)
+    .innerJoin(professionals, eq(professionals.userId, users.id))
+    .leftJoin(suspensions, eq(suspensions.userId, users.id))
+    .where(and(isNull(users.deletedAt), where))
+    .orderBy(...order)
+    .limit(limit);
+}
+
+export async function readPerson(ctx: Context, userId: string): Promise<Person> {
+  return found((await selectPeople(ctx, eq(users.id, userId), [], 1))[0]);
+}
+
+export async function findProfessionals(
+  ctx: Context,
+  query: Query,
+): Promise<Written<typeof contracts.findProfessionals, "output">> {
+  const { after, order, limit } = keyset(query, "desc", users.createdAt, users.id);
+  const suspended = query.suspended ? isNotNull(suspensions.userId) : undefined;
+  const people = await selectPeople(ctx, and(matchesPerson(ctx, query.search), suspended, after), order, limit);
+  const held = await credentialsOf(
+    ctx,
+    people.map(({ id }) => id),
+  );
+  const items = people.map((person) => ({ ...person, credentials: held.get(person.id) ?? [] }));
+  return cutPage(items, query.limit, (person) => person.createdAt);
+}
+
+export async function readProfessional(ctx: Context, userId: string): Promise<Dossier> {
+  const person = await readPerson(ctx, userId);
+  return { ...person, credentials: await recordsOf(ctx, userId), history: await actsOn(ctx, [userId]) };
+}
+
+function matchesOrganisation(search?: string): SQL | undefined {
+  if (!search) return undefined;
+  const cnpj = readCnpj(search).value;
+  return cnpj ? eq(organisations.cnpj, cnpj) : hasWords(organisations.legalName, search);
+}
+
+export async function findOrganisations(
+  ctx: Context,
+  query: Query,
+): Promise<Written<typeof contracts.findOrganisations, "output">> {
+  const page = keyset(query, "desc", organisations.createdAt, organisations.id);
+  const suspended = query.suspended ? isNotNull(organisations.suspendedAt) : undefined;
+  const rows = await ctx.db
+    .select()
+    .from(organisations)
+    .where(and(matchesOrganisation(query.search), suspended, page.after))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  const suspendedIds = rows.filter(({ suspendedAt }) => suspendedAt).map(({ id }) => id);
+  const acts = await ctx.db
+    .select({ orgId: history.recordId, note: history.note })
+    .from(history)
+    .where(and(inArray(history.recordId, suspendedIds), eq(history.action, "suspended")))
+    .orderBy(desc(history.at), desc(history.id));
+  const items = rows.map((row) => ({ ...row, reason: acts.find(({ orgId }) => orgId === row.id)?.note ?? null }));
+  return cutPage(items, query.limit, (row) => row.createdAt);
+}
