@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { reputation } from "@/shared/contracts/accounts";
 import { allocation } from "@/shared/contracts/allocations";
+import { credentialBadge } from "@/shared/contracts/credential-badge";
 import { id, instant, pageOf, pageQuery, requiredText } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
 import { shiftSummary } from "@/shared/contracts/shift-summary";
@@ -30,6 +31,8 @@ const applicant = applicationRecord.extend({
   /** Null once the account is deleted. */
   name: z.string().nullable(),
   verification: z.enum(verifications),
+  /** The one that covers the shift, if any does now. */
+  credential: credentialBadge.nullable(),
   ...reputation,
   completedShifts: z.int(),
 });

@@ -71,6 +71,11 @@ export function siteMonth(at: Date | string, timeZone: string): string {
   return siteClock(at, timeZone).slice(0, 7);
 }
 
+/** The schedule of a shift as the API sends it. */
+export function scheduleOf({ startsAt, endsAt }: { startsAt: string; endsAt: string }): Schedule {
+  return { startsAt: new Date(startsAt), endsAt: new Date(endsAt) };
+}
+
 export function scheduledMinutes({ startsAt, endsAt }: Schedule): number {
   return Math.round((endsAt.getTime() - startsAt.getTime()) / millisecondsInMinute);
 }

@@ -15,3 +15,11 @@ export function fullRefusal(shift: { slots: number; taken: number }): Refusal | 
 export function canRelease({ status }: { status: AllocationStatus }): boolean {
   return status === "confirmed" || status === "no_show";
 }
+
+/** Whether a shift can still take someone. */
+export function isHiring(
+  shift: { status: ShiftStatus; endsAt: Date; slots: number; taken: number },
+  now: Date,
+): boolean {
+  return shift.status !== "draft" && !closedRefusal(shift, now) && !fullRefusal(shift);
+}

@@ -9,7 +9,7 @@ import type { Actor } from "@/server/services/actor";
 import { lockAllocation, noteOnAllocation, tellAbout } from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { applicationsVisibleTo, readApplication } from "@/server/services/applications/queries";
-import { approvedCredentials, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
+import { credentialsHeldBy, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { conflict, found, notFound } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, tellAboutShift } from "@/server/services/shifts/changes";
@@ -67,7 +67,7 @@ export function applyToShift(ctx: Context, actor: Actor, shiftId: string): Promi
     if (earlier?.status === "declined") throw conflict("application_declined");
     if (earlier && earlier.status !== "withdrawn") return readApplication(tx, actor, earlier.id);
 
-    const refusal = slotRefusal(shift, await approvedCredentials(tx, [professionalId]), tx.now);
+    const refusal = slotRefusal(shift, await credentialsHeldBy(tx, professionalId), tx.now);
     if (refusal) throw refuseSlot(refusal);
     const fresh = { status: "applied", createdAt: tx.now } as const;
     const { id } = onlyRow(
@@ -90,7 +90,7 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
     await holdActiveOrganisation(tx, actor);
     await holdProfessional(tx, professionalId);
     const shift = await decide(tx, actor, application, "confirmed");
-    const refusal = slotRefusal(shift, await approvedCredentials(tx, [professionalId]), tx.now);
+    const refusal = slotRefusal(shift, await credentialsHeldBy(tx, professionalId), tx.now);
     if (refusal) throw refuseSlot(refusal);
 
     const { orgId, startsAt, endsAt, siteDate } = shift;

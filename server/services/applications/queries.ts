@@ -4,8 +4,9 @@ import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
-import { approvedCredentials, isBusy, otherStateUf, slotRefusal } from "@/server/services/applications/standing";
+import { isBusy, slotRefusal, workedUnder } from "@/server/services/applications/standing";
 import type { Context } from "@/server/services/context";
+import { credentialsOf } from "@/server/services/credentials/held";
 import { cutPage, keyset } from "@/server/services/paging";
 import { reputationOf } from "@/server/services/ratings/reputation";
 import { found } from "@/server/services/refused";
@@ -60,10 +61,10 @@ export async function selectApplications(
     .where(and(applicationsVisibleTo(actor), where))
     .orderBy(...order)
     .limit(limit);
-  const approved = await approvedCredentials(ctx, [...new Set(rows.map((row) => row.record.professionalId))]);
+  const credentials = await credentialsOf(ctx, [...new Set(rows.map((row) => row.record.professionalId))]);
   return rows.map(({ record, ...row }) => {
     const shift = toShiftSummary(row);
-    const held = approved.filter((credential) => credential.userId === record.professionalId);
+    const held = credentials.get(record.professionalId) ?? [];
     const waiting = record.status === "applied";
     const refusal = waiting ? slotRefusal(shift, held, ctx.clock.now(), row.busy) : undefined;
     return {
@@ -73,7 +74,7 @@ export async function selectApplications(
       name: row.name || null,
       available: waiting ? !refusal : record.status === "confirmed",
       refusal: refusal ?? null,
-      otherStateUf: otherStateUf(shift, held),
+      ...workedUnder(shift, held),
     };
   });
 }

@@ -4,7 +4,7 @@ import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { shifts } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
-import { approvedCredentials, isBusy, otherStateUf, slotRefusal } from "@/server/services/applications/standing";
+import { credentialsHeldBy, isBusy, slotRefusal, workedUnder } from "@/server/services/applications/standing";
 import type { Context } from "@/server/services/context";
 import { found } from "@/server/services/refused";
 import { readShift } from "@/server/services/shifts/queries";
@@ -48,7 +48,7 @@ export async function readShiftDetail(
     )
     .where(eq(shifts.id, shiftId));
   const { application, allocationId, busy, ...home } = found(row);
-  const held = await approvedCredentials(ctx, [actor.userId]);
+  const held = await credentialsHeldBy(ctx, actor.userId);
   const origin = wholePoint(position) ?? wholePoint(home);
   const refusal: Refusal | undefined =
     application?.status === "declined"
@@ -60,6 +60,6 @@ export async function readShiftDetail(
     application,
     allocationId,
     refusal: allocationId ? null : (refusal ?? null),
-    otherStateUf: otherStateUf(shift, held),
+    ...workedUnder(shift, held),
   };
 }

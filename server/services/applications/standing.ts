@@ -1,8 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { credentials } from "@/drizzle/credentials";
 import { shifts } from "@/drizzle/shifts";
 import type { Context } from "@/server/services/context";
+import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
 import { conflict, forbidden, type Refused } from "@/server/services/refused";
 import type { ShiftView } from "@/shared/contracts/shifts";
 import { coverageRefusal, coveringCredential } from "@/shared/rules/coverage";
@@ -10,14 +10,10 @@ import type { Refusal } from "@/shared/rules/refusal";
 import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
 import type { Uf } from "@/shared/rules/vocabulary";
 
-type Credential = typeof credentials.$inferSelect;
 type Vacancy = Pick<ShiftView, "status" | "endsAt" | "slots" | "taken" | "specialty" | "siteDate">;
 
-export function approvedCredentials(ctx: Context, userIds: string[]): Promise<Credential[]> {
-  return ctx.db
-    .select()
-    .from(credentials)
-    .where(and(inArray(credentials.userId, userIds), eq(credentials.status, "approved")));
+export async function credentialsHeldBy(ctx: Context, userId: string): Promise<HeldCredential[]> {
+  return (await credentialsOf(ctx, [userId])).get(userId) ?? [];
 }
 
 /** In a query over shifts: whether the professional holds another shift at those hours, in any organisation. */
@@ -28,7 +24,7 @@ export function isBusy(professionalId: PgColumn | string): SQL<boolean> {
 }
 
 /** What stands between the holder of these credentials and a slot on the shift. */
-export function slotRefusal(shift: Vacancy, held: Credential[], now: Date, busy = false): Refusal | undefined {
+export function slotRefusal(shift: Vacancy, held: HeldCredential[], now: Date, busy = false): Refusal | undefined {
   return (
     closedRefusal(shift, now) ??
     coverageRefusal(held, shift.specialty, shift.siteDate) ??
@@ -41,7 +37,12 @@ export function refuseSlot({ code, details }: Refusal): Refused {
   return code === "not_verified" || code === "credential_mismatch" ? forbidden(code, details) : conflict(code, details);
 }
 
-export function otherStateUf(shift: Vacancy & { site: { uf: Uf } }, held: Credential[]): Uf | null {
-  const councilUf = coveringCredential(held, shift.specialty, shift.siteDate, shift.site.uf)?.councilUf ?? null;
-  return councilUf === shift.site.uf ? null : councilUf;
+/** The credential under which the shift would be worked, and its state when that is not the site's. */
+export function workedUnder(
+  shift: Vacancy & { site: { uf: Uf } },
+  held: HeldCredential[],
+): { credential: HeldCredential | null; otherStateUf: Uf | null } {
+  const credential = coveringCredential(held, shift.specialty, shift.siteDate, shift.site.uf) ?? null;
+  const councilUf = credential?.councilUf ?? null;
+  return { credential, otherStateUf: councilUf === shift.site.uf ? null : councilUf };
 }

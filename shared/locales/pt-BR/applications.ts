@@ -2,7 +2,44 @@ import type english from "@/shared/locales/en/applications";
 import type { Translation } from "@/shared/locales/translation";
 
 export default {
-  texts: {},
+  texts: {
+    title: "Candidaturas",
+    confirmedTitle: "Confirmados",
+    tab: { waiting: "Aguardando", past: "Recusadas ou retiradas" },
+    empty: {
+      open: {
+        title: "Nenhuma candidatura aguardando",
+        text: "Avisamos quando alguém se candidatar. Você também pode convidar profissionais.",
+      },
+      closed: { title: "Nenhuma candidatura aguardando", text: "Este plantão não recebe candidaturas agora." },
+      past: { title: "Ninguém aqui", text: "As candidaturas recusadas ou retiradas ficam registradas aqui." },
+    },
+    completedShifts_zero: "Nenhum plantão concluído",
+    completedShifts_one: "{{count}} plantão concluído",
+    completedShifts_other: "{{count}} plantões concluídos",
+    ratings: "Avaliações",
+    ratingsOf: "Avaliações de {{name}}",
+    unavailable: "Indisponível",
+    blocked: {
+      not_verified: "Esta pessoa está sem registro aprovado no momento.",
+      credential_mismatch: "O registro desta pessoa não cobre esta especialidade na data do plantão.",
+    },
+    confirm: "Confirmar",
+    confirmName: "Confirmar {{name}}",
+    confirmed: "{{name}} está na escala",
+    decline: "Recusar",
+    declineName: "Recusar {{name}}",
+    declineTitle: "Recusar {{name}}?",
+    declineText: "A pessoa é avisada e não poderá se candidatar de novo a este plantão.",
+    declined: "Candidatura recusada",
+    release: "Liberar",
+    releaseName: "Liberar {{name}}",
+    releaseReason: "Motivo da liberação",
+    releaseHint: "O profissional lê este texto, e a vaga reabre.",
+    released: "A vaga está livre de novo",
+    allocation: "Ver escala",
+    allocationOf: "Ver a escala de {{name}}",
+  },
   refusals: {
     overlap: "Este horário coincide com outro plantão já confirmado para o profissional.",
     application_confirmed: "Esta candidatura já foi confirmada. Só a instituição pode liberar a vaga.",

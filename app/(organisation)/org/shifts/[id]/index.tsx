@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ApplicantsPage } from "@/components/applications/applicants-page";
+import { DraftPage } from "@/components/shifts/draft-page";
+import { LoadFailure } from "@/components/ui/load-failure";
+import { Screen } from "@/components/ui/screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useShift } from "@/hooks/shifts";
+
+export default function OwnShiftScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useShift(id);
+  const shift = query.data;
+  if (!shift) {
+    return (
+      <Screen back title={t("shifts.page.title")}>
+        {query.error ? <LoadFailure query={query} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+  return shift.status === "draft" ? (
+    <DraftPage shift={shift} />
+  ) : (
+    <ApplicantsPage shift={shift} refetch={query.refetch} />
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { ReasonBox } from "@/components/ui/reason-box";
+import { showToast } from "@/components/ui/toast";
+import { useRelease } from "@/hooks/applications";
+import { useOnline } from "@/hooks/connection";
+import { canRelease } from "@/shared/rules/vacancy";
+import type { AllocationStatus } from "@/shared/rules/vocabulary";
+
+interface Props {
+  allocation: { id: string; status: AllocationStatus };
+  name: string;
+}
+
+export function AllocationActions({ allocation, name }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const release = useRelease();
+  const [asking, setAsking] = useState(false);
+  const releasable = canRelease(allocation);
+  const onSuccess = (): void => showToast(t("applications.released"), "success");
+
+  if (asking && releasable) {
+    return (
+      <ReasonBox
+        label={t("applications.releaseReason")}
+        hint={t("applications.releaseHint")}
+        sendLabel={t("applications.release")}
+        busy={release.isPending}
+        error={release.error?.message}
+        onSend={(reason) => release.mutate({ params: { id: allocation.id }, body: { reason } }, { onSuccess })}
+        onCancel={() => setAsking(false)}
+      />
+    );
+  }
+  return (
+    <View className="flex-row gap-2.5">
+      {releasable && (
+        <Button
+          label={t("applications.release")}
+          spokenLabel={t("applications.releaseName", { name })}
+          variant="objection"
+          small
+          className="flex-1"
+          disabled={!online}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Button
+        label={t("applications.allocation")}
+        spokenLabel={t("applications.allocationOf", { name })}
+        variant="secondary"
+        small
+        className="flex-1"
+        onPress={() => router.push(`/allocations/${allocation.id}`)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Note } from "@/components/ui/note";
+import { Tiles } from "@/components/ui/tiles";
+import { unfilledSoonHours, type Dashboard, type ShiftNeed } from "@/shared/contracts/shifts";
+
+interface Props {
+  counts: Dashboard;
+  onShow: (need: ShiftNeed) => void;
+}
+
+/** What waits on the manager, the most pressing first. Each count leads to where it is dealt with. */
+export function NeedsNow({ counts, onShow }: Props): ReactElement {
+  const { t } = useTranslation();
+  const openLive = (): void => router.navigate("/org/live");
+  const tiles = [
+    { name: "applicantsWaiting", onPress: () => onShow("applicants") },
+    { name: "hoursToApprove", onPress: () => router.navigate("/org/hours") },
+    { name: "payoutsToPay", onPress: () => router.navigate("/org/payments") },
+    { name: "activeAllocations", onPress: openLive },
+  ] as const;
+  const pressing = tiles.find(({ name }) => name !== "activeAllocations" && counts[name] > 0);
+  return (
+    <>
+      {counts.late > 0 && (
+        <Note
+          tone="error"
+          text={t("shifts.dashboard.late", { count: counts.late })}
+          action={{ label: t("shifts.dashboard.seeLate"), onPress: openLive }}
+        />
+      )}
+      {counts.unfilledSoon > 0 && (
+        <Note
+          tone="waiting"
+          text={t("shifts.dashboard.unfilledSoon", { count: counts.unfilledSoon, hours: unfilledSoonHours })}
+          action={{ label: t("shifts.dashboard.seeUnfilled"), onPress: () => onShow("unfilled") }}
+        />
+      )}
+      <Tiles
+        tiles={tiles.map(({ name, onPress }) => ({
+          label: t(`shifts.dashboard.${name}`),
+          value: counts[name],
+          solid: name === pressing?.name,
+          onPress,
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import Copy from "lucide-react-native/icons/copy";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { showToast } from "@/components/ui/toast";
+import { useOnline } from "@/hooks/connection";
+import { useNow } from "@/hooks/now";
+import { useCancelShift, useDeleteDraft } from "@/hooks/shifts";
+import type { Shift } from "@/shared/contracts/shifts";
+import { scheduleOf } from "@/shared/rules/schedule";
+import { closedRefusal } from "@/shared/rules/vacancy";
+
+export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const now = useNow();
+  const cancel = useCancelShift();
+  const deleteDraft = useDeleteDraft();
+  const [asking, setAsking] = useState(false);
+  const isDraft = shift.status === "draft";
+  const editable = isDraft || !closedRefusal({ ...shift, ...scheduleOf(shift) }, now);
+  const [ending, write] = isDraft ? (["delete", deleteDraft] as const) : (["cancel", cancel] as const);
+
+  function ended(): void {
+    setAsking(false);
+    showToast(t(isDraft ? "shifts.page.deleted" : "shifts.page.cancelled"), "success");
+    if (isDraft) router.dismissTo("/org/dashboard");
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {editable && (
+        <Button
+          label={t("shifts.page.edit")}
+          icon={Pencil}
+          variant="secondary"
+          small
+          className="grow"
+          onPress={() => router.push(`/org/shifts/${shift.id}/edit`)}
+        />
+      )}
+      <Button
+        label={t("shifts.page.duplicate")}
+        icon={Copy}
+        variant="secondary"
+        small
+        className="grow"
+        onPress={() => router.push(`/org/shifts/${shift.id}/duplicate`)}
+      />
+      {editable && !shift.started && (
+        <Button
+          label={t(`shifts.page.${ending}`)}
+          variant="objection"
+          small
+          className="grow"
+          disabled={!online}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <ConfirmSheet
+        visible={asking}
+        destructive
+        title={t(`shifts.page.${ending}Title`)}
+        text={t(`shifts.page.${ending}Text`)}
+        confirmLabel={t(`shifts.page.${ending}`)}
+        cancelLabel={t("shifts.page.keep")}
+        busy={write.isPending}
+        error={write.error?.message}
+        onConfirm={() => write.mutate({ params: { id: shift.id } }, { onSuccess: ended })}
+        onClose={() => setAsking(false)}
+      />
+    </View>
+  );
+}
