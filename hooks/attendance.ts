@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { AppState } from "react-native";
+import { useAllocation } from "@/hooks/allocations";
 import { readKey, refreshTopics, useRead } from "@/hooks/requests";
 import { openQueue, sendQueue, useAttendanceQueue } from "@/lib/offline/attendance-queue";
 import { withQueued, type CurrentAllocation } from "@/lib/offline/attendance-view";
@@ -41,7 +42,7 @@ export function useCurrentAllocations(): Loading & {
 /** One allocation for the Check-in screen. Offline it comes from the cached list, so it need never have been opened. */
 export function useAttendance(id: string): Loading & { data: CurrentAllocation | undefined } {
   const list = useCurrentAllocations();
-  const record = useRead(readAllocation, "allocations", { params: { id } }, { offline: true });
+  const record = useAllocation(id);
   const events = useAttendanceQueue((queue) => queue.events);
   const listed = list.items.find((allocation) => allocation.id === id);
   const read = record.data && withQueued(record.data, events);

@@ -62,13 +62,13 @@ export function AskManagerSheet({ allocation, kind, suggestedAt, onClose }: Prop
   return (
     <Sheet visible title={t(`attendance.ask.title.${kind}`)} onClose={onClose} footer={footer}>
       <Text tone="quiet">{t("attendance.ask.explanation")}</Text>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow basis-40">
           <FormField form={form} name="date">
             {(field) => <DateField {...field} label={t("attendance.ask.date")} />}
           </FormField>
         </View>
-        <View className="flex-1">
+        <View className="grow basis-32">
           <FormField form={form} name="at">
             {(field) => <TimeField {...field} label={t("attendance.ask.time")} />}
           </FormField>

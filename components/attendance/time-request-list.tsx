@@ -61,6 +61,11 @@ function TimeRequestCard({ request }: { request: TimeRequest }): ReactElement {
         subtitle={`${shift.site.name} · ${format.schedule(shift, timeZone)}`}
       />
       <Text variant="strong">{t(`attendance.request.${kind}`, { moment: format.moment(at, timeZone) })}</Text>
+      {kind === "check_in" && allocation.checkInAt && (
+        <Text tone="quiet">
+          {t("attendance.request.laterCheckIn", { time: format.time(allocation.checkInAt, timeZone) })}
+        </Text>
+      )}
       {reason && <Text tone="quiet">“{reason}”</Text>}
       {request.escalatedAt && <Note tone="waiting" text={t("attendance.ask.withReviewers")} />}
       {confirm.error && <Note tone="error" text={confirm.error.message} />}

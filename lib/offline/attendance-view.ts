@@ -1,7 +1,7 @@
 import { isUnsent, type QueuedEvent } from "@/lib/offline/attendance-queue";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { awaitsArrival, awaitsLeaving, workedBetween, type Attendance } from "@/shared/rules/attendance";
-import type { Schedule } from "@/shared/rules/schedule";
+import { scheduleOf, type Schedule } from "@/shared/rules/schedule";
 
 /** An allocation as it will be once the phone's queue has been received. */
 export interface CurrentAllocation extends Allocation {
@@ -12,7 +12,7 @@ export interface CurrentAllocation extends Allocation {
 const dateOrNull = (iso: string | null): Date | null => (iso === null ? null : new Date(iso));
 
 export function termsOf({ shift }: Allocation): Schedule & { payCents: number } {
-  return { startsAt: new Date(shift.startsAt), endsAt: new Date(shift.endsAt), payCents: shift.payCents };
+  return { ...scheduleOf(shift), payCents: shift.payCents };
 }
 
 export function attendanceOf(allocation: Allocation, arrivalAsked: boolean): Attendance {

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { attending } from "../support/attendance";
-import { night } from "../support/night";
+import { night, queued } from "../support/night";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -50,11 +50,33 @@ it("marks the absence once the arrival is declined, and lets the professional as
   expect(confirmed).toMatchObject({ status: "checked_in", checkInAt: night("20:30") });
 });
 
-it("lets a request lapse when a check-in by GPS succeeds", async () => {
+it("keeps the arrival asked for when GPS works only hours later, and pays from it once confirmed", async () => {
   const job = await arrivalAsked();
+  await at("22:00");
   await job.checkIn();
+  await at("07:00");
+  expect((await job.checkOut()).amountCents).toBe(18_000);
+  const confirmed = await job.manager.post(`${job.answerPath}/confirm`);
+  expect(confirmed).toMatchObject({ status: "checked_out", checkInAt: night("19:00"), amountCents: 24_000 });
+});
+
+it("lets a request lapse when a check-in at least as early arrives", async () => {
+  const job = await arrivalAsked();
+  await job.checkIn(queued(night("18:55"), night("19:10")));
   expect(await waitingFor(job.professional)).toEqual([]);
   expect((await job.manager.refusal("post", `${job.answerPath}/confirm`)).status).toBe(409);
+});
+
+it("opens the case also when the manager approves fewer hours instead of answering", async () => {
+  const job = await arrivalAsked();
+  await at("22:00");
+  await job.checkIn();
+  await at("07:00");
+  await job.checkOut();
+  await job.manager.post(`${job.path}/approve`);
+  expect((await job.manager.refusal("post", `${job.answerPath}/confirm`)).code).toBe("time_request_closed");
+  await at("19:10", 3);
+  expect((await job.read()).openCases).toEqual(["unanswered_request"]);
 });
 
 it("opens a case after 72 h, which a late answer closes", async () => {

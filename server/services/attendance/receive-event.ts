@@ -95,7 +95,9 @@ async function apply(tx: Transaction, locked: Locked, event: Received, sent: Sen
       return passToManager(tx, locked, event, act("check_out_for_manager"));
     case "counted": {
       const { status } = locked.allocation;
-      await endRequests(tx, locked, [kind], "lapsed");
+      // Someone whose GPS starts working hours into the shift must not lose the arrival that they asked for.
+      const asked = (await pendingRequests(tx, locked))[kind];
+      if (asked && (kind === "check_out" || asked.at >= at)) await endRequests(tx, locked, [kind], "lapsed");
       return kind === "check_in"
         ? recordArrival(tx, locked, event, act(status === "no_show" ? "checked_in_after_no_show" : "checked_in"))
         : recordLeaving(tx, locked, event, act(status === "checked_out" ? "check_out_replaced" : "checked_out"));

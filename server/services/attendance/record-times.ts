@@ -41,6 +41,19 @@ export async function recordArrival(
   await tellAbout(tx, locked, "both", { kind: "attendance", notice: "no_show_undone" });
 }
 
+/** Moves a check-in back to the earlier arrival that a manager has confirmed. */
+export function correctArrival(
+  tx: Transaction,
+  locked: Locked,
+  { at, flags }: CountedTime,
+  act: AllocationAct,
+): Promise<void> {
+  const { checkOutAt, flags: held } = locked.allocation;
+  const worked = checkOutAt && workedBetween(locked.shift, at, checkOutAt);
+  const arrival = { checkInAt: at, checkInPoint: null, checkInDistanceM: null };
+  return changeAllocation(tx, locked, { ...arrival, ...worked, flags: withFlags(held, flags) }, act);
+}
+
 /** Also replaces an automatic close. A time before the check-in counts as the check-in's: no minutes, never fewer. */
 export async function recordLeaving(
   tx: Transaction,

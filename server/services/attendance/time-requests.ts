@@ -12,7 +12,7 @@ import {
   type AllocationView,
 } from "@/server/services/allocations/queries";
 import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
-import { recordArrival, recordLeaving, type CountedTime } from "@/server/services/attendance/record-times";
+import { correctArrival, recordArrival, recordLeaving, type CountedTime } from "@/server/services/attendance/record-times";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { badValue, conflict, found } from "@/server/services/refused";
@@ -24,9 +24,10 @@ import { askedTimeRefusal, awaitsArrival, awaitsLeaving, type EventKind } from "
 
 type TimeRequestView = z.input<typeof timeRequest>;
 
-/** `awaitsArrival` or `awaitsLeaving`, in SQL. */
-const timesOpen = sql`(${allocations.status} in ('confirmed', 'no_show', 'checked_in')
-  or (${allocations.status} = 'checked_out' and 'auto_closed' = any(${allocations.flags})))`;
+/** The hours are undecided, and no real check-out has made a leaving time pointless. */
+const answerable = sql`(${timeRequests.status} = 'pending' and (
+  ${allocations.status} in ('confirmed', 'no_show', 'checked_in') or (${allocations.status} = 'checked_out'
+    and (${timeRequests.kind} = 'check_in' or 'auto_closed' = any(${allocations.flags})))))`;
 
 function requireOpenTime({ allocation }: Locked, kind: EventKind, arrivalAsked: boolean): void {
   if (allocation.status === "cancelled") throw conflict("attendance_cancelled");
@@ -71,7 +72,7 @@ export async function listTimeRequests(ctx: Context, actor: Actor, query: PageQu
     .select({ request: timeRequests })
     .from(timeRequests)
     .innerJoin(allocations, eq(allocations.id, timeRequests.allocationId))
-    .where(and(sql`${timeRequests.status} = 'pending'`, allocationsVisibleTo(actor), timesOpen, page.after))
+    .where(and(answerable, allocationsVisibleTo(actor), page.after))
     .orderBy(...page.order)
     .limit(page.limit);
   const ids = rows.map(({ request }) => request.allocationId);
@@ -92,9 +93,12 @@ function answer(
   return transact(ctx, async (tx) => {
     const request = found((await tx.db.select().from(timeRequests).where(eq(timeRequests.id, requestId)))[0]);
     const locked = await lockAllocation(tx, request.allocationId, actor);
-    const pending = await pendingRequests(tx, locked);
-    if (pending[request.kind]?.id !== request.id) throw conflict("time_request_closed");
-    requireOpenTime(locked, request.kind, "check_in" in pending);
+    const [open] = await tx.db
+      .select({ id: timeRequests.id })
+      .from(timeRequests)
+      .innerJoin(allocations, eq(allocations.id, timeRequests.allocationId))
+      .where(and(eq(timeRequests.id, requestId), answerable));
+    if (!open) throw conflict("time_request_closed");
     await decide(tx, locked, request);
     return readAllocation(tx, actor, request.allocationId);
   });
@@ -106,7 +110,8 @@ export function confirmTimeRequest(ctx: Context, actor: Actor, requestId: string
     const time: CountedTime = { at, flags: ["manager_confirmed"] };
     const act = { actorId: actor.userId, action: `${kind}_confirmed`, facts: { at } } as const;
     await endRequests(tx, locked, [kind], "confirmed");
-    await (kind === "check_in" ? recordArrival : recordLeaving)(tx, locked, time, act);
+    const arrive = locked.allocation.checkInAt ? correctArrival : recordArrival;
+    await (kind === "check_in" ? arrive : recordLeaving)(tx, locked, time, act);
     await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "time_confirmed", payload: { at } });
   });
 }
@@ -120,7 +125,7 @@ export function declineTimeRequest(
   return answer(ctx, actor, requestId, async (tx, locked, { kind, at }) => {
     await endRequests(tx, locked, [kind], "declined");
     // With no arrival there is nothing to leave, and the no-show rule stops waiting.
-    if (kind === "check_in") {
+    if (kind === "check_in" && awaitsArrival(locked.allocation)) {
       await endRequests(tx, locked, ["check_out"], "lapsed");
       await wakeSweeps(tx);
     }

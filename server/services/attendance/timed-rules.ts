@@ -4,15 +4,13 @@ import { and, eq, lte, notExists, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { timeRequests } from "@/drizzle/attendance";
 import { changeAllocation, lockAllocation, tellAbout } from "@/server/services/allocations/changes";
-import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
+import { pendingRequests } from "@/server/services/attendance/pending-requests";
 import { recordLeaving } from "@/server/services/attendance/record-times";
 import { openCase } from "@/server/services/cases/open-case";
 import type { Context } from "@/server/services/context";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import {
   autoCloseAfterMs,
-  awaitsArrival,
-  awaitsLeaving,
   noShowAfterMs,
   requestAnswerHours,
 } from "@/shared/rules/attendance";
@@ -61,7 +59,7 @@ export async function closeForgottenCheckOuts(ctx: Context): Promise<number> {
   });
 }
 
-/** A request on an allocation that was released meanwhile goes to the reviewers too: releasing is not an answer. */
+/** Releasing the slot or approving other hours is not an answer, so such a request goes to the reviewers too. */
 export async function escalateUnansweredRequests(ctx: Context): Promise<number> {
   const due = await ctx.db
     .select()
@@ -72,11 +70,6 @@ export async function escalateUnansweredRequests(ctx: Context): Promise<number> 
     const locked = await lockAllocation(tx, allocationId);
     const request = (await pendingRequests(tx, locked))[kind];
     if (request?.id !== id || request.escalatedAt) return false;
-    const { allocation } = locked;
-    if (!awaitsArrival(allocation) && !awaitsLeaving(allocation) && allocation.status !== "cancelled") {
-      await endRequests(tx, locked, [kind], "lapsed");
-      return true;
-    }
     await tx.db.update(timeRequests).set({ escalatedAt: tx.now }).where(eq(timeRequests.id, id));
     await openCase(tx, locked, { kind: "unanswered_request" });
     await tellAbout(tx, locked, "both", { kind: "case", notice: "time_unanswered", payload: { at: request.at } });

@@ -83,6 +83,7 @@ export default {
       subtitle: "A time that you confirm counts as the check-in or check-out.",
       check_in: "Arrival: {{moment}}",
       check_out: "Leaving: {{moment}}",
+      laterCheckIn: "The check-in by GPS came later, at {{time}}.",
       confirm: "Confirm time",
       confirmed: "Time confirmed",
       decline: "Decline",
@@ -96,7 +97,7 @@ export default {
     },
     live: {
       title: "Live allocations",
-      subtitle: "Who is late, who is on shift and who is coming.",
+      subtitle: "Who is late, who is on shift and who is next.",
       map: "Map of allocations",
       presence: { late: "Late", working: "On shift", expected: "Expected" },
       lateBy: "{{minutes, duration}} late",

@@ -88,6 +88,7 @@ export default {
       subtitle: "O horário que você confirmar vale como check-in ou check-out.",
       check_in: "Chegada: {{moment}}",
       check_out: "Saída: {{moment}}",
+      laterCheckIn: "O check-in por GPS veio depois, às {{time}}.",
       confirm: "Confirmar",
       confirmed: "Horário confirmado",
       decline: "Recusar",
@@ -101,7 +102,7 @@ export default {
     },
     live: {
       title: "Escalas ao vivo",
-      subtitle: "Quem está em atraso, quem está em plantão e quem vem.",
+      subtitle: "Quem atrasou, quem chegou e quem vem a seguir.",
       map: "Mapa das escalas",
       presence: { late: "Em atraso", working: "Em plantão", expected: "A seguir" },
       lateBy: "Atraso de {{minutes, duration}}",
