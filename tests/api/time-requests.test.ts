@@ -36,7 +36,10 @@ it("holds a check-out by GPS until the arrival is confirmed", async () => {
   const job = await arrivalAsked();
   await at("07:00");
   await job.checkOut();
-  expect(await waitingFor(job.manager)).toMatchObject([{ kind: "check_in" }, { kind: "check_out", at: night("07:00") }]);
+  expect(await waitingFor(job.manager)).toMatchObject([
+    { kind: "check_in" },
+    { kind: "check_out", at: night("07:00") },
+  ]);
 });
 
 it("marks the absence once the arrival is declined, and lets the professional ask again", async () => {

@@ -12,7 +12,12 @@ import {
   type AllocationView,
 } from "@/server/services/allocations/queries";
 import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
-import { correctArrival, recordArrival, recordLeaving, type CountedTime } from "@/server/services/attendance/record-times";
+import {
+  correctArrival,
+  recordArrival,
+  recordLeaving,
+  type CountedTime,
+} from "@/server/services/attendance/record-times";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { badValue, conflict, found } from "@/server/services/refused";

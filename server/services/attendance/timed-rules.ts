@@ -9,11 +9,7 @@ import { recordLeaving } from "@/server/services/attendance/record-times";
 import { openCase } from "@/server/services/cases/open-case";
 import type { Context } from "@/server/services/context";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
-import {
-  autoCloseAfterMs,
-  noShowAfterMs,
-  requestAnswerHours,
-} from "@/shared/rules/attendance";
+import { autoCloseAfterMs, noShowAfterMs, requestAnswerHours } from "@/shared/rules/attendance";
 
 const unanswered = sql`${timeRequests.status} = 'pending' and ${timeRequests.escalatedAt} is null`;
 
