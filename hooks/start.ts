@@ -1,11 +1,12 @@
 import { useEffect, useState } from "react";
+import { forgetEveryFile } from "@/lib/device/files/file-store";
 import { attachToHost } from "@/lib/device/host";
 import { watchNetwork } from "@/lib/device/network";
 import { applyLanguage } from "@/lib/i18n/language";
 import { queryClient } from "@/lib/offline/query-cache";
 import { restorePreferences, usePreferences } from "@/lib/preferences";
 import { restoreServerClock } from "@/lib/server-clock";
-import { restoreSession } from "@/lib/session";
+import { onSignOut, restoreSession } from "@/lib/session";
 
 export { restartAtHome } from "@/lib/device/host";
 
@@ -14,6 +15,11 @@ function followLanguageChoice(): () => void {
     // The server words some answers, so they are read again.
     if (now.language !== before.language) void applyLanguage().then(() => queryClient.invalidateQueries());
   });
+}
+
+/** Chosen files belong to drafts, which outlive a session that merely expired. */
+function forgetFilesAtSignOut(): () => void {
+  return onSignOut({ cleanUp: (_, end) => (end === "signed_out" ? forgetEveryFile() : undefined) });
 }
 
 /** Brings back what the device remembers, and says when that is done. It waits for no API call, so it works offline. */
@@ -27,7 +33,7 @@ export function useStart(): boolean {
   }, []);
   useEffect(() => {
     if (state !== "started") return undefined;
-    const stops = [watchNetwork(), followLanguageChoice(), attachToHost()];
+    const stops = [watchNetwork(), followLanguageChoice(), attachToHost(), forgetFilesAtSignOut()];
     return () => stops.forEach((stop) => stop());
   }, [state]);
   if (state instanceof Error) throw state;

@@ -1,12 +1,14 @@
 import type { Subject } from "@/shared/contracts/live";
-import type { RecordType, Role } from "@/shared/rules/vocabulary";
+import type { NotificationKind, RecordType, Role } from "@/shared/rules/vocabulary";
+
+const ownScreens: Partial<Record<NotificationKind, string>> = { payout: "/pix-key", credential: "/credentials" };
 
 /** The screen on which this role acts on a message's subject, if it has one. */
 export function subjectLink(role: Role, { kind, recordType, recordId: id }: Subject): string | undefined {
   const allocation = `/allocations/${id}`;
   const links: Record<Role, Partial<Record<RecordType, string>>> = {
     professional: {
-      user: kind === "payout" ? "/pix-key" : "/profile",
+      user: ownScreens[kind] ?? "/profile",
       credential: "/credentials",
       shift: `/shifts/${id}`,
       allocation: kind === "check_reminder" ? `/check-in/${id}` : allocation,

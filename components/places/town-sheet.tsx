@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -9,9 +9,9 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useTowns } from "@/hooks/places";
+import { useAfterTypingPause } from "@/hooks/typing-pause";
 import type { Town } from "@/shared/contracts/places";
 
-const typingPauseMs = 200;
 
 function TownRow({ town, onPress }: { town: Town; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -35,13 +35,8 @@ function TownRow({ town, onPress }: { town: Town; onPress: () => void }): ReactE
 export function TownSheet({ onPick, onClose }: { onPick: (town: Town) => void; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
-  const [sought, setSought] = useState("");
+  const sought = useAfterTypingPause(typed);
   const towns = useTowns(sought);
-
-  useEffect(() => {
-    const pause = setTimeout(() => setSought(typed.trim()), typingPauseMs);
-    return () => clearTimeout(pause);
-  }, [typed]);
 
   return (
     <Sheet visible title={t("places.picker.town")} onClose={onClose}>

@@ -4,7 +4,8 @@ const homes = { professional: "/feed", org_manager: "/org/dashboard", reviewer: 
 
 /** The onboarding that this user has yet to go through, if any. */
 export function pendingOnboarding({ user, professional, organisation }: Me): string | undefined {
-  if (user.role === "professional" && !professional) return "/onboarding/professional";
+  // A profile with no council yet is one whose document never arrived.
+  if (user.role === "professional" && !professional?.councilType) return "/onboarding/professional";
   if (user.role === "org_manager" && !organisation?.hasSite) return "/onboarding/organisation";
   return undefined;
 }

@@ -11,11 +11,13 @@ import demo from "@/shared/locales/en/demo";
 import earnings from "@/shared/locales/en/earnings";
 import feed from "@/shared/locales/en/feed";
 import notifications from "@/shared/locales/en/notifications";
+import onboarding from "@/shared/locales/en/onboarding";
 import organisations from "@/shared/locales/en/organisations";
 import payments from "@/shared/locales/en/payments";
 import payouts from "@/shared/locales/en/payouts";
 import places from "@/shared/locales/en/places";
 import ratings from "@/shared/locales/en/ratings";
+import review from "@/shared/locales/en/review";
 import settings from "@/shared/locales/en/settings";
 import shifts from "@/shared/locales/en/shifts";
 import typed from "@/shared/locales/en/typed";
@@ -35,11 +37,13 @@ export default catalogue({
   earnings,
   feed,
   notifications,
+  onboarding,
   organisations,
   payments,
   payouts,
   places,
   ratings,
+  review,
   settings,
   shifts,
   typed,

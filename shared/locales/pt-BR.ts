@@ -11,11 +11,13 @@ import demo from "@/shared/locales/pt-BR/demo";
 import earnings from "@/shared/locales/pt-BR/earnings";
 import feed from "@/shared/locales/pt-BR/feed";
 import notifications from "@/shared/locales/pt-BR/notifications";
+import onboarding from "@/shared/locales/pt-BR/onboarding";
 import organisations from "@/shared/locales/pt-BR/organisations";
 import payments from "@/shared/locales/pt-BR/payments";
 import payouts from "@/shared/locales/pt-BR/payouts";
 import places from "@/shared/locales/pt-BR/places";
 import ratings from "@/shared/locales/pt-BR/ratings";
+import review from "@/shared/locales/pt-BR/review";
 import settings from "@/shared/locales/pt-BR/settings";
 import shifts from "@/shared/locales/pt-BR/shifts";
 import typed from "@/shared/locales/pt-BR/typed";
@@ -35,11 +37,13 @@ export default catalogue({
   earnings,
   feed,
   notifications,
+  onboarding,
   organisations,
   payments,
   payouts,
   places,
   ratings,
+  review,
   settings,
   shifts,
   typed,

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CredentialHistory } from "@/components/credentials/credential-history";
+import { CredentialSummary } from "@/components/credentials/credential-summary";
+import { DocumentViewer } from "@/components/credentials/document-viewer";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Note } from "@/components/ui/note";
+import { Sheet } from "@/components/ui/sheet";
+import { useNow } from "@/hooks/now";
+import type { CredentialRecord } from "@/shared/contracts/credentials";
+import { daysLeft, reminderDays } from "@/shared/rules/credential-validity";
+
+const hourMs = 3_600_000;
+
+export function CredentialCard({ credential, locked }: { credential: CredentialRecord; locked: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(hourMs);
+  const [shown, setShown] = useState<"history" | "document">();
+  const { id, status, validUntil, renewing } = credential;
+  const days = status === "approved" && validUntil ? daysLeft(validUntil, now) : Infinity;
+  const endsSoon = days <= reminderDays[0];
+  const needsAction = endsSoon || status === "rejected" || status === "expired";
+
+  return (
+    <Card>
+      <CredentialSummary credential={credential} />
+      {status === "pending" && <Note tone="waiting" text={t("credentials.waiting")} />}
+      {status === "expired" && <Note tone="error" text={t("credentials.expired")} />}
+      {renewing && <Note text={t("credentials.renewing")} />}
+      {endsSoon && !renewing && <Note tone="waiting" text={days > 0 ? t("credentials.endsIn", { count: days }) : t("credentials.endsToday")} />}
+      {!locked && !renewing && (
+        <Button
+          small
+          variant={needsAction ? "primary" : "secondary"}
+          label={t(`credentials.follow.${status}`)}
+          onPress={() => router.push(`/credentials/new?from=${id}`)}
+        />
+      )}
+      <View className="flex-row flex-wrap justify-around">
+        <Button small variant="link" label={t("credentials.document")} onPress={() => setShown("document")} />
+        <Button small variant="link" label={t("credentials.history")} onPress={() => setShown("history")} />
+      </View>
+      <Sheet visible={shown !== undefined} title={t(`credentials.${shown ?? "history"}`)} onClose={() => setShown(undefined)}>
+        {shown === "document" ? <DocumentViewer credential={credential} /> : <CredentialHistory acts={credential.history} />}
+      </Sheet>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DocumentField } from "@/components/credentials/document-field";
+import { RegistrationFields } from "@/components/credentials/registration-fields";
+import { UploadProgress } from "@/components/credentials/upload-progress";
+import { FormError } from "@/components/forms/form-error";
+import { Button } from "@/components/ui/button";
+import { Note } from "@/components/ui/note";
+import { Screen } from "@/components/ui/screen";
+import { showToast } from "@/components/ui/toast";
+import { useCredentialForm } from "@/hooks/credential-form";
+import type { Credential } from "@/shared/contracts/credentials";
+
+/** A new credential, or the correction, resubmission or renewal of `earlier`. */
+export function CredentialEditor({ earlier }: { earlier?: Credential }): ReactElement {
+  const { t } = useTranslation();
+  const { form, send, progress } = useCredentialForm(earlier);
+  const submit = form.submit(async (values) => {
+    await send(values);
+    showToast(t("credentials.form.sent"), "success");
+    router.dismissTo("/credentials");
+  });
+  const footer = (
+    <>
+      <FormError form={form} />
+      <UploadProgress progress={progress} />
+      <Button label={t("credentials.form.send")} busy={progress !== undefined} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen back title={t(earlier ? `credentials.follow.${earlier.status}` : "credentials.add")} subtitle={t("credentials.form.subtitle")} footer={footer}>
+      {earlier?.status === "rejected" && earlier.reason ? <Note tone="error" title={t("credentials.whyRejected")} text={earlier.reason} /> : null}
+      <RegistrationFields form={form} />
+      <DocumentField form={form} />
+      <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />
+    </Screen>
+  );
+}

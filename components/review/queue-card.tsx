@@ -1,0 +1,30 @@
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { credentialTitle } from "@/components/credentials/wording";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { CardHeading } from "@/components/ui/card-heading";
+import type { QueuedCredential } from "@/shared/contracts/credential-review";
+
+interface Props {
+  credential: QueuedCredential;
+  now: Date;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export function QueueCard({ credential, now, chosen, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const minutes = Math.max(0, Math.floor((now.getTime() - Date.parse(credential.submittedAt)) / 60_000));
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
+  const underADay = hours > 0 ? `${hours} h` : `${minutes} min`;
+  const waited = days > 0 ? t("review.days", { count: days }) : underADay;
+  const title = credentialTitle(t, credential);
+  return (
+    <Card chosen={chosen} onPress={onPress} label={`${credential.professional.name}, ${title}, ${t("review.waited", { waited })}`}>
+      <CardHeading title={credential.professional.name} subtitle={title} aside={<Badge icon={Clock} tone={days > 0 ? "waiting" : "neutral"} label={waited} />} />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type english from "@/shared/locales/en/onboarding";
+import type { Translation } from "@/shared/locales/translation";
+
+export default {
+  texts: {
+    steps: {
+      you: { title: "Sobre você", text: "Um revisor compara estes dados com o seu documento." },
+      specialties: { title: "Seu trabalho", text: "Você vê os plantões das especialidades que escolher." },
+      registration: { title: "Seu registro", text: "Digite como está no seu carimbo, e nós preenchemos o resto." },
+      document: { title: "Seu documento", text: "Um PDF, ou fotos da frente e do verso." },
+      pix: { title: "Para receber", text: "As instituições pagam direto a você, por Pix." },
+      area: { title: "Onde você trabalha", text: "Buscamos plantões até esta distância de você." },
+      summary: { title: "Confira e envie", text: "Você já pode ver os plantões enquanto um revisor confere seu documento." },
+    },
+    next: "Continuar",
+    edit: "Editar",
+    name: "Nome completo",
+    nameHint: "Como está no seu documento.",
+    phone: "Telefone",
+    cpf: "CPF",
+    cpfTitle: "Por que pedimos seu CPF",
+    cpfText: "Ele confirma quem você é e que o Pix chega a você, e a mais ninguém. Não aparece nas suas candidaturas.",
+    specialties: "Especialidades",
+    needs: {
+      nursing: "Exige COREN de enfermeiro(a) (ENF)",
+      physiotherapy: "Exige CREFITO",
+      nursing_technician: "Exige COREN de técnico(a) (TE) ou enfermeiro(a)",
+      elderly_caregiver: "Basta um documento de identidade",
+      doctor: "Exige CRM",
+      other: "Basta um documento de identidade",
+    },
+    pixTitle: "Use uma chave no seu nome",
+    pixText: "O valor inteiro vai para você. Não retemos dinheiro nem cobramos taxa.",
+    pixKeyType: "Tipo de chave",
+    pixKey: "Chave Pix",
+    pixSaved: "Esta chave já está salva. Você pode trocá-la depois, com a sua senha.",
+    useOwn: { cpf: "Usar meu CPF", phone: "Usar meu telefone" },
+    radius: "Raio",
+    home: "Onde você mora",
+    homeText: "Usamos este ponto nos alertas urgentes e quando a localização está desligada. As instituições nunca o veem.",
+    toCheck: "A conferir",
+    willCover: "Depois de aprovado, cobre",
+    file: "Arquivo {{number}}",
+    uncovered: "Este registro não cobre: {{specialties}}. Você pode adicionar outro depois, em Registros.",
+  },
+  refusals: {
+    home_needed: "Indique onde você mora: sua posição, uma cidade ou um ponto no mapa.",
+  },
+  notices: {},
+} satisfies Translation<typeof english>;
