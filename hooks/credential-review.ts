@@ -11,7 +11,10 @@ export function useQueue(query: contracts.QueueFilters): Pages<typeof contracts.
   return usePages(contracts.listQueue, "credentials", { query }, { keepPrevious: true });
 }
 
-export function useQueueCounts({ councilUf, search }: contracts.QueueFilters): UseQueryResult<Answer<typeof contracts.countQueue>> {
+export function useQueueCounts({
+  councilUf,
+  search,
+}: contracts.QueueFilters): UseQueryResult<Answer<typeof contracts.countQueue>> {
   return useRead(contracts.countQueue, "credentials", { query: { councilUf, search } }, { keepPrevious: true });
 }
 
@@ -28,7 +31,11 @@ export function useRejectCredential(): Write<typeof contracts.rejectCredential> 
 }
 
 /** Copies the number, ready to paste, and opens the council's public page when there is one. */
-export function useCouncilLookUp({ councilType, councilNumber }: Credential): { lookUp: () => void; hasPage: boolean; copied: boolean } {
+export function useCouncilLookUp({ councilType, councilNumber }: Credential): {
+  lookUp: () => void;
+  hasPage: boolean;
+  copied: boolean;
+} {
   const { copy, copied } = useCopy();
   const page = councilLookUps[councilType];
   const lookUp = (): void => {

@@ -13,7 +13,8 @@ export type DocumentPage = Answer<typeof contracts.readDocumentPage>;
 export function useDocumentPage(id: string, documentId: string, page: number): UseQueryResult<DocumentPage> {
   return useQuery({
     queryKey: [contracts.readDocumentPage.path, documentId, page],
-    queryFn: ({ signal }) => call(contracts.readDocumentPage, { params: { id, documentId }, query: { page } }, { signal }),
+    queryFn: ({ signal }) =>
+      call(contracts.readDocumentPage, { params: { id, documentId }, query: { page } }, { signal }),
     staleTime: "static",
     gcTime: 0,
   });

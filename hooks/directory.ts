@@ -7,11 +7,17 @@ export interface DirectoryFilters {
   suspended?: boolean;
 }
 
-export function useFoundProfessionals(query: DirectoryFilters, enabled: boolean): Pages<typeof contracts.findProfessionals> {
+export function useFoundProfessionals(
+  query: DirectoryFilters,
+  enabled: boolean,
+): Pages<typeof contracts.findProfessionals> {
   return usePages(contracts.findProfessionals, "credentials", { query }, { keepPrevious: true, enabled });
 }
 
-export function useFoundOrganisations(query: DirectoryFilters, enabled: boolean): Pages<typeof contracts.findOrganisations> {
+export function useFoundOrganisations(
+  query: DirectoryFilters,
+  enabled: boolean,
+): Pages<typeof contracts.findOrganisations> {
   return usePages(contracts.findOrganisations, "organisations", { query }, { keepPrevious: true, enabled });
 }
 

@@ -19,7 +19,11 @@ interface DocumentPicker {
   problem?: string;
 }
 
-export function useDocumentPicker(files: PickedFile[], onChange: (files: PickedFile[]) => void, most: number): DocumentPicker {
+export function useDocumentPicker(
+  files: PickedFile[],
+  onChange: (files: PickedFile[]) => void,
+  most: number,
+): DocumentPicker {
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
 

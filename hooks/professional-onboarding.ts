@@ -49,7 +49,15 @@ function stepHolding(fields: string[]): OnboardingStep | undefined {
 function startingValues({ user, professional }: Me): ProfileValues {
   const personal = { name: user.name, phone: formatPhone(user.phone) };
   if (!professional) {
-    return { ...personal, cpf: "", specialties: [], pixKeyType: "cpf", pixKey: "", radiusKm: usualRadiusKm, homePoint: null };
+    return {
+      ...personal,
+      cpf: "",
+      specialties: [],
+      pixKeyType: "cpf",
+      pixKey: "",
+      radiusKm: usualRadiusKm,
+      homePoint: null,
+    };
   }
   const { cpf, specialties, pixKeyType, pixKey, radiusKm } = professional;
   const typed = { cpf: formatCpf(cpf), pixKey: formatPixKey(pixKeyType, pixKey) };
@@ -80,7 +88,9 @@ export interface Onboarding {
 export function useProfessionalOnboarding(onDone: () => void): Onboarding {
   const me = useMe();
   const resumedAt = me.professional ? "registration" : "you";
-  const [place, setPlace, discardPlace] = useDraft<{ step: OnboardingStep; editing?: boolean }>("onboarding", { step: resumedAt });
+  const [place, setPlace, discardPlace] = useDraft<{ step: OnboardingStep; editing?: boolean }>("onboarding", {
+    step: resumedAt,
+  });
   const profile = useContractForm(schema, { defaultValues: startingValues(me), draft: "onboarding-profile" });
   const { form: credential, send, progress } = useCredentialForm();
   const [updateMe, createProfile, updateProfile] = [useUpdateMe(), useCreateProfile(), useUpdateProfile()];

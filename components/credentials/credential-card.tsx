@@ -15,7 +15,13 @@ import { daysLeft, reminderDays } from "@/shared/rules/credential-validity";
 
 const hourMs = 3_600_000;
 
-export function CredentialCard({ credential, locked }: { credential: CredentialRecord; locked: boolean }): ReactElement {
+export function CredentialCard({
+  credential,
+  locked,
+}: {
+  credential: CredentialRecord;
+  locked: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const now = useNow(hourMs);
   const [shown, setShown] = useState<"history" | "document">();
@@ -30,7 +36,9 @@ export function CredentialCard({ credential, locked }: { credential: CredentialR
       {status === "pending" && <Note tone="waiting" text={t("credentials.waiting")} />}
       {status === "expired" && <Note tone="error" text={t("credentials.expired")} />}
       {renewing && <Note text={t("credentials.renewing")} />}
-      {endsSoon && !renewing && <Note tone="waiting" text={days > 0 ? t("credentials.endsIn", { count: days }) : t("credentials.endsToday")} />}
+      {endsSoon && !renewing && (
+        <Note tone="waiting" text={days > 0 ? t("credentials.endsIn", { count: days }) : t("credentials.endsToday")} />
+      )}
       {!locked && !renewing && (
         <Button
           small
@@ -43,8 +51,16 @@ export function CredentialCard({ credential, locked }: { credential: CredentialR
         <Button small variant="link" label={t("credentials.document")} onPress={() => setShown("document")} />
         <Button small variant="link" label={t("credentials.history")} onPress={() => setShown("history")} />
       </View>
-      <Sheet visible={shown !== undefined} title={t(`credentials.${shown ?? "history"}`)} onClose={() => setShown(undefined)}>
-        {shown === "document" ? <DocumentViewer credential={credential} /> : <CredentialHistory acts={credential.history} />}
+      <Sheet
+        visible={shown !== undefined}
+        title={t(`credentials.${shown ?? "history"}`)}
+        onClose={() => setShown(undefined)}
+      >
+        {shown === "document" ? (
+          <DocumentViewer credential={credential} />
+        ) : (
+          <CredentialHistory acts={credential.history} />
+        )}
       </Sheet>
     </Card>
   );

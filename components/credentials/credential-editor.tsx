@@ -29,8 +29,15 @@ export function CredentialEditor({ earlier }: { earlier?: Credential }): ReactEl
     </>
   );
   return (
-    <Screen back title={t(earlier ? `credentials.follow.${earlier.status}` : "credentials.add")} subtitle={t("credentials.form.subtitle")} footer={footer}>
-      {earlier?.status === "rejected" && earlier.reason ? <Note tone="error" title={t("credentials.whyRejected")} text={earlier.reason} /> : null}
+    <Screen
+      back
+      title={t(earlier ? `credentials.follow.${earlier.status}` : "credentials.add")}
+      subtitle={t("credentials.form.subtitle")}
+      footer={footer}
+    >
+      {earlier?.status === "rejected" && earlier.reason ? (
+        <Note tone="error" title={t("credentials.whyRejected")} text={earlier.reason} />
+      ) : null}
       <RegistrationFields form={form} />
       <DocumentField form={form} />
       <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />

@@ -22,8 +22,14 @@ function Act({ act }: { act: CredentialAct }): ReactElement {
   return (
     <View role="listitem" className="gap-0.5 border-l-2 border-hairline pl-3">
       <Text variant="label">{action ? t(`credentials.act.${action}`) : act.action}</Text>
-      <Text variant="detail" tone="quiet">{[when, act.reviewerName].filter(Boolean).join(" · ")}</Text>
-      {source ? <Text variant="detail" tone="quiet">{t("credentials.lookedUpAt", { source })}</Text> : null}
+      <Text variant="detail" tone="quiet">
+        {[when, act.reviewerName].filter(Boolean).join(" · ")}
+      </Text>
+      {source ? (
+        <Text variant="detail" tone="quiet">
+          {t("credentials.lookedUpAt", { source })}
+        </Text>
+      ) : null}
       {act.note ? <Text selectable>{act.note}</Text> : null}
     </View>
   );

@@ -25,11 +25,17 @@ export function CredentialSummary({ credential }: { credential: Credential }): R
       <CardHeading
         title={credentialTitle(t, credential)}
         subtitle={category ? t(`credentials.category.${category}`) : undefined}
-        aside={<StatusBadge status={status === "approved" ? "verified" : status} label={t(`credentials.status.${status}`)} />}
+        aside={
+          <StatusBadge status={status === "approved" ? "verified" : status} label={t(`credentials.status.${status}`)} />
+        }
       />
-      {status === "approved" && <Fact icon={BriefcaseMedical} text={t("credentials.covers", { specialties: specialtyNames(t, specialties) })} />}
+      {status === "approved" && (
+        <Fact icon={BriefcaseMedical} text={t("credentials.covers", { specialties: specialtyNames(t, specialties) })} />
+      )}
       <EvidenceStrip items={dates.slice(-2)} />
-      {status === "rejected" && reason ? <Note tone="error" title={t("credentials.whyRejected")} text={reason} /> : null}
+      {status === "rejected" && reason ? (
+        <Note tone="error" title={t("credentials.whyRejected")} text={reason} />
+      ) : null}
     </>
   );
 }

@@ -26,10 +26,16 @@ function FileRow({ file, onRemove }: { file: PickedFile; onRemove: () => void })
   return (
     <View className="flex-row items-center gap-3 rounded-card border border-hairline bg-card p-3">
       <View aria-hidden className="h-16 w-20 items-center justify-center overflow-hidden rounded-field bg-wash">
-        {uri ? <Image source={{ uri }} className="absolute inset-0" /> : <Icon icon={FileText} size={24} tone="accent" />}
+        {uri ? (
+          <Image source={{ uri }} className="absolute inset-0" />
+        ) : (
+          <Icon icon={FileText} size={24} tone="accent" />
+        )}
       </View>
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>{file.name}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {file.name}
+        </Text>
         <Text variant="detail" tone="quiet">{`${size} MB`}</Text>
       </View>
       <IconButton icon={Trash} label={t("credentials.form.remove", { name: file.name })} onPress={onRemove} />
@@ -49,16 +55,28 @@ function Files({ value, onChange, error, label }: FilesProps): ReactElement {
   const { pick, remove, preparing, problem } = useDocumentPicker(value, onChange, documentLimits.maxFiles);
   const button = { variant: "secondary", small: true, className: "grow basis-36" } as const;
   return (
-    <Field label={label} hint={t("credentials.form.documentHint")} error={problem ?? error} aside={preparing && <Spinner tone="accent" />}>
+    <Field
+      label={label}
+      hint={t("credentials.form.documentHint")}
+      error={problem ?? error}
+      aside={preparing && <Spinner tone="accent" />}
+    >
       <View className="gap-2">
         {value.map((file) => (
           <FileRow key={file.id} file={file} onRemove={() => remove(file)} />
         ))}
         {value.length < documentLimits.maxFiles && (
           <View className="flex-row flex-wrap gap-2">
-            <Button {...button} icon={Camera} label={t(value.length === 0 ? "credentials.form.camera" : "credentials.form.cameraAgain")} onPress={() => pick("camera")} />
+            <Button
+              {...button}
+              icon={Camera}
+              label={t(value.length === 0 ? "credentials.form.camera" : "credentials.form.cameraAgain")}
+              onPress={() => pick("camera")}
+            />
             {/* A browser's file chooser already offers the photos. */}
-            {Platform.OS !== "web" && <Button {...button} icon={Images} label={t("credentials.form.photos")} onPress={() => pick("photos")} />}
+            {Platform.OS !== "web" && (
+              <Button {...button} icon={Images} label={t("credentials.form.photos")} onPress={() => pick("photos")} />
+            )}
             <Button {...button} icon={Paperclip} label={t("credentials.form.file")} onPress={() => pick("files")} />
           </View>
         )}

@@ -83,7 +83,11 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
             <RadioRows
               {...field}
               label={t("credentials.form.category")}
-              options={councilType === "OTHER" ? [...categories, { value: "", label: t("credentials.form.otherCategory") }] : categories}
+              options={
+                councilType === "OTHER"
+                  ? [...categories, { value: "", label: t("credentials.form.otherCategory") }]
+                  : categories
+              }
             />
           )}
         </FormField>

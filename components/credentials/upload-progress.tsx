@@ -7,7 +7,10 @@ import { Text } from "@/components/ui/text";
 export function UploadProgress({ progress }: { progress?: number }): ReactElement | null {
   const { t } = useTranslation();
   if (progress === undefined) return null;
-  const label = progress < 1 ? t("credentials.form.uploading", { percent: Math.round(progress * 100) }) : t("credentials.form.checking");
+  const label =
+    progress < 1
+      ? t("credentials.form.uploading", { percent: Math.round(progress * 100) })
+      : t("credentials.form.checking");
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>

@@ -19,25 +19,37 @@ export function ZoomablePage({ page, label, zoom, quarterTurns }: Props): ReactE
   const fit = Math.min(frameWidth / across, tallestFrame / down);
   const scale = fit * zoom;
   const picture = (
-    <View className="items-center justify-center self-center overflow-hidden" style={{ width: across * scale, height: down * scale }}>
+    <View
+      className="items-center justify-center self-center overflow-hidden"
+      style={{ width: across * scale, height: down * scale }}
+    >
       <Image
         accessibilityLabel={label}
         source={{ uri: page.dataUri }}
-        style={{ width: page.width * scale, height: page.height * scale, transform: [{ rotate: `${quarterTurns * 90}deg` }] }}
+        style={{
+          width: page.width * scale,
+          height: page.height * scale,
+          transform: [{ rotate: `${quarterTurns * 90}deg` }],
+        }}
       />
     </View>
   );
   const frame = { height: Math.min(down * scale, tallestFrame) };
 
   return (
-    <View className="overflow-hidden rounded-field bg-hairline" onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+    <View
+      className="overflow-hidden rounded-field bg-hairline"
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+    >
       {Platform.OS === "web" ? (
         <View role="group" aria-label={label} tabIndex={0} className="overflow-auto" style={frame}>
           <View className="mx-auto">{picture}</View>
         </View>
       ) : (
         <ScrollView nestedScrollEnabled style={frame}>
-          <ScrollView horizontal contentContainerClassName="grow justify-center">{picture}</ScrollView>
+          <ScrollView horizontal contentContainerClassName="grow justify-center">
+            {picture}
+          </ScrollView>
         </ScrollView>
       )}
     </View>

@@ -36,20 +36,36 @@ export function OnboardingSummary({ profile, credential, edit }: Onboarding): Re
       "registration",
       [
         registration && { label: t("onboarding.toCheck"), value: credentialTitle(t, registration) },
-        registration && { label: t("onboarding.willCover"), value: specialtyNames(t, defaultSpecialties(registration)) },
+        registration && {
+          label: t("onboarding.willCover"),
+          value: specialtyNames(t, defaultSpecialties(registration)),
+        },
       ],
     ],
-    ["document", document.map((file, index) => ({ label: t("onboarding.file", { number: index + 1 }), value: file.name }))],
+    [
+      "document",
+      document.map((file, index) => ({ label: t("onboarding.file", { number: index + 1 }), value: file.name })),
+    ],
     ["pix", [{ label: t(`common.pixKeyType.${pixKeyType}`), value: formatPixKey(pixKeyType, key) }]],
     ["area", [{ label: t("onboarding.radius"), value: `${radiusKm} km` }]],
   ];
 
   return (
     <>
-      {uncovered.length > 0 && <Note tone="waiting" text={t("onboarding.uncovered", { specialties: specialtyNames(t, uncovered) })} />}
+      {uncovered.length > 0 && (
+        <Note tone="waiting" text={t("onboarding.uncovered", { specialties: specialtyNames(t, uncovered) })} />
+      )}
       {parts.map(([step, rows]) => {
         const title = t(`onboarding.steps.${step}.title`);
-        const change = <Button small variant="link" label={t("onboarding.edit")} spokenLabel={`${t("onboarding.edit")}: ${title}`} onPress={() => edit(step)} />;
+        const change = (
+          <Button
+            small
+            variant="link"
+            label={t("onboarding.edit")}
+            spokenLabel={`${t("onboarding.edit")}: ${title}`}
+            onPress={() => edit(step)}
+          />
+        );
         return (
           <Section key={step} title={title} aside={change}>
             <Card stripe="brand">

@@ -30,7 +30,14 @@ export function YouStep({ form }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <FormText form={form} name="name" label={t("onboarding.name")} hint={t("onboarding.nameHint")} autoComplete="name" autoCapitalize="words" />
+      <FormText
+        form={form}
+        name="name"
+        label={t("onboarding.name")}
+        hint={t("onboarding.nameHint")}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
       <FormText form={form} name="phone" label={t("onboarding.phone")} {...phoneKeyboard} />
       <Note tone="reassurance" title={t("onboarding.cpfTitle")} text={t("onboarding.cpfText")} />
       <FormText form={form} name="cpf" label={t("onboarding.cpf")} inputMode="numeric" placeholder="000.000.000-00" />
@@ -65,13 +72,22 @@ export function PixStep({ form }: Props): ReactElement {
       <FormField form={form} name="pixKeyType">
         {({ error, ...field }) => (
           <Field label={t("onboarding.pixKeyType")} error={error}>
-            <Chips {...field} label={t("onboarding.pixKeyType")} options={pixKeyTypes.map((value) => ({ value, label: t(`common.pixKeyType.${value}`) }))} />
+            <Chips
+              {...field}
+              label={t("onboarding.pixKeyType")}
+              options={pixKeyTypes.map((value) => ({ value, label: t(`common.pixKeyType.${value}`) }))}
+            />
           </Field>
         )}
       </FormField>
       <FormText form={form} name="pixKey" label={t("onboarding.pixKey")} {...keyboards[type]} />
       {own && key !== form.getValues(own) && (
-        <Button small variant="secondary" label={t(`onboarding.useOwn.${own}`)} onPress={() => form.setValue("pixKey", form.getValues(own))} />
+        <Button
+          small
+          variant="secondary"
+          label={t(`onboarding.useOwn.${own}`)}
+          onPress={() => form.setValue("pixKey", form.getValues(own))}
+        />
       )}
     </>
   );
@@ -82,7 +98,9 @@ export function AreaStep({ form }: Props): ReactElement {
   return (
     <>
       <FormField form={form} name="radiusKm">
-        {(field) => <Slider {...field} {...radiusLimitsKm} label={t("onboarding.radius")} format={(km) => `${km} km`} />}
+        {(field) => (
+          <Slider {...field} {...radiusLimitsKm} label={t("onboarding.radius")} format={(km) => `${km} km`} />
+        )}
       </FormField>
       <Note tone="reassurance" text={t("onboarding.homeText")} />
       <FormField form={form} name="homePoint">

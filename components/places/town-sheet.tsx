@@ -12,7 +12,6 @@ import { useTowns } from "@/hooks/places";
 import { useAfterTypingPause } from "@/hooks/typing-pause";
 import type { Town } from "@/shared/contracts/places";
 
-
 function TownRow({ town, onPress }: { town: Town; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const where = town.name === town.municipality ? town.uf : t("places.picker.district", town);

@@ -38,7 +38,12 @@ export function ApprovalTerms({ credential, today, terms, onChange }: Props): Re
         text={specialtyNames(t, terms.specialties)}
         action={{ label: t("review.changeTerms"), onPress: () => setOpen(true) }}
       />
-      <Sheet visible={open} title={t("review.terms")} onClose={close} footer={<Button label={t("review.done")} onPress={close} />}>
+      <Sheet
+        visible={open}
+        title={t("review.terms")}
+        onClose={close}
+        footer={<Button label={t("review.done")} onPress={close} />}
+      >
         <DateField
           label={t("credentials.validUntil")}
           hint={t("review.validUntilHint")}
@@ -57,7 +62,13 @@ export function ApprovalTerms({ credential, today, terms, onChange }: Props): Re
           />
         )}
         {!credential.identityOnly && (
-          <TextField label={t("review.source")} maxLength={200} autoCapitalize="none" value={terms.source} onChangeText={(source) => onChange({ ...terms, source })} />
+          <TextField
+            label={t("review.source")}
+            maxLength={200}
+            autoCapitalize="none"
+            value={terms.source}
+            onChangeText={(source) => onChange({ ...terms, source })}
+          />
         )}
       </Sheet>
     </>

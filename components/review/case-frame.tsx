@@ -20,7 +20,13 @@ export interface CaseProps {
   onDecided?: () => void;
 }
 
-export function CaseFrame({ record, back, onNext, footer, children }: CaseProps & { footer: ReactNode; children: ReactNode }): ReactElement {
+export function CaseFrame({
+  record,
+  back,
+  onNext,
+  footer,
+  children,
+}: CaseProps & { footer: ReactNode; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { professional } = record;
   return (
@@ -29,7 +35,10 @@ export function CaseFrame({ record, back, onNext, footer, children }: CaseProps 
       back={back || undefined}
       title={professional.name}
       subtitle={credentialTitle(t, record)}
-      actions={onNext && record.status === "pending" && <IconButton icon={SkipForward} label={t("review.next")} onPress={onNext} />}
+      actions={
+        onNext &&
+        record.status === "pending" && <IconButton icon={SkipForward} label={t("review.next")} onPress={onNext} />
+      }
       footer={footer}
     >
       {professional.suspendedAt && <Note tone="error" text={t("refusals.professional_suspended")} />}
@@ -38,7 +47,12 @@ export function CaseFrame({ record, back, onNext, footer, children }: CaseProps 
         <CredentialHistory acts={record.history} />
       </Section>
       <LinkRows>
-        <LinkRow icon={UserRound} label={t("review.wholeAccount")} description={professional.email} onPress={() => router.push(`/review/professionals/${professional.id}`)} />
+        <LinkRow
+          icon={UserRound}
+          label={t("review.wholeAccount")}
+          description={professional.email}
+          onPress={() => router.push(`/review/professionals/${professional.id}`)}
+        />
       </LinkRows>
     </Screen>
   );

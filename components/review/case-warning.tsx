@@ -10,14 +10,21 @@ export function CaseWarning({ warning }: { warning: ReviewWarning }): ReactEleme
   const { t } = useTranslation();
   const { kind, accounts = [], reasons = [], specialties = [] } = warning;
   const [first] = accounts;
-  const detail = [...accounts.map(({ name }) => name), ...reasons, specialtyNames(t, specialties)].filter(Boolean).join("; ");
+  const detail = [...accounts.map(({ name }) => name), ...reasons, specialtyNames(t, specialties)]
+    .filter(Boolean)
+    .join("; ");
   return (
     <Note
       tone={first || kind === "suspended_cpf" ? "error" : "waiting"}
       icon={TriangleAlert}
       title={t(`review.warning.${kind}.title`)}
       text={t(`review.warning.${kind}.text`, { detail })}
-      action={first && { label: t("review.openAccount", { name: first.name }), onPress: () => router.push(`/review/professionals/${first.id}`) }}
+      action={
+        first && {
+          label: t("review.openAccount", { name: first.name }),
+          onPress: () => router.push(`/review/professionals/${first.id}`),
+        }
+      }
     />
   );
 }

@@ -9,12 +9,22 @@ import { Text } from "@/components/ui/text";
 import type { ListedOrganisation, ListedProfessional } from "@/shared/contracts/directory";
 import { formatCnpj } from "@/shared/rules/cnpj";
 
-export function ProfessionalEntry({ person, onPress }: { person: ListedProfessional; onPress: () => void }): ReactElement {
+export function ProfessionalEntry({
+  person,
+  onPress,
+}: {
+  person: ListedProfessional;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const held = new Set(person.credentials.map((credential) => credentialTitle(t, credential)));
   return (
     <Card onPress={onPress}>
-      <CardHeading title={person.name} subtitle={person.email} aside={<StatusBadge status={person.suspendedAt ? "suspended" : person.verification} />} />
+      <CardHeading
+        title={person.name}
+        subtitle={person.email}
+        aside={<StatusBadge status={person.suspendedAt ? "suspended" : person.verification} />}
+      />
       <Text tone="quiet">{[...held].join(" · ") || t("review.nothingSent")}</Text>
     </Card>
   );
@@ -26,7 +36,11 @@ export function OrganisationEntry({ organisation }: { organisation: ListedOrgani
   const measure = suspendedAt ? "reinstateOrganisation" : "suspendOrganisation";
   return (
     <Card>
-      <CardHeading title={legalName} subtitle={formatCnpj(cnpj)} aside={suspendedAt && <StatusBadge status="suspended" label={t("review.organisationSuspended")} />} />
+      <CardHeading
+        title={legalName}
+        subtitle={formatCnpj(cnpj)}
+        aside={suspendedAt && <StatusBadge status="suspended" label={t("review.organisationSuspended")} />}
+      />
       {reason ? <Text>{reason}</Text> : null}
       <MeasureButton key={measure} measure={measure} id={id} name={legalName} />
     </Card>

@@ -20,7 +20,13 @@ export function MeasureButton({ measure, id, name }: { measure: Measure; id: str
 
   return (
     <>
-      <Button small variant={destructive ? "objection" : "secondary"} label={label} spokenLabel={`${label}: ${name}`} onPress={() => setAsking(true)} />
+      <Button
+        small
+        variant={destructive ? "objection" : "secondary"}
+        label={label}
+        spokenLabel={`${label}: ${name}`}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ReasonSheet
           destructive={destructive}

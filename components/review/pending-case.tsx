@@ -19,7 +19,15 @@ import { councilLookUps } from "@/shared/rules/council-look-up";
 import { defaultSpecialties } from "@/shared/rules/coverage";
 import { credentialDate, yearsAfter } from "@/shared/rules/credential-validity";
 
-const stockReasons = ["unreadable", "wrongDocument", "nameDiffers", "notFound", "notRegular", "categoryDiffers", "duplicate"] as const;
+const stockReasons = [
+  "unreadable",
+  "wrongDocument",
+  "nameDiffers",
+  "notFound",
+  "notRegular",
+  "categoryDiffers",
+  "duplicate",
+] as const;
 
 /** Mounted for one version of a case, so that no tick outlives what it was given for. */
 export function PendingCase({ changed, ...props }: CaseProps & { changed: boolean }): ReactElement {
@@ -45,12 +53,20 @@ export function PendingCase({ changed, ...props }: CaseProps & { changed: boolea
     setTried(true);
     if (!checked || !terms.validUntil || approval.isPending) return;
     const { source, ...granted } = terms;
-    const check = { nameMatches, standing: "regular", category: category ?? undefined, source: source.trim() || undefined };
+    const check = {
+      nameMatches,
+      standing: "regular",
+      category: category ?? undefined,
+      source: source.trim() || undefined,
+    };
     const onSuccess = (): void => {
       showToast(t("review.approved", { name: professional.name }), "success");
       onDecided?.();
     };
-    approval.mutate({ params: { id }, body: { ...granted, check, version } }, { onSuccess, onError: ({ message }) => showToast(message, "error") });
+    approval.mutate(
+      { params: { id }, body: { ...granted, check, version } },
+      { onSuccess, onError: ({ message }) => showToast(message, "error") },
+    );
   }
 
   async function reject(reason: string): Promise<void> {
@@ -68,7 +84,10 @@ export function PendingCase({ changed, ...props }: CaseProps & { changed: boolea
     <>
       {tried && !checked && <Note tone="error" text={t("review.checkFirst")} />}
       {tried && checked && !terms.validUntil && <Note tone="error" text={t("review.needsDate")} />}
-      <DecisionPair objection={{ label: t("review.reject"), onPress: askReason }} approval={{ label: t("review.approve"), busy: approval.isPending, onPress: approve }} />
+      <DecisionPair
+        objection={{ label: t("review.reject"), onPress: askReason }}
+        approval={{ label: t("review.approve"), busy: approval.isPending, onPress: approve }}
+      />
     </>
   );
   const checks = identityOnly ? "identityChecks" : "councilChecks";
@@ -77,10 +96,27 @@ export function PendingCase({ changed, ...props }: CaseProps & { changed: boolea
     <CaseFrame {...props} footer={footer}>
       {changed && <Note tone="waiting" text={t("refusals.credential_changed")} />}
       <CaseEvidence record={record}>
-        {!identityOnly && <Button small variant="secondary" icon={hasPage ? ExternalLink : Copy} label={t(hasPage ? "review.lookUp" : "review.copyNumber", { council: record.councilName })} onPress={lookUp} />}
-        {copied && <Text role="status" variant="detail" tone="good">{t("review.copied", { number: record.councilNumber })}</Text>}
+        {!identityOnly && (
+          <Button
+            small
+            variant="secondary"
+            icon={hasPage ? ExternalLink : Copy}
+            label={t(hasPage ? "review.lookUp" : "review.copyNumber", { council: record.councilName })}
+            onPress={lookUp}
+          />
+        )}
+        {copied && (
+          <Text role="status" variant="detail" tone="good">
+            {t("review.copied", { number: record.councilNumber })}
+          </Text>
+        )}
         <ChoiceRow label={t(`review.${checks}.name`)} checked={nameMatches} onPress={toggleName} />
-        <ChoiceRow label={t(`review.${checks}.standing`)} description={category ? t("review.inCategory", { category }) : undefined} checked={regular} onPress={toggleStanding} />
+        <ChoiceRow
+          label={t(`review.${checks}.standing`)}
+          description={category ? t("review.inCategory", { category }) : undefined}
+          checked={regular}
+          onPress={toggleStanding}
+        />
         <ApprovalTerms credential={record} today={today} terms={terms} onChange={setTerms} />
       </CaseEvidence>
       {rejecting && (
@@ -89,7 +125,10 @@ export function PendingCase({ changed, ...props }: CaseProps & { changed: boolea
           title={t("review.rejectTitle")}
           text={t("review.rejectText")}
           confirmLabel={t("review.rejectConfirm")}
-          stock={stockReasons.map((key) => ({ label: t(`review.stock.${key}.label`), reason: t(`review.stock.${key}.reason`) }))}
+          stock={stockReasons.map((key) => ({
+            label: t(`review.stock.${key}.label`),
+            reason: t(`review.stock.${key}.reason`),
+          }))}
           draft={`reject-${id}`}
           send={reject}
           onClose={() => setRejecting(false)}

@@ -23,8 +23,16 @@ export function QueueCard({ credential, now, chosen, onPress }: Props): ReactEle
   const waited = days > 0 ? t("review.days", { count: days }) : underADay;
   const title = credentialTitle(t, credential);
   return (
-    <Card chosen={chosen} onPress={onPress} label={`${credential.professional.name}, ${title}, ${t("review.waited", { waited })}`}>
-      <CardHeading title={credential.professional.name} subtitle={title} aside={<Badge icon={Clock} tone={days > 0 ? "waiting" : "neutral"} label={waited} />} />
+    <Card
+      chosen={chosen}
+      onPress={onPress}
+      label={`${credential.professional.name}, ${title}, ${t("review.waited", { waited })}`}
+    >
+      <CardHeading
+        title={credential.professional.name}
+        subtitle={title}
+        aside={<Badge icon={Clock} tone={days > 0 ? "waiting" : "neutral"} label={waited} />}
+      />
     </Card>
   );
 }

@@ -30,11 +30,22 @@ export function ReasonSheet({ stock, draft, send, ...sheet }: Props): ReactEleme
     sheet.onClose();
   });
   return (
-    <ConfirmSheet {...sheet} visible cancelLabel={t("ui.cancel")} busy={form.formState.isSubmitting} onConfirm={confirm}>
+    <ConfirmSheet
+      {...sheet}
+      visible
+      cancelLabel={t("ui.cancel")}
+      busy={form.formState.isSubmitting}
+      onConfirm={confirm}
+    >
       {stock && (
         <ChipRow label={t("review.stockReasons")}>
           {stock.map(({ label, reason }) => (
-            <Chip key={label} label={label} chosen={typed === reason} onPress={() => form.setValue("reason", reason, { shouldValidate: true })} />
+            <Chip
+              key={label}
+              label={label}
+              chosen={typed === reason}
+              onPress={() => form.setValue("reason", reason, { shouldValidate: true })}
+            />
           ))}
         </ChipRow>
       )}

@@ -10,5 +10,14 @@ interface Props {
 
 export function SearchField(props: Props): ReactElement {
   const { t } = useTranslation();
-  return <TextField {...props} label={t("review.search")} inputMode="search" autoCapitalize="none" autoCorrect={false} maxLength={120} />;
+  return (
+    <TextField
+      {...props}
+      label={t("review.search")}
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={120}
+    />
+  );
 }

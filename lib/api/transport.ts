@@ -14,7 +14,10 @@ export interface RawAnswer {
   body: string | ArrayBuffer;
 }
 
-export interface Request extends Pick<AxiosRequestConfig, "method" | "url" | "params" | "data" | "timeout" | "onUploadProgress"> {
+export interface Request extends Pick<
+  AxiosRequestConfig,
+  "method" | "url" | "params" | "data" | "timeout" | "onUploadProgress"
+> {
   headers?: Record<string, string>;
   responseType?: "text" | "arraybuffer";
   signal?: AbortSignal;

@@ -45,7 +45,9 @@ export default function ProfessionalOnboarding(): ReactElement {
       {step === "you" && <Button variant="link" label={t("welcome.signOut")} busy={isPending} onPress={signOut} />}
       {step === "specialties" && <SpecialtiesStep form={profile} />}
       {step === "registration" && <RegistrationFields form={credential} />}
-      {step === "document" && <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />}
+      {step === "document" && (
+        <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />
+      )}
       {step === "document" && <DocumentField form={credential} />}
       {step === "pix" && <PixStep form={profile} />}
       {step === "area" && <AreaStep form={profile} />}

@@ -22,7 +22,16 @@ export default function Credentials(): ReactElement {
       query={{ ...query, items: query.data?.items ?? [] }}
       renderItem={(credential) => <CredentialCard credential={credential} locked={Boolean(suspension)} />}
       empty={{ icon: BadgeCheck, title: t("credentials.emptyTitle"), text: t("credentials.emptyText") }}
-      footer={!suspension && <Button variant="secondary" icon={Plus} label={t("credentials.add")} onPress={() => router.push("/credentials/new")} />}
+      footer={
+        !suspension && (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t("credentials.add")}
+            onPress={() => router.push("/credentials/new")}
+          />
+        )
+      }
     />
   );
 }

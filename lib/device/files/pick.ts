@@ -52,7 +52,13 @@ async function prepare(source: Source): Promise<Reading<PickedFile>> {
 }
 
 function sizeOf(uri: string): Promise<{ width: number; height: number } | undefined> {
-  return new Promise((resolve) => Image.getSize(uri, (width, height) => resolve({ width, height }), () => resolve(undefined)));
+  return new Promise((resolve) =>
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ width, height }),
+      () => resolve(undefined),
+    ),
+  );
 }
 
 /** One at a time, since each decoded photo takes tens of megabytes. */
@@ -75,7 +81,9 @@ function fromPhotos({ assets }: ImagePicker.ImagePickerResult): Promise<Picks> {
 
 export async function pickFiles({ types = ["*/*"], multiple = false } = {}): Promise<Picks> {
   const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
-  return prepareEach((assets ?? []).map(({ uri, name, mimeType = "", size }) => ({ uri, name, type: mimeType, bytes: size })));
+  return prepareEach(
+    (assets ?? []).map(({ uri, name, mimeType = "", size }) => ({ uri, name, type: mimeType, bytes: size })),
+  );
 }
 
 export async function pickPhotos(): Promise<Picks> {

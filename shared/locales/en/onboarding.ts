@@ -3,7 +3,10 @@ export default {
     steps: {
       you: { title: "About you", text: "A reviewer compares these with your document." },
       specialties: { title: "Your work", text: "Your feed shows shifts in the specialties that you choose." },
-      registration: { title: "Your registration", text: "Type it as it stands on your stamp, and we fill in the rest." },
+      registration: {
+        title: "Your registration",
+        text: "Type it as it stands on your stamp, and we fill in the rest.",
+      },
       document: { title: "Your document", text: "A PDF, or photos of the front and back." },
       pix: { title: "Getting paid", text: "Organisations pay you directly, by Pix." },
       area: { title: "Where you work", text: "We look for shifts within this distance of you." },

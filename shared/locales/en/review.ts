@@ -21,7 +21,15 @@ export default {
     waited: "waiting for {{waited}}",
     shortcuts: "Keyboard shortcuts",
     useShortcuts: "Use the shortcuts",
-    keys: { j: "Next case", k: "Previous case", l: "Copy the number and open the look-up", n: "Name matches", s: "Standing is regular", a: "Approve", r: "Reject" },
+    keys: {
+      j: "Next case",
+      k: "Previous case",
+      l: "Copy the number and open the look-up",
+      n: "Name matches",
+      s: "Standing is regular",
+      a: "Approve",
+      r: "Reject",
+    },
     case: "Credential",
     next: "Next case",
     asTyped: "As typed",
@@ -53,21 +61,49 @@ export default {
     reason: "Reason",
     stockReasons: "Usual reasons",
     stock: {
-      unreadable: { label: "Unreadable", reason: "The document cannot be read. Send sharp photos of the front and back." },
-      wrongDocument: { label: "Wrong document", reason: "This is not the document we need. Send your council card or certificate, or your ID if you have no council." },
-      nameDiffers: { label: "Name differs", reason: "The name on your account differs from the one on record. Correct it under Profile and send again." },
-      notFound: { label: "Not found", reason: "The council's look-up does not show this number. Check the number and the state." },
-      notRegular: { label: "Not regular", reason: "The council does not show this registration as regular. Settle it with them and send again." },
-      categoryDiffers: { label: "Other category", reason: "The council shows another category for this number. Send it again with the right one." },
-      duplicate: { label: "Second account", reason: "This CPF or registration is in use on another account. Sign in to that one." },
+      unreadable: {
+        label: "Unreadable",
+        reason: "The document cannot be read. Send sharp photos of the front and back.",
+      },
+      wrongDocument: {
+        label: "Wrong document",
+        reason:
+          "This is not the document we need. Send your council card or certificate, or your ID if you have no council.",
+      },
+      nameDiffers: {
+        label: "Name differs",
+        reason: "The name on your account differs from the one on record. Correct it under Profile and send again.",
+      },
+      notFound: {
+        label: "Not found",
+        reason: "The council's look-up does not show this number. Check the number and the state.",
+      },
+      notRegular: {
+        label: "Not regular",
+        reason: "The council does not show this registration as regular. Settle it with them and send again.",
+      },
+      categoryDiffers: {
+        label: "Other category",
+        reason: "The council shows another category for this number. Send it again with the right one.",
+      },
+      duplicate: {
+        label: "Second account",
+        reason: "This CPF or registration is in use on another account. Sign in to that one.",
+      },
     },
     warning: {
       same_registration: { title: "Same registration on another account", text: "Also sent by {{detail}}." },
       same_cpf: { title: "Same CPF on another account", text: "Also used by {{detail}}." },
       same_file: { title: "Same file on another account", text: "Also sent by {{detail}}." },
-      suspended_cpf: { title: "This CPF was suspended", text: "It belongs to a suspended account, which may since have been deleted." },
+      suspended_cpf: {
+        title: "This CPF was suspended",
+        text: "It belongs to a suspended account, which may since have been deleted.",
+      },
       earlier_rejection: { title: "Rejected before", text: "{{detail}}" },
-      category_misfit: { title: "Does not fit the chosen specialties", text: "An approval will not cover: {{detail}}." },
+      category_misfit: {
+        title: "Does not fit the chosen specialties",
+        text: "An approval will not cover: {{detail}}.",
+      },
       provisional: { title: "Provisional registration", text: "Approve it only until the date on which it ends." },
     },
     openAccount: "Open the account of {{name}}",
@@ -87,7 +123,11 @@ export default {
         text: "They cannot apply or be confirmed, and they read your reason. Organisations that expect them are told. Check-outs and earned pay go on.",
         done: "Professional suspended",
       },
-      reinstateProfessional: { label: "Reinstate", text: "Credentials still in date become valid again. They read your reason.", done: "Professional reinstated" },
+      reinstateProfessional: {
+        label: "Reinstate",
+        text: "Credentials still in date become valid again. They read your reason.",
+        done: "Professional reinstated",
+      },
       recheckProfessional: {
         label: "Recheck",
         text: "Their approved credentials return to the queue. Until a new approval they cannot apply, and organisations that expect them are told. They read your reason.",
@@ -98,7 +138,11 @@ export default {
         text: "Its future shifts are cancelled for good, it cannot post, and its CNPJ is freed. It still owes the hours worked.",
         done: "Organisation suspended",
       },
-      reinstateOrganisation: { label: "Reinstate", text: "It can post again. Cancelled shifts stay cancelled.", done: "Organisation reinstated" },
+      reinstateOrganisation: {
+        label: "Reinstate",
+        text: "It can post again. Cancelled shifts stay cancelled.",
+        done: "Organisation reinstated",
+      },
     },
   },
   refusals: {},

@@ -10,7 +10,10 @@ export default {
       document: { title: "Seu documento", text: "Um PDF, ou fotos da frente e do verso." },
       pix: { title: "Para receber", text: "As instituições pagam direto a você, por Pix." },
       area: { title: "Onde você trabalha", text: "Buscamos plantões até esta distância de você." },
-      summary: { title: "Confira e envie", text: "Você já pode ver os plantões enquanto um revisor confere seu documento." },
+      summary: {
+        title: "Confira e envie",
+        text: "Você já pode ver os plantões enquanto um revisor confere seu documento.",
+      },
     },
     next: "Continuar",
     edit: "Editar",
@@ -37,7 +40,8 @@ export default {
     useOwn: { cpf: "Usar meu CPF", phone: "Usar meu telefone" },
     radius: "Raio",
     home: "Onde você mora",
-    homeText: "Usamos este ponto nos alertas urgentes e quando a localização está desligada. As instituições nunca o veem.",
+    homeText:
+      "Usamos este ponto nos alertas urgentes e quando a localização está desligada. As instituições nunca o veem.",
     toCheck: "A conferir",
     willCover: "Depois de aprovado, cobre",
     file: "Arquivo {{number}}",

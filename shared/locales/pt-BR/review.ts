@@ -24,7 +24,15 @@ export default {
     waited: "esperando há {{waited}}",
     shortcuts: "Atalhos de teclado",
     useShortcuts: "Usar os atalhos",
-    keys: { j: "Próximo caso", k: "Caso anterior", l: "Copiar o número e abrir a consulta", n: "O nome confere", s: "A situação é regular", a: "Aprovar", r: "Recusar" },
+    keys: {
+      j: "Próximo caso",
+      k: "Caso anterior",
+      l: "Copiar o número e abrir a consulta",
+      n: "O nome confere",
+      s: "A situação é regular",
+      a: "Aprovar",
+      r: "Recusar",
+    },
     case: "Registro",
     next: "Próximo caso",
     asTyped: "Como foi digitado",
@@ -56,21 +64,49 @@ export default {
     reason: "Motivo",
     stockReasons: "Motivos comuns",
     stock: {
-      unreadable: { label: "Ilegível", reason: "Não foi possível ler o documento. Envie fotos nítidas da frente e do verso." },
-      wrongDocument: { label: "Documento errado", reason: "Este não é o documento pedido. Envie a carteira ou certidão do conselho, ou sua identidade se não tiver conselho." },
-      nameDiffers: { label: "Nome diferente", reason: "O nome da sua conta é diferente do que consta no registro. Corrija em Perfil e envie de novo." },
-      notFound: { label: "Não encontrado", reason: "A consulta do conselho não mostra este número. Confira o número e o estado." },
-      notRegular: { label: "Irregular", reason: "O conselho não mostra este registro como regular. Regularize-o e envie de novo." },
-      categoryDiffers: { label: "Outra categoria", reason: "O conselho mostra outra categoria para este número. Envie de novo com a correta." },
-      duplicate: { label: "Segunda conta", reason: "Este CPF ou registro já está em uso em outra conta. Entre por ela." },
+      unreadable: {
+        label: "Ilegível",
+        reason: "Não foi possível ler o documento. Envie fotos nítidas da frente e do verso.",
+      },
+      wrongDocument: {
+        label: "Documento errado",
+        reason:
+          "Este não é o documento pedido. Envie a carteira ou certidão do conselho, ou sua identidade se não tiver conselho.",
+      },
+      nameDiffers: {
+        label: "Nome diferente",
+        reason: "O nome da sua conta é diferente do que consta no registro. Corrija em Perfil e envie de novo.",
+      },
+      notFound: {
+        label: "Não encontrado",
+        reason: "A consulta do conselho não mostra este número. Confira o número e o estado.",
+      },
+      notRegular: {
+        label: "Irregular",
+        reason: "O conselho não mostra este registro como regular. Regularize-o e envie de novo.",
+      },
+      categoryDiffers: {
+        label: "Outra categoria",
+        reason: "O conselho mostra outra categoria para este número. Envie de novo com a correta.",
+      },
+      duplicate: {
+        label: "Segunda conta",
+        reason: "Este CPF ou registro já está em uso em outra conta. Entre por ela.",
+      },
     },
     warning: {
       same_registration: { title: "Mesmo registro em outra conta", text: "Também enviado por {{detail}}." },
       same_cpf: { title: "Mesmo CPF em outra conta", text: "Também usado por {{detail}}." },
       same_file: { title: "Mesmo arquivo em outra conta", text: "Também enviado por {{detail}}." },
-      suspended_cpf: { title: "Este CPF já foi suspenso", text: "Ele é de uma conta suspensa, que pode ter sido excluída depois." },
+      suspended_cpf: {
+        title: "Este CPF já foi suspenso",
+        text: "Ele é de uma conta suspensa, que pode ter sido excluída depois.",
+      },
       earlier_rejection: { title: "Já foi recusado antes", text: "{{detail}}" },
-      category_misfit: { title: "Não combina com as especialidades escolhidas", text: "A aprovação não vai cobrir: {{detail}}." },
+      category_misfit: {
+        title: "Não combina com as especialidades escolhidas",
+        text: "A aprovação não vai cobrir: {{detail}}.",
+      },
       provisional: { title: "Inscrição provisória", text: "Aprove só até a data em que ela termina." },
     },
     openAccount: "Abrir a conta de {{name}}",
@@ -90,7 +126,11 @@ export default {
         text: "A pessoa não pode se candidatar nem ser confirmada, e lê o seu motivo. As instituições que a esperam são avisadas. Check-outs e valores a receber continuam.",
         done: "Profissional suspenso",
       },
-      reinstateProfessional: { label: "Reativar", text: "Os registros dentro da validade voltam a valer. A pessoa lê o seu motivo.", done: "Profissional reativado" },
+      reinstateProfessional: {
+        label: "Reativar",
+        text: "Os registros dentro da validade voltam a valer. A pessoa lê o seu motivo.",
+        done: "Profissional reativado",
+      },
       recheckProfessional: {
         label: "Conferir de novo",
         text: "Os registros aprovados voltam para a fila. Até a nova aprovação, a pessoa não pode se candidatar, e as instituições que a esperam são avisadas. Ela lê o seu motivo.",
@@ -101,7 +141,11 @@ export default {
         text: "Os plantões futuros são cancelados de vez, ela não pode publicar e o CNPJ fica livre. As horas trabalhadas continuam devidas.",
         done: "Instituição suspensa",
       },
-      reinstateOrganisation: { label: "Reativar", text: "Ela volta a poder publicar. Os plantões cancelados continuam cancelados.", done: "Instituição reativada" },
+      reinstateOrganisation: {
+        label: "Reativar",
+        text: "Ela volta a poder publicar. Os plantões cancelados continuam cancelados.",
+        done: "Instituição reativada",
+      },
     },
   },
   refusals: {},

@@ -27,8 +27,17 @@ export default function Directory(): ReactElement {
 
   const header = (
     <>
-      <Segmented label={t("review.directory")} options={kinds.map((value) => ({ value, label: t(`review.${value}`) }))} value={kind} onChange={setKind} />
-      <SearchField placeholder={t(ofPeople ? "review.searchPeople" : "review.searchOrganisations")} value={typed} onChangeText={setTyped} />
+      <Segmented
+        label={t("review.directory")}
+        options={kinds.map((value) => ({ value, label: t(`review.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <SearchField
+        placeholder={t(ofPeople ? "review.searchPeople" : "review.searchOrganisations")}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <ChipRow label={t("review.filters")}>
         <Chip label={t("review.onlySuspended")} chosen={suspended} onPress={() => setSuspended(!suspended)} />
       </ChipRow>

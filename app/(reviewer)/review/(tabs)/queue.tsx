@@ -19,7 +19,10 @@ import type { QueueFilters } from "@/shared/contracts/credential-review";
 
 const loadedAhead = 3;
 
-function ChosenCase({ id, ...props }: { id: string } & Omit<ComponentProps<typeof CredentialCase>, "query">): ReactElement {
+function ChosenCase({
+  id,
+  ...props
+}: { id: string } & Omit<ComponentProps<typeof CredentialCase>, "query">): ReactElement {
   return <CredentialCase {...props} query={useReviewCase(id)} />;
 }
 
@@ -55,7 +58,14 @@ export default function ReviewQueue(): ReactElement {
           <InboxButton />
         </>
       }
-      header={<QueueFilterFields filters={filters} onChange={(change) => setChoices({ ...choices, ...change })} typed={typed} onType={setTyped} />}
+      header={
+        <QueueFilterFields
+          filters={filters}
+          onChange={(change) => setChoices({ ...choices, ...change })}
+          typed={typed}
+          onType={setTyped}
+        />
+      }
       query={queue}
       renderItem={(credential) => (
         <QueueCard
@@ -76,7 +86,9 @@ export default function ReviewQueue(): ReactElement {
   return (
     <SplitView
       list={list}
-      detail={chosenId && <ChosenCase id={chosenId} shortcuts={shortcuts} onNext={next && openNext} onDecided={openNext} />}
+      detail={
+        chosenId && <ChosenCase id={chosenId} shortcuts={shortcuts} onNext={next && openNext} onDecided={openNext} />
+      }
       placeholder={{
         icon: ListChecks,
         title: t("review.chooseTitle"),

@@ -8,5 +8,12 @@ export default function CredentialReview(): ReactElement {
   const query = useReviewCase(id);
   const nextId = query.data?.nextId;
   const openNext = nextId ? () => router.setParams({ id: nextId }) : undefined;
-  return <CredentialCase back query={query} onNext={openNext} onDecided={openNext ?? (() => router.dismissTo("/review/queue"))} />;
+  return (
+    <CredentialCase
+      back
+      query={query}
+      onNext={openNext}
+      onDecided={openNext ?? (() => router.dismissTo("/review/queue"))}
+    />
+  );
 }

@@ -39,7 +39,12 @@ function Account({ person }: { person: Dossier }): ReactElement {
         {credentials.map((credential) => (
           <Card key={credential.id}>
             <CredentialSummary credential={credential} />
-            <Button small variant="secondary" label={t("review.openCase")} onPress={() => router.push(`/review/credentials/${credential.id}`)} />
+            <Button
+              small
+              variant="secondary"
+              label={t("review.openCase")}
+              onPress={() => router.push(`/review/credentials/${credential.id}`)}
+            />
           </Card>
         ))}
       </Section>
@@ -56,7 +61,12 @@ export default function ProfessionalAccount(): ReactElement {
   const { t } = useTranslation();
   const query = useDossier(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Screen back title={query.data?.name ?? t("common.role.professional")} subtitle={query.data?.email} onRefresh={query.refetch}>
+    <Screen
+      back
+      title={query.data?.name ?? t("common.role.professional")}
+      subtitle={query.data?.email}
+      onRefresh={query.refetch}
+    >
       <Loaded query={query}>{(person) => <Account person={person} />}</Loaded>
     </Screen>
   );

@@ -1,0 +1,162 @@
+import { eq } from "drizzle-orm";
+import { beforeEach, describe, expect, test } from "vitest";
+import { credentialDocuments, suspensions } from "@/drizzle/credentials";
+import { history } from "@/drizzle/history";
+import { transact } from "@/server/services/context";
+import { eraseCredentialsOf } from "@/server/services/credentials/erase";
+import { fixAt, usualShift } from "../support/cast";
+import { withStandIn } from "../support/stand-in";
+
+const world = withStandIn();
+const nextWeek = { startsAt: "2027-02-17T07:00:00-03:00", endsAt: "2027-02-17T19:00:00-03:00" };
+const reason = "Reported by the council";
+
+let cast, reviewer;
+beforeEach(async () => {
+  cast = world.cast;
+  reviewer = await cast.reviewer();
+});
+
+const measure = (verb, person) => reviewer.post(`/review/professionals/${person.id}/${verb}`, { reason });
+const told = async (person, notice) =>
+  (await person.get("/notifications")).items.filter((each) => each.notice === notice);
+const applyTo = (person, shift) => person.refusal("post", `/shifts/${shift.id}/applications`);
+
+async function validUntil(date) {
+  const person = await cast.professional({ verified: false });
+  await cast.approveCredential(person.credential, { validUntil: date });
+  return person;
+}
+
+describe("expiry", () => {
+  test("reminds at 30 and 7 days, once each, and ends the credential after its last day in Brasília", async () => {
+    const person = await validUntil("2027-03-31");
+    const seen = [];
+    for (const day of ["02-28T23:59", "03-01T00:00", "03-23T12:00", "03-24T00:00", "03-31T23:59", "04-01T00:00"]) {
+      await cast.setClock(`2027-${day}:00-03:00`);
+      seen.push([
+        (await told(person, "credential_expiring")).length,
+        (await person.get("/me")).professional.credentialStatus,
+      ]);
+    }
+    expect(seen).toEqual([
+      [0, "approved"],
+      [1, "approved"],
+      [1, "approved"],
+      [2, "approved"],
+      [2, "approved"],
+      [2, "expired"],
+    ]);
+    expect(await told(person, "credential_expired")).toHaveLength(1);
+  });
+
+  test("after downtime sends one reminder, not two", async () => {
+    const person = await validUntil("2027-03-31");
+    await cast.setClock("2027-03-28T12:00:00-03:00");
+    expect(await told(person, "credential_expiring")).toHaveLength(1);
+  });
+
+  test("refuses a shift past the date, and lets a night shift that began in time end and be paid", async () => {
+    const { professional, manager, allocation } = await cast.confirmed({
+      professional: await validUntil("2027-02-10"),
+    });
+    const later = await cast.publishedShift(manager, nextWeek);
+    expect(await applyTo(professional, later)).toMatchObject({ status: 403, code: "credential_mismatch" });
+
+    await cast.setClock(usualShift.startsAt);
+    await professional.post(`/allocations/${allocation.id}/check-in`, fixAt());
+    await cast.setClock(usualShift.endsAt);
+    expect(await applyTo(professional, later)).toMatchObject({ status: 403, code: "not_verified" });
+    await professional.post(`/allocations/${allocation.id}/check-out`, fixAt());
+    expect(await manager.post(`/allocations/${allocation.id}/approve`)).toMatchObject({ amountCents: 24_000 });
+    expect(await told(manager, "allocation_uncovered")).toEqual([]);
+  });
+});
+
+describe("a professional's suspension", () => {
+  test("blocks applying and confirming, tells who expects them, and ends with reinstatement", async () => {
+    const { professional, manager } = await cast.confirmed();
+    const later = await cast.publishedShift(manager, nextWeek);
+    const application = await professional.post(`/shifts/${later.id}/applications`);
+    const waiting = await cast.submitCredential(professional);
+    await measure("suspend", professional);
+
+    expect(await manager.refusal("post", `/applications/${application.id}/confirm`)).toMatchObject({
+      status: 403,
+      code: "not_verified",
+    });
+    expect(await told(manager, "allocation_uncovered")).toMatchObject([
+      { body: expect.stringContaining("Hospital Aurora") },
+    ]);
+    expect((await professional.get("/credentials")).suspension).toMatchObject({ reason });
+    await expect(cast.approveCredential(waiting)).rejects.toThrow(/professional_suspended/);
+    await expect(cast.submitCredential(professional)).rejects.toThrow(/professional_suspended/);
+    await expect(professional.patch("/me", { name: "Novo Nome" })).rejects.toThrow(/professional_suspended/);
+    expect((await reviewer.get("/review/professionals?suspended=true")).items).toMatchObject([{ id: professional.id }]);
+
+    await measure("reinstate", professional);
+    expect(await manager.post(`/applications/${application.id}/confirm`)).toMatchObject({ status: "confirmed" });
+    const acts = (await reviewer.get(`/review/professionals/${professional.id}`)).history;
+    expect(acts).toMatchObject([
+      { action: "reinstated" },
+      { action: "suspended", note: reason, reviewerName: "Rita Revisora" },
+    ]);
+  });
+
+  test("never blocks a check-out", async () => {
+    const { professional, allocation } = await cast.confirmed();
+    await cast.setClock(usualShift.startsAt);
+    await professional.post(`/allocations/${allocation.id}/check-in`, fixAt());
+    await measure("suspend", professional);
+    await cast.setClock(usualShift.endsAt);
+    expect(await professional.post(`/allocations/${allocation.id}/check-out`, fixAt())).toMatchObject({
+      amountCents: 24_000,
+    });
+  });
+
+  test("does not stop a credential from running out", async () => {
+    const person = await validUntil("2027-02-10");
+    await measure("suspend", person);
+    await cast.setClock("2027-03-01T12:00:00-03:00");
+    await measure("reinstate", person);
+    expect((await person.get("/me")).professional).toMatchObject({
+      verification: "pending",
+      credentialStatus: "expired",
+    });
+  });
+
+  test("outlives erasure as a keyed hash, which warns when the CPF returns", async () => {
+    const { db } = world.ctx;
+    const person = await cast.professional();
+    await measure("suspend", person);
+    await transact(world.ctx, (tx) => eraseCredentialsOf(tx, person.id));
+    expect(await db.$count(credentialDocuments)).toBe(0);
+    expect(await db.$count(history, eq(history.note, reason))).toBe(0);
+    expect(JSON.stringify(await db.select().from(suspensions))).not.toMatch(
+      new RegExp(`${person.profile.cpf}|${reason}`),
+    );
+
+    const { credential } = await cast.professional({ verified: false, cpf: person.profile.cpf });
+    expect((await reviewer.get(`/review/credentials/${credential.id}`)).warnings).toContainEqual({
+      kind: "suspended_cpf",
+    });
+  });
+});
+
+test("an organisation's suspension cancels its future shifts and frees its CNPJ", async () => {
+  const { manager, professional, shift, allocation } = await cast.confirmed();
+  const { id, cnpj } = manager.organisation;
+  expect((await reviewer.get("/review/organisations?search=aurora")).items).toMatchObject([{ id }]);
+  expect((await manager.send("post", `/review/organisations/${id}/suspend`, { reason })).status).toBe(403);
+  await reviewer.post(`/review/organisations/${id}/suspend`, { reason });
+
+  expect((await manager.get(`/shifts/${shift.id}`)).status).toBe("cancelled");
+  expect((await professional.get(`/allocations/${allocation.id}`)).status).toBe("cancelled");
+  await expect(cast.publishedShift(manager)).rejects.toThrow(/403/);
+  expect((await reviewer.get(`/review/organisations?search=${cnpj}`)).items).toMatchObject([{ id, reason }]);
+
+  await (await cast.newcomer("org_manager")).post("/organisations", { legalName: "A verdadeira", cnpj });
+  expect(await reviewer.refusal("post", `/review/organisations/${id}/reinstate`, { reason })).toMatchObject({
+    code: "cnpj_registered_since",
+  });
+});

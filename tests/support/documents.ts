@@ -1,0 +1,53 @@
+import { buffer } from "node:stream/consumers";
+import { crc32, deflateSync } from "node:zlib";
+import PDFDocument from "pdfkit";
+import sharp from "sharp";
+
+/** With no cross-reference table, as some small tools write it. */
+export const handWrittenPdf = Buffer.from(`%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
+3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]>>endobj
+trailer<</Root 1 0 R>>
+%%EOF`);
+
+export function certificatePdf({ pages = 1, ...options } = {}) {
+  const pdf = new PDFDocument({ autoFirstPage: false, size: "A4", ...options });
+  for (let page = 1; page <= pages; page++) {
+    pdf.addPage().fontSize(24).text("Certidão de exemplo, sem valor");
+    pdf.fontSize(14).moveDown().text(`Ana Souza, COREN-SP 123.456-ENF. Página ${page}.`);
+  }
+  pdf.end();
+  return buffer(pdf);
+}
+
+export const plainPicture = (width, height) => sharp({ create: { width, height, channels: 3, background: "tan" } });
+
+/** As a phone saves it: lying on its side, with a note of how to turn it and of where it was taken. */
+export function phonePhoto(width = 400, height = 300) {
+  const place = {
+    GPSLatitudeRef: "S",
+    GPSLatitude: "23/1 33/1 26/1",
+    GPSLongitudeRef: "W",
+    GPSLongitude: "46/1 40/1 9/1",
+  };
+  return plainPicture(width, height).withExif({ IFD3: place }).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+}
+
+/** A small, valid PNG, one bit deep, that would take gigabytes once decoded in colour. */
+export function absurdPng(side = 25_000) {
+  const chunk = (name, data) => {
+    const body = Buffer.concat([Buffer.from(name), data]);
+    const framed = Buffer.alloc(body.length + 8);
+    framed.writeUInt32BE(data.length);
+    body.copy(framed, 4);
+    framed.writeUInt32BE(crc32(body), body.length + 4);
+    return framed;
+  };
+  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0]);
+  header.writeUInt32BE(side, 0);
+  header.writeUInt32BE(side, 4);
+  const rows = deflateSync(Buffer.alloc((side / 8 + 1) * side), { level: 1 });
+  const signature = Buffer.from("89504e470d0a1a0a", "hex");
+  return Buffer.concat([signature, chunk("IHDR", header), chunk("IDAT", rows), chunk("IEND", Buffer.alloc(0))]);
+}
