@@ -3,8 +3,12 @@ import english from "@/shared/locales/en";
 import portuguese from "@/shared/locales/pt-BR";
 import { createTranslator, type Language } from "@/shared/locales/translator";
 
-const translator = createTranslator({ en: { translation: english }, "pt-BR": { translation: portuguese } }, "pt-BR");
+// One instance for each language: with `replace`, a nested `$t()` reads its instance's language and not the caller's.
+const translators = {
+  en: createTranslator({ en: { translation: english } }, "en"),
+  "pt-BR": createTranslator({ "pt-BR": { translation: portuguese } }, "pt-BR"),
+};
 
 export function textsIn(language: Language): TFunction {
-  return translator.getFixedT(language);
+  return translators[language].getFixedT(language);
 }

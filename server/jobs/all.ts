@@ -10,9 +10,11 @@ import { completeEndedShifts } from "@/server/services/shifts/complete-ended";
 import { approveOverdueHours, warnOfAutomaticApproval } from "@/server/services/approvals/automatic";
 import { driveAutomaticRail } from "@/server/services/payouts/automatic";
 import { remindOfDebts } from "@/server/services/payouts/overdue";
+import { sendUrgentAlerts } from "@/server/services/notifications/urgent-alerts";
 
 // prettier-ignore
 export const sweeps: Sweep[] = [
+  sendUrgentAlerts,
   forgetExpired,
   expireCredentials,
   remindOfExpiry,

@@ -14,6 +14,7 @@ import { directoryRoutes } from "@/server/routes/directory";
 import { profileRoutes } from "@/server/routes/professional-profile";
 import { approvalRoutes } from "@/server/routes/approvals";
 import { caseRoutes } from "@/server/routes/cases";
+import { professionalSearchRoutes } from "@/server/routes/professional-search";
 import { signInRoutes } from "@/server/routes/sign-in";
 
 // prettier-ignore
@@ -29,6 +30,7 @@ export const productRoutes: ServedRoute[] = [
   ...organisationRoutes,
   ...placeRoutes,
   ...notificationRoutes,
+  ...professionalSearchRoutes,
   ...shiftRoutes,
   ...feedRoutes,
   ...ratingRoutes,

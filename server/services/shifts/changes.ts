@@ -43,15 +43,19 @@ export async function announceShift(tx: Transaction, shift: ShiftRow, profession
   }
 }
 
-/** The notice can use `{{site}}`, `{{startsAt, moment}}` and `{{payCents, money}}`. */
+/** A message's subject, for a notice that uses `{{site}}`, `{{specialty}}`, `{{startsAt, moment}}` or `{{payCents, money}}`. */
+export async function aboutShift(tx: Transaction, shift: ShiftRow): Promise<Omit<Message, "kind" | "notice">> {
+  const site = onlyRow(await tx.db.select().from(sites).where(eq(sites.id, shift.siteId)));
+  const { id: shiftId, specialty, startsAt, payCents } = shift;
+  const payload = { shiftId, site: site.name, specialty, startsAt, timeZone: site.timeZone, payCents };
+  return { recordType: "shift", recordId: shiftId, payload };
+}
+
 export async function tellAboutShift(
   tx: Transaction,
   shift: ShiftRow,
   audience: Audience,
   notice: Message["notice"],
 ): Promise<void> {
-  const site = onlyRow(await tx.db.select().from(sites).where(eq(sites.id, shift.siteId)));
-  const { id: shiftId, startsAt, payCents } = shift;
-  const payload = { shiftId, site: site.name, startsAt, timeZone: site.timeZone, payCents };
-  await notify(tx, audience, { kind: "application_update", notice, recordType: "shift", recordId: shiftId, payload });
+  await notify(tx, audience, { kind: "application_update", notice, ...(await aboutShift(tx, shift)) });
 }

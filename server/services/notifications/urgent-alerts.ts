@@ -1,0 +1,69 @@
+import { and, eq, lte, sql } from "drizzle-orm";
+import { professionals } from "@/drizzle/accounts";
+import { notifications, urgentAlertDays } from "@/drizzle/notifications";
+import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import type { Context, Transaction } from "@/server/services/context";
+import { metresFrom, verifiedAround, worksAs } from "@/server/services/notifications/matching";
+import { notifyEach } from "@/server/services/notifications/notify";
+import { aboutShift } from "@/server/services/shifts/changes";
+import { lockShift } from "@/server/services/shifts/status";
+import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
+import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
+
+const alertsADay = 10;
+const widestRadiusM = 100_000;
+
+/**
+ * Counts one alert for each match who is under the cap, and answers who they are. It is one statement, so racing
+ * publishes cannot both take a person's last alert, and it takes their rows in one order, so they cannot deadlock.
+ */
+async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> {
+  const matches = tx.db
+    .select({
+      userId: professionals.userId,
+      day: sql`(${tx.now.toISOString()}::timestamptz at time zone ${professionals.homeTimeZone})::date`.as("day"),
+      sent: sql`1`.as("sent"),
+    })
+    .from(professionals)
+    .where(
+      and(
+        verifiedAround(shift, widestRadiusM),
+        sql`${metresFrom(shift, professionals.homeLat, professionals.homeLng)} <= ${professionals.radiusKm} * 1000`,
+        worksAs(tx, shift.specialty, shift.siteDate),
+        sql`not exists (select from ${notifications} where ${notifications.kind} = 'urgent_shift'
+          and ${notifications.recordId} = ${shift.id} and ${notifications.userId} = ${professionals.userId})`,
+      ),
+    )
+    .orderBy(professionals.userId);
+  const counted = await tx.db
+    .insert(urgentAlertDays)
+    .select(matches)
+    .onConflictDoUpdate({
+      target: [urgentAlertDays.userId, urgentAlertDays.day],
+      set: { sent: sql`${urgentAlertDays.sent} + 1` },
+      setWhere: sql`${urgentAlertDays.sent} < ${alertsADay}`,
+    })
+    .returning({ userId: urgentAlertDays.userId });
+  return counted.map(({ userId }) => userId);
+}
+
+async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<boolean> {
+  const shift = await lockShift(tx, id);
+  if (!shift.alertsDueAt) return false;
+  await tx.db.update(shifts).set({ alertsDueAt: null }).where(eq(shifts.id, id));
+  // After downtime the shift may be gone, and an alert would only spend someone's cap.
+  if (closedRefusal(shift, tx.now) || fullRefusal(shift)) return true;
+  const message = { kind: "urgent_shift", notice: "urgent_shift", ...(await aboutShift(tx, shift)) } as const;
+  await notifyEach(tx, await spendAlerts(tx, shift), message);
+  return true;
+}
+
+export async function sendUrgentAlerts(ctx: Context): Promise<number> {
+  const due = await ctx.db
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(lte(shifts.alertsDueAt, ctx.clock.now()))
+    .orderBy(shifts.alertsDueAt, shifts.id)
+    .limit(sweepBatch);
+  return sweepEach(ctx, due, alertMatches);
+}
