@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useCurrentAllocations } from "@/hooks/attendance";
 import { useNotificationChoices } from "@/hooks/notifications";
-import { useRead } from "@/hooks/requests";
 import { clearAlerts, replaceReminders, startAlerts, type AlertScreens } from "@/lib/alerts";
 import { onReconnect } from "@/lib/api/connection";
 import { notifier } from "@/lib/device/notifier";
@@ -10,7 +10,6 @@ import type { AlertPermission } from "@/lib/device/notifier-types";
 import { remindersFor } from "@/lib/reminders";
 import { serverNow } from "@/lib/server-clock";
 import { onSignOut } from "@/lib/session";
-import { listAllocations } from "@/shared/contracts/allocations";
 
 onSignOut({ cleanUp: () => clearAlerts(notifier) });
 
@@ -39,12 +38,11 @@ export function useLiveAlerts(screens: AlertScreens): void {
 /** Rebuilds a professional's reminders at every opening and every change, since a restart of the phone can wipe them. */
 export function useReminders(): void {
   const { t } = useTranslation();
-  const query = { phase: "current", order: "asc", limit: 20 } as const;
-  const { data, dataUpdatedAt } = useRead(listAllocations, "allocations", { query }, { offline: true });
+  const { data, dataUpdatedAt } = useCurrentAllocations();
   const muted = useNotificationChoices().data?.mutedKinds.includes("check_reminder");
   const { permission } = useAlertPermission();
   useEffect(() => {
-    if (data) void replaceReminders(notifier, muted ? [] : remindersFor(data.items, serverNow(), t));
+    if (data) void replaceReminders(notifier, muted ? [] : remindersFor(data, serverNow(), t));
   }, [data, dataUpdatedAt, muted, permission, t]);
 }
 

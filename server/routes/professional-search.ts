@@ -4,7 +4,9 @@ import { inviteProfessional } from "@/server/services/notifications/invitations"
 import * as contracts from "@/shared/contracts/professional-search";
 
 export const professionalSearchRoutes = [
-  serve(contracts.findProfessionals, ({ ctx, actor, params, query }) => findProfessionals(ctx, actor, params.id, query)),
+  serve(contracts.findProfessionals, ({ ctx, actor, params, query }) =>
+    findProfessionals(ctx, actor, params.id, query),
+  ),
   serve(contracts.inviteProfessional, ({ ctx, actor, params, body }) =>
     inviteProfessional(ctx, actor, params.id, body.professionalId),
   ),

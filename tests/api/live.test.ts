@@ -28,7 +28,13 @@ describe("the live connection", () => {
 
   it("tells an application to its two sides, and to nobody else", async () => {
     const { cast } = world;
-    const people = [await cast.manager(), await cast.professional(), await cast.manager(), await cast.professional(), await cast.reviewer()];
+    const people = [
+      await cast.manager(),
+      await cast.professional(),
+      await cast.manager(),
+      await cast.professional(),
+      await cast.reviewer(),
+    ];
     const [manager, professional] = people;
     const shift = await cast.publishedShift(manager);
     const ears = await Promise.all(people.map(listenAs));
@@ -37,7 +43,9 @@ describe("the live connection", () => {
 
     const [desk, phone, ...strangers] = ears;
     expect(desk.topics).toContain("applications");
-    expect(desk.messages).toMatchObject([{ kind: "application_update", recordId: shift.id, wording: { en: { title: "New applicant" } } }]);
+    expect(desk.messages).toMatchObject([
+      { kind: "application_update", recordId: shift.id, wording: { en: { title: "New applicant" } } },
+    ]);
     expect(phone.topics).toContain("applications");
     for (const stranger of strangers) expect([stranger.topics, stranger.messages]).toEqual([[], []]);
   });
@@ -120,7 +128,9 @@ describe.runIf(postgresUrl)("two processes on one PostgreSQL", () => {
     const nurses = [await casts[0].professional(), await casts[0].professional({ homePoint: hospitalPoint })];
     const managers = [await casts[0].manager(), await casts[1].manager()];
     const phone = await listen(servers[1].url, nurses[0].accessToken);
-    await Promise.all(Array.from({ length: 24 }, (_, n) => casts[n % 2].publishedShift(managers[n % 2], { urgent: true })));
+    await Promise.all(
+      Array.from({ length: 24 }, (_, n) => casts[n % 2].publishedShift(managers[n % 2], { urgent: true })),
+    );
     await Promise.all(casts.map((cast) => cast.setClock(dayBefore)));
 
     for (const nurse of nurses) {

@@ -23,14 +23,23 @@ async function publish(manager, fields = {}) {
 }
 
 function send(person, fields = {}) {
-  const message = { kind: "payout", notice: "from_a_later_version", recordType: "payout", recordId: randomUUID(), ...fields };
+  const message = {
+    kind: "payout",
+    notice: "from_a_later_version",
+    recordType: "payout",
+    recordId: randomUUID(),
+    ...fields,
+  };
   return transact(world.ctx, (tx) => notify(tx, { userIds: [person.id] }, message as never));
 }
 
 describe("urgent alerts", () => {
   it("reach those who are verified, covered, of that specialty and within their own radius", async () => {
     const { cast } = world;
-    const matches = [await cast.professional(), await cast.professional({ homePoint: metresFromHospital(99_900), radiusKm: 100 })];
+    const matches = [
+      await cast.professional(),
+      await cast.professional({ homePoint: metresFromHospital(99_900), radiusKm: 100 }),
+    ];
     const others = [
       await cast.professional({ verified: false }),
       await cast.professional({ homePoint: metresFromHospital(3020), radiusKm: 3 }),
@@ -48,7 +57,11 @@ describe("urgent alerts", () => {
   it("go out for a start within 12 hours, and not for a later one without the flag", async () => {
     const [manager, nurse] = [await world.cast.manager(), await world.cast.professional()];
     await publish(manager, { urgent: false });
-    const soon = await publish(manager, { urgent: false, startsAt: "2027-02-09T19:00:00-03:00", endsAt: "2027-02-10T07:00:00-03:00" });
+    const soon = await publish(manager, {
+      urgent: false,
+      startsAt: "2027-02-09T19:00:00-03:00",
+      endsAt: "2027-02-10T07:00:00-03:00",
+    });
     expect(await alertedShifts(nurse)).toEqual([soon.id]);
   });
 
@@ -56,7 +69,10 @@ describe("urgent alerts", () => {
     const [manager, nurse] = [await world.cast.manager(), await world.cast.professional()];
     const shift = await publish(manager);
     await manager.post(`/shifts/${shift.id}/publish`);
-    await world.ctx.db.update(shifts).set({ alertsDueAt: new Date(dayBefore) }).where(eq(shifts.id, shift.id));
+    await world.ctx.db
+      .update(shifts)
+      .set({ alertsDueAt: new Date(dayBefore) })
+      .where(eq(shifts.id, shift.id));
     await world.cast.setClock(dayBefore);
     expect(await alertedShifts(nurse)).toEqual([shift.id]);
   });
@@ -85,9 +101,13 @@ describe("the inbox", () => {
     const name = "<b>São {{site}} $t(common.appName)</b>";
     const [manager, nurse] = [await world.cast.manager({ site: { name } }), await world.cast.professional()];
     await publish(manager);
-    const read = async (language) => (await nurse.send("get", "/notifications", undefined, { "accept-language": language })).body.items[0];
+    const read = async (language) =>
+      (await nurse.send("get", "/notifications", undefined, { "accept-language": language })).body.items[0];
 
-    expect(await read("en")).toMatchObject({ title: "Urgent shift: Nursing", body: `${name} needs someone on Wed 10 Feb, 19:00, for R$\u00a0240,00.` });
+    expect(await read("en")).toMatchObject({
+      title: "Urgent shift: Nursing",
+      body: `${name} needs someone on Wed 10 Feb, 19:00, for R$\u00a0240,00.`,
+    });
     expect((await read("pt-BR")).title).toBe("Plantão urgente: Enfermagem");
   });
 
@@ -121,8 +141,12 @@ describe("the inbox", () => {
     const person = await world.cast.newcomer("professional");
     await person.put("/me/push-token", { pushToken: "live:1" });
     await person.put("/me/notification-choices", { mutedKinds: ["payout", "payout"] });
-    expect(await person.refusal("put", "/me/notification-choices", { mutedKinds: ["spam"] })).toMatchObject({ status: 422 });
+    expect(await person.refusal("put", "/me/notification-choices", { mutedKinds: ["spam"] })).toMatchObject({
+      status: 422,
+    });
     expect(await person.get("/me/notification-choices")).toEqual({ mutedKinds: ["payout"] });
-    expect(await world.ctx.db.select().from(users).where(eq(users.id, person.id))).toMatchObject([{ pushToken: "live:1" }]);
+    expect(await world.ctx.db.select().from(users).where(eq(users.id, person.id))).toMatchObject([
+      { pushToken: "live:1" },
+    ]);
   });
 });

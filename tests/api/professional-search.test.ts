@@ -19,7 +19,11 @@ describe("finding professionals", () => {
     const { cast } = world;
     const manager = await cast.manager();
     await cast.professional({ name: "Nurse" });
-    await cast.professional({ name: "Technician", specialties: ["nursing", "nursing_technician"], credential: { councilNumber: "765432-TE" } });
+    await cast.professional({
+      name: "Technician",
+      specialties: ["nursing", "nursing_technician"],
+      credential: { councilNumber: "765432-TE" },
+    });
     await cast.professional({ name: "Pending", verified: false });
     await cast.professional({ name: "Far", homePoint: metresFromHospital(40_000) });
     await (await cast.professional({ name: "Private" })).patch("/me/professional", { findable: false });
@@ -37,20 +41,38 @@ describe("finding professionals", () => {
     await rated("Four too", 4, 1);
     const first = await search(manager, "limit=2");
     expect(first.items).toMatchObject([{ name: "Five", ratingAvg: 5 }, { name: "Four too" }]);
-    expect(await search(manager, `limit=2&cursor=${first.nextCursor}`)).toMatchObject({ items: [{ name: "Four" }, { name: "New", ratingAvg: null }], nextCursor: null });
+    expect(await search(manager, `limit=2&cursor=${first.nextCursor}`)).toMatchObject({
+      items: [{ name: "Four" }, { name: "New", ratingAvg: null }],
+      nextCursor: null,
+    });
     expect(await names(manager, "minRating=4.5")).toEqual(["Five"]);
-    expect(await manager.refusal("get", `/sites/${manager.site.id}/professionals?cursor=x`)).toMatchObject({ status: 422 });
+    expect(await manager.refusal("get", `/sites/${manager.site.id}/professionals?cursor=x`)).toMatchObject({
+      status: 422,
+    });
   });
 
   it("shows nothing private", async () => {
     const [manager, { profile, email }] = [await world.cast.manager(), await world.cast.professional()];
     const [found] = (await search(manager)).items;
-    expect(Object.keys(found).sort()).toEqual(["badges", "id", "name", "ratingAvg", "ratingCount", "specialties", "standing", "withinKm"]);
-    for (const secret of [profile.cpf, profile.pixKey, email, "98765", "document"]) expect(JSON.stringify(found)).not.toContain(secret);
+    expect(Object.keys(found).sort()).toEqual([
+      "badges",
+      "id",
+      "name",
+      "ratingAvg",
+      "ratingCount",
+      "specialties",
+      "standing",
+      "withinKm",
+    ]);
+    for (const secret of [profile.cpf, profile.pixKey, email, "98765", "document"])
+      expect(JSON.stringify(found)).not.toContain(secret);
   });
 
   it("answers alike for opposite corners of one square, wherever the site is moved", async () => {
-    const corners = [{ lat: -23.562, lng: -46.687 }, { lat: -23.532, lng: -46.657 }];
+    const corners = [
+      { lat: -23.562, lng: -46.687 },
+      { lat: -23.532, lng: -46.657 },
+    ];
     for (const homePoint of corners) await world.cast.professional({ homePoint });
     const manager = await world.cast.manager();
     const counts = new Set();
@@ -64,7 +86,11 @@ describe("finding professionals", () => {
   });
 
   it("is for the site's own managers", async () => {
-    const [manager, rival, nurse] = [await world.cast.manager(), await world.cast.manager(), await world.cast.professional()];
+    const [manager, rival, nurse] = [
+      await world.cast.manager(),
+      await world.cast.manager(),
+      await world.cast.professional(),
+    ];
     const path = `/sites/${manager.site.id}/professionals`;
     expect(await rival.refusal("get", path)).toMatchObject({ status: 404 });
     expect(await nurse.refusal("get", path)).toMatchObject({ status: 403 });
@@ -96,7 +122,8 @@ describe("inviting", () => {
     const open = await cast.publishedShift(manager);
     const draft = await manager.post("/shifts", { ...usualShift, siteId: manager.site.id });
     const doctors = await cast.publishedShift(manager, { specialty: "doctor" });
-    const invite = (by, shift, person) => by.refusal("post", `/shifts/${shift.id}/invitations`, { professionalId: person.id });
+    const invite = (by, shift, person) =>
+      by.refusal("post", `/shifts/${shift.id}/invitations`, { professionalId: person.id });
 
     expect(await invite(manager, draft, nurse)).toMatchObject({ status: 409, code: "invitation_needs_publishing" });
     expect(await invite(manager, full, nurse)).toMatchObject({ status: 409, code: "shift_full" });

@@ -3,18 +3,15 @@ import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { isListed, shifts } from "@/drizzle/shifts";
 import { prepared } from "@/server/db/database";
+import { metresBetween } from "@/server/db/distance";
 import { shiftSummaryColumns } from "@/server/services/shifts/summary";
-import { earthRadiusM } from "@/shared/rules/distance";
 
 const given = sql.placeholder;
 const lat = sql`${given("lat")}::float8`;
 const lng = sql`${given("lng")}::float8`;
 const instant = (name: string): SQL => sql`${given(name)}::timestamptz`;
 
-/** The haversine formula of `distanceM` in shared/rules/distance. */
-const distanceM = sql<number>`${sql.raw(String(2 * earthRadiusM))}::float8 * asin(least(1, sqrt(
-  sin(radians(${shifts.lat} - ${lat}) / 2) ^ 2
-  + cos(radians(${lat})) * cos(radians(${shifts.lat})) * sin(radians(${shifts.lng} - ${lng}) / 2) ^ 2)))`;
+const distanceM = metresBetween({ lat, lng }, shifts);
 
 /**
  * Picks a page of ids through one of the two partial indexes on listed shifts, and only then joins the rest. The

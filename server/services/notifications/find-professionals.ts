@@ -2,17 +2,22 @@ import { and, desc, eq, gte, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { professionals, ratingScore, users } from "@/drizzle/accounts";
+import { metresBetween } from "@/server/db/distance";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
 import { standingWith } from "@/server/services/notifications/invitations";
-import { metresFrom, verifiedAround, worksAs } from "@/server/services/notifications/matching";
+import { verifiedAround, worksAs } from "@/server/services/notifications/matching";
 import { readSite } from "@/server/services/organisations/sites";
 import { reputationOf } from "@/server/services/ratings/reputation";
 import { badValue } from "@/server/services/refused";
 import { readShift } from "@/server/services/shifts/queries";
 import { id, type Page } from "@/shared/contracts/fields";
-import { distanceStepKm, type findProfessionals as search, type FoundProfessional } from "@/shared/contracts/professional-search";
+import {
+  distanceStepKm,
+  type findProfessionals as search,
+  type FoundProfessional,
+} from "@/shared/contracts/professional-search";
 import type { Read } from "@/shared/contracts/route";
 import { coverageRefusal } from "@/shared/rules/coverage";
 import { siteDate } from "@/shared/rules/schedule";
@@ -41,7 +46,11 @@ function afterCursor(cursor: string | undefined): SQL | undefined {
   return sql`(${ratingScore}, ${professionals.userId}) < (${score}::int, ${lastId}::uuid)`;
 }
 
-function qualifications(chosen: Specialty[], held: HeldCredential[], date: string): Pick<FoundProfessional, "specialties" | "badges"> {
+function qualifications(
+  chosen: Specialty[],
+  held: HeldCredential[],
+  date: string,
+): Pick<FoundProfessional, "specialties" | "badges"> {
   return {
     specialties: chosen.filter((specialty) => !coverageRefusal(held, specialty, date)),
     // Any credential in force covers "other".
@@ -58,7 +67,10 @@ export async function findProfessionals(
   const site = await readSite(ctx, actor, siteId);
   const shift = query.shiftId ? await readShift(ctx, actor, query.shiftId) : undefined;
   const date = shift?.siteDate ?? siteDate(ctx.clock.now(), site.timeZone);
-  const awayM = metresFrom(site.point, middleOfSquare(professionals.homeLat), middleOfSquare(professionals.homeLng));
+  const awayM = metresBetween(site.point, {
+    lat: middleOfSquare(professionals.homeLat),
+    lng: middleOfSquare(professionals.homeLng),
+  });
   const reachM = query.withinKm * 1000;
 
   const rows = await ctx.db

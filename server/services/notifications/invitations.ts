@@ -3,8 +3,9 @@ import { professionals } from "@/drizzle/accounts";
 import { applications } from "@/drizzle/applications";
 import { shiftInvitations } from "@/drizzle/notifications";
 import type { Actor } from "@/server/services/actor";
-import { aboutApplicant, approvedCredentials, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
+import { refuseSlot, slotRefusal } from "@/server/services/applications/standing";
 import { transact, type Context } from "@/server/services/context";
+import { credentialsOf } from "@/server/services/credentials/held";
 import { conflict, found } from "@/server/services/refused";
 import { holdActiveOrganisation, lockOwnShift, tellAboutShift } from "@/server/services/shifts/changes";
 import { announce } from "@/server/services/signals";
@@ -20,7 +21,13 @@ export async function standingWith(ctx: Context, shiftId: string, userIds: strin
   const applied = await ctx.db
     .select({ id: applications.professionalId })
     .from(applications)
-    .where(and(eq(applications.shiftId, shiftId), inArray(applications.professionalId, userIds), ne(applications.status, "withdrawn")));
+    .where(
+      and(
+        eq(applications.shiftId, shiftId),
+        inArray(applications.professionalId, userIds),
+        ne(applications.status, "withdrawn"),
+      ),
+    );
   return new Map<string, Standing>([
     ...invited.map(({ id }) => [id, "invited"] as const),
     ...applied.map(({ id }) => [id, "applied"] as const),
@@ -41,12 +48,18 @@ export function inviteProfessional(
     const [invitee] = await tx.db
       .select({ id: professionals.userId })
       .from(professionals)
-      .where(and(eq(professionals.userId, professionalId), eq(professionals.findable, true), eq(professionals.verification, "verified")));
+      .where(
+        and(
+          eq(professionals.userId, professionalId),
+          eq(professionals.findable, true),
+          eq(professionals.verification, "verified"),
+        ),
+      );
     const userIds = [found(invitee).id];
     const [standing] = (await standingWith(tx, shift.id, userIds)).values();
     if (standing) return { outcome: standing };
-    const refusal = slotRefusal(shift, await approvedCredentials(tx, userIds), tx.now);
-    if (refusal) throw refuseSlot(aboutApplicant(refusal));
+    const refusal = slotRefusal(shift, (await credentialsOf(tx, userIds)).get(professionalId) ?? [], tx.now);
+    if (refusal) throw refuseSlot(refusal);
 
     await tx.db.insert(shiftInvitations).values({ shiftId, professionalId, sentAt: tx.now });
     await tellAboutShift(tx, shift, { userIds }, "invited_to_apply");

@@ -1,17 +1,10 @@
-import { and, between, eq, exists, gte, isNull, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, between, eq, exists, gte, isNull, or, sql, type SQL } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { credentials } from "@/drizzle/credentials";
 import type { Context } from "@/server/services/context";
 import { requiredCouncil } from "@/shared/rules/coverage";
-import { boundingBox, earthRadiusM } from "@/shared/rules/distance";
+import { boundingBox } from "@/shared/rules/distance";
 import type { Point, Specialty } from "@/shared/rules/vocabulary";
-
-/** `distanceM` in SQL. */
-export function metresFrom(origin: Point, lat: SQLWrapper, lng: SQLWrapper): SQL<number> {
-  return sql`(${2 * earthRadiusM}::float8 * asin(least(1, sqrt(
-    sin(radians(${lat} - ${origin.lat}::float8) / 2) ^ 2 +
-    cos(radians(${origin.lat}::float8)) * cos(radians(${lat})) * sin(radians(${lng} - ${origin.lng}::float8) / 2) ^ 2))))`;
-}
 
 /** Verified professionals whose home may be this near: the indexed filter that comes before the exact distance. */
 export function verifiedAround(center: Point, radiusM: number): SQL | undefined {

@@ -2,8 +2,9 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { notifications, urgentAlertDays } from "@/drizzle/notifications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import { metresBetween } from "@/server/db/distance";
 import type { Context, Transaction } from "@/server/services/context";
-import { metresFrom, verifiedAround, worksAs } from "@/server/services/notifications/matching";
+import { verifiedAround, worksAs } from "@/server/services/notifications/matching";
 import { notifyEach } from "@/server/services/notifications/notify";
 import { aboutShift } from "@/server/services/shifts/changes";
 import { lockShift } from "@/server/services/shifts/status";
@@ -12,6 +13,7 @@ import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
 
 const alertsADay = 10;
 const widestRadiusM = 100_000;
+const home = { lat: professionals.homeLat, lng: professionals.homeLng };
 
 /**
  * Counts one alert for each match who is under the cap, and answers who they are. It is one statement, so racing
@@ -28,7 +30,7 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
     .where(
       and(
         verifiedAround(shift, widestRadiusM),
-        sql`${metresFrom(shift, professionals.homeLat, professionals.homeLng)} <= ${professionals.radiusKm} * 1000`,
+        sql`${metresBetween(shift, home)} <= ${professionals.radiusKm} * 1000`,
         worksAs(tx, shift.specialty, shift.siteDate),
         sql`not exists (select from ${notifications} where ${notifications.kind} = 'urgent_shift'
           and ${notifications.recordId} = ${shift.id} and ${notifications.userId} = ${professionals.userId})`,

@@ -17,6 +17,11 @@ export default {
     livesWithin: "Mora a até cerca de {{km}} km",
     emptyTitle: "Ninguém encontrado",
     emptyText: "Aumente a distância ou diminua a nota.",
+    emptyAtWidest:
+      "Ainda não há ninguém com esse perfil em 100 km. Um plantão publicado também alcança quem prefere não aparecer na busca.",
+    noSiteTitle: "Nenhuma unidade ainda",
+    noSiteText: "Cadastre uma unidade para ver quem mora perto dela.",
+    addSite: "Cadastrar unidade",
     widen: "Ampliar a busca",
     invite: "Convidar",
     inviteNamed: "Convidar {{name}}",
