@@ -137,7 +137,7 @@ test("a reviewer clears cases by keyboard, and starts over on one that changed",
   await expect(shown(page, "This case changed after you opened it")).toBeVisible();
   await expect(page.getByRole("checkbox", { name: "Name matches" })).not.toBeChecked();
 
-  await page.getByRole("textbox", { name: "Search" }).pressSequentially("rafaela");
+  await page.getByRole("searchbox", { name: "Search" }).pressSequentially("rafaela");
   await expect(shown(page, "Nothing found")).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
@@ -150,7 +150,7 @@ test("a reviewer finds a professional and an organisation, and suspends each wit
   const manager = await cast.manager();
   const phone = await openAs(professional, { path: "/credentials" });
   const page = await openAs(await cast.reviewer(), { path: "/review/directory" });
-  await page.getByRole("textbox", { name: "Search" }).fill("angela");
+  await page.getByRole("searchbox", { name: "Search" }).fill("angela");
   await expect(button(page, /Ângela Lima/)).toBeVisible();
   await expectAccessible(page);
   await button(page, /Ângela Lima/).click();
