@@ -24,6 +24,7 @@ export const users = pgTable(
     uniqueIndex("users_email")
       .on(t.authSubject)
       .where(sql`deleted_at is null`),
+    index().on(t.createdAt, t.id),
     index("users_reviewers")
       .on(t.id)
       .where(sql`role = 'reviewer'`),

@@ -24,6 +24,8 @@ export function CredentialEditor({ earlier }: { earlier?: Credential }): ReactEl
   const footer = (
     <>
       <FormError form={form} />
+      {/* The document field may be out of sight, and cannot take the focus as a text field does. */}
+      {form.formState.errors.document && <Note tone="error" text={t("credentials.form.seeDocument")} />}
       <UploadProgress progress={progress} />
       <Button label={t("credentials.form.send")} busy={progress !== undefined} onPress={submit} />
     </>

@@ -7,16 +7,17 @@ interface Props {
   label: string;
   zoom: number;
   quarterTurns: number;
+  tallest: number;
 }
 
-const tallestFrame = 560;
+const edgeWidth = 1;
 
 /** The page fits its frame at zoom 1, and scrolls both ways inside it beyond that. */
-export function ZoomablePage({ page, label, zoom, quarterTurns }: Props): ReactElement {
+export function ZoomablePage({ page, label, zoom, quarterTurns, tallest }: Props): ReactElement {
   const [frameWidth, setFrameWidth] = useState(0);
   const sideways = quarterTurns % 2 === 1;
   const [across, down] = sideways ? [page.height, page.width] : [page.width, page.height];
-  const fit = Math.min(frameWidth / across, tallestFrame / down);
+  const fit = Math.min(frameWidth / across, tallest / down);
   const scale = fit * zoom;
   const picture = (
     <View
@@ -34,12 +35,12 @@ export function ZoomablePage({ page, label, zoom, quarterTurns }: Props): ReactE
       />
     </View>
   );
-  const frame = { height: Math.min(down * scale, tallestFrame) };
+  const frame = { height: Math.min(down * scale, tallest) };
 
   return (
     <View
-      className="overflow-hidden rounded-field bg-hairline"
-      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+      className="overflow-hidden rounded-field border border-edge bg-hairline"
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width - 2 * edgeWidth)}
     >
       {Platform.OS === "web" ? (
         <View role="group" aria-label={label} tabIndex={0} className="overflow-auto" style={frame}>

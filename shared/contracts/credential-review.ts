@@ -54,7 +54,7 @@ export type ReviewWarning = z.output<typeof warning>;
 const reviewCase = credentialRecord.extend({
   professional: person,
   warnings: z.array(warning),
-  /** The oldest of the other pending credentials. */
+  /** The pending credential after this one, or else the oldest. */
   nextId: id.nullable(),
 });
 export type ReviewCase = z.output<typeof reviewCase>;

@@ -138,6 +138,14 @@ describe("a submission", () => {
     expect(await statusesOf(person)).toEqual(["approved", "approved"]);
   });
 
+  test("of another registration leaves the one in force, even when it follows a rejected renewal", async () => {
+    const credential = { councilNumber: "123456-ENF" };
+    const person = await cast.professional({ credential });
+    const renewal = await reject(await cast.submitCredential(person, credential));
+    await cast.approveCredential(await cast.submitCredential(person, { replaces: renewal.id }));
+    expect(await statusesOf(person)).toEqual(["approved", "rejected", "approved"]);
+  });
+
   test("cannot replace someone else's", async () => {
     const [person, other] = [await pending(), await pending()];
     await expect(cast.submitCredential(person, { replaces: other.credential.id })).rejects.toThrow(/404/);
@@ -215,6 +223,12 @@ describe("the queue", () => {
     ];
     expect(await Promise.all(queries.map(names))).toEqual(["ÂB", "B", "B", "Â", "Â", "Â", "B", ""]);
     expect(await reviewer.get("/review/credential-counts")).toEqual({ total: 2, byCouncil: { COREN: 1, CRM: 1 } });
+  });
+
+  test("leads from each case to the next, and round to the oldest", async () => {
+    const ids = [await pending(), await pending(), await pending()].map(({ credential }) => credential.id);
+    const cases = await Promise.all(ids.map((id) => reviewer.get(`/review/credentials/${id}`)));
+    expect(cases.map(({ nextId }) => nextId)).toEqual([ids[1], ids[2], ids[0]]);
   });
 
   test("warns of what is shared with another account, of earlier rejections and of a misfit", async () => {

@@ -36,7 +36,10 @@ test("a credential is rejected, sent again and approved", async ({ cast, openAs 
   await button(queue, "Next page").click();
   await expect(queue.getByRole("img", { name: "Document, page 2 of 2" })).toBeAttached();
   await expectAccessible(queue);
+  await button(queue, "Full screen").click();
   await button(queue, "Zoom in").click();
+  await expectAccessible(queue);
+  await button(queue, "Close").click();
   await button(queue, "Approve").click();
   await expect(shown(queue, "Record both checks")).toBeVisible();
   await expectAccessible(queue);

@@ -3,7 +3,7 @@ import { credentials } from "@/drizzle/credentials";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { present, type CredentialRow, type HeldCredential } from "@/server/services/credentials/held";
-import { changeCredential, lockHolder, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import { changeCredential, lockHolder, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
 import { tellHolder, tellOrganisations } from "@/server/services/credentials/tell";
 import { badValue, conflict, found, type Refused } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";
@@ -66,13 +66,8 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
       specialties: granted(pending, approval.specialties),
       validUntil: lastValidDate(tx.now, approval.validUntil),
     };
-    const renewed = holder.credentials.find((each) => each.lineageId === pending.lineageId && each.id !== id);
-    if (renewed) {
-      await tx.db
-        .update(credentials)
-        .set({ status: "expired", replacedAt: tx.now })
-        .where(eq(credentials.id, renewed.id));
-    }
+    const replaced = holder.credentials.filter((each) => each.lineageId === pending.lineageId && each.id !== id);
+    for (const earlier of replaced) await retire(tx, earlier);
     const review = { reviewedBy: actor.userId, reviewedAt: tx.now, approvedCpf: holder.cpf };
     const approved = await changeCredential(
       tx,
@@ -82,7 +77,7 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
     );
     await settleVerification(tx, holder.userId);
     await tellHolder(tx, approved, "credential_approved");
-    const dropped = renewed?.specialties.filter((each) => !terms.specialties.includes(each)) ?? [];
+    const dropped = replaced.flatMap((each) => each.specialties).filter((each) => !terms.specialties.includes(each));
     if (dropped.length > 0) await tellOrganisations(tx, holder.userId, dropped);
     return present(approved);
   };

@@ -54,6 +54,14 @@ export async function changeCredential(
   return onlyRow(await tx.db.update(credentials).set(change).where(eq(credentials.id, id)).returning());
 }
 
+/** Takes a credential off its owner's list, since another of its lineage stands for it. Reviewers still see it. */
+export async function retire(tx: Transaction, { id, status }: CredentialRow): Promise<void> {
+  await tx.db
+    .update(credentials)
+    .set({ status: status === "approved" ? "expired" : status, replacedAt: tx.now })
+    .where(eq(credentials.id, id));
+}
+
 function verificationOf(held: CredentialRow[]): Verification {
   const statuses = held.map(({ status }) => status);
   if (statuses.includes("approved")) return "verified";

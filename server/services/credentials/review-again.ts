@@ -1,5 +1,5 @@
 import type { Transaction } from "@/server/services/context";
-import { changeCredential, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import { changeCredential, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
 import { tellOrganisations } from "@/server/services/credentials/tell";
 import type { Act } from "@/server/services/history/record";
 
@@ -11,16 +11,10 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
   for (const { id, version } of pending) await changeCredential(tx, id, { version: version + 1 }, act);
 
   const approved = holder.credentials.filter(({ status }) => status === "approved");
-  for (const { id, version, lineageId } of approved) {
-    const renewalWaits = pending.some((each) => each.lineageId === lineageId);
-    await changeCredential(
-      tx,
-      id,
-      renewalWaits
-        ? { status: "expired", replacedAt: tx.now }
-        : { ...undecided, status: "pending", version: version + 1, submittedAt: tx.now },
-      act,
-    );
+  for (const credential of approved) {
+    const { id, version, lineageId } = credential;
+    if (pending.some((renewal) => renewal.lineageId === lineageId)) await retire(tx, credential);
+    else await changeCredential(tx, id, { ...undecided, status: "pending", version: version + 1, submittedAt: tx.now }, act);
   }
   await settleVerification(tx, holder.userId);
   await tellOrganisations(

@@ -1,4 +1,4 @@
-import { and, asc, eq, ne } from "drizzle-orm";
+import { and, asc, eq, ne, sql } from "drizzle-orm";
 import { credentials } from "@/drizzle/credentials";
 import type { Context } from "@/server/services/context";
 import { readPerson } from "@/server/services/credentials/directory";
@@ -8,6 +8,22 @@ import { found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";
 import type { Written } from "@/shared/contracts/route";
 
+/** The case after this one, or else the oldest. */
+async function nextInQueue(ctx: Context, current: { id: string; submittedAt: Date }): Promise<string | null> {
+  const { id, submittedAt, status } = credentials;
+  const later = sql`(${submittedAt}, ${id}) > (${current.submittedAt.toISOString()}::timestamptz, ${current.id}::uuid)`;
+  for (const place of [later, ne(id, current.id)]) {
+    const [next] = await ctx.db
+      .select({ id })
+      .from(credentials)
+      .where(and(eq(status, "pending"), place))
+      .orderBy(asc(submittedAt), asc(id))
+      .limit(1);
+    if (next) return next.id;
+  }
+  return null;
+}
+
 export async function readReviewCase(
   ctx: Context,
   id: string,
@@ -16,12 +32,6 @@ export async function readReviewCase(
   const professional = await readPerson(ctx, found(owned).userId);
   const sent = await recordsOf(ctx, professional.id);
   const credential = found(sent.find((each) => each.id === id));
-  const [next] = await ctx.db
-    .select({ id: credentials.id })
-    .from(credentials)
-    .where(and(eq(credentials.status, "pending"), ne(credentials.id, id)))
-    .orderBy(asc(credentials.submittedAt), asc(credentials.id))
-    .limit(1);
   const warnings = await warningsAbout(ctx, { ...professional, credential, sent });
-  return { ...credential, professional, warnings, nextId: next?.id ?? null };
+  return { ...credential, professional, warnings, nextId: await nextInQueue(ctx, credential) };
 }

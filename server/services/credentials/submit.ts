@@ -4,7 +4,7 @@ import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { present, type CredentialRow, type HeldCredential } from "@/server/services/credentials/held";
-import { changeCredential, lockHolder, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import { changeCredential, lockHolder, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
 import { inspectFile, type StoredFile } from "@/server/services/credentials/inspect-file";
 import { recordHistory } from "@/server/services/history/record";
 import { conflict, forbidden, found } from "@/server/services/refused";
@@ -21,9 +21,9 @@ const mostCredentials = 12;
 function predecessors(holder: Holder, fields: Fields, replaces?: string): CredentialRow[] {
   const named = replaces ? found(holder.credentials.find(({ id }) => id === replaces)) : undefined;
   const same = holder.credentials.find(({ registration }) => registration === fields.registration);
+  const lineage = holder.credentials.filter(({ lineageId }) => lineageId === (same ?? named)?.lineageId);
   // Another registration never takes the place of one that is in force.
-  const followed = same ?? (named?.status === "approved" ? undefined : named);
-  return holder.credentials.filter(({ lineageId }) => lineageId === followed?.lineageId);
+  return same || lineage.every(({ status }) => status !== "approved") ? lineage : [];
 }
 
 /** A correction keeps its place in the queue. */
@@ -37,9 +37,7 @@ async function add(tx: Transaction, holder: Holder, earlier: CredentialRow[], fi
   if (earlier.length === 0 && holder.credentials.length >= mostCredentials) {
     throw conflict("too_many_credentials", { maximum: mostCredentials });
   }
-  for (const { id } of earlier.filter(({ status }) => status !== "approved")) {
-    await tx.db.update(credentials).set({ replacedAt: tx.now }).where(eq(credentials.id, id));
-  }
+  for (const ended of earlier.filter(({ status }) => status !== "approved")) await retire(tx, ended);
   const values = { ...fields, userId: holder.userId, lineageId: earlier[0]?.lineageId, submittedAt: tx.now };
   const row = onlyRow(await tx.db.insert(credentials).values(values).returning());
   const action = earlier.length === 0 ? "submitted" : "resubmitted";

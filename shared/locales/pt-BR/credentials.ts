@@ -9,7 +9,7 @@ export default {
     emptyText: "Adicione seu registro no conselho, ou um documento de identidade, para se candidatar a plantões.",
     add: "Adicionar registro",
     identityTitle: "Documento de identidade",
-    council: { COREN: "COREN", CRM: "CRM", OTHER: "Outro conselho", NONE: "Sem conselho" },
+    council: { COREN: "COREN", CRM: "CRM", OTHER: "Outro", NONE: "Nenhum" },
     status: {
       pending: "Verificação pendente",
       approved: "Verificado",
@@ -57,7 +57,7 @@ export default {
       page: "Documento, página {{page}} de {{pages}}",
       zoomIn: "Ampliar",
       zoomOut: "Reduzir",
-      rotate: "Girar",
+      rotate: "Girar", fullScreen: "Tela cheia",
       previous: "Página anterior",
       next: "Próxima página",
     },
@@ -81,6 +81,7 @@ export default {
       privateTitle: "Só você e nossos revisores veem",
       privateText:
         "As instituições veem o número do conselho, nunca o documento. As fotos perdem os dados de localização.",
+      seeDocument: "Há um problema com o documento. Veja a mensagem abaixo dele.",
       send: "Enviar para análise",
       uploading: "Enviando… {{percent}}%",
       checking: "Verificando os arquivos…",
