@@ -28,7 +28,9 @@ export function DocumentViewer({ credential }: { credential: CredentialRecord })
   const [fullScreen, setFullScreen] = useState(false);
   const [view, setView] = useState({ index: 0, zoom: 1, quarterTurns: 0 });
   const { index, zoom, quarterTurns } = view;
-  const pages = credential.documents.flatMap(({ id, pages: length }) => Array.from({ length }, (_, at) => ({ id, number: at + 1 })));
+  const pages = credential.documents.flatMap(({ id, pages: length }) =>
+    Array.from({ length }, (_, at) => ({ id, number: at + 1 })),
+  );
   const shown = pages[index] ?? pages[0];
   const page = useDocumentPage(credential.id, shown?.id ?? "", shown?.number ?? 1);
   const label = t("credentials.viewer.page", { page: index + 1, pages: pages.length });
@@ -38,20 +40,50 @@ export function DocumentViewer({ credential }: { credential: CredentialRecord })
   const viewer = (
     <View className="gap-2">
       <View className="flex-row gap-1.5">
-        <IconButton icon={ZoomOut} label={t("credentials.viewer.zoomOut")} disabled={zoom === 1} onPress={() => setView({ ...view, zoom: zoom / 2 })} />
-        <IconButton icon={ZoomIn} label={t("credentials.viewer.zoomIn")} disabled={zoom === closestZoom} onPress={() => setView({ ...view, zoom: zoom * 2 })} />
-        <IconButton icon={RotateCw} label={t("credentials.viewer.rotate")} onPress={() => setView({ ...view, quarterTurns: quarterTurns + 1 })} />
+        <IconButton
+          icon={ZoomOut}
+          label={t("credentials.viewer.zoomOut")}
+          disabled={zoom === 1}
+          onPress={() => setView({ ...view, zoom: zoom / 2 })}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t("credentials.viewer.zoomIn")}
+          disabled={zoom === closestZoom}
+          onPress={() => setView({ ...view, zoom: zoom * 2 })}
+        />
+        <IconButton
+          icon={RotateCw}
+          label={t("credentials.viewer.rotate")}
+          onPress={() => setView({ ...view, quarterTurns: quarterTurns + 1 })}
+        />
         <View className="flex-1" />
-        <IconButton icon={fullScreen ? X : Maximize} label={t(fullScreen ? "ui.close" : "credentials.viewer.fullScreen")} onPress={() => setFullScreen(!fullScreen)} />
+        <IconButton
+          icon={fullScreen ? X : Maximize}
+          label={t(fullScreen ? "ui.close" : "credentials.viewer.fullScreen")}
+          onPress={() => setFullScreen(!fullScreen)}
+        />
       </View>
       <Loaded query={page} skeletons={1}>
-        {(picture) => <ZoomablePage page={picture} label={label} zoom={zoom} quarterTurns={quarterTurns} tallest={tallest} />}
+        {(picture) => (
+          <ZoomablePage page={picture} label={label} zoom={zoom} quarterTurns={quarterTurns} tallest={tallest} />
+        )}
       </Loaded>
       {pages.length > 1 && (
         <View className="flex-row items-center justify-center gap-4">
-          <IconButton icon={ChevronLeft} label={t("credentials.viewer.previous")} disabled={index === 0} onPress={() => turnTo(index - 1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t("credentials.viewer.previous")}
+            disabled={index === 0}
+            onPress={() => turnTo(index - 1)}
+          />
           <Text variant="label">{`${index + 1} / ${pages.length}`}</Text>
-          <IconButton icon={ChevronRight} label={t("credentials.viewer.next")} disabled={index >= pages.length - 1} onPress={() => turnTo(index + 1)} />
+          <IconButton
+            icon={ChevronRight}
+            label={t("credentials.viewer.next")}
+            disabled={index >= pages.length - 1}
+            onPress={() => turnTo(index + 1)}
+          />
         </View>
       )}
     </View>

@@ -391,6 +391,7 @@ CREATE INDEX "refresh_tokens_replaced_at_index" ON "refresh_tokens" USING btree 
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_expires_at_index" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("auth_subject") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_reviewers" ON "users" USING btree ("id") WHERE role = 'reviewer';--> statement-breakpoint
 CREATE INDEX "allocations_shift_id_index" ON "allocations" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "allocations_professional_id_starts_at_id_index" ON "allocations" USING btree ("professional_id","starts_at","id");--> statement-breakpoint

@@ -3,7 +3,13 @@ import { credentials } from "@/drizzle/credentials";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { present, type CredentialRow, type HeldCredential } from "@/server/services/credentials/held";
-import { changeCredential, lockHolder, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import {
+  changeCredential,
+  lockHolder,
+  retire,
+  settleVerification,
+  type Holder,
+} from "@/server/services/credentials/holder";
 import { tellHolder, tellOrganisations } from "@/server/services/credentials/tell";
 import { badValue, conflict, found, type Refused } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";

@@ -14,7 +14,13 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
   for (const credential of approved) {
     const { id, version, lineageId } = credential;
     if (pending.some((renewal) => renewal.lineageId === lineageId)) await retire(tx, credential);
-    else await changeCredential(tx, id, { ...undecided, status: "pending", version: version + 1, submittedAt: tx.now }, act);
+    else
+      await changeCredential(
+        tx,
+        id,
+        { ...undecided, status: "pending", version: version + 1, submittedAt: tx.now },
+        act,
+      );
   }
   await settleVerification(tx, holder.userId);
   await tellOrganisations(

@@ -4,7 +4,13 @@ import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { present, type CredentialRow, type HeldCredential } from "@/server/services/credentials/held";
-import { changeCredential, lockHolder, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
+import {
+  changeCredential,
+  lockHolder,
+  retire,
+  settleVerification,
+  type Holder,
+} from "@/server/services/credentials/holder";
 import { inspectFile, type StoredFile } from "@/server/services/credentials/inspect-file";
 import { recordHistory } from "@/server/services/history/record";
 import { conflict, forbidden, found } from "@/server/services/refused";

@@ -19,7 +19,8 @@ export default {
     phone: "Phone",
     cpf: "CPF",
     cpfTitle: "Why we ask for your CPF",
-    cpfText: "It confirms who you are, and lets the payer check that a Pix key is yours. It is not shown when you apply.",
+    cpfText:
+      "It confirms who you are, and lets the payer check that a Pix key is yours. It is not shown when you apply.",
     specialties: "Specialties",
     needs: {
       nursing: "Needs COREN as a nurse (ENF)",

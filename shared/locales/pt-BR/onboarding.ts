@@ -22,7 +22,8 @@ export default {
     phone: "Telefone",
     cpf: "CPF",
     cpfTitle: "Por que pedimos seu CPF",
-    cpfText: "Ele confirma quem você é e permite a quem paga conferir que a chave Pix é sua. Não aparece nas suas candidaturas.",
+    cpfText:
+      "Ele confirma quem você é e permite a quem paga conferir que a chave Pix é sua. Não aparece nas suas candidaturas.",
     specialties: "Especialidades",
     needs: {
       nursing: "Exige COREN de enfermeiro(a) (ENF)",
