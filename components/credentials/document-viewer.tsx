@@ -64,11 +64,6 @@ export function DocumentViewer({ credential }: { credential: CredentialRecord })
           onPress={() => setFullScreen(!fullScreen)}
         />
       </View>
-      <Loaded query={page} skeletons={1}>
-        {(picture) => (
-          <ZoomablePage page={picture} label={label} zoom={zoom} quarterTurns={quarterTurns} tallest={tallest} />
-        )}
-      </Loaded>
       {pages.length > 1 && (
         <View className="flex-row items-center justify-center gap-4">
           <IconButton
@@ -86,6 +81,11 @@ export function DocumentViewer({ credential }: { credential: CredentialRecord })
           />
         </View>
       )}
+      <Loaded query={page} skeletons={1}>
+        {(picture) => (
+          <ZoomablePage page={picture} label={label} zoom={zoom} quarterTurns={quarterTurns} tallest={tallest} />
+        )}
+      </Loaded>
     </View>
   );
 

@@ -22,9 +22,9 @@ export function ProfessionalEntry({
     <Card onPress={onPress}>
       <CardHeading
         title={person.name}
-        subtitle={person.email}
         aside={<StatusBadge status={person.suspendedAt ? "suspended" : person.verification} />}
       />
+      <Text tone="quiet">{person.email}</Text>
       <Text tone="quiet">{[...held].join(" · ") || t("review.nothingSent")}</Text>
     </Card>
   );
