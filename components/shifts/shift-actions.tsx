@@ -28,7 +28,7 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
   function ended(): void {
     setAsking(false);
     showToast(t(isDraft ? "shifts.page.deleted" : "shifts.page.cancelled"), "success");
-    if (isDraft) router.dismissTo("/org/dashboard");
+    if (isDraft) router.dismissTo({ pathname: "/org/dashboard", params: { show: "draft" } });
   }
 
   return (

@@ -169,7 +169,7 @@ test("a manager in São Paulo, at 00:30, posts 19:00 for a site in Manaus", asyn
   await fillNightShift(desk);
   await button(desk, "Publish").click();
   await expect(shown(desk, "No applicants waiting")).toBeVisible();
-  await expect(shown(desk, /10 Feb · 19:00–07:00 \(\+1 day, Manaus time\)/)).toBeVisible();
+  await expect(shown(desk, /10 Feb · 19:00–07:00 \(\+1\sday, Manaus time\)/)).toBeVisible();
   expect(await shiftsOf(manager, "open")).toMatchObject([
     { startsAt: "2027-02-10T23:00:00.000Z", siteDate: "2027-02-10" },
   ]);

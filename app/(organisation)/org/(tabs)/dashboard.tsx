@@ -18,7 +18,7 @@ import { useMe } from "@/hooks/accounts";
 import { useDashboard, useOwnShifts, type ShiftFilter } from "@/hooks/shifts";
 import { shiftNeeds } from "@/shared/contracts/shifts";
 
-const statuses = ["open", "filled", "in_progress", "draft", "completed", "cancelled"] as const;
+const statuses = ["open", "draft", "filled", "in_progress", "completed", "cancelled"] as const;
 
 const show = (filter: ShiftFilter): void => router.setParams({ show: filter });
 const postShift = (): void => router.push("/org/shifts/new");
