@@ -1,6 +1,8 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
+import { allocations } from "@/drizzle/allocations";
 import { organisations } from "@/drizzle/organisations";
+import { payouts } from "@/drizzle/payouts";
 import { fixAt, metresFromHospital, usualShift } from "../support/cast";
 import { withStandIn } from "../support/stand-in";
 
@@ -78,6 +80,22 @@ describe("posting", () => {
     const own = eq(organisations.id, manager.organisation.id);
     await world.ctx.db.update(organisations).set({ suspendedAt: new Date() }).where(own);
     expect(await publish({})).toMatchObject({ status: 403, code: "hiring_suspended" });
+  });
+
+  it("takes drafts but publishes nothing while a payout is overdue", async () => {
+    const early = { startsAt: "2027-02-09T10:00:00-03:00", endsAt: "2027-02-09T16:00:00-03:00" };
+    const { manager, professional, allocation } = await world.cast.worked(early);
+    await world.ctx.db.update(allocations).set({ awardedCents: 100 });
+    await world.ctx.db.insert(payouts).values({
+      allocationId: allocation.id, orgId: manager.organisation.id, professionalId: professional.id, amountCents: 100,
+      payeeName: professional.name, payeeCpf: professional.profile.cpf, pixKeyType: "email", pixKey: professional.profile.pixKey,
+      createdAt: new Date("2027-01-01"), waitingSince: new Date("2027-01-01"),
+    });
+    const draft = await manager.post("/shifts", termsAt(manager));
+    const series = termsAt(manager, { alsoOn: [], publish: true });
+    expect((await manager.refusal("post", `/shifts/${draft.id}/publish`)).code).toBe("payouts_overdue");
+    expect((await manager.refusal("post", "/shift-series", series)).code).toBe("payouts_overdue");
+    expect((await edit(manager, draft, { publish: true })).body.code).toBe("payouts_overdue");
   });
 
   it("deletes drafts only", async () => {

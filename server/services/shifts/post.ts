@@ -5,6 +5,7 @@ import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
+import { refuseIfOverdue } from "@/server/services/payouts/overdue";
 import { badValue, conflict, found } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, lockOwnShift } from "@/server/services/shifts/changes";
 import { readShift, selectShifts } from "@/server/services/shifts/queries";
@@ -44,6 +45,7 @@ export async function callForAlerts(tx: Transaction, shiftId: string): Promise<v
 }
 
 export async function openDraft(tx: Transaction, actor: Actor, site: SiteRow, draft: ShiftRow): Promise<void> {
+  await refuseIfOverdue(tx, draft.orgId);
   checkPublishable(site, draft, tx.now);
   await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now }).where(eq(shifts.id, draft.id));
   await recordHistory(tx, "shift", draft.id, { actorId: actor.userId, action: "published" });
