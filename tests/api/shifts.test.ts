@@ -87,15 +87,24 @@ describe("posting", () => {
     const { manager, professional, allocation } = await world.cast.worked(early);
     await world.ctx.db.update(allocations).set({ awardedCents: 100 });
     await world.ctx.db.insert(payouts).values({
-      allocationId: allocation.id, orgId: manager.organisation.id, professionalId: professional.id, amountCents: 100,
-      payeeName: professional.name, payeeCpf: professional.profile.cpf, pixKeyType: "email", pixKey: professional.profile.pixKey,
-      createdAt: new Date("2027-01-01"), waitingSince: new Date("2027-01-01"),
+      allocationId: allocation.id,
+      orgId: manager.organisation.id,
+      professionalId: professional.id,
+      amountCents: 100,
+      payeeName: professional.name,
+      payeeCpf: professional.profile.cpf,
+      pixKeyType: "email",
+      pixKey: professional.profile.pixKey,
+      createdAt: new Date("2027-01-01"),
+      waitingSince: new Date("2027-01-01"),
+      step: "pay",
     });
     const draft = await manager.post("/shifts", termsAt(manager));
     const series = termsAt(manager, { alsoOn: [], publish: true });
     expect((await manager.refusal("post", `/shifts/${draft.id}/publish`)).code).toBe("payouts_overdue");
     expect((await manager.refusal("post", "/shift-series", series)).code).toBe("payouts_overdue");
     expect((await edit(manager, draft, { publish: true })).body.code).toBe("payouts_overdue");
+    expect((await manager.get("/organisation/dashboard")).payoutsToPay).toBe(1);
   });
 
   it("deletes drafts only", async () => {

@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 import { subMinutes } from "date-fns/subMinutes";
-import { and, count, eq, exists, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, exists, gt, inArray, isNotNull, lte, ne, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { payouts } from "@/drizzle/payouts";
@@ -74,7 +74,7 @@ export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboa
     shiftCounts.then(onlyRow),
     applicants.then(onlyRow),
     allocationCounts.then(onlyRow),
-    ctx.db.$count(payouts, and(eq(payouts.orgId, orgId), eq(payouts.status, "pending"))),
+    ctx.db.$count(payouts, and(eq(payouts.orgId, orgId), ne(payouts.status, "paid"), isNotNull(payouts.waitingSince))),
   ]);
   return { ...waiting, ...attendance, payoutsToPay, unfilledSoon: byStatus.unfilledSoon, shifts: byStatus };
 }
