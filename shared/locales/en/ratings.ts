@@ -11,8 +11,8 @@ export default {
     offline: "Connect to send your rating.",
     seeRatings: "See ratings",
     title: "Ratings",
-    count_one: "From {{count}} rating, given after a worked shift",
-    count_other: "From {{count}} ratings, each given after a worked shift",
+    source: "Rated only after worked shifts",
+    nobodyToRate: "There is nobody for you to rate on this shift.",
     empty: { title: "No ratings yet", text: "Ratings appear here after the first worked shift." },
   },
   refusals: {

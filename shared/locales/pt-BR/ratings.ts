@@ -14,8 +14,8 @@ export default {
     offline: "Conecte-se para enviar a avaliação.",
     seeRatings: "Ver avaliações",
     title: "Avaliações",
-    count_one: "De {{count}} avaliação, feita após um plantão cumprido",
-    count_other: "De {{count}} avaliações, todas feitas após plantões cumpridos",
+    source: "Avaliações feitas só após plantões cumpridos",
+    nobodyToRate: "Não há ninguém para você avaliar neste plantão.",
     empty: { title: "Ainda sem avaliações", text: "As avaliações aparecem aqui depois do primeiro plantão cumprido." },
   },
   refusals: {

@@ -1,0 +1,84 @@
+import MapIcon from "lucide-react-native/icons/map";
+import Radar from "lucide-react-native/icons/radar";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ReadyShiftCard } from "@/components/attendance/ready-shift-card";
+import { useDayHeading } from "@/components/feed/day-heading";
+import { FeedCard } from "@/components/feed/feed-card";
+import { FeedMap } from "@/components/feed/feed-map";
+import { FilterBar } from "@/components/feed/filter-bar";
+import { RadiusSheet } from "@/components/feed/radius-sheet";
+import { VerificationNote } from "@/components/feed/verification-note";
+import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
+import { InboxButton } from "@/components/notifications/inbox-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListScreen } from "@/components/ui/list-screen";
+import { useFeed, type FeedFilters } from "@/hooks/feed";
+import { useNow } from "@/hooks/now";
+
+export default function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [filters, setFilters] = useState<FeedFilters>({});
+  const [mapShown, setMapShown] = useState(false);
+  const [tappedSiteIds, setTappedSiteIds] = useState<string[]>([]);
+  const [choosingRadius, setChoosingRadius] = useState(false);
+  const feed = useFeed(filters, now);
+  const dayHeading = useDayHeading(now);
+
+  const { radiusKm } = feed;
+  const chooseRadius = (): void => setChoosingRadius(true);
+  const atTappedSites = mapShown ? feed.items.filter((shift) => tappedSiteIds.includes(shift.siteId)) : [];
+  const narrowed = atTappedSites.length > 0;
+  const nextStep = Object.values(filters).some(Boolean)
+    ? { text: t("feed.empty.filteredText"), action: { label: t("feed.empty.clear"), onPress: () => setFilters({}) } }
+    : { text: t("feed.empty.text"), action: { label: t("feed.empty.widen"), onPress: chooseRadius } };
+
+  return (
+    <>
+      <ListScreen
+        title={t("feed.title")}
+        subtitle={t(feed.fromHome ? "feed.within.home" : "feed.within.position", { radiusKm })}
+        actions={
+          <>
+            <IconButton
+              icon={MapIcon}
+              label={t(mapShown ? "feed.hideMap" : "feed.showMap")}
+              chosen={mapShown}
+              onPress={() => setMapShown(!mapShown)}
+            />
+            <InboxButton />
+          </>
+        }
+        header={
+          <>
+            <ReadyShiftCard />
+            <VerificationNote />
+            <FilterBar
+              filters={filters}
+              onChange={setFilters}
+              radiusKm={radiusKm}
+              onRadiusPress={chooseRadius}
+              now={now}
+            />
+            {mapShown && (
+              <FeedMap feed={feed} now={now} siteIds={narrowed ? tappedSiteIds : []} onChoose={setTappedSiteIds} />
+            )}
+          </>
+        }
+        query={narrowed ? { ...feed, items: atTappedSites, hasNextPage: false } : feed}
+        onRefresh={feed.refresh}
+        groupOf={dayHeading}
+        renderItem={(shift) => (
+          <>
+            <FeedCard shift={shift} now={now} />
+            {/* Under the first shift, so that it never pushes that one off a small screen. */}
+            {shift.id === feed.items[0]?.id && <AlertsPrompt />}
+          </>
+        )}
+        empty={{ icon: Radar, title: t("feed.empty.title"), ...nextStep }}
+      />
+      {choosingRadius && <RadiusSheet feed={feed} onClose={() => setChoosingRadius(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import Calendar from "lucide-react-native/icons/calendar";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CheckInButton } from "@/components/feed/confirmed-panel";
+import { MyShiftsList, type MyShiftsTabProps } from "@/components/feed/my-shifts-list";
+import { ShiftHeading } from "@/components/feed/shift-heading";
+import { SiteContact } from "@/components/feed/site-contact";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Fact } from "@/components/ui/fact";
+import { StatusBadge } from "@/components/ui/status-badge";
+import { statusTone } from "@/components/ui/status-tone";
+import { useCurrentAllocations, type CurrentAllocation } from "@/hooks/attendance";
+import { useFormat } from "@/hooks/format";
+import { useNow } from "@/hooks/now";
+import { checkInOpensAt } from "@/shared/rules/check-in";
+
+function ConfirmedCard({ allocation, now }: { allocation: CurrentAllocation; now: Date }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, shift, status, unsent } = allocation;
+  const due = !allocation.checkOutAt && now >= checkInOpensAt({ startsAt: new Date(shift.startsAt) });
+  return (
+    <Card
+      stripe={statusTone(status)}
+      onPress={() => router.push(`/check-in/${id}`)}
+      footer={
+        <>
+          {due && <CheckInButton small allocation={allocation} />}
+          <SiteContact allocation={allocation} />
+        </>
+      }
+    >
+      <ShiftHeading shift={shift} />
+      <View className="gap-1">
+        <Fact icon={Calendar} tone="ink" text={format.schedule(shift, shift.site.timeZone)} />
+        <Fact icon={MapPin} text={shift.site.address} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <StatusBadge status={status} />
+        {unsent && <Badge tone="waiting" label={t("feed.confirmed.unsent")} />}
+      </View>
+    </Card>
+  );
+}
+
+export function ConfirmedList(props: MyShiftsTabProps): ReactElement {
+  const query = useCurrentAllocations();
+  const now = useNow();
+  return (
+    <MyShiftsList
+      {...props}
+      icon={CalendarCheck}
+      query={query}
+      renderItem={(item) => <ConfirmedCard allocation={item} now={now} />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ShiftBadges } from "@/components/feed/shift-badges";
+import { ShiftHeading } from "@/components/feed/shift-heading";
+import { shiftTerms } from "@/components/feed/shift-terms";
+import { Card } from "@/components/ui/card";
+import { Fact } from "@/components/ui/fact";
+import { Stars } from "@/components/ui/stars";
+import { useFormat } from "@/hooks/format";
+import type { FeedShift } from "@/shared/contracts/feed";
+import { formatDuration } from "@/shared/locales/format";
+
+export function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): ReactElement {
+  const format = useFormat();
+  const { site, organisation } = shift;
+  const { urgent, started, minutes } = shiftTerms(shift, now);
+  return (
+    <Card stripe={urgent ? "bad" : "brand"} onPress={() => router.push(`/shifts/${shift.id}`)}>
+      <ShiftHeading shift={shift} />
+      <View className="gap-1">
+        <Fact icon={Clock} tone="ink" text={`${format.hours(shift, site.timeZone)} · ${formatDuration(minutes)}`} />
+        <View className="flex-row items-start justify-between gap-3">
+          <View className="shrink">
+            <Fact icon={MapPin} text={`${format.distance(shift.distanceM)} · ${site.town}`} />
+          </View>
+          {organisation.ratingCount > 0 && <Stars value={organisation.ratingAvg} count={organisation.ratingCount} />}
+        </View>
+      </View>
+      <ShiftBadges urgent={urgent} started={started} applicationStatus={shift.application?.status} />
+    </Card>
+  );
+}
