@@ -1,4 +1,4 @@
-import type { PayoutStatus } from "@/shared/rules/vocabulary";
+import type { CaseKind, PayoutStatus } from "@/shared/rules/vocabulary";
 
 /** What an unpaid payout waits for. Its step decides its status, and who must act. */
 export const payoutSteps = {
@@ -66,4 +66,19 @@ export function effectOf(
   if (attemptStatus === "paid" || attemptStatus === "unmatched" || attemptStatus === "reversed") return "none";
   if (payout.status === "paid") return "paid_twice";
   return (outcome.amountCents ?? payout.amountCents) === payout.amountCents ? "settles" : "amount_differs";
+}
+
+export const payoutDecisions = ["retry", "set_key", "void", "confirm", "dismiss"] as const;
+export type PayoutDecision = (typeof payoutDecisions)[number];
+
+/** How a reviewer can close a payout's case. None leaves a debt with nobody to act on it. */
+export function decisionsFor(
+  kind: CaseKind,
+  step: PayoutStep | null | undefined,
+  payeeDeleted: boolean,
+): PayoutDecision[] {
+  if (kind === "payout_not_received") return ["void", "confirm"];
+  if (step !== "review") return ["dismiss"];
+  if (kind === "payout_mismatch") return ["confirm", "retry"];
+  return payeeDeleted ? ["set_key", "retry"] : ["retry"];
 }

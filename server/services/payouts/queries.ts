@@ -10,6 +10,7 @@ import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
+import { brCode } from "@/server/services/payouts/br-code";
 import { payBy } from "@/server/services/payouts/overdue";
 import { found } from "@/server/services/refused";
 import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
@@ -28,6 +29,13 @@ export function payoutsVisibleTo(actor: Actor): SQL {
   if (actor.role === "org_manager") return eq(payouts.orgId, actor.orgId ?? sql`null`);
   return allocationsVisibleTo(actor);
 }
+
+/** Each voided payment used up one report, so a further report concerns the payment that stands. */
+const reportable = sql<boolean>`${payouts.status} = 'paid' and ${payouts.rail} = 'pix_code'
+  and (select count(*) from ${cases} where ${cases.allocationId} = ${payouts.allocationId}
+    and ${cases.payoutId} = ${payouts.id} and ${cases.kind} = 'payout_not_received')
+  <= (select count(*) from ${payoutAttempts}
+    where ${payoutAttempts.payoutId} = ${payouts.id} and ${payoutAttempts.status} = 'reversed')`;
 
 function nextOf({ step, dueAt, waitingSince }: PayoutRow): PayoutView["next"] {
   return step && { step, actor: payoutSteps[step].actor, at: waitingSince ? payBy(waitingSince) : dueAt };
@@ -49,6 +57,7 @@ export async function selectPayouts(
     .select({
       ...shiftSummaryColumns,
       record: payouts,
+      reportable,
       currentName: users.name,
       deletedAt: users.deletedAt,
       openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
@@ -77,6 +86,7 @@ export async function selectPayouts(
       },
       next: nextOf(record),
       overdue: record.waitingSince !== null && payBy(record.waitingSince) < now,
+      reportable: row.reportable,
       openCases: row.openCases,
       shift: toShiftSummary(row),
     };
@@ -108,8 +118,10 @@ export async function readPayout(ctx: Context, actor: Actor, payoutId: string): 
     .leftJoin(users, eq(users.id, payoutAttempts.startedBy))
     .where(eq(payoutAttempts.payoutId, payoutId))
     .orderBy(payoutAttempts.number);
+  const open = attempts.find(({ attempt }) => attempt.status === "live" && attempt.rail === "pix_code")?.attempt;
   return {
     ...payout,
+    pixCode: open && actor.role === "org_manager" ? brCode(open, payout.amountCents, payout.payee.name) : null,
     attempts: attempts.map(({ attempt, starter }) => ({
       ...attempt,
       pixKey: payout.pixKey && maskPixKey(attempt.pixKeyType, attempt.pixKey),
