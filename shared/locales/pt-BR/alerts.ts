@@ -14,7 +14,7 @@ export default {
     rating: "Avaliação",
     anyRating: "Qualquer nota",
     ratedFrom: "Nota {{stars, number}}+",
-    livesWithin: "Mora a até cerca de {{km}} km",
+    livesWithin: "Mora num raio de cerca de {{km}} km",
     emptyTitle: "Ninguém encontrado",
     emptyText: "Aumente a distância ou diminua a nota.",
     emptyAtWidest:
