@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { forgetEveryFile } from "@/lib/device/files/file-store";
+import { forgetSavedFiles } from "@/lib/device/files/save";
 import { attachToHost } from "@/lib/device/host";
 import { watchNetwork } from "@/lib/device/network";
 import { applyLanguage } from "@/lib/i18n/language";
@@ -19,7 +20,12 @@ function followLanguageChoice(): () => void {
 
 /** Chosen files belong to drafts, which outlive a session that merely expired. */
 function forgetFilesAtSignOut(): () => void {
-  return onSignOut({ cleanUp: (_, end) => (end === "signed_out" ? forgetEveryFile() : undefined) });
+  return onSignOut({
+    cleanUp: async (_, end) => {
+      await forgetSavedFiles();
+      if (end === "signed_out") await forgetEveryFile();
+    },
+  });
 }
 
 /** Brings back what the device remembers, and says when that is done. It waits for no API call, so it works offline. */
