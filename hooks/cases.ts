@@ -12,8 +12,8 @@ export function useCase(id: string): UseQueryResult<contracts.ReviewCase> {
 }
 
 /** Under the allocations topic, which is the one that both sides hear when a case opens or closes. */
-export function useAllocationCases(id: string, enabled: boolean): Pages<typeof contracts.listAllocationCases> {
-  return usePages(contracts.listAllocationCases, "allocations", { params: { id } }, { enabled });
+export function useAllocationCases(id: string): Pages<typeof contracts.listAllocationCases> {
+  return usePages(contracts.listAllocationCases, "allocations", { params: { id } });
 }
 
 export function useResolveHours(): Write<typeof contracts.resolveHours> {

@@ -9,6 +9,7 @@ import { ratings } from "@/drizzle/ratings";
 import { shifts } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
+import { siteContact } from "@/server/services/organisations/site-contact";
 import { cutPage, keyset } from "@/server/services/paging";
 import { found } from "@/server/services/refused";
 import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
@@ -42,7 +43,7 @@ export async function selectAllocations(
       ...shiftSummaryColumns,
       record: allocations,
       professionalName: users.name,
-      contact: { name: sites.contactName, phone: sites.contactPhone },
+      contact: { name: sites.contactName, phone: siteContact.contactPhone },
       paidCents: sql<number>`(select coalesce(sum(${payouts.amountCents}), 0)::int from ${payouts} where ${paid})`,
       openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
       rated: sql<boolean>`(select true from ${ratings} where ${rating}) is not null`,

@@ -1,6 +1,7 @@
 import { and, asc, eq, inArray, isNull, notExists, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { cases } from "@/drizzle/cases";
+import { payouts } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { lockAllocation, tellAbout, type Locked } from "@/server/services/allocations/changes";
@@ -33,7 +34,7 @@ export function approveHours(
   actor: Actor,
   allocationId: string,
   seen: { amountCents?: number },
-): Promise<AllocationView> {
+): Promise<AllocationView & { payoutToPayId: string | null }> {
   return transact(ctx, async (tx) => {
     const locked = await lockAllocation(tx, allocationId, actor);
     const { status, amountCents } = locked.allocation;
@@ -41,7 +42,11 @@ export function approveHours(
     if (status !== "checked_out" && !withdrawsDispute) throw conflict("not_awaiting_approval");
     if (seen.amountCents !== undefined && seen.amountCents !== amountCents) throw conflict("hours_changed");
     await approveRecorded(tx, locked, actor.userId);
-    return readAllocation(tx, actor, allocationId);
+    const [toPay] = await tx.db
+      .select({ id: payouts.id })
+      .from(payouts)
+      .where(and(eq(payouts.allocationId, allocationId), eq(payouts.step, "pay")));
+    return { ...(await readAllocation(tx, actor, allocationId)), payoutToPayId: toPay?.id ?? null };
   });
 }
 

@@ -9,7 +9,6 @@ export default {
       approved: "Approved",
     },
     flagged: "Flagged",
-    awaitingTotal: "Waiting for your approval: {{amountCents, money}}",
     empty: {
       awaiting: {
         title: "No hours to approve",
@@ -26,7 +25,6 @@ export default {
     },
     openPayments: "Go to payments",
     openRecord: "Timeline",
-    rate: "Rate",
     approve: "Approve",
     approveFor: "Approve {{amountCents, money}} for {{name}}",
     approved: "Approved: {{amountCents, money}}",

@@ -12,7 +12,6 @@ export default {
       approved: "Aprovadas",
     },
     flagged: "Com alerta",
-    awaitingTotal: "Aguardando sua aprovação: {{amountCents, money}}",
     empty: {
       awaiting: {
         title: "Nenhuma hora a aprovar",
@@ -29,7 +28,6 @@ export default {
     },
     openPayments: "Ir para pagamentos",
     openRecord: "Linha do tempo",
-    rate: "Avaliar",
     approve: "Aprovar",
     approveFor: "Aprovar {{amountCents, money}} para {{name}}",
     approved: "Aprovado: {{amountCents, money}}",
