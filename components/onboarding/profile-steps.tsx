@@ -1,30 +1,21 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { TextInputProps } from "react-native";
 import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
-import { emailKeyboard, phoneKeyboard } from "@/components/forms/keyboards";
+import { phoneKeyboard } from "@/components/forms/keyboards";
+import { PixKeyFields } from "@/components/payouts/pix-key-fields";
 import { PointPicker } from "@/components/places/point-picker";
 import { Button } from "@/components/ui/button";
-import { Chips } from "@/components/ui/chips";
 import { CheckboxRows } from "@/components/ui/choice-rows";
-import { Field } from "@/components/ui/field";
 import { Note } from "@/components/ui/note";
 import { Slider } from "@/components/ui/slider";
 import { useMe } from "@/hooks/accounts";
 import type { ProfileForm } from "@/hooks/professional-onboarding";
 import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
-import { pixKeyTypes, specialties, type PixKeyType } from "@/shared/rules/vocabulary";
+import { specialties } from "@/shared/rules/vocabulary";
 
 type Props = { form: ProfileForm };
-
-const keyboards: Record<PixKeyType, Pick<TextInputProps, "inputMode" | "autoCapitalize" | "autoCorrect">> = {
-  cpf: { inputMode: "numeric" },
-  email: emailKeyboard,
-  phone: phoneKeyboard,
-  random: { autoCapitalize: "none", autoCorrect: false },
-};
 
 export function YouStep({ form }: Props): ReactElement {
   const { t } = useTranslation();
@@ -69,18 +60,7 @@ export function PixStep({ form }: Props): ReactElement {
   return (
     <>
       <Note tone="reassurance" title={t("onboarding.pixTitle")} text={t("onboarding.pixText")} />
-      <FormField form={form} name="pixKeyType">
-        {({ error, ...field }) => (
-          <Field label={t("onboarding.pixKeyType")} error={error}>
-            <Chips
-              {...field}
-              label={t("onboarding.pixKeyType")}
-              options={pixKeyTypes.map((value) => ({ value, label: t(`common.pixKeyType.${value}`) }))}
-            />
-          </Field>
-        )}
-      </FormField>
-      <FormText form={form} name="pixKey" label={t("onboarding.pixKey")} {...keyboards[type]} />
+      <PixKeyFields form={form} />
       {own && key !== form.getValues(own) && (
         <Button
           small

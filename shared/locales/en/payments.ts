@@ -23,6 +23,7 @@ export default {
     options: "Payment options",
     links: { bankFiles: "Bank files", statements: "Statements", history: "History" },
     rail: {
+      way: "Way of paying",
       title: "How you pay",
       current: "How you pay: {{rail}}",
       save: "Use this way",

@@ -13,6 +13,8 @@ export default {
     filter: {
       status: "Status",
       all: "All",
+      paid: "Paid",
+      failed: "Failed",
       owed: "To receive",
       organisation: "Organisation",
       anyOrganisation: "All organisations",
@@ -71,6 +73,13 @@ export default {
     key: {
       title: "Pix key",
       subtitle: "Where your payouts go. It must be in your own name.",
+      readAs: "Read as {{key}}",
+      expected: {
+        cpf: "11 digits.",
+        email: "The address registered as a key at your bank.",
+        phone: "Area code and mobile number.",
+        random: "Paste it from your bank's app.",
+      },
       inUse: "In use",
       refused: "Refused",
       refusedText: "The bank refused this key. Correct it, and everything that waited for it is paid.",

@@ -29,6 +29,7 @@ export default {
     options: "Opções de pagamento",
     links: { bankFiles: "Arquivos bancários", statements: "Extratos", history: "Histórico" },
     rail: {
+      way: "Forma de pagamento",
       title: "Como você paga",
       current: "Como você paga: {{rail}}",
       save: "Usar esta forma",

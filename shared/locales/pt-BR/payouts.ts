@@ -16,6 +16,8 @@ export default {
     filter: {
       status: "Situação",
       all: "Todos",
+      paid: "Pagos",
+      failed: "Com falha",
       owed: "A receber",
       organisation: "Instituição",
       anyOrganisation: "Todas as instituições",
@@ -74,6 +76,13 @@ export default {
     key: {
       title: "Chave Pix",
       subtitle: "Para onde vão seus pagamentos. Precisa estar no seu nome.",
+      readAs: "Entendemos {{key}}",
+      expected: {
+        cpf: "11 dígitos.",
+        email: "O endereço cadastrado como chave no seu banco.",
+        phone: "DDD e número do celular.",
+        random: "Cole do app do seu banco.",
+      },
       inUse: "Em uso",
       refused: "Recusada",
       refusedText: "O banco recusou esta chave. Corrija, e tudo o que esperava por ela será pago.",

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { CardHeading } from "@/components/ui/card-heading";
+import { Section } from "@/components/ui/section";
+import type { StatusTone } from "@/components/ui/status-tone";
+import { Text } from "@/components/ui/text";
+import { useFormat } from "@/hooks/format";
+import type { PayoutDetail } from "@/shared/contracts/payouts";
+import type { AttemptStatus } from "@/shared/rules/payouts";
+
+const tones: Record<AttemptStatus, StatusTone> = {
+  live: "underway",
+  paid: "good",
+  rejected: "bad",
+  voided: "neutral",
+  unmatched: "bad",
+  reversed: "bad",
+};
+
+export function AttemptList({ payout }: { payout: PayoutDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (payout.attempts.length === 0) return null;
+  return (
+    <Section title={t("payouts.attempts.title")}>
+      {payout.attempts.map(
+        ({ id, rail, status, startedAt, startedByName: name, pixKey, rejection, bankCode, paidCents, providerRef }) => {
+          const moment = format.moment(startedAt, payout.shift.site.timeZone);
+          const facts = [
+            name ? t("payouts.attempts.startedBy", { moment, name }) : t("payouts.attempts.started", { moment }),
+            pixKey && t("payouts.attempts.key", { key: pixKey }),
+            rejection && t(`payouts.reason.${rejection}`),
+            bankCode && t("payouts.attempts.bankCode", { code: bankCode }),
+            status === "unmatched" && t("payouts.attempts.moved", { paidCents }),
+            t("payouts.reference", { id: providerRef ?? id }),
+          ];
+          return (
+            <Card key={id}>
+              <CardHeading
+                title={t(`payments.rail.name.${rail}`)}
+                aside={<Badge tone={tones[status]} label={t(`payouts.attempts.status.${status}`)} />}
+              />
+              <Text variant="detail" tone="quiet" selectable>
+                {facts.filter(Boolean).join("\n")}
+              </Text>
+            </Card>
+          );
+        },
+      )}
+    </Section>
+  );
+}

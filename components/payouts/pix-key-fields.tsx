@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useWatch, type Path } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { TextInputProps } from "react-native";
+import { FormField, type FieldBinding } from "@/components/forms/form-field";
+import { FormText } from "@/components/forms/form-text";
+import { emailKeyboard, phoneKeyboard } from "@/components/forms/keyboards";
+import { Chips } from "@/components/ui/chips";
+import { Field } from "@/components/ui/field";
+import { formatPixKey, readPixKey } from "@/shared/rules/pix-key";
+import { pixKeyTypes, type PixKeyType } from "@/shared/rules/vocabulary";
+
+interface KeyValues {
+  pixKeyType: PixKeyType;
+  pixKey: string;
+}
+
+const keyboards: Record<PixKeyType, Pick<TextInputProps, "inputMode" | "autoCapitalize" | "autoCorrect">> = {
+  cpf: { inputMode: "numeric" },
+  email: emailKeyboard,
+  phone: phoneKeyboard,
+  random: { autoCapitalize: "none", autoCorrect: false },
+};
+
+/** A key's type and the key, for any form that has both. The key is read back as soon as it fits its type. */
+export function PixKeyFields<Values extends KeyValues>(
+  props: Pick<FieldBinding<Values, Path<Values>>, "form">,
+): ReactElement {
+  const { t } = useTranslation();
+  // React Hook Form's types cannot narrow a form to some of its fields.
+  const form = props.form as unknown as FieldBinding<KeyValues, "pixKey">["form"];
+  const [type, typed] = useWatch({ control: form.control, name: ["pixKeyType", "pixKey"] });
+  const key = readPixKey(type, typed).value;
+  const options = pixKeyTypes.map((value) => ({ value, label: t(`common.pixKeyType.${value}`) }));
+  return (
+    <>
+      <FormField form={form} name="pixKeyType">
+        {({ error, ...field }) => (
+          <Field label={t("onboarding.pixKeyType")} error={error}>
+            <Chips {...field} label={t("onboarding.pixKeyType")} options={options} />
+          </Field>
+        )}
+      </FormField>
+      <FormText
+        form={form}
+        name="pixKey"
+        label={t("onboarding.pixKey")}
+        hint={key ? t("payouts.key.readAs", { key: formatPixKey(type, key) }) : t(`payouts.key.expected.${type}`)}
+        {...keyboards[type]}
+      />
+    </>
+  );
+}
