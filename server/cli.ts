@@ -1,33 +1,89 @@
+#!/usr/bin/env node
+import { createRequire } from "node:module";
 import { program } from "commander";
-import { readSettings, StartupError } from "@/server/settings";
+import { describeError } from "@/server/log";
+import { readSettings, settingsHelp, StartupError } from "@/server/settings";
 import type { RunningServer } from "@/server/start";
 
-function runUntilStopped(server: RunningServer, name: string): void {
-  console.log(`${name} is ready at ${server.url}`);
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => void server.close().then(() => process.exit(0)));
-  }
+const { version } = createRequire(import.meta.url)("plantonista/package.json") as { version: string };
+const giveUpStoppingAfterMs = 25_000;
+
+function runUntilStopped({ ctx: { log }, close }: RunningServer): void {
+  const fail = (error: unknown): never => {
+    // Node's own report would print the values of a failed query.
+    log.fatal({ error: describeError(error) }, "the process failed");
+    process.exit(1);
+  };
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    log.info("stopping");
+    setTimeout(() => fail(new Error("Work in progress did not end in time")), giveUpStoppingAfterMs);
+    await close();
+    log.info("stopped");
+    process.exit(0);
+  };
+  process.on("uncaughtException", fail);
+  // A signal often comes twice: from the terminal, and passed on by npm.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
 }
 
-program.name("plantonista").description("The Plantonista server. Settings come from the environment.");
+program
+  .name("plantonista")
+  .description("The Plantonista server and web app. Settings come from the environment.")
+  .version(version)
+  .showHelpAfterError("Add --help for usage.")
+  .addHelpText("afterAll", `\nSettings:\n${settingsHelp()}`);
 
 program
   .command("demo")
   .description("run with sample data on the embedded database; no money moves")
   .action(async () => {
     const { startDemo } = await import("@/server/demo/start-demo");
-    runUntilStopped(await startDemo(readSettings("demo", process.env)), "The Plantonista demo");
+    const server = await startDemo(readSettings("demo", process.env));
+    runUntilStopped(server);
+    console.log(`The Plantonista demo is ready at ${server.url}`);
+  });
+
+program
+  .command("serve")
+  .description("run for real people and money; needs DATABASE_URL and SECRET")
+  .action(async () => {
+    const { startLive } = await import("@/server/live/start-live");
+    const server = await startLive(readSettings("live", process.env));
+    runUntilStopped(server);
+    server.ctx.log.info({ url: server.url, version }, `Plantonista is ready at ${server.url}`);
+  });
+
+program
+  .command("migrate")
+  .description("bring the live database up to this version, as serve does when it starts")
+  .action(async () => {
+    const { migrate } = await import("@/server/live/commands");
+    console.log(await migrate(readSettings("live", process.env)));
+  });
+
+program
+  .command("add-reviewer")
+  .description("make a reviewer's account; the password is asked for, or read from standard input")
+  .argument("<email>", "what the reviewer signs in with")
+  .option("--name <name>", "recorded beside each of their decisions", "Reviewer")
+  .action(async (email: string, { name }: { name: string }) => {
+    const { addReviewer } = await import("@/server/live/commands");
+    console.log(await addReviewer(readSettings("live", process.env), { email, name }));
   });
 
 program
   .command("stand-in")
-  .description("run empty and in memory, with controls for tests")
+  .description("run empty and in memory, with controls for tests; never opens DATABASE_URL")
   .action(async () => {
     const { startStandIn } = await import("@/server/stand-in/start-stand-in");
-    runUntilStopped(await startStandIn(readSettings("stand-in", process.env)), "The Plantonista stand-in");
+    const server = await startStandIn(readSettings("stand-in", process.env));
+    runUntilStopped(server);
+    console.log(`The Plantonista stand-in is ready at ${server.url}`);
   });
 
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof StartupError)) throw error;
-  program.error(error.message);
+  console.error(error.message);
+  process.exit(1);
 });

@@ -1,16 +1,29 @@
 import type { Logger } from "pino";
+import type { DatabaseUse } from "@/drizzle/installation";
+import { claim, refuseOtherUse } from "@/server/db/claim";
 import type { Connection } from "@/server/db/database";
+import { explainOpenFailure } from "@/server/db/failures";
+import { StartupError } from "@/server/settings";
+
+interface Wanted {
+  url?: string;
+  folder?: string;
+  /** Marks the database as the demo's or as live, and refuses one that is marked as the other. */
+  use?: DatabaseUse;
+}
 
 /** A migrated database: PostgreSQL when there is an address, else the embedded one, in a folder or in memory. */
-export async function connect(where: { url?: string; folder?: string }, log: Logger): Promise<Connection> {
-  const connection = where.url
-    ? (await import("@/server/db/postgres")).connectToPostgres(where.url, log)
-    : await (await import("@/server/db/embedded")).openEmbedded(where.folder);
+export async function connect({ url, folder, use }: Wanted, log: Logger): Promise<Connection> {
+  const connection = url
+    ? (await import("@/server/db/postgres")).connectToPostgres(url, log)
+    : await (await import("@/server/db/embedded")).openEmbedded(folder);
   try {
+    if (use) await refuseOtherUse(connection.db, use);
     await connection.migrate();
+    if (use) await claim(connection.db, use);
   } catch (error) {
     await connection.close();
-    throw error;
+    throw url && !(error instanceof StartupError) ? new StartupError(explainOpenFailure(url, error)) : error;
   }
   return connection;
 }
