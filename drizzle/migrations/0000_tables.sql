@@ -114,6 +114,29 @@ CREATE TABLE "time_requests" (
 	"escalated_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "bank_details" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"account" jsonb NOT NULL,
+	"next_file_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_file_lines" (
+	"attempt_id" text PRIMARY KEY NOT NULL,
+	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"payer" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -361,6 +384,11 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_shift_id_shifts_id_fk" F
 ALTER TABLE "applications" ADD CONSTRAINT "applications_professional_id_professionals_user_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."professionals"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_requests" ADD CONSTRAINT "time_requests_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_details" ADD CONSTRAINT "bank_details_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_file_lines" ADD CONSTRAINT "bank_file_lines_attempt_id_payout_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."payout_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_file_lines" ADD CONSTRAINT "bank_file_lines_file_id_bank_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."bank_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_files" ADD CONSTRAINT "bank_files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_files" ADD CONSTRAINT "bank_files_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_allocation_id_allocations_id_fk" FOREIGN KEY ("allocation_id") REFERENCES "public"."allocations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_opened_by_users_id_fk" FOREIGN KEY ("opened_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -412,6 +440,8 @@ CREATE UNIQUE INDEX "attendance_events_once" ON "attendance_events" USING btree 
 CREATE INDEX "time_requests_allocation_id_index" ON "time_requests" USING btree ("allocation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_requests_one_pending" ON "time_requests" USING btree ("allocation_id","kind") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "time_requests_unanswered" ON "time_requests" USING btree ("asked_at") WHERE status = 'pending' and escalated_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_file_lines_positions" ON "bank_file_lines" USING btree ("file_id","position");--> statement-breakpoint
+CREATE INDEX "bank_files_org_id_created_at_id_index" ON "bank_files" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_one_open" ON "cases" USING btree ("kind",coalesce(payout_id, allocation_id)) WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "cases_queue" ON "cases" USING btree ("opened_at","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "cases_opened_at_id_index" ON "cases" USING btree ("opened_at","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { ServedRoute } from "@/server/http/serve";
 import { attendanceRoutes } from "@/server/routes/attendance";
+import { bankFileRoutes } from "@/server/routes/bank-files";
 import { feedRoutes } from "@/server/routes/feed";
 import { notificationRoutes } from "@/server/routes/notifications";
 import { ratingRoutes } from "@/server/routes/ratings";
@@ -36,4 +37,5 @@ export const productRoutes: ServedRoute[] = [
   ...ratingRoutes,
   ...applicationRoutes,
   ...payoutRoutes,
+  ...bankFileRoutes,
 ];

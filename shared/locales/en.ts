@@ -4,6 +4,7 @@ import alerts from "@/shared/locales/en/alerts";
 import applications from "@/shared/locales/en/applications";
 import approvals from "@/shared/locales/en/approvals";
 import attendance from "@/shared/locales/en/attendance";
+import bank from "@/shared/locales/en/bank";
 import cases from "@/shared/locales/en/cases";
 import common from "@/shared/locales/en/common";
 import credentials from "@/shared/locales/en/credentials";
@@ -30,6 +31,7 @@ export default catalogue({
   applications,
   approvals,
   attendance,
+  bank,
   cases,
   common,
   credentials,

@@ -4,6 +4,7 @@ import alerts from "@/shared/locales/pt-BR/alerts";
 import applications from "@/shared/locales/pt-BR/applications";
 import approvals from "@/shared/locales/pt-BR/approvals";
 import attendance from "@/shared/locales/pt-BR/attendance";
+import bank from "@/shared/locales/pt-BR/bank";
 import cases from "@/shared/locales/pt-BR/cases";
 import common from "@/shared/locales/pt-BR/common";
 import credentials from "@/shared/locales/pt-BR/credentials";
@@ -30,6 +31,7 @@ export default catalogue({
   applications,
   approvals,
   attendance,
+  bank,
   cases,
   common,
   credentials,
