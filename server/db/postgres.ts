@@ -8,9 +8,36 @@ import { migrationsFolder } from "@/server/db/migrations";
 const migrationLock = 0x706c616e;
 const relistenAfterMs = 1000;
 
-export function connectToPostgres(url: string, log: Logger): Connection {
+const connectionOptions = {
+  application_name: "plantonista",
+  connectionTimeoutMillis: 10_000,
+  // Notices a database that vanished without closing its connections.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // Frees the locks of a process that did the same.
+  idle_in_transaction_session_timeout: 60_000,
   // Compiling a short query costs more than running it.
-  const options = { connectionString: url, connectionTimeoutMillis: 10_000, options: "-c jit=off" };
+  options: "-c jit=off",
+};
+
+const handleOn = (client: pg.Pool | pg.PoolClient): Database =>
+  drizzle(client, { casing: "snake_case" }) as unknown as Database;
+
+/** Drizzle's own `transaction` keeps the connection for ever when BEGIN fails, so each outage would shrink the pool. */
+function pooledDatabase(pool: pg.Pool): Database {
+  const handles = new WeakMap<pg.PoolClient, Database>();
+  const db = handleOn(pool);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? handleOn(client);
+    handles.set(client, handle);
+    return handle.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
+
+export function connectToPostgres(url: string, log: Logger): Connection {
+  const options = { ...connectionOptions, connectionString: url };
   const pool = new pg.Pool(options);
   const onLost = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
   // Without a listener on both, a database restart would end the process. Queries in flight reject by themselves.
@@ -19,7 +46,7 @@ export function connectToPostgres(url: string, log: Logger): Connection {
   let closed = false;
 
   const listen: Connection["listen"] = async (channel, onMessage, onResume) => {
-    const client = new pg.Client({ ...options, keepAlive: true });
+    const client = new pg.Client(options);
     const relisten = (): void => {
       if (closed) return;
       setTimeout(() => void listen(channel, onMessage, onResume).then(onResume, relisten), relistenAfterMs).unref();
@@ -36,7 +63,7 @@ export function connectToPostgres(url: string, log: Logger): Connection {
   };
 
   return {
-    db: drizzle(pool, { casing: "snake_case" }) as unknown as Database,
+    db: pooledDatabase(pool),
     listen,
     async migrate() {
       const client = await pool.connect();

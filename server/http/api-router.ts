@@ -11,11 +11,22 @@ import type { Context } from "@/server/services/context";
 import { forbidden, Refused } from "@/server/services/refused";
 import { id } from "@/shared/contracts/fields";
 import type { Contract } from "@/shared/contracts/route";
-import type { Mode } from "@/shared/contracts/service";
+import { health, type Mode } from "@/shared/contracts/service";
 
-async function admit(ctx: Context, { role }: Contract, request: Request): Promise<Actor | undefined> {
-  if (role === "anyone") return undefined;
-  const actor = await authenticate(ctx, request.get("authorization")?.replace(/^Bearer +/i, "") ?? "");
+/** Counts the request whether or not it is let in, so that refusals cannot be had without limit. */
+async function admit(
+  ctx: Context,
+  { role }: Contract,
+  request: Request,
+  count: (actor?: Actor) => Promise<void> | undefined,
+): Promise<Actor | undefined> {
+  if (role === "anyone") return void (await count());
+  const token = request.get("authorization")?.replace(/^Bearer +/i, "") ?? "";
+  const actor = await authenticate(ctx, token).catch(async (error: unknown) => {
+    await count();
+    throw error;
+  });
+  await count(actor);
   if (role !== "signed_in" && ![role].flat().includes(actor.role)) throw forbidden();
   return actor;
 }
@@ -28,14 +39,16 @@ function sendDownload(response: Response, { content, contentType, fileName }: Do
 /** Binds each contract to its handler: role check, limits, validation, idempotency and the shape of the answer. */
 export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Router {
   const router = Router();
-  const limit = mode === "stand-in" ? undefined : rateLimiter();
+  const limiter = mode === "stand-in" ? undefined : rateLimiter();
 
   for (const { contract, handle } of routes) {
+    // Every phone asks for health to learn whether it is online, and it costs less to answer than to count.
+    const limit = contract === health ? undefined : limiter;
     router[contract.method](contract.path, async (request, response, next) => {
       // Lets `/shifts/:id` and a fixed path beside it be declared in any order.
       if (!Object.values(request.params).every((param) => id.safeParse(param).success)) return next();
-      const actor = await admit(ctx, contract, request);
-      await limit?.(request, response, actor);
+      response.locals.route = contract.path;
+      const actor = await admit(ctx, contract, request, (caller) => limit?.(request, response, caller));
       const input = await readInput(contract, request, response);
       const language = languageOf(request);
       const call = { ...input, actor, params: request.params, language, mode, request, response };

@@ -35,10 +35,24 @@ function stampAndLog({ clock, log }: Context): RequestHandler {
       [serverTimeHeader]: clock.now().toISOString(),
       "Cache-Control": "no-store",
     });
-    response.on("finish", () => {
+    response.on("close", () => {
       const ms = Math.round(performance.now() - startedAt);
-      log.info({ requestId, method: request.method, route: request.route?.path, status: response.statusCode, ms });
+      const status = response.writableFinished ? response.statusCode : undefined;
+      const line = { requestId, method: request.method, route: response.locals.route, status, ms };
+      log.info(line, status ? "answered" : "the client left");
     });
+    next();
+  };
+}
+
+/** Left uncounted, a proxy makes all its clients look like one address, which then share its limits. */
+function warnOfUncountedProxy({ log }: Context): RequestHandler {
+  let warned = false;
+  return (request, _response, next) => {
+    if (!warned && request.get("x-forwarded-for")) {
+      warned = true;
+      log.warn("A request came with X-Forwarded-For. If a proxy is in front, set TRUSTED_PROXIES.");
+    }
     next();
   };
 }
@@ -49,10 +63,11 @@ export function createApp(ctx: Context, settings: Settings, routes: ServedRoute[
   const app = express().set("trust proxy", settings.trustedProxies).set("etag", false);
   app.use(securityHeaders);
   if (settings.corsOrigins.length > 0) {
-    const exposedHeaders = [serverTimeHeader, "content-disposition"];
+    const exposedHeaders = [serverTimeHeader, "x-request-id", "content-disposition", "retry-after"];
     app.use(cors({ origin: settings.corsOrigins, credentials: true, exposedHeaders }));
   }
   app.use(apiBasePath, stampAndLog(ctx));
+  if (settings.mode === "live" && settings.trustedProxies === 0) app.use(warnOfUncountedProxy(ctx));
   if (controls) app.use(controls);
   app.use(apiBasePath, compression(), apiRouter(ctx, routes, settings.mode));
   app.use(["/api", "/stand-in"], refuseUnknown);

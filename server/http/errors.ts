@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
+import { isOutage } from "@/server/db/failures";
 import { languageOf, refusalAnswer } from "@/server/http/answer";
 import { describeError } from "@/server/log";
 import { Refused } from "@/server/services/refused";
@@ -17,7 +18,8 @@ export function errorStep(log: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const refused = asRefused(error);
     if (!refused) log.error({ requestId: response.get("x-request-id"), error: describeError(error) }, "request failed");
-    const answer = refusalAnswer(refused ?? new Refused(500, { code: "server_error" }), languageOf(request));
+    const reason = refused ?? new Refused(isOutage(error) ? 503 : 500, { code: "server_error" });
+    const answer = refusalAnswer(reason, languageOf(request));
     response.status(answer.status).json(answer.body);
   };
 }
