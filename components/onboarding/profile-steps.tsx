@@ -1,19 +1,15 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { HomeField, RadiusField, SpecialtiesField } from "@/components/accounts/work-fields";
 import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { phoneKeyboard } from "@/components/forms/keyboards";
 import { PixKeyFields } from "@/components/payouts/pix-key-fields";
-import { PointPicker } from "@/components/places/point-picker";
 import { Button } from "@/components/ui/button";
-import { CheckboxRows } from "@/components/ui/choice-rows";
 import { Note } from "@/components/ui/note";
-import { Slider } from "@/components/ui/slider";
 import { useMe } from "@/hooks/accounts";
 import type { ProfileForm } from "@/hooks/professional-onboarding";
-import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
-import { specialties } from "@/shared/rules/vocabulary";
 
 type Props = { form: ProfileForm };
 
@@ -37,15 +33,9 @@ export function YouStep({ form }: Props): ReactElement {
 }
 
 export function SpecialtiesStep({ form }: Props): ReactElement {
-  const { t } = useTranslation();
-  const options = specialties.map((value) => ({
-    value,
-    label: t(`common.specialty.${value}`),
-    description: t(`onboarding.needs.${value}`),
-  }));
   return (
     <FormField form={form} name="specialties">
-      {(field) => <CheckboxRows {...field} label={t("onboarding.specialties")} options={options} />}
+      {(field) => <SpecialtiesField {...field} />}
     </FormField>
   );
 }
@@ -74,17 +64,13 @@ export function PixStep({ form }: Props): ReactElement {
 }
 
 export function AreaStep({ form }: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <FormField form={form} name="radiusKm">
-        {(field) => (
-          <Slider {...field} {...radiusLimitsKm} label={t("onboarding.radius")} format={(km) => `${km} km`} />
-        )}
+        {(field) => <RadiusField {...field} />}
       </FormField>
-      <Note tone="reassurance" text={t("onboarding.homeText")} />
       <FormField form={form} name="homePoint">
-        {(field) => <PointPicker {...field} label={t("onboarding.home")} />}
+        {(field) => <HomeField {...field} />}
       </FormField>
     </>
   );

@@ -17,7 +17,7 @@ export type ScreenHeaderProps = {
 
 const ROOMY_WIDTH = 600;
 
-function goBack(): void {
+export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { NotificationChoices } from "@/components/notifications/notification-choices";
+import { Screen } from "@/components/ui/screen";
+
+export default function Notifications(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen back title={t("settings.notifications")}>
+      <NotificationChoices />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Building from "lucide-react-native/icons/building";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Users from "lucide-react-native/icons/users";
+import Wallet from "lucide-react-native/icons/wallet";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { specialtyNames } from "@/components/credentials/wording";
+import { LinkRow, LinkRows } from "@/components/ui/link-row";
+import { Section } from "@/components/ui/section";
+import type { ProfessionalProfile } from "@/shared/contracts/accounts";
+import { formatCnpj } from "@/shared/rules/cnpj";
+
+export function ProfessionalLinks({ profile }: { profile: ProfessionalProfile }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("settings.sections.work")}>
+      <LinkRows>
+        <LinkRow
+          icon={BadgeCheck}
+          label={t("settings.links.credentials")}
+          onPress={() => router.push("/credentials")}
+        />
+        <LinkRow
+          icon={SlidersHorizontal}
+          label={t("settings.work.title")}
+          description={`${specialtyNames(t, profile.specialties)} · ${profile.radiusKm} km`}
+          onPress={() => router.push("/work-preferences")}
+        />
+        <LinkRow
+          icon={Wallet}
+          label={t("settings.links.pixKey")}
+          description={t(`common.pixKeyType.${profile.pixKeyType}`)}
+          onPress={() => router.push("/pix-key")}
+        />
+        <LinkRow icon={CalendarClock} label={t("settings.links.history")} onPress={() => router.push("/history")} />
+      </LinkRows>
+    </Section>
+  );
+}
+
+export function OrganisationLinks({ cnpj }: { cnpj: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("settings.sections.organisation")}>
+      <LinkRows>
+        <LinkRow
+          icon={Building}
+          label={t("settings.organisation.title")}
+          description={`${t("organisations.cnpj")} ${formatCnpj(cnpj)}`}
+          onPress={() => router.push("/settings/organisation")}
+        />
+        <LinkRow icon={MapPin} label={t("settings.links.sites")} onPress={() => router.push("/org/sites")} />
+        <LinkRow icon={Users} label={t("settings.links.managers")} onPress={() => router.push("/org/managers")} />
+        <LinkRow icon={CalendarClock} label={t("settings.links.history")} onPress={() => router.push("/org/history")} />
+      </LinkRows>
+    </Section>
+  );
+}
