@@ -7,7 +7,7 @@ import type { Written } from "@/shared/contracts/route";
 
 export type PayoutFilters = Written<typeof payouts.listPayouts, "query">;
 
-const moneyMoves = { refreshes: ["payouts", "allocations", "earnings", "shifts"] } as const;
+export const moneyMoves = { refreshes: ["payouts", "allocations", "earnings", "shifts"] } as const;
 
 export function usePayouts(query: PayoutFilters = {}): Pages<typeof payouts.listPayouts> {
   return usePages(payouts.listPayouts, "payouts", { query }, { offline: true });

@@ -15,6 +15,9 @@ export interface Payer extends BankAccount {
   cnpj: string;
 }
 
+/** Banks keep Brasília's calendar, wherever the payer is. */
+export const bankTimeZone = "America/Sao_Paulo";
+
 const withoutDots = (text: string): string => visibleText(text).replaceAll(".", "").toUpperCase();
 
 /** `341`, `1` or `341 - Itaú`, as three digits. */

@@ -1,7 +1,7 @@
 import { tz } from "@date-fns/tz";
 import { format } from "date-fns/format";
 import { joinLines, layout, writeLine } from "@/server/services/bank-files/layout";
-import type { Payer } from "@/shared/rules/bank-account";
+import { bankTimeZone, type Payer } from "@/shared/rules/bank-account";
 import type { PixKeyType } from "@/shared/rules/vocabulary";
 
 export interface Payment {
@@ -15,8 +15,7 @@ export interface Payment {
 
 const keyTypes: Record<PixKeyType, string> = { phone: "01", email: "02", cpf: "03", random: "04" };
 
-/** Banks keep Brasília's calendar, wherever the payer is. */
-const bankTime = { in: tz("America/Sao_Paulo") };
+const bankTime = { in: tz(bankTimeZone) };
 
 /** One batch of Pix transfers, to be paid on the day that the file was made. */
 export function writeRemittance(file: { number: number; payer: Payer; createdAt: Date }, payments: Payment[]): string {
