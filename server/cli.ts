@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { createRequire } from "node:module";
 import { program } from "commander";
+import { checkPixRail } from "@/server/gateways/pix/check-command";
 import { describeError } from "@/server/log";
 import { readSettings, settingsHelp, StartupError } from "@/server/settings";
 import type { RunningServer } from "@/server/start";
@@ -81,6 +82,8 @@ program
     runUntilStopped(server);
     console.log(`The Plantonista stand-in is ready at ${server.url}`);
   });
+
+program.addCommand(checkPixRail);
 
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof StartupError)) throw error;

@@ -5,6 +5,7 @@ import { ApplyBar } from "@/components/feed/apply-bar";
 import { CheckInButton, ConfirmedPanel } from "@/components/feed/confirmed-panel";
 import { ShiftDetails } from "@/components/feed/shift-details";
 import { ShiftHero } from "@/components/feed/shift-hero";
+import { PaymentRecord } from "@/components/payouts/payment-record";
 import { Button } from "@/components/ui/button";
 import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
@@ -38,6 +39,7 @@ export default function ShiftScreen(): ReactElement {
             <ShiftHero shift={shift} />
             {current && <ConfirmedPanel allocation={current} />}
             <ShiftDetails shift={shift} />
+            <PaymentRecord orgId={shift.orgId} />
           </>
         )}
       </Loaded>

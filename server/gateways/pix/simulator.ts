@@ -51,7 +51,9 @@ export class PixSimulator implements AutomaticRail {
 
   private nextOutcome({ pixKeyType, pixKey }: Transfer): SimulatedOutcome {
     for (const [written, outcomes] of this.scripts) {
-      if (outcomes.length > 0 && readPixKey(pixKeyType, written).value === pixKey) return outcomes.shift() ?? "paid";
+      if (readPixKey(pixKeyType, written).value !== pixKey) continue;
+      if (outcomes.length <= 1) this.scripts.delete(written);
+      return outcomes.shift() ?? "paid";
     }
     return "paid";
   }
