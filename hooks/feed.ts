@@ -3,12 +3,12 @@ import { useEffect, useState } from "react";
 import { useMe } from "@/hooks/accounts";
 import { useOnline } from "@/hooks/connection";
 import { useRoughPosition, type LocationProblem } from "@/hooks/location";
-import { usePages, useWrite, type Pages, type Write } from "@/hooks/requests";
+import { usePages, type Pages } from "@/hooks/requests";
 import { useShift } from "@/hooks/shifts";
 import { queryClient } from "@/lib/offline/query-cache";
 import { listFeed, type FeedShift } from "@/shared/contracts/feed";
 import type { Page } from "@/shared/contracts/fields";
-import { radiusLimitsKm, updateProfile } from "@/shared/contracts/professional-profile";
+import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
 import type { Shift } from "@/shared/contracts/shifts";
 import type { Point, Specialty } from "@/shared/rules/vocabulary";
 
@@ -76,10 +76,6 @@ export function useFeed(filters: FeedFilters, now: Date): Feed {
       return refetch();
     },
   };
-}
-
-export function useSaveRadius(): Write<typeof updateProfile> {
-  return useWrite(updateProfile, { refreshes: ["me"] });
 }
 
 function findInSavedFeeds(id: string): FeedShift | undefined {

@@ -13,7 +13,7 @@ import type { OfferedShift } from "@/hooks/feed";
 export function ApplyBar({ shift }: { shift: OfferedShift }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const verification = useMe().professional?.verification;
+  const { verification, credentialStatus } = useMe().professional ?? {};
   const apply = useApply();
   const { application } = shift;
   // The feed's copy of a shift has no refusal, but the profile knows this one already.
@@ -35,7 +35,8 @@ export function ApplyBar({ shift }: { shift: OfferedShift }): ReactElement {
   }
 
   const aboutCredential = refusal?.code === "not_verified" || refusal?.code === "credential_mismatch";
-  const reason = aboutCredential && verification === "pending" ? t("feed.apply.pending") : refused;
+  const lapsed = credentialStatus === "expired" || credentialStatus === "suspended";
+  const reason = aboutCredential && verification === "pending" && !lapsed ? t("feed.apply.pending") : refused;
   return (
     <>
       {apply.error && online && !reason && <Note tone="error" text={apply.error.message} />}

@@ -8,7 +8,8 @@ import { Note } from "@/components/ui/note";
 import { Sheet } from "@/components/ui/sheet";
 import { Slider } from "@/components/ui/slider";
 import { useOnline } from "@/hooks/connection";
-import { useSaveRadius, type Feed } from "@/hooks/feed";
+import type { Feed } from "@/hooks/feed";
+import { useUpdateProfile } from "@/hooks/professional-profile";
 import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
 
 const usualRadiiKm = [5, 10, 25, 50];
@@ -16,7 +17,7 @@ const usualRadiiKm = [5, 10, 25, 50];
 export function RadiusSheet({ feed, onClose }: { feed: Feed; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const save = useSaveRadius();
+  const save = useUpdateProfile();
   const [radiusKm, setRadiusKm] = useState(feed.radiusKm);
   const inKm = (value: number): string => t("feed.radius.km", { radiusKm: value });
   const footer = (

@@ -29,6 +29,7 @@ export function ShiftHero({ shift }: { shift: OfferedShift }): ReactElement {
             </Text>
             <ShiftBadges urgent={urgent} started={started} />
           </View>
+          <Text variant="heading">{shift.site.name}</Text>
           <Text variant="amount">{formatMoney(shift.payCents)}</Text>
           <Text tone="quiet">{t("feed.detail.payBasis", { minutes, cents: hourlyCents })}</Text>
         </View>

@@ -7,9 +7,10 @@ import { useMe } from "@/hooks/accounts";
 /** Why the professional cannot apply yet. Nothing once they are verified. */
 export function VerificationNote(): ReactElement | null {
   const { t } = useTranslation();
-  const verification = useMe().professional?.verification;
-  if (!verification || verification === "verified") return null;
-  const state = verification === "pending" ? "pending" : "rejected";
+  const { professional } = useMe();
+  if (!professional || professional.verification === "verified") return null;
+  const { credentialStatus } = professional;
+  const state = credentialStatus === null || credentialStatus === "approved" ? "missing" : credentialStatus;
   return (
     <Note
       tone={state === "pending" ? "waiting" : "error"}

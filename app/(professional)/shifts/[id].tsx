@@ -27,12 +27,7 @@ export default function ShiftScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      back
-      title={query.data?.site.name ?? t("feed.detail.title")}
-      onRefresh={query.refetch}
-      footer={renderAction()}
-    >
+    <Screen back title={t("feed.detail.title")} onRefresh={query.refetch} footer={renderAction()}>
       <Loaded query={query}>
         {(shift) => (
           <>

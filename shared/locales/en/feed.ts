@@ -46,7 +46,10 @@ export default {
     },
     verification: {
       pending: { text: "Verification pending. You can apply once it is approved.", action: "See my credentials" },
-      rejected: { text: "Your credential needs attention before you can apply.", action: "Fix my credential" },
+      rejected: { text: "Your credential was rejected. Send it again to apply.", action: "Fix my credential" },
+      expired: { text: "Your credential has expired. Renew it to apply.", action: "Renew my credential" },
+      suspended: { text: "Your credential is suspended, so you cannot apply.", action: "See why" },
+      missing: { text: "Send a credential to be verified and apply.", action: "Send my credential" },
     },
     card: {
       applied: "You applied",

@@ -52,7 +52,10 @@ export default {
         text: "Verificação pendente. Após a aprovação, você pode se candidatar.",
         action: "Ver meus registros",
       },
-      rejected: { text: "Regularize seu registro para poder se candidatar.", action: "Corrigir meu registro" },
+      rejected: { text: "Seu registro foi recusado. Reenvie para se candidatar.", action: "Corrigir meu registro" },
+      expired: { text: "Seu registro venceu. Renove para se candidatar.", action: "Renovar meu registro" },
+      suspended: { text: "Com o registro suspenso, você não pode se candidatar.", action: "Ver o motivo" },
+      missing: { text: "Envie seu registro para poder se candidatar.", action: "Enviar meu registro" },
     },
     card: {
       applied: "Você se candidatou",
