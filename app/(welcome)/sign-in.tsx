@@ -4,10 +4,12 @@ import { View } from "react-native";
 import { LanguageSwitch } from "@/components/accounts/language-switch";
 import { SignInForm } from "@/components/accounts/sign-in-form";
 import { SignUpForm } from "@/components/accounts/sign-up-form";
+import { SampleAccounts } from "@/components/demo/sample-accounts";
 import { Mark } from "@/components/ui/mark";
 import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { useServerMode } from "@/hooks/connection";
 import { useContractForm } from "@/hooks/contract-form";
 import { signIn, signUp } from "@/shared/contracts/accounts";
 
@@ -17,6 +19,7 @@ type Mode = (typeof modes)[number];
 export default function Welcome(): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<Mode>("signIn");
+  const isDemo = useServerMode() === "demo";
   // Both forms live here, so that switching between them loses nothing typed.
   const signInForm = useContractForm(signIn.body, { defaultValues: { email: "", password: "" } });
   const signUpForm = useContractForm(signUp.body, {
@@ -35,17 +38,18 @@ export default function Welcome(): ReactElement {
       <View className="w-full max-w-sheet gap-4 self-center px-1">
         <LanguageSwitch />
         <View className="items-center gap-2">
-          <Mark size={88} />
+          <Mark size={isDemo ? 56 : 88} />
           <Text variant="title" center>
             {t("common.appName")}
           </Text>
           <Text variant="caps" tone="gold" center>
             {t("welcome.slogan")}
           </Text>
-          <Text tone="quiet" center>
-            {t("welcome.instruction")}
-          </Text>
         </View>
+        {isDemo && <SampleAccounts />}
+        <Text tone="quiet" center>
+          {t(isDemo ? "demo.ownAccount" : "welcome.instruction")}
+        </Text>
         <Segmented
           label={t("welcome.mode.label")}
           options={modes.map((value) => ({ value, label: t(`welcome.mode.${value}`) }))}

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { DemoStrip } from "@/components/demo/demo-strip";
 import { LiveAlerts } from "@/components/notifications/live-alerts";
 import { ConnectionBanner } from "@/components/shell/connection-banner";
 import { ScreenStack } from "@/components/shell/screen-stack";
@@ -17,9 +18,11 @@ export function AppFrame(): ReactElement {
   return (
     <NavigationTheme value={{ ...base, colors }}>
       <View className="flex-1 bg-page">
-        <ConnectionBanner>
-          <ScreenStack />
-        </ConnectionBanner>
+        <DemoStrip>
+          <ConnectionBanner>
+            <ScreenStack />
+          </ConnectionBanner>
+        </DemoStrip>
         <ToastHost />
         <LiveAlerts />
       </View>
