@@ -57,6 +57,18 @@ export const refreshTokens = pgTable(
   (t) => [index().on(t.signInId), index().on(t.replacedAt)],
 );
 
+export const resetCodes = pgTable(
+  "reset_codes",
+  {
+    codeHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index().on(t.userId), index().on(t.expiresAt)],
+);
+
 /** Wrong guesses at a password or code, under a keyed hash of what was being guessed. */
 export const failedAttempts = pgTable("failed_attempts", {
   key: text().primaryKey(),
@@ -79,6 +91,8 @@ export const professionals = pgTable(
     verification: text().$type<Verification>().notNull().default("pending"),
     pixKeyType: text().$type<PixKeyType>().notNull(),
     pixKey: text().notNull(),
+    /** Set at deletion, and erased with the CPF and key once nothing more can be owed. Only payouts read it. */
+    payeeName: text(),
     radiusKm: integer().notNull(),
     homeLat: doublePrecision(),
     homeLng: doublePrecision(),
@@ -89,6 +103,9 @@ export const professionals = pgTable(
   },
   (t) => [
     index().on(t.cpf),
+    index("professionals_deleted_payees")
+      .on(t.userId)
+      .where(sql`payee_name is not null`),
     index("professionals_verified_homes")
       .on(t.homeLat, t.homeLng)
       .where(sql`verification = 'verified'`),

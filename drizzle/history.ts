@@ -22,6 +22,9 @@ export const history = pgTable(
   },
   (t) => [
     index().on(t.recordId, t.at, t.id),
+    index("history_removed_managers")
+      .on(sql`(facts->>'userId')`)
+      .where(sql`action = 'manager_removed'`),
     index("history_notes")
       .on(t.actorId)
       .where(sql`note is not null`),

@@ -1,4 +1,4 @@
-import { index, integer, json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "@/drizzle/columns";
 
 /** The first answer to each write that carried an Idempotency-Key. */
@@ -8,9 +8,13 @@ export const answeredWrites = pgTable(
     userId: uuid().notNull(),
     key: text().notNull(),
     requestHash: text().notNull(),
+    /** Null once a deletion has erased the answer. The row stays, so that the write is still not done twice. */
     status: integer(),
-    body: json(),
+    /** Encrypted. Null for an answer with no body. */
+    sealedBody: text(),
+    /** Keyed hashes of the ids, names and contacts in the body, by which a deletion finds it. */
+    mentions: text().array().notNull().default([]),
     createdAt: instant().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.key] }), index().on(t.createdAt)],
+  (t) => [primaryKey({ columns: [t.userId, t.key] }), index().on(t.createdAt), index().using("gin", t.mentions)],
 );

@@ -11,6 +11,7 @@ CREATE TABLE "professionals" (
 	"verification" text DEFAULT 'pending' NOT NULL,
 	"pix_key_type" text NOT NULL,
 	"pix_key" text NOT NULL,
+	"payee_name" text,
 	"radius_km" integer NOT NULL,
 	"home_lat" double precision,
 	"home_lng" double precision,
@@ -24,6 +25,12 @@ CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"sign_in_id" uuid NOT NULL,
 	"replaced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_ins" (
@@ -342,7 +349,8 @@ CREATE TABLE "answered_writes" (
 	"key" text NOT NULL,
 	"request_hash" text NOT NULL,
 	"status" integer,
-	"body" json,
+	"sealed_body" text,
+	"mentions" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "answered_writes_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
@@ -374,6 +382,7 @@ CREATE TABLE "shifts" (
 --> statement-breakpoint
 ALTER TABLE "professionals" ADD CONSTRAINT "professionals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -418,10 +427,13 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_from_user_id_users_id_fk" FOREIGN 
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "professionals_cpf_index" ON "professionals" USING btree ("cpf");--> statement-breakpoint
+CREATE INDEX "professionals_deleted_payees" ON "professionals" USING btree ("user_id") WHERE payee_name is not null;--> statement-breakpoint
 CREATE INDEX "professionals_verified_homes" ON "professionals" USING btree ("home_lat","home_lng") WHERE verification = 'verified';--> statement-breakpoint
 CREATE INDEX "professionals_by_rating" ON "professionals" USING btree (((rating_sum * 200 + rating_count) / greatest(rating_count * 2, 1)),"user_id") WHERE verification = 'verified' and findable;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_replaced_at_index" ON "refresh_tokens" USING btree ("replaced_at");--> statement-breakpoint
+CREATE INDEX "reset_codes_user_id_index" ON "reset_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reset_codes_expires_at_index" ON "reset_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_expires_at_index" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("auth_subject") WHERE deleted_at is null;--> statement-breakpoint
@@ -454,6 +466,7 @@ CREATE INDEX "credentials_queue" ON "credentials" USING btree ("submitted_at","i
 CREATE INDEX "credentials_expiry" ON "credentials" USING btree ("valid_until") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "suspensions_cpf_hash_index" ON "suspensions" USING btree ("cpf_hash");--> statement-breakpoint
 CREATE INDEX "history_record_id_at_id_index" ON "history" USING btree ("record_id","at","id");--> statement-breakpoint
+CREATE INDEX "history_removed_managers" ON "history" USING btree ((facts->>'userId')) WHERE action = 'manager_removed';--> statement-breakpoint
 CREATE INDEX "history_notes" ON "history" USING btree ("actor_id") WHERE note is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sent_at_id_index" ON "notifications" USING btree ("user_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_batch_id_index" ON "notifications" USING btree ("batch_id");--> statement-breakpoint
@@ -478,6 +491,7 @@ CREATE UNIQUE INDEX "ratings_one_a_side" ON "ratings" USING btree ("allocation_i
 CREATE INDEX "ratings_target_id_created_at_id_index" ON "ratings" USING btree ("target_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ratings_from_user_id_index" ON "ratings" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "answered_writes_created_at_index" ON "answered_writes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "answered_writes_mentions_index" ON "answered_writes" USING gin ("mentions");--> statement-breakpoint
 CREATE INDEX "shifts_listed_by_start" ON "shifts" USING btree ("starts_at","id","lat","lng","specialty") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
 CREATE INDEX "shifts_listed_by_place" ON "shifts" USING btree ("lat","lng","starts_at","id","specialty") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
 CREATE INDEX "shifts_org_id_status_starts_at_id_index" ON "shifts" USING btree ("org_id","status","starts_at","id");--> statement-breakpoint

@@ -2,8 +2,9 @@ import { and, eq } from "drizzle-orm";
 import { answeredWrites } from "@/drizzle/requests";
 import { onlyRow } from "@/server/db/database";
 import type { Answer } from "@/server/http/answer";
+import { sealBody, unsealBody } from "@/server/services/accounts/stored-answers";
 import { keyedHash, transact, type Context } from "@/server/services/context";
-import { badValue } from "@/server/services/refused";
+import { badValue, conflict } from "@/server/services/refused";
 
 const maxKeyLength = 200;
 
@@ -35,10 +36,14 @@ export function answerOnce(ctx: Context, write: KeyedWrite, act: (ctx: Context) 
     if (claimed.length === 0) {
       const first = onlyRow(await tx.db.select().from(answeredWrites).where(thisWrite));
       if (first.requestHash !== requestHash) throw badValue({ code: "key_reused" });
-      return { status: first.status ?? 204, body: first.body ?? undefined };
+      if (first.status === null) throw conflict("already_done");
+      return { status: first.status, body: await unsealBody(tx, first.sealedBody) };
     }
     const answer = await act(tx);
-    await tx.db.update(answeredWrites).set(answer).where(thisWrite);
+    await tx.db
+      .update(answeredWrites)
+      .set({ status: answer.status, ...(await sealBody(tx, answer.body)) })
+      .where(thisWrite);
     return answer;
   });
 }

@@ -1,4 +1,5 @@
 import type { Sweep } from "@/server/jobs/sweeper";
+import { eraseSettledPayees } from "@/server/services/accounts/deletion/payee";
 import { forgetExpired } from "@/server/services/accounts/forget-expired";
 import {
   closeForgottenCheckOuts,
@@ -16,6 +17,7 @@ import { sendUrgentAlerts } from "@/server/services/notifications/urgent-alerts"
 export const sweeps: Sweep[] = [
   sendUrgentAlerts,
   forgetExpired,
+  eraseSettledPayees,
   expireCredentials,
   remindOfExpiry,
   escalateUnansweredRequests,

@@ -7,6 +7,7 @@ import { ratingRoutes } from "@/server/routes/ratings";
 import { organisationRoutes } from "@/server/routes/organisations";
 import { payoutRoutes } from "@/server/routes/payouts";
 import { placeRoutes } from "@/server/routes/places";
+import { accountRoutes } from "@/server/routes/accounts";
 import { allocationRoutes } from "@/server/routes/allocations";
 import { applicationRoutes } from "@/server/routes/applications";
 import { shiftRoutes } from "@/server/routes/shifts";
@@ -21,6 +22,7 @@ import { signInRoutes } from "@/server/routes/sign-in";
 // prettier-ignore
 export const productRoutes: ServedRoute[] = [
   ...signInRoutes,
+  ...accountRoutes,
   ...profileRoutes,
   ...credentialRoutes,
   ...directoryRoutes,

@@ -5,7 +5,7 @@ import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { lockHolder } from "@/server/services/credentials/holder";
 import { reviewAgain } from "@/server/services/credentials/review-again";
-import { conflict } from "@/server/services/refused";
+import { conflict, signedOut } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/professional-profile";
 import type { Read, Written } from "@/shared/contracts/route";
@@ -18,6 +18,7 @@ export function updatePersonalDetails(
   return transact(ctx, async (tx) => {
     const holder = await lockHolder(tx, userId);
     const user = onlyRow(await tx.db.select().from(users).where(eq(users.id, userId)).for("no key update"));
+    if (user.deletedAt) throw signedOut();
     const { name = user.name, phone = user.phone } = change;
     if (holder && name !== user.name) {
       if (holder.suspended) throw conflict("professional_suspended");

@@ -68,7 +68,7 @@ export async function signIn(
     return (await passwordMatches(user?.passwordHash, password)) ? user : undefined;
   };
   const user = await throttled(ctx, `sign-in ${email} ${address}`, () =>
-    throttled(ctx, `sign-in ${email}`, guess, guessesFromAnywhere),
+    throttled(ctx, `sign-in ${email}`, guess, { limit: guessesFromAnywhere }),
   );
   if (!user) throw signedOut("wrong_sign_in");
   return signInAs(ctx, user);

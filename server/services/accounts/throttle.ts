@@ -3,6 +3,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import { failedAttempts } from "@/drizzle/accounts";
 import { keyedHash, type Context } from "@/server/services/context";
 import { Refused } from "@/server/services/refused";
+import type { RefusalCode } from "@/shared/rules/refusal";
 
 const windowMinutes = 15;
 
@@ -14,7 +15,7 @@ export async function throttled<Result>(
   ctx: Context,
   target: string,
   guess: () => Promise<Result | undefined>,
-  limit = 8,
+  { limit = 8, code = "too_many_attempts" }: { limit?: number; code?: RefusalCode } = {},
 ): Promise<Result | undefined> {
   const key = keyedHash(ctx, "attempts", target);
   const now = ctx.clock.now();
@@ -25,7 +26,7 @@ export async function throttled<Result>(
     .where(and(eq(failedAttempts.key, key), inWindow));
   if (failed && failed.count >= limit) {
     const minutes = Math.ceil((failed.expiresAt.getTime() - now.getTime()) / 60_000);
-    throw new Refused(429, { code: "too_many_attempts", details: { minutes } });
+    throw new Refused(429, { code, details: { minutes } });
   }
 
   const result = await guess();

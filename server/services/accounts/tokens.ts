@@ -1,7 +1,7 @@
 import { createHash, randomBytes, subtle, type webcrypto } from "node:crypto";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
 import { errors, jwtVerify, SignJWT } from "jose";
 import { refreshTokens, signIns, users } from "@/drizzle/accounts";
 import { orgMembers } from "@/drizzle/organisations";
@@ -101,7 +101,7 @@ const actorBySignIn = prepared((db) =>
   db
     .select({ userId: users.id, role: users.role, signInId: signIns.id, orgId: orgMembers.orgId })
     .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
+    .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .leftJoin(orgMembers, eq(orgMembers.userId, users.id))
     .where(eq(signIns.id, sql.placeholder("signInId")))
     .prepare(""),

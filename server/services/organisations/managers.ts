@@ -1,12 +1,12 @@
-import { randomInt } from "node:crypto";
 import { addHours } from "date-fns/addHours";
 import { and, eq, gt, inArray, isNull, lte } from "drizzle-orm";
 import { users } from "@/drizzle/accounts";
 import { organisations, orgInvites, orgMembers } from "@/drizzle/organisations";
 import { readOrganisation } from "@/server/services/accounts/me";
+import { hashCode, newCode } from "@/server/services/accounts/one-use-code";
 import { throttled } from "@/server/services/accounts/throttle";
 import { type Actor, orgIdOf } from "@/server/services/actor";
-import { type Context, keyedHash, transact, type Transaction } from "@/server/services/context";
+import { type Context, transact, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
 import { enrol, type Organisation } from "@/server/services/organisations/register";
 import { cutPage, keyset } from "@/server/services/paging";
@@ -17,24 +17,16 @@ import type * as contracts from "@/shared/contracts/organisations";
 import type { Written } from "@/shared/contracts/route";
 
 const inviteHours = 24;
-/** Without the characters that are mistaken for one another when read out: 0, O, 1, I and L. */
-const codeAlphabet = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-
-function codeHalf(): string {
-  return Array.from({ length: 5 }, () => codeAlphabet.charAt(randomInt(codeAlphabet.length))).join("");
-}
-
-function hashOf(ctx: Context, code: string): string {
-  return keyedHash(ctx, "invite", code.toUpperCase().replace(/[^0-9A-Z]/g, ""));
-}
 
 export function createInvite(ctx: Context, actor: Actor): Promise<{ code: string; expiresAt: Date }> {
   const orgId = orgIdOf(actor);
-  const code = `${codeHalf()}-${codeHalf()}`;
+  const code = newCode();
   return transact(ctx, async (tx) => {
     const expiresAt = addHours(tx.now, inviteHours);
     await tx.db.delete(orgInvites).where(and(eq(orgInvites.orgId, orgId), lte(orgInvites.expiresAt, tx.now)));
-    await tx.db.insert(orgInvites).values({ codeHash: hashOf(tx, code), orgId, createdBy: actor.userId, expiresAt });
+    await tx.db
+      .insert(orgInvites)
+      .values({ codeHash: hashCode(tx, "invite", code), orgId, createdBy: actor.userId, expiresAt });
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "manager_invited" });
     return { code, expiresAt };
   });
@@ -51,7 +43,7 @@ async function spendInvite(tx: Transaction, code: string): Promise<string | unde
     .delete(orgInvites)
     .where(
       and(
-        eq(orgInvites.codeHash, hashOf(tx, code)),
+        eq(orgInvites.codeHash, hashCode(tx, "invite", code)),
         gt(orgInvites.expiresAt, tx.now),
         inArray(orgInvites.createdBy, currentManagers),
       ),

@@ -1,7 +1,7 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { subMinutes } from "date-fns/subMinutes";
-import { eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 import { professionals, users } from "@/drizzle/accounts";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
@@ -44,14 +44,28 @@ export async function currentPayee(
   professionalId: string,
 ): Promise<{ key: PixKey; name: string; cpf: string; deletedAt: Date | null }> {
   const { pixKeyType, pixKey, cpf } = professionals;
-  return onlyRow(
+  const name = sql<string>`coalesce(${professionals.payeeName}, ${users.name})`;
+  const payee = onlyRow(
     await tx.db
-      .select({ key: { pixKeyType, pixKey }, cpf, name: users.name, deletedAt: users.deletedAt })
+      .select({ key: { pixKeyType, pixKey }, cpf, name, deletedAt: users.deletedAt })
       .from(professionals)
       .innerJoin(users, eq(users.id, professionals.userId))
       .where(eq(professionals.userId, professionalId))
       .for("share", { of: professionals }),
   );
+  if (payee.cpf) return payee;
+  // A deleted profile is emptied once all is paid, yet a bank's late answer can still reopen a payout.
+  const [retained] = await tx.db
+    .select({
+      key: { pixKeyType: payouts.pixKeyType, pixKey: payouts.pixKey },
+      cpf: payouts.payeeCpf,
+      name: payouts.payeeName,
+    })
+    .from(payouts)
+    .where(eq(payouts.professionalId, professionalId))
+    .orderBy(desc(payouts.createdAt), desc(payouts.id))
+    .limit(1);
+  return { ...payee, ...retained };
 }
 
 /** The organisation's choice, where this server can honour it. */
