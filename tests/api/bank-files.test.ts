@@ -1,0 +1,211 @@
+import { describe, expect, test } from "vitest";
+import { asUpload, makeFile, overwritten, owingByFile, returnOf, typedAccount } from "@/tests/support/bank-files";
+import { withStandIn } from "@/tests/support/stand-in";
+
+const world = withStandIn();
+
+const stepsOf = (manager, payouts) =>
+  Promise.all(payouts.map(async ({ id }) => (await manager.get(`/payouts/${id}`)).next?.step ?? "paid"));
+const resultsOf = ({ lines }) => lines.map(({ result }) => result);
+const apply = async (manager, content) => resultsOf(await manager.post("/bank-returns", asUpload(content)));
+const casesOf = async (manager, payout) => (await manager.get(`/payouts/${payout.id}`)).openCases;
+
+async function filed(people = [{}]) {
+  const owing = await owingByFile(world.cast, people);
+  return { ...owing, file: await makeFile(owing.manager, owing.payouts) };
+}
+
+describe("bank details", () => {
+  test("are read as typed, and a bad one is named beside its field", async () => {
+    const manager = await world.cast.manager();
+    expect(await manager.get("/bank-details")).toEqual({ details: null });
+    const refusal = await manager.refusal("put", "/bank-details", { ...typedAccount, account: "678901" });
+    expect(refusal).toMatchObject({ status: 422, fields: { account: expect.stringContaining("hyphen") } });
+
+    await manager.put("/bank-details", typedAccount);
+    expect((await manager.get("/bank-details")).details).toEqual({
+      bankCode: "001",
+      bankName: expect.stringMatching(/Banco do Brasil/i),
+      branch: "1234-5",
+      account: "67890-X",
+      agreement: "000123456",
+      nextFileNumber: 1,
+    });
+  });
+
+  test("come before the first file, and can continue the bank's numbering", async () => {
+    const { manager, payouts } = await owingByFile(world.cast, [{}, {}], { account: null });
+    const refusal = await manager.refusal("post", "/bank-files", { payoutIds: [payouts[0].id] });
+    expect(refusal).toMatchObject({ status: 409, code: "bank_details_needed" });
+
+    await manager.put("/bank-details", { ...typedAccount, nextFileNumber: 41 });
+    await makeFile(manager, [payouts[0]]);
+    await manager.put("/bank-details", typedAccount);
+    await makeFile(manager, [payouts[1]]);
+    expect((await manager.get("/bank-files")).items).toMatchObject([
+      { number: 42, count: 1, totalCents: 24_000, status: "waiting" },
+      { number: 41 },
+    ]);
+  });
+});
+
+describe("a remittance", () => {
+  test("holds its payouts, which can then be paid no other way", async () => {
+    const { manager, payouts, file } = await filed([{}, {}]);
+    expect(file).toMatchObject({ count: 2, totalCents: 48_000, waitingCount: 2, createdByName: "Marcos Lima" });
+    expect(file.remittance).toMatch(/^([ -~]{240}\r\n){8}$/);
+    expect(await stepsOf(manager, payouts)).toEqual(["upload_return", "upload_return"]);
+    expect(await manager.refusal("post", `/payouts/${payouts[0].id}/pix-code`)).toMatchObject({ status: 409 });
+  });
+
+  test("is made whole or not at all", async () => {
+    const { manager, payouts } = await owingByFile(world.cast, [{}, {}]);
+    const stranger = await owingByFile(world.cast);
+    await manager.post(`/payouts/${payouts[1].id}/pix-code`);
+    const make = (other) => manager.refusal("post", "/bank-files", { payoutIds: [payouts[0].id, other.id] });
+
+    expect(await make(payouts[1])).toMatchObject({ status: 409, code: "bank_file_payout_taken" });
+    expect(await make(stranger.payouts[0])).toMatchObject({ status: 404 });
+    expect(await stepsOf(manager, payouts)).toEqual(["pay", "record_payment"]);
+    expect(await makeFile(manager, [payouts[0], payouts[0]])).toMatchObject({ number: 1, count: 1 });
+  });
+
+  test("asked for twice at once is made once", async () => {
+    const { manager, payouts } = await owingByFile(world.cast);
+    const make = () => manager.send("post", "/bank-files", { payoutIds: [payouts[0].id] });
+    const answers = await Promise.all([make(), make(), make()]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+  });
+
+  test("downloads the same after the account, the key, the name and the day have changed", async () => {
+    const { manager, professionals, file } = await filed();
+    const [professional] = professionals;
+    await manager.put("/bank-details", { ...typedAccount, bankCode: "237" });
+    const newKey = { pixKeyType: "email", pixKey: "new@example.com", password: professional.password };
+    await professional.put("/me/pix-key", newKey);
+    await professional.patch("/me", { name: "Ana Souza Prado" });
+    await world.cast.setClock("2027-02-13T10:00:00-03:00");
+
+    const again = await manager.send("get", `/bank-files/${file.id}/remittance`);
+    expect(`${again.body}`).toBe(file.remittance);
+    expect(again.headers.get("content-disposition")).toContain("PX000001.REM");
+  });
+
+  test("is hidden from another organisation, whose return cannot settle it", async () => {
+    const { manager, payouts, file } = await filed();
+    const other = await world.cast.manager();
+    expect((await other.get("/bank-files")).items).toEqual([]);
+    expect(await other.refusal("get", `/bank-files/${file.id}/remittance`)).toMatchObject({ status: 404 });
+    expect(await other.refusal("post", `/bank-files/${file.id}/void`)).toMatchObject({ status: 404 });
+
+    const readdressed = overwritten(returnOf(file.remittance, "00"), 1, 19, other.organisation.cnpj);
+    const { lines } = await other.post("/bank-returns", asUpload(readdressed));
+    expect(lines).toMatchObject([{ result: "not_ours", payout: null }]);
+    expect(await stepsOf(manager, payouts)).toEqual(["upload_return"]);
+  });
+});
+
+describe("a return", () => {
+  test("does what its preview said, and the preview does nothing", async () => {
+    const { manager, professionals, payouts, file } = await filed([{}, {}, {}, {}, {}, {}]);
+    const upload = asUpload(returnOf(file.remittance, "00", "BD", "PJ", "HF", "PA", "HA"));
+    const inbox = await professionals[0].get("/notifications");
+
+    const preview = await manager.post("/bank-returns/preview", upload);
+    expect(resultsOf(preview)).toEqual(["settles", "waits", "rejects", "rejects", "rejects", "rejects"]);
+    expect(file).toMatchObject(await manager.get(`/bank-files/${file.id}`));
+    expect(await professionals[0].get("/notifications")).toEqual(inbox);
+
+    expect(await manager.post("/bank-returns", upload)).toEqual(preview);
+    const steps = ["paid", "upload_return", "correct_key", "pay", "pay", "review"];
+    expect(await stepsOf(manager, payouts)).toEqual(steps);
+    expect(preview.lines.map(({ payout }) => payout.step ?? "paid")).toEqual(steps);
+    expect(await manager.get(`/allocations/${payouts[0].allocationId}`)).toMatchObject({ status: "paid" });
+    expect(await manager.get(`/bank-files/${file.id}`)).toMatchObject({ paidCount: 1, waitingCount: 1 });
+  });
+
+  test("twice, at once or out of order, settles once", async () => {
+    const { manager, professionals, payouts, file } = await filed();
+    const paid = returnOf(file.remittance, "00");
+    const results = await Promise.all([apply(manager, paid), apply(manager, paid)]);
+    expect(results.flat().sort()).toEqual(["known", "settles"]);
+    expect(await apply(manager, returnOf(file.remittance, "BD"))).toEqual(["known"]);
+    expect(await apply(manager, returnOf(file.remittance, "PJ"))).toEqual(["known"]);
+
+    expect(await manager.get(`/payouts/${payouts[0].id}`)).toMatchObject({ status: "paid", openCases: [] });
+    const { items } = await professionals[0].get("/notifications");
+    expect(items.filter(({ notice }) => notice === "payout_paid")).toHaveLength(1);
+  });
+
+  test("of an earlier file does not fail the payout's next attempt", async () => {
+    const { manager, payouts, file } = await filed();
+    await apply(manager, returnOf(file.remittance, "HF"));
+    const second = await makeFile(manager, payouts);
+    expect(await apply(manager, returnOf(file.remittance, "HF"))).toEqual(["known"]);
+    expect(await apply(manager, returnOf(second.remittance, "00"))).toEqual(["settles"]);
+  });
+
+  test("with another amount opens one case and does not settle", async () => {
+    const { manager, payouts, file } = await filed();
+    const short = returnOf(file.remittance, { codes: "00", paidCents: 23_999 });
+    expect(await apply(manager, short)).toEqual(["amount_differs"]);
+    expect(await apply(manager, short)).toEqual(["known"]);
+    expect(await stepsOf(manager, payouts)).toEqual(["review"]);
+    expect(await casesOf(manager, payouts[0])).toEqual(["payout_mismatch"]);
+  });
+
+  test("that is bad changes nothing, and names the cause and the line", async () => {
+    const { manager, payouts, file } = await filed([{}, {}]);
+    const paid = returnOf(file.remittance, "00", "00");
+    for (const [content, message] of [
+      [overwritten(paid, 1, 19, "12ABC34501DE35"), /^Line 1 .* another organisation, with CNPJ 12.ABC.345\/01DE-35/],
+      [paid.slice(0, 5 * 242), /cut short at line 5/],
+      [file.remittance, /^Line 1 says that this is a remittance/],
+      ["nome;valor\nAna;240,00", /^Line 1 is not the header/],
+      [overwritten(paid, 5, 130, "R$"), /amount on line 5/],
+    ]) {
+      const refusal = await manager.refusal("post", "/bank-returns", asUpload(content));
+      expect(refusal).toMatchObject({ status: 422, message: expect.stringMatching(message) });
+    }
+    expect(await manager.refusal("post", "/bank-returns", asUpload(paid.repeat(600)))).toMatchObject({ status: 413 });
+    expect(await stepsOf(manager, payouts)).toEqual(["upload_return", "upload_return"]);
+  });
+});
+
+describe("voiding", () => {
+  test("frees the payouts and withdraws the file", async () => {
+    const { manager, payouts, file } = await filed();
+    await manager.post(`/bank-files/${file.id}/void`);
+    expect(await manager.post(`/bank-files/${file.id}/void`)).toMatchObject({ status: "voided", downloadable: false });
+    expect(await stepsOf(manager, payouts)).toEqual(["pay"]);
+    expect(await manager.refusal("get", `/bank-files/${file.id}/remittance`)).toMatchObject({
+      code: "bank_file_voided",
+    });
+  });
+
+  test("is refused once the bank has the file", async () => {
+    const { manager, file } = await filed();
+    await apply(manager, returnOf(file.remittance, "BD"));
+    expect(await manager.refusal("post", `/bank-files/${file.id}/void`)).toMatchObject({ code: "bank_file_was_sent" });
+  });
+
+  test("a voided file that comes back paid settles, or opens a case for what was paid another way", async () => {
+    const { manager, payouts, file } = await filed([{}, {}, {}]);
+    await manager.post(`/bank-files/${file.id}/void`);
+    const { pixCode } = await manager.post(`/payouts/${payouts[1].id}/pix-code`);
+    const payment = { attemptId: pixCode.attemptId, endToEndId: "E12345678202702111000abcdefghijk" };
+    await manager.post(`/payouts/${payouts[1].id}/pix-code/payment`, payment);
+    const second = await makeFile(manager, [payouts[2]]);
+
+    expect(await apply(manager, returnOf(file.remittance, "00", "00", "00"))).toEqual([
+      "settles",
+      "paid_twice",
+      "settles",
+    ]);
+    expect(await stepsOf(manager, payouts)).toEqual(["paid", "paid", "paid"]);
+    expect(await casesOf(manager, payouts[1])).toEqual(["payout_mismatch"]);
+    expect(await manager.refusal("get", `/bank-files/${second.id}/remittance`)).toMatchObject({
+      code: "bank_file_outdated",
+    });
+  });
+});
