@@ -56,7 +56,7 @@ async function exchange(contract: Contract, request: Request): Promise<unknown> 
   return {
     bytes: answer.body,
     contentType: headerOf(answer, "content-type"),
-    fileName: /filename="([^"]+)"/.exec(headerOf(answer, "content-disposition"))?.[1],
+    fileName: /filename="?([^";]+)/.exec(headerOf(answer, "content-disposition"))?.[1],
   };
 }
 

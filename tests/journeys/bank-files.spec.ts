@@ -47,7 +47,10 @@ test("an organisation pays by bank file, from its bank details to the bank's ret
   await expect(shown(page, /Line 1 says that this is a remittance/)).toBeVisible();
   const answer = returnOf(remittance, "00", "PJ");
   await uploadReturn(page, answer);
-  await expect(page.getByTestId("return-line")).toContainText([/Conceição.*marked as paid/, /João.*refused the Pix key/]);
+  await expect(page.getByTestId("return-line")).toContainText([
+    /Conceição.*marked as paid/,
+    /João.*refused the Pix key/,
+  ]);
   expect(await manager.get(`/payouts/${payouts[0].id}`)).toMatchObject({ status: "processing" });
   await expectAccessible(page);
 
