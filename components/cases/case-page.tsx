@@ -4,6 +4,7 @@ import { Evidence } from "@/components/allocations/evidence";
 import { Timeline } from "@/components/allocations/timeline";
 import { AwardForm } from "@/components/cases/award-form";
 import { CaseCard } from "@/components/cases/case-card";
+import { PayoutCaseActions } from "@/components/payouts/payout-case-actions";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Loaded } from "@/components/ui/loaded";
@@ -17,6 +18,7 @@ function Closing({ matter }: { matter: ReviewCase }): ReactElement {
   const { t } = useTranslation();
   if (matter.decision) return <Note tone="good" title={t("cases.decision")} text={matter.decision} />;
   if (matter.closedAt) return <Note text={t("cases.settledItself")} />;
+  if (matter.payoutId) return <PayoutCaseActions caseId={matter.id} kind={matter.kind} payoutId={matter.payoutId} />;
   return <AwardForm allocation={matter.allocation} />;
 }
 

@@ -39,7 +39,7 @@ export function PaymentsHeader({ status, onStatus }: Props): ReactElement {
           onPress: () => onStatus(each),
         }))}
       />
-      <ChipRow label={t("payments.options")}>
+      <ChipRow scroll label={t("payments.options")}>
         {choice && (
           <Chip
             role="button"

@@ -94,6 +94,7 @@ export async function driveAutomaticRail(ctx: Context): Promise<number> {
       call = await claim(tx, id, payerCnpj);
       return true;
     });
+    // Nothing goes to the bank under an id that was not stored.
     if (committed && call) calls.push(call);
     handled += committed;
   }

@@ -31,7 +31,7 @@ export default {
     rail: {
       way: "Forma de pagamento",
       title: "Como você paga",
-      current: "Como você paga: {{rail}}",
+      current: "Forma: {{rail}}",
       save: "Usar esta forma",
       saved: "Forma de pagamento salva",
       sendsNow: "Tudo o que está a pagar será enviado ao banco na hora.",

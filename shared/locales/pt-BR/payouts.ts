@@ -96,7 +96,7 @@ export default {
     },
     record: {
       title: "Histórico de pagamento",
-      new: "Nova",
+      new: "Novo",
       newText: "Ainda há poucos pagamentos para dizer em quanto tempo ela paga.",
       hours_one: "Costuma pagar em até {{count}} hora após o check-out",
       hours_other: "Costuma pagar em até {{count}} horas após o check-out",
