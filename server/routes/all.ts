@@ -1,6 +1,7 @@
 import type { ServedRoute } from "@/server/http/serve";
 import { attendanceRoutes } from "@/server/routes/attendance";
 import { bankFileRoutes } from "@/server/routes/bank-files";
+import { earningsRoutes } from "@/server/routes/earnings";
 import { feedRoutes } from "@/server/routes/feed";
 import { notificationRoutes } from "@/server/routes/notifications";
 import { ratingRoutes } from "@/server/routes/ratings";
@@ -36,6 +37,7 @@ export const productRoutes: ServedRoute[] = [
   ...professionalSearchRoutes,
   ...shiftRoutes,
   ...feedRoutes,
+  ...earningsRoutes,
   ...ratingRoutes,
   ...applicationRoutes,
   ...payoutRoutes,

@@ -45,6 +45,16 @@ export function formatMonth(month: string, language: string): string {
   return formatIn(`${month}-01`, "UTC", language, { month: "long", year: "numeric" });
 }
 
+/** `Feb`, or with `narrow` `F`. */
+export function formatMonthName(month: string, language: string, length: "short" | "narrow"): string {
+  return formatIn(`${month}-01`, "UTC", language, { month: length }).replace(".", "");
+}
+
+/** A calendar date's weekday as one letter. */
+export function formatWeekdayLetter(date: string, language: string): string {
+  return formatIn(date, "UTC", language, { weekday: "narrow" });
+}
+
 /** `19:00` on the site's clock. */
 export function formatSiteTime(at: Instant, timeZone: string): string {
   return formatIn(at, timeZone, "pt-BR", { hour: "2-digit", minute: "2-digit" });

@@ -68,12 +68,16 @@ export async function readAllocation(ctx: Context, actor: Actor, allocationId: s
   return found((await selectAllocations(ctx, actor, eq(allocations.id, allocationId)))[0]);
 }
 
-export async function listAllocations(
-  ctx: Context,
-  actor: Actor,
-  query: Read<typeof listContract, "query">,
-): Promise<Page<AllocationView>> {
-  const page = keyset(query, query.order, allocations.startsAt, allocations.id);
+/** Dates at the site, both included. The instants, a day wider than any zone needs, let the index narrow the search. */
+export function workedBetween({ from, to }: { from?: string; to?: string }): SQL | undefined {
+  return and(
+    from ? and(gte(allocations.siteDate, from), gte(allocations.startsAt, new Date(from))) : undefined,
+    to ? and(lte(allocations.siteDate, to), sql`${allocations.startsAt} < ${to}::date + 2`) : undefined,
+  );
+}
+
+/** The list's filters, for a query that joins `shifts`. */
+export function allocationsMatching(ctx: Context, query: Partial<Read<typeof listContract, "query">>): SQL | undefined {
   const notEnded = gte(allocations.endsAt, ctx.clock.now());
   const current = sql`(${allocations.status} in ('confirmed', 'checked_in', 'no_show')
     and (${allocations.status} <> 'no_show' or ${notEnded}))`;
@@ -85,10 +89,16 @@ export async function listAllocations(
     query.orgId && eq(allocations.orgId, query.orgId),
     query.siteId && eq(shifts.siteId, query.siteId),
     query.specialty && eq(shifts.specialty, query.specialty),
-    // The instants, a day wider than any zone needs, let the index narrow what the dates then decide.
-    query.from && and(gte(allocations.siteDate, query.from), gte(allocations.startsAt, new Date(query.from))),
-    query.to && and(lte(allocations.siteDate, query.to), sql`${allocations.startsAt} < ${query.to}::date + 2`),
   ].map((filter) => filter || undefined);
-  const rows = await selectAllocations(ctx, actor, and(page.after, ...filters), page);
+  return and(...filters, workedBetween(query));
+}
+
+export async function listAllocations(
+  ctx: Context,
+  actor: Actor,
+  query: Read<typeof listContract, "query">,
+): Promise<Page<AllocationView>> {
+  const page = keyset(query, query.order, allocations.startsAt, allocations.id);
+  const rows = await selectAllocations(ctx, actor, and(page.after, allocationsMatching(ctx, query)), page);
   return cutPage(rows, query.limit, (row) => row.shift.startsAt);
 }
