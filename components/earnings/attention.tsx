@@ -24,13 +24,24 @@ export function Attention(): ReactElement | null {
         <PayoutCard key={payout.id} payout={payout} />
       ))}
       {failed.length > failedShown && (
-        <Button small variant="secondary" label={t("earnings.attention.more", { count: failed.length - failedShown })} onPress={() => router.push("/payouts")} />
+        <Button
+          small
+          variant="secondary"
+          label={t("earnings.attention.more", { count: failed.length - failedShown })}
+          onPress={() => router.push("/payouts")}
+        />
       )}
       {disputed.map((allocation) => (
         <HistoryCard
           key={allocation.id}
           allocation={allocation}
-          action={<Button small label={t("earnings.attention.review")} onPress={() => router.push(`/allocations/${allocation.id}`)} />}
+          action={
+            <Button
+              small
+              label={t("earnings.attention.review")}
+              onPress={() => router.push(`/allocations/${allocation.id}`)}
+            />
+          }
         />
       ))}
     </Section>

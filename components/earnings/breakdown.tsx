@@ -20,7 +20,11 @@ function Debt({ figures }: { figures: Figures }): ReactElement {
   const [owed, undecided] = [owedCents(figures), undecidedCents(figures)];
   return (
     <>
-      {owed > 0 && <Text variant="label" tone="waiting">{t("earnings.organisations.owes", { cents: owed })}</Text>}
+      {owed > 0 && (
+        <Text variant="label" tone="waiting">
+          {t("earnings.organisations.owes", { cents: owed })}
+        </Text>
+      )}
       {undecided > 0 && <Text tone="quiet">{t("earnings.organisations.undecided", { cents: undecided })}</Text>}
       {owed + undecided === 0 && <Text tone="quiet">{t("earnings.organisations.settled")}</Text>}
     </>
@@ -37,11 +41,20 @@ function Organisations({ all, period }: { all: Earnings["organisations"]; period
   if (listed.length === 0) return null;
   return (
     <Card testID="organisations">
-      <Text variant="caps" tone="quiet">{t("earnings.organisations.title")}</Text>
+      <Text variant="caps" tone="quiet">
+        {t("earnings.organisations.title")}
+      </Text>
       {listed.map((one) => (
         <Fragment key={one.id}>
           <Divider />
-          <CardHeading title={one.legalName} aside={<Text variant="lead" tone="accent">{formatMoney(one.shareCents)}</Text>} />
+          <CardHeading
+            title={one.legalName}
+            aside={
+              <Text variant="lead" tone="accent">
+                {formatMoney(one.shareCents)}
+              </Text>
+            }
+          />
           <Debt figures={one} />
         </Fragment>
       ))}
@@ -69,7 +82,9 @@ export function Breakdown({ organisations, periods, month }: Props): ReactElemen
   return (
     <Section title={t("earnings.stats.title")}>
       <Segmented label={t("earnings.stats.span")} options={spans} value={span} onChange={setSpan} />
-      <Tiles tiles={[{ label: t("earnings.stats.total"), value: formatMoney(totalCents) }, ...(shifts > 0 ? work : [])]} />
+      <Tiles
+        tiles={[{ label: t("earnings.stats.total"), value: formatMoney(totalCents) }, ...(shifts > 0 ? work : [])]}
+      />
       <Organisations all={organisations} period={period} />
     </Section>
   );

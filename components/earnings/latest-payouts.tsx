@@ -19,13 +19,25 @@ export function LatestPayouts(): ReactElement {
   function absence(): ReactElement {
     const failed = [owed, paid].find(({ error }) => error);
     if (failed) return <LoadFailure query={failed} />;
-    return owed.isPending || paid.isPending ? <Skeleton count={1} /> : <Text tone="quiet">{t("earnings.payouts.none")}</Text>;
+    return owed.isPending || paid.isPending ? (
+      <Skeleton count={1} />
+    ) : (
+      <Text tone="quiet">{t("earnings.payouts.none")}</Text>
+    );
   }
 
   return (
     <Section
       title={t("earnings.payouts.title")}
-      aside={<Button small variant="link" label={t("earnings.payouts.all")} spokenLabel={t("earnings.payouts.allSpoken")} onPress={() => router.push("/payouts")} />}
+      aside={
+        <Button
+          small
+          variant="link"
+          label={t("earnings.payouts.all")}
+          spokenLabel={t("earnings.payouts.allSpoken")}
+          onPress={() => router.push("/payouts")}
+        />
+      }
     >
       {payouts.length > 0 ? payouts.map((payout) => <PayoutCard key={payout.id} payout={payout} />) : absence()}
     </Section>

@@ -27,7 +27,11 @@ function Bar({ period, mostCents }: { period: Period; mostCents: number }): Reac
   };
   return (
     <Svg aria-hidden width="100%" height={height}>
-      <Rect {...box(period.totalCents)} fill={colors.page} stroke={period.totalCents > 0 ? colors.accent : colors.hairline} />
+      <Rect
+        {...box(period.totalCents)}
+        fill={colors.page}
+        stroke={period.totalCents > 0 ? colors.accent : colors.hairline}
+      />
       {period.paidCents > 0 && <Rect {...box(period.paidCents)} fill={colors.accent} />}
     </Svg>
   );
@@ -37,7 +41,9 @@ function Key({ label, solid }: { label: string; solid?: boolean }): ReactElement
   return (
     <View className="flex-row items-center gap-1.5">
       <View className={classes("h-3 w-3 border border-accent", solid ? "bg-accent" : "bg-page")} />
-      <Text variant="detail" tone="quiet">{label}</Text>
+      <Text variant="detail" tone="quiet">
+        {label}
+      </Text>
     </View>
   );
 }
@@ -57,7 +63,10 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
   const { width, fontScale } = useWindowDimensions();
   const end = monthsAfter(lastMonth, -12 * Math.floor(monthsBetween(month, lastMonth) / 12));
   const start = monthsAfter(end, -11);
-  const bars = Array.from({ length: 12 }, (_, index) => monthsAfter(start, index)).map((name) => ({ name, period: monthIn(periods, name) }));
+  const bars = Array.from({ length: 12 }, (_, index) => monthsAfter(start, index)).map((name) => ({
+    name,
+    period: monthIn(periods, name),
+  }));
   const mostCents = Math.max(...bars.map(({ period }) => period.totalCents));
   const nameLength = width / fontScale >= widthForShortNames ? "short" : "narrow";
   const dated = (name: string): string => `${formatMonthName(name, i18n.language, "short")} ${yearOf(name)}`;
@@ -96,7 +105,11 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         <Key solid label={t("earnings.part.paidCents")} />
         <Key label={t("earnings.chart.unpaid")} />
-        {mostCents > 0 && <Text variant="detail" tone="quiet">{t("earnings.chart.best", { cents: mostCents })}</Text>}
+        {mostCents > 0 && (
+          <Text variant="detail" tone="quiet">
+            {t("earnings.chart.best", { cents: mostCents })}
+          </Text>
+        )}
       </View>
     </Card>
   );

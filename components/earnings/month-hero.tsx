@@ -49,7 +49,10 @@ export function MonthHero({ basis, month, figures, approval }: Props): ReactElem
         </Text>
       )}
       {isSplit && approval && (
-        <Fact icon={Hourglass} text={t("earnings.hero.automatic", { moment: format.moment(approval.at, approval.timeZone) })} />
+        <Fact
+          icon={Hourglass}
+          text={t("earnings.hero.automatic", { moment: format.moment(approval.at, approval.timeZone) })}
+        />
       )}
     </Hero>
   );

@@ -14,7 +14,15 @@ import { Card } from "@/components/ui/card";
 import { Rows } from "@/components/ui/rows";
 
 /** A year's months with their totals. A month of work opens its shifts. */
-export function MonthList({ periods, year, basis }: { periods: Periods; year: number; basis: Basis }): ReactElement | null {
+export function MonthList({
+  periods,
+  year,
+  basis,
+}: {
+  periods: Periods;
+  year: number;
+  basis: Basis;
+}): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const months = periods.months.filter(({ month }) => yearOf(month) === year);
@@ -34,14 +42,23 @@ export function MonthList({ periods, year, basis }: { periods: Periods; year: nu
               key={period.month}
               label={asHeading(format.month(period.month))}
               description={standing(period)}
-              aside={<Text variant="strong" tone="accent">{formatMoney(period.totalCents)}</Text>}
+              aside={
+                <Text variant="strong" tone="accent">
+                  {formatMoney(period.totalCents)}
+                </Text>
+              }
               onPress={() => router.push(`/history?month=${period.month}`)}
             />
           ))}
         </LinkRows>
       ) : (
         <Card>
-          <Rows rows={months.map(({ month, totalCents }) => ({ label: asHeading(format.month(month)), value: formatMoney(totalCents) }))} />
+          <Rows
+            rows={months.map(({ month, totalCents }) => ({
+              label: asHeading(format.month(month)),
+              value: formatMoney(totalCents),
+            }))}
+          />
         </Card>
       )}
     </Section>

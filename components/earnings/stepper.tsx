@@ -19,11 +19,21 @@ export function Stepper({ label, unit, onStep, isFirst, isLast }: Props): ReactE
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
-      <IconButton icon={ChevronLeft} label={t(`earnings.step.${unit}Back`)} disabled={isFirst} onPress={() => onStep(-1)} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t(`earnings.step.${unit}Back`)}
+        disabled={isFirst}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="lead" center aria-live="polite" className="flex-1">
         {label}
       </Text>
-      <IconButton icon={ChevronRight} label={t(`earnings.step.${unit}On`)} disabled={isLast} onPress={() => onStep(1)} />
+      <IconButton
+        icon={ChevronRight}
+        label={t(`earnings.step.${unit}On`)}
+        disabled={isLast}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

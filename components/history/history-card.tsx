@@ -33,7 +33,11 @@ export function HistoryCard({ allocation, action }: { allocation: Allocation; ac
         subtitle={`${isOwn ? shift.organisation.legalName : shift.site.name} · ${t(`common.specialty.${shift.specialty}`)}`}
         aside={
           <>
-            {amountCents !== null && <Text variant="lead" tone="accent">{formatMoney(amountCents)}</Text>}
+            {amountCents !== null && (
+              <Text variant="lead" tone="accent">
+                {formatMoney(amountCents)}
+              </Text>
+            )}
             <StatusBadge status={status} />
           </>
         }

@@ -24,7 +24,9 @@ export function RecordHero({ allocation }: { allocation: Allocation }): ReactEle
           {formatMoney(cents)}
         </Text>
         <StatusBadge status={status} />
-        {paidCents > 0 && paidCents < cents && <Text tone="quiet">{t("earnings.record.paidSoFar", { cents: paidCents })}</Text>}
+        {paidCents > 0 && paidCents < cents && (
+          <Text tone="quiet">{t("earnings.record.paidSoFar", { cents: paidCents })}</Text>
+        )}
       </View>
       <HeroPanel>
         <Text variant="strong">

@@ -23,7 +23,8 @@ export function AllocationRecord({ allocation }: { allocation: Allocation }): Re
   const { role } = useMe().user;
   const now = useNow(60_000);
   const { status, shift, amountCents, awardedCents, cancelReason } = allocation;
-  const isCurrent = status === "confirmed" || status === "checked_in" || (status === "no_show" && now <= new Date(shift.endsAt));
+  const isCurrent =
+    status === "confirmed" || status === "checked_in" || (status === "no_show" && now <= new Date(shift.endsAt));
   return (
     <>
       <RecordHero allocation={allocation} />
@@ -33,7 +34,9 @@ export function AllocationRecord({ allocation }: { allocation: Allocation }): Re
           <SiteContact allocation={allocation} />
         </>
       )}
-      {status === "cancelled" && cancelReason ? <Note title={t("earnings.record.cancelled")} text={cancelReason} /> : null}
+      {status === "cancelled" && cancelReason ? (
+        <Note title={t("earnings.record.cancelled")} text={cancelReason} />
+      ) : null}
       <Section title={t("earnings.stats.hours")}>
         <Card>
           <Evidence allocation={allocation} />
@@ -44,7 +47,11 @@ export function AllocationRecord({ allocation }: { allocation: Allocation }): Re
       {amountCents !== null && <RecordRatings allocation={allocation} />}
       <Timeline allocation={allocation} />
       {role === "org_manager" && (
-        <Button variant="secondary" label={t("earnings.record.shift")} onPress={() => router.push(`/org/shifts/${shift.id}`)} />
+        <Button
+          variant="secondary"
+          label={t("earnings.record.shift")}
+          onPress={() => router.push(`/org/shifts/${shift.id}`)}
+        />
       )}
     </>
   );

@@ -29,8 +29,8 @@ function ReportMissing({ payout }: { payout: Payout }): ReactElement {
   );
 }
 
-/** One payout as the viewer's role needs it, with the action that is theirs to take. */
-export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
+/** One payout as the viewer's role needs it, with the action that is theirs to take. `onRecord` is for its allocation's own screen. */
+export function PayoutCard({ payout, onRecord = false }: { payout: Payout; onRecord?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -54,7 +54,12 @@ export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
   }
 
   return (
-    <Card stripe={overdue ? "bad" : statusTone(status)} onPress={open} footer={action()} testID="payout">
+    <Card
+      stripe={overdue ? "bad" : statusTone(status)}
+      onPress={onRecord && role !== "org_manager" ? undefined : open}
+      footer={action()}
+      testID="payout"
+    >
       <CardHeading
         title={isPayee ? shift.site.name : name}
         subtitle={`${isPayee ? shift.organisation.legalName : shift.site.name} · ${day}`}

@@ -1,6 +1,11 @@
 import { serve } from "@/server/http/serve";
 import * as documents from "@/server/services/earnings/documents";
-import { countDays, listHistoryPlaces, readAllocationRatings } from "@/server/services/earnings/history";
+import {
+  countDays,
+  listHistoryPlaces,
+  readAllocationPayouts,
+  readAllocationRatings,
+} from "@/server/services/earnings/history";
 import { listStatements, readEarnings } from "@/server/services/earnings/totals";
 import * as earnings from "@/shared/contracts/earnings";
 import * as history from "@/shared/contracts/history";
@@ -17,5 +22,6 @@ export const earningsRoutes = [
 
   serve(history.readCalendar, async ({ ctx, actor, query }) => ({ days: await countDays(ctx, actor, query) })),
   serve(history.readHistoryPlaces, async ({ ctx, actor }) => ({ places: await listHistoryPlaces(ctx, actor) })),
+  serve(history.readAllocationPayouts, ({ ctx, actor, params }) => readAllocationPayouts(ctx, actor, params.id)),
   serve(history.readAllocationRatings, ({ ctx, actor, params }) => readAllocationRatings(ctx, actor, params.id)),
 ];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { listAllocations } from "@/shared/contracts/allocations";
-import { calendarMonth, id } from "@/shared/contracts/fields";
+import { calendarMonth, id, pageOf } from "@/shared/contracts/fields";
+import { payout } from "@/shared/contracts/payouts";
 import { route } from "@/shared/contracts/route";
 import { ratingTargets } from "@/shared/rules/rating";
 
@@ -25,6 +26,14 @@ export const readHistoryPlaces = route({
   summary: "What history can be filtered by: a professional's organisations, or an organisation's sites",
   role: ["professional", "org_manager"],
   output: z.object({ places: z.array(z.object({ id, name: z.string() })) }),
+});
+
+export const readAllocationPayouts = route({
+  method: "get",
+  path: "/allocations/:id/payouts",
+  summary: "An allocation's payouts, oldest first",
+  role: "signed_in",
+  output: pageOf(payout),
 });
 
 export const readAllocationRatings = route({

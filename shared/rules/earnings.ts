@@ -6,7 +6,9 @@ const figureNames = ["totalCents", ...earningParts, "minutes", "shifts"] as cons
 export type Figures = Record<(typeof figureNames)[number], number>;
 
 export function addUp(rows: readonly Figures[]): Figures {
-  return Object.fromEntries(figureNames.map((name) => [name, rows.reduce((sum, row) => sum + row[name], 0)])) as Figures;
+  return Object.fromEntries(
+    figureNames.map((name) => [name, rows.reduce((sum, row) => sum + row[name], 0)]),
+  ) as Figures;
 }
 
 /** Approved and not yet paid. */

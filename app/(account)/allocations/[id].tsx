@@ -13,7 +13,12 @@ export default function AllocationScreen(): ReactElement {
   const query = useAllocation(useLocalSearchParams<{ id: string }>().id);
   const shift = query.data?.shift;
   return (
-    <Screen back title={shift?.site.name ?? t("earnings.record.title")} subtitle={shift?.organisation.legalName} onRefresh={() => refreshTopics(["allocations", "payouts"])}>
+    <Screen
+      back
+      title={shift?.site.name ?? t("earnings.record.title")}
+      subtitle={shift?.organisation.legalName}
+      onRefresh={() => refreshTopics(["allocations", "payouts"])}
+    >
       <FetchedAt query={query} />
       <Loaded query={query}>{(allocation) => <AllocationRecord allocation={allocation} />}</Loaded>
     </Screen>

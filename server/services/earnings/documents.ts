@@ -107,7 +107,12 @@ export async function exportStatement(
   const { ctx, actor, language } = request;
   const wording = wordingIn(language);
   const name = `${wording.t("earnings.file.statement")}-${month}`;
-  const organisation = onlyRow(await ctx.db.select().from(organisations).where(eq(organisations.id, orgIdOf(actor))));
+  const organisation = onlyRow(
+    await ctx.db
+      .select()
+      .from(organisations)
+      .where(eq(organisations.id, orgIdOf(actor))),
+  );
   const entries = await selectEntries(ctx, actor, workedBetween(monthRange(month)));
   const alphabet = new Intl.Collator(language);
   entries.sort((a, b) => alphabet.compare(a.site.name, b.site.name));

@@ -6,7 +6,9 @@ import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { allocationsMatching, allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
+import { listPayouts, type PayoutView } from "@/server/services/payouts/queries";
 import { notFound } from "@/server/services/refused";
+import type { Page } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/history";
 import type { Read, Written } from "@/shared/contracts/route";
 import { monthRange } from "@/shared/rules/months";
@@ -49,12 +51,26 @@ export function listHistoryPlaces(ctx: Context, actor: Actor): Promise<{ id: str
     .orderBy(organisations.legalName);
 }
 
+async function refuseUnlessVisible(ctx: Context, actor: Actor, allocationId: string): Promise<void> {
+  const visible = and(eq(allocations.id, allocationId), allocationsVisibleTo(actor));
+  if ((await ctx.db.$count(allocations, visible)) === 0) throw notFound();
+}
+
+/** One page holds them all: an allocation has an agreed part and a final one. */
+export async function readAllocationPayouts(
+  ctx: Context,
+  actor: Actor,
+  allocationId: string,
+): Promise<Page<PayoutView>> {
+  await refuseUnlessVisible(ctx, actor, allocationId);
+  return listPayouts(ctx, actor, { allocationId, order: "asc", limit: 100 });
+}
+
 export async function readAllocationRatings(
   ctx: Context,
   actor: Actor,
   allocationId: string,
 ): Promise<Written<typeof contracts.readAllocationRatings, "output">> {
-  const visible = and(eq(allocations.id, allocationId), allocationsVisibleTo(actor));
-  if ((await ctx.db.$count(allocations, visible)) === 0) throw notFound();
+  await refuseUnlessVisible(ctx, actor, allocationId);
   return { ratings: await ctx.db.select().from(ratings).where(eq(ratings.allocationId, allocationId)) };
 }

@@ -157,7 +157,11 @@ export function receipt({ t, language }: Wording, payee: string, entry: Entry): 
             { heading: t("earnings.column.reference"), share: 0.56 },
             { heading: t("earnings.column.gross"), share: 0.22, right: true },
           ],
-          rows: payments.map((one) => [formatDate(one.date, language), one.reference ?? "—", formatMoney(one.amountCents)]),
+          rows: payments.map((one) => [
+            formatDate(one.date, language),
+            one.reference ?? "—",
+            formatMoney(one.amountCents),
+          ]),
           total: [t("earnings.paper.total"), "", formatMoney(paidCents)],
         },
       },

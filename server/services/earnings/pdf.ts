@@ -66,7 +66,10 @@ function drawRow(pdf: Pdf, cells: Cell[], { fill, onNewPage }: { fill?: string; 
   let left = margin;
   for (const { text, share, right, font, color } of cells) {
     const box = { width: share * widthOf(pdf) - 2 * padding, align: right ? "right" : "left" } as const;
-    pdf.font(font).fillColor(color).text(text, left + padding, top + padding, box);
+    pdf
+      .font(font)
+      .fillColor(color)
+      .text(text, left + padding, top + padding, box);
     left += share * widthOf(pdf);
   }
   pdf.rect(margin, top + height - 0.5, widthOf(pdf), 0.5).fill(hairline);
@@ -108,7 +111,11 @@ function drawHead(pdf: Pdf, { brand, title, subtitle, headline: [label, amount] 
   const top = pdf.y + 14;
   pdf.roundedRect(margin, top, widthOf(pdf), 68, 10).fill(green);
   pdf.fillColor(wash).text(label, margin + 16, top + 13);
-  pdf.font("bold").fontSize(24).fillColor("white").text(amount, margin + 16, top + 28);
+  pdf
+    .font("bold")
+    .fontSize(24)
+    .fillColor("white")
+    .text(amount, margin + 16, top + 28);
   pdf.y = top + 68;
 }
 

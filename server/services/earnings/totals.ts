@@ -7,7 +7,14 @@ import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { dateOfPayment, groupsOf, hasAmount, monthOfWork, payoutSums, summedFigures } from "@/server/services/earnings/figures";
+import {
+  dateOfPayment,
+  groupsOf,
+  hasAmount,
+  monthOfWork,
+  payoutSums,
+  summedFigures,
+} from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp, type Figures } from "@/shared/rules/earnings";
