@@ -13,7 +13,7 @@ import { exportEarnings, exportMonthStatement, exportYearSummary } from "@/share
 import type { Basis } from "@/shared/rules/earnings";
 import { yearOf } from "@/shared/rules/months";
 
-export const toastFailure = { onError: (message: string): void => showToast(message, "error") };
+const toastFailure = { onError: (message: string): void => showToast(message, "error") };
 
 type RowProps = { icon: Glyph; label: string; description: string; busy: boolean; onPress: () => void };
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { InboxButton } from "@/components/notifications/inbox-button";
+import type { EmptyStateProps } from "@/components/ui/empty-state";
 import type { Glyph } from "@/components/ui/icon";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { PagedListProps } from "@/components/ui/paged-list";
@@ -16,7 +17,7 @@ export interface MyShiftsTabProps {
   onTab: (tab: MyShiftsTab) => void;
 }
 
-type Props<Item> = MyShiftsTabProps & Omit<PagedListProps<Item>, "empty"> & { icon: Glyph };
+type Props<Item> = MyShiftsTabProps & Omit<PagedListProps<Item>, "empty"> & { icon: Glyph; empty?: EmptyStateProps };
 
 /** The frame that the three tabs of My shifts share. */
 export function MyShiftsList<Item extends { id: string }>({
@@ -40,12 +41,14 @@ export function MyShiftsList<Item extends { id: string }>({
           {header}
         </>
       }
-      empty={{
-        icon,
-        title: t(`feed.mine.empty.${tab}.title`),
-        text: t(`feed.mine.empty.${tab}.text`),
-        action: { label: t("feed.mine.find"), onPress: () => router.navigate("/feed") },
-      }}
+      empty={
+        list.empty ?? {
+          icon,
+          title: t(`feed.mine.empty.${tab}.title`),
+          text: t(`feed.mine.empty.${tab}.text`),
+          action: { label: t("feed.mine.find"), onPress: () => router.navigate("/feed") },
+        }
+      }
     />
   );
 }
