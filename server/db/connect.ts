@@ -16,7 +16,7 @@ interface Wanted {
 export async function connect({ url, folder, use }: Wanted, log: Logger): Promise<Connection> {
   const connection = url
     ? (await import("@/server/db/postgres")).connectToPostgres(url, log)
-    : await (await import("@/server/db/embedded")).openEmbedded(folder);
+    : await (await import("@/server/db/embedded")).openEmbedded(folder, log);
   try {
     if (use) await refuseOtherUse(connection.db, use);
     await connection.migrate();

@@ -54,7 +54,7 @@ export class Cast {
   private staff;
 
   constructor(readonly url: string) {
-    this.nobody = new Client(`${url}/api/v1`);
+    this.nobody = this.clientFor();
     this.controls = new Client(`${url}/stand-in`);
   }
 
@@ -63,8 +63,12 @@ export class Cast {
     return this.controls.post("/clock", { now: new Date(now).toISOString() });
   }
 
-  private async signedIn(email) {
-    const client = new Client(`${this.url}/api/v1`, { email, password });
+  protected clientFor(account?) {
+    return new Client(`${this.url}/api/v1`, account);
+  }
+
+  protected async signedIn(email) {
+    const client = this.clientFor({ email, password });
     const user = await client.signIn();
     return Object.assign(client, { id: user.id, name: user.name, email, password });
   }

@@ -6,7 +6,7 @@ import { startStandIn } from "@/server/stand-in/start-stand-in";
 import { Cast, dayBefore } from "./cast";
 import { createTestDatabase, postgresUrl } from "./test-database";
 
-const emptyEveryTable = sql`do $$ begin
+export const emptyEveryTable = sql`do $$ begin
   set local session_replication_role = replica;
   execute (select string_agg(format('delete from %I', tablename), ';') from pg_tables where schemaname = 'public');
 end $$`;
