@@ -74,6 +74,15 @@ program
   });
 
 program
+  .command("reset-code")
+  .description("print a one-use code with which someone sets a new password; first make sure who is asking")
+  .argument("<email>", "the e-mail of their account")
+  .action(async (email: string) => {
+    const { resetCode } = await import("@/server/live/commands");
+    console.log(await resetCode(readSettings("live", process.env), email));
+  });
+
+program
   .command("stand-in")
   .description("run empty and in memory, with controls for tests; never opens DATABASE_URL")
   .action(async () => {

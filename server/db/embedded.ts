@@ -17,7 +17,8 @@ const vacuumEveryMs = 10 * 60_000;
 async function lockFolder(folder: string, log: Logger): Promise<() => Promise<void>> {
   await mkdir(folder, { recursive: true });
   const stale = staleLockSeconds * 1000;
-  if (await check(folder, { stale })) log.warn({ folder }, "The data folder is locked. Waiting, in case its process has died.");
+  if (await check(folder, { stale }))
+    log.warn({ folder }, "The data folder is locked. Waiting, in case its process has died.");
   const retries = { retries: staleLockSeconds + 3, factor: 1, minTimeout: 1000 };
   return lock(folder, { stale, update: 2000, retries }).catch((error: { code?: string }) => {
     if (error.code !== "ELOCKED") throw error;

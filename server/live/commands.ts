@@ -5,6 +5,7 @@ import { refusalAnswer } from "@/server/http/answer";
 import { validated } from "@/server/http/read-input";
 import { assembleLive } from "@/server/live/start-live";
 import { createLog } from "@/server/log";
+import { issueResetCode } from "@/server/services/accounts/password-reset";
 import { createUser } from "@/server/services/accounts/sign-in";
 import type { Context } from "@/server/services/context";
 import { Refused } from "@/server/services/refused";
@@ -64,5 +65,13 @@ export function addReviewer(settings: Settings, given: { email: string; name: st
     const { password } = validated(z.object({ password: newPassword }), { password: await readPassword() });
     await createUser(ctx, { ...person, password, role: "reviewer", phone: "" });
     return `${person.email} can now sign in as a reviewer.`;
+  });
+}
+
+export function resetCode(settings: Settings, givenEmail: string): Promise<string> {
+  return onLiveDatabase(settings, async (ctx) => {
+    const issued = await issueResetCode(ctx, givenEmail);
+    if (!issued) throw new StartupError(`No account has the e-mail ${givenEmail}. Check its spelling with its owner.`);
+    return `${issued.code}\nIt works once, until ${issued.expiresAt.toISOString()}, on the app's screen for a forgotten password.`;
   });
 }

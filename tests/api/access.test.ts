@@ -44,7 +44,10 @@ test.each(listedRoutes)("$name", async ({ contract, admitted, sampleIn }) => {
     if (contract.role === "anyone") return;
     const hidden = outsiders.includes(name) ? privateValues(scene) : [];
     if (roles[name] === "org_manager") hidden.push(`${scene.professional.profile.homePoint.lng}`);
-    expect(hidden.filter((value) => textOf(answer).includes(value)), `told to ${name}`).toEqual([]);
+    expect(
+      hidden.filter((value) => textOf(answer).includes(value)),
+      `told to ${name}`,
+    ).toEqual([]);
   };
 
   const before = await stage.hashes();
@@ -58,7 +61,8 @@ test.each(listedRoutes)("$name", async ({ contract, admitted, sampleIn }) => {
   for (const name of admitted) {
     const answer = await sendAs(name);
     // Others who are let in may be in no state to do it, such as a manager who already has an organisation.
-    const fitting = name === admitted[0] ? [200, 204] : [200, 204, 409, 422, ...(name.startsWith("new") ? [403, 404] : [])];
+    const fitting =
+      name === admitted[0] ? [200, 204] : [200, 204, 409, 422, ...(name.startsWith("new") ? [403, 404] : [])];
     expect(fitting, `${name}: ${textOf(answer)}`).toContain(answer.status);
     expectNoLeak(name, answer);
     if (contract.method !== "get") await stage.reset();

@@ -11,7 +11,11 @@ const anyCharacters = /password$|^refreshToken$/i;
 const keepsRefusals = /\/check-(in|out)$/;
 
 const isRefusal = ({ status, body }) =>
-  status >= 400 && status < 500 && typeof body.code === "string" && /\w \w/.test(body.message) && !/\{\{|refusals\./.test(JSON.stringify([body.message, body.fields]));
+  status >= 400 &&
+  status < 500 &&
+  typeof body.code === "string" &&
+  /\w \w/.test(body.message) &&
+  !/\{\{|refusals\./.test(JSON.stringify([body.message, body.fields]));
 
 function spoiledSamples(contract, sample) {
   const spoiled = ["query", "body"].flatMap((part) =>
@@ -27,10 +31,12 @@ function spoiledSamples(contract, sample) {
       sample: { ...sample, ids: sample.ids.with(index, id) },
     })),
   );
-  const files = (contract.upload ? [undefined, "", "\0text", Buffer.alloc(contract.upload.maxBytes + 1)] : []).map((file) => ({
-    what: `a file of ${file?.length} bytes`,
-    sample: { ...sample, file },
-  }));
+  const files = (contract.upload ? [undefined, "", "\0text", Buffer.alloc(contract.upload.maxBytes + 1)] : []).map(
+    (file) => ({
+      what: `a file of ${file?.length} bytes`,
+      sample: { ...sample, file },
+    }),
+  );
   return [...spoiled, ...ids, ...files];
 }
 
@@ -48,11 +54,17 @@ const unreadableForms = [
 
 async function sendRaw(person, contract, sample, [contentType, body]) {
   const headers = { authorization: `Bearer ${person.accessToken}`, "content-type": contentType };
-  const response = await fetch(person.base + pathOf(contract, sample), { method: contract.method.toUpperCase(), headers, body });
+  const response = await fetch(person.base + pathOf(contract, sample), {
+    method: contract.method.toUpperCase(),
+    headers,
+    body,
+  });
   return { status: response.status, body: await response.json() };
 }
 
-const takingInput = listedRoutes.filter(({ contract: { path, query, body, upload } }) => query || body || upload || path.includes(":"));
+const takingInput = listedRoutes.filter(
+  ({ contract: { path, query, body, upload } }) => query || body || upload || path.includes(":"),
+);
 
 test.each(takingInput)("$name", async ({ contract, admitted, sampleIn }) => {
   const person = stage.scene.people[admitted[0]];

@@ -25,19 +25,29 @@ async function start(command, settings) {
 test("--help names each command and the settings", async () => {
   const { code, output } = await run(["--help"]);
   expect(code).toBe(0);
-  for (const word of ["demo", "serve", "migrate", "add-reviewer", "reset-code", "DATABASE_URL", "SECRET"]) expect(output).toContain(word);
+  for (const word of ["demo", "serve", "migrate", "add-reviewer", "reset-code", "DATABASE_URL", "SECRET"])
+    expect(output).toContain(word);
 });
 
 test("add-reviewer takes no password on the command line", async () => {
-  expect(await run(["add-reviewer", "a@example.com", "--password", "plantão-1"])).toMatchObject({ code: 1, output: expect.stringContaining("unknown option") });
+  expect(await run(["add-reviewer", "a@example.com", "--password", "plantão-1"])).toMatchObject({
+    code: 1,
+    output: expect.stringContaining("unknown option"),
+  });
 });
 
 test.each([
-  [{ DATABASE_URL: "", SECRET: "" }, /^DATABASE_URL is not set\. Set it to .*postgres:\/\/.*\nSECRET is not set\. .*openssl rand/],
+  [
+    { DATABASE_URL: "", SECRET: "" },
+    /^DATABASE_URL is not set\. Set it to .*postgres:\/\/.*\nSECRET is not set\. .*openssl rand/,
+  ],
   [{ DATABASE_URL: "mysql://localhost/x" }, /^DATABASE_URL is not usable\. Set it to .*postgres:\/\//],
   [{ SECRET: "short" }, /^SECRET is not usable\. .*openssl rand/],
   [{ SECRET: "secret".repeat(8) }, /^SECRET is not usable\. .*openssl rand/],
-  [{ PORT: "eighty", TRUSTED_PROXIES: "true" }, /^PORT is not usable\. .*\nTRUSTED_PROXIES is not usable\. .*number of proxies/],
+  [
+    { PORT: "eighty", TRUSTED_PROXIES: "true" },
+    /^PORT is not usable\. .*\nTRUSTED_PROXIES is not usable\. .*number of proxies/,
+  ],
   [{ CORS_ORIGINS: "*" }, /^CORS_ORIGINS is not usable\. .*https:/],
   [{ PIX_RAIL_MODULE: "absent.mjs" }, /^PIX_RAIL_MODULE: cannot use absent\.mjs/],
   [{}, /^Cannot use the database at 127\.0\.0\.1:\d+\/plantonista: .*\nStart PostgreSQL, or correct/],
@@ -56,17 +66,26 @@ test("the stand-in never opens DATABASE_URL, and a port in use is refused with t
   expect(second).toMatchObject({ code: 1, output: expect.stringMatching(/EADDRINUSE.*Set PORT/) });
 });
 
-test("a data folder is refused to a second process, and opens whole after its own is killed", { timeout: 300_000 }, async () => {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), "plantonista-"));
-  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
-  const first = await start("demo", { DATA_DIR });
+test(
+  "a data folder is refused to a second process, and opens whole after its own is killed",
+  { timeout: 300_000 },
+  async () => {
+    const DATA_DIR = await mkdtemp(join(tmpdir(), "plantonista-"));
+    onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+    const first = await start("demo", { DATA_DIR });
 
-  const second = await run(["demo"], { DATA_DIR });
-  expect(second).toMatchObject({ code: 1, output: expect.stringMatching(/Another process is using .* set DATA_DIR/) });
+    const second = await run(["demo"], { DATA_DIR });
+    expect(second).toMatchObject({
+      code: 1,
+      output: expect.stringMatching(/Another process is using .* set DATA_DIR/),
+    });
 
-  const { account } = await new Cast(first.url).newcomer("professional");
-  await first.stop("SIGKILL");
-  const third = await start("demo", { DATA_DIR });
-  expect(await new Cast(third.url).nobody.post("/auth/sign-in", account)).toMatchObject({ user: { email: account.email } });
-  expect(await third.stop("SIGTERM")).toMatchObject({ code: 0 });
-});
+    const { account } = await new Cast(first.url).newcomer("professional");
+    await first.stop("SIGKILL");
+    const third = await start("demo", { DATA_DIR });
+    expect(await new Cast(third.url).nobody.post("/auth/sign-in", account)).toMatchObject({
+      user: { email: account.email },
+    });
+    expect(await third.stop("SIGTERM")).toMatchObject({ code: 0 });
+  },
+);

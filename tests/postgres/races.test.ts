@@ -11,18 +11,25 @@ const heldSlots = () => world.rows("select from allocations where cancelled_at i
 
 /** Runs the named racers in the order given, and answers by name. */
 async function raceInOrder(table, order, racers) {
-  const answers = await world.race(table, order.map((name) => racers[name]));
+  const answers = await world.race(
+    table,
+    order.map((name) => racers[name]),
+  );
   return Object.fromEntries(order.map((name, place) => [name, answers[place]]));
 }
 
 test("of six confirmations for the last slot, one wins", async () => {
   const { cast } = world;
   const { manager, shift } = await cast.confirmed({ slots: 2 });
-  const applications = await Promise.all(Array.from({ length: 6 }, async () => apply(await cast.professional(), shift)));
+  const applications = await Promise.all(
+    Array.from({ length: 6 }, async () => apply(await cast.professional(), shift)),
+  );
 
   const answers = await world.race(
     "shifts",
-    applications.map(({ id }, index) => post(index % 2 ? manager : cast.elsewhere(manager), `/applications/${id}/confirm`)),
+    applications.map(({ id }, index) =>
+      post(index % 2 ? manager : cast.elsewhere(manager), `/applications/${id}/confirm`),
+    ),
   );
 
   expect(statusesOf(answers)).toEqual([200, 409, 409, 409, 409, 409]);
@@ -68,7 +75,9 @@ test.each([
 
   expect(statusesOf([withdraw, confirm])).toEqual([200, 409]);
   const confirmed = confirm.status === 200;
-  expect(await world.rows("select status from applications")).toEqual([{ status: confirmed ? "confirmed" : "withdrawn" }]);
+  expect(await world.rows("select status from applications")).toEqual([
+    { status: confirmed ? "confirmed" : "withdrawn" },
+  ]);
   expect(await heldSlots()).toHaveLength(confirmed ? 1 : 0);
 });
 
@@ -88,7 +97,9 @@ test.each([
 
   expect(statusesOf([cancel, checkIn])).toEqual([200, 409]);
   expect(await world.rows("select s.status as shift, a.status as allocation from shifts s, allocations a")).toEqual([
-    cancel.status === 200 ? { shift: "cancelled", allocation: "cancelled" } : { shift: "in_progress", allocation: "checked_in" },
+    cancel.status === 200
+      ? { shift: "cancelled", allocation: "cancelled" }
+      : { shift: "in_progress", allocation: "checked_in" },
   ]);
 });
 
@@ -131,7 +142,10 @@ describe("two ratings", () => {
     await colleague.post("/invites/accept", { code: (await manager.post("/invites")).code });
     const path = `/allocations/${allocation.id}/ratings`;
 
-    const answers = await world.race("allocations", [post(manager, path, { stars: 5 }), post(cast.elsewhere(colleague), path, { stars: 1 })]);
+    const answers = await world.race("allocations", [
+      post(manager, path, { stars: 5 }),
+      post(cast.elsewhere(colleague), path, { stars: 1 }),
+    ]);
 
     expect(statusesOf(answers)).toEqual([200, 409]);
     expect(answers).toContainEqual(expect.objectContaining({ code: "already_rated" }));
@@ -142,7 +156,11 @@ describe("two ratings", () => {
   test("of one organisation by two people both count", async () => {
     const { cast } = world;
     const { manager, ...first } = await cast.worked();
-    const second = await cast.worked({ manager, startsAt: "2027-02-11T19:00:00-03:00", endsAt: "2027-02-12T07:00:00-03:00" });
+    const second = await cast.worked({
+      manager,
+      startsAt: "2027-02-11T19:00:00-03:00",
+      endsAt: "2027-02-12T07:00:00-03:00",
+    });
 
     await world.race("organisations", [
       post(first.professional, `/allocations/${first.allocation.id}/ratings`, { stars: 5 }),
@@ -157,12 +175,17 @@ test("two refreshes with one token are handed one successor, which works", async
   const { cast } = world;
   const { refreshToken } = await cast.newcomer("professional");
 
-  const answers = await world.race("sign_ins", [cast, cast.second].map(({ nobody }) => post(nobody, "/auth/refresh", { refreshToken })));
+  const answers = await world.race(
+    "sign_ins",
+    [cast, cast.second].map(({ nobody }) => post(nobody, "/auth/refresh", { refreshToken })),
+  );
 
   expect(statusesOf(answers)).toEqual([200, 200]);
   expect(answers[0].refreshToken).toBe(answers[1].refreshToken);
   await cast.setClock("2027-02-09T10:00:00-03:00");
-  expect(await post(cast.nobody, "/auth/refresh", { refreshToken: answers[0].refreshToken })()).toMatchObject({ status: 200 });
+  expect(await post(cast.nobody, "/auth/refresh", { refreshToken: answers[0].refreshToken })()).toMatchObject({
+    status: 200,
+  });
 });
 
 test("one Idempotency-Key sent to both processes makes one shift", async () => {
@@ -172,7 +195,9 @@ test("one Idempotency-Key sent to both processes makes one shift", async () => {
 
   const answers = await world.race(
     "sites",
-    [manager, cast.elsewhere(manager)].map((person) => () => person.send("post", "/shifts", body, { "idempotency-key": "one" })),
+    [manager, cast.elsewhere(manager)].map(
+      (person) => () => person.send("post", "/shifts", body, { "idempotency-key": "one" }),
+    ),
   );
 
   expect(answers[1].body).toEqual(answers[0].body);

@@ -23,7 +23,12 @@ const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 async function serve(settings = {}) {
   const server = await startProcess(bundle.cli, ["serve"], { ...live, ...settings });
   onTestFinished(async () => void (await server.stop()));
-  const lines = () => server.output().trim().split("\n").map((line) => JSON.parse(line));
+  const lines = () =>
+    server
+      .output()
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line));
   return { ...server, cast: new Cast(server.url), lines };
 }
 
@@ -37,7 +42,10 @@ async function session(url = live.DATABASE_URL) {
 describe("commands", () => {
   test("migrate needs no secret, and can be run again", async () => {
     for (const attempt of ["first", "second"]) {
-      expect(await run(["migrate"], "", { SECRET: "" }), attempt).toEqual({ code: 0, output: "The database is up to date.\n" });
+      expect(await run(["migrate"], "", { SECRET: "" }), attempt).toEqual({
+        code: 0,
+        output: "The database is up to date.\n",
+      });
     }
   });
 
@@ -58,6 +66,20 @@ describe("commands", () => {
     expect(user).toMatchObject({ role: "reviewer", name: "Rita Prado" });
   });
 
+  test("reset-code prints a code that sets a new password", async () => {
+    const { cast } = await serve();
+    const { email } = await cast.newcomer("professional");
+    expect(await run(["reset-code", "nobody@example.com"])).toMatchObject({
+      code: 1,
+      output: expect.stringContaining("No account"),
+    });
+
+    const [code] = (await run(["reset-code", email])).output.split("\n");
+    await cast.nobody.post("/auth/reset-password", { email, code, password: "outra-senha-2" });
+
+    expect((await cast.nobody.send("post", "/auth/sign-in", { email, password: "outra-senha-2" })).status).toBe(200);
+  });
+
   test("the demo refuses a live database, marked or not, and adds nothing to it", async () => {
     await (await serve()).cast.newcomer("professional");
     const database = await session();
@@ -72,7 +94,10 @@ describe("commands", () => {
   test("the live commands refuse a database that the demo has used", async () => {
     await (await connect({ url: live.DATABASE_URL, use: "demo" }, createLog("silent"))).close();
     for (const command of [["serve"], ["migrate"], ["add-reviewer", "a@example.com"]]) {
-      expect(await run(command, password)).toMatchObject({ code: 1, output: expect.stringMatching(/The demo has used.*new, empty/) });
+      expect(await run(command, password)).toMatchObject({
+        code: 1,
+        output: expect.stringMatching(/The demo has used.*new, empty/),
+      });
     }
   });
 });
@@ -82,14 +107,16 @@ describe("serve", () => {
     const { cast } = await serve();
     expect(await cast.nobody.get("/health")).toMatchObject({ mode: "live" });
     expect((await (await session()).query("select from users")).rowCount).toBe(0);
-    for (const path of ["/clock", "/reviewers", "/faults", "/pix"]) expect((await cast.controls.send("post", path, {})).status).toBe(404);
+    for (const path of ["/clock", "/reviewers", "/faults", "/pix"])
+      expect((await cast.controls.send("post", path, {})).status).toBe(404);
     expect(Object.keys((await cast.nobody.get("/openapi.json")).paths).join()).not.toContain("demo");
     expect((await (await cast.manager()).get("/payments/rail")).available).toEqual(["pix_code", "bank_file"]);
   });
 
   test("sends security headers, and lets in only the origins that it was given", async () => {
     const [closed, open] = await Promise.all([serve(), serve({ CORS_ORIGINS: "https://app.example/, " })]);
-    const headersFor = async ({ cast }, origin) => Object.fromEntries((await cast.nobody.send("get", "/me", undefined, { origin })).headers);
+    const headersFor = async ({ cast }, origin) =>
+      Object.fromEntries((await cast.nobody.send("get", "/me", undefined, { origin })).headers);
 
     const headers = await headersFor(closed, "https://app.example");
     expect(headers).toMatchObject({
@@ -99,7 +126,10 @@ describe("serve", () => {
       "x-content-type-options": "nosniff",
     });
     expect(Object.keys(headers).filter((name) => /^(access-control|x-powered)/.test(name))).toEqual([]);
-    expect(await headersFor(open, "https://app.example")).toHaveProperty("access-control-allow-origin", "https://app.example");
+    expect(await headersFor(open, "https://app.example")).toHaveProperty(
+      "access-control-allow-origin",
+      "https://app.example",
+    );
     expect(await headersFor(open, "https://other.example")).not.toHaveProperty("access-control-allow-origin");
   });
 
@@ -119,7 +149,18 @@ describe("serve", () => {
       ]),
     );
     const { cpf, pixKey } = person.profile;
-    for (const value of ["Zuleica", "Xique", "98765-4321", person.email, person.id, person.accessToken, password, cpf, pixKey, live.SECRET]) {
+    for (const value of [
+      "Zuleica",
+      "Xique",
+      "98765-4321",
+      person.email,
+      person.id,
+      person.accessToken,
+      password,
+      cpf,
+      pixKey,
+      live.SECRET,
+    ]) {
       expect(output()).not.toContain(value);
     }
   });
@@ -161,12 +202,15 @@ describe("serve", () => {
 
 describe("rate limits", () => {
   const from = (address) => ({ "x-forwarded-for": address });
-  const statusOf = async (person, path, address) => (await person.sendOnce("get", path, undefined, from(address))).status;
+  const statusOf = async (person, path, address) =>
+    (await person.sendOnce("get", path, undefined, from(address))).status;
 
   /** Asks until it is refused for asking too fast. The allowance is by the minute, so a slow machine may ask for longer. */
   async function exhaust(person, path, addressFor) {
     for (let sent = 0; sent < 20_000; sent += 50) {
-      const statuses = await Promise.all(Array.from({ length: 50 }, (_, index) => statusOf(person, path, addressFor(sent + index))));
+      const statuses = await Promise.all(
+        Array.from({ length: 50 }, (_, index) => statusOf(person, path, addressFor(sent + index))),
+      );
       if (statuses.includes(429)) return sent;
     }
     throw new Error("No request was refused");
@@ -198,6 +242,8 @@ describe("rate limits", () => {
 
     await exhaust(cast.nobody, "/me", (serial) => `192.0.2.${serial % 250}`);
 
-    expect(lines().filter(({ level }) => level === "warn")).toMatchObject([{ msg: expect.stringContaining("TRUSTED_PROXIES") }]);
+    expect(lines().filter(({ level }) => level === "warn")).toMatchObject([
+      { msg: expect.stringContaining("TRUSTED_PROXIES") },
+    ]);
   });
 });

@@ -22,7 +22,11 @@ test("a write on one process reaches a listener on each, once", async () => {
   await cast.elsewhere(manager).post(`/shifts/${shift.id}/cancel`);
 
   await eventually(() => {
-    for (const { messages } of listeners) expect(messages.map(({ wording }) => wording.en.title)).toEqual([expect.stringMatching(/confirmed/i), expect.stringMatching(/cancelled/i)]);
+    for (const { messages } of listeners)
+      expect(messages.map(({ wording }) => wording.en.title)).toEqual([
+        expect.stringMatching(/confirmed/i),
+        expect.stringMatching(/cancelled/i),
+      ]);
   });
 });
 
@@ -43,7 +47,9 @@ test("a process that loses its listening connection makes its clients catch up, 
   const shift = await cast.publishedShift(manager);
   const before = await listen(urls[1], manager.accessToken);
 
-  await world.rows("select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'");
+  await world.rows(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'",
+  );
   await eventually(() => expect(before.socket.connected).toBe(false));
   const after = await listen(urls[1], manager.accessToken);
   await professional.post(`/shifts/${shift.id}/applications`);
@@ -58,7 +64,10 @@ test("each timed rule fires once when both processes find it due", async () => {
   await cast.setClock(usualShift.startsAt);
   await forgetful.professional.post(`/allocations/${forgetful.allocation.id}/check-in`, fixAt());
   const sweepTogether = async (now) => {
-    await world.race("shifts", [cast.controls, cast.second.controls].map((controls) => () => controls.post("/clock", { now })));
+    await world.race(
+      "shifts",
+      [cast.controls, cast.second.controls].map((controls) => () => controls.post("/clock", { now })),
+    );
     await cast.setClock(now);
   };
 
@@ -68,10 +77,16 @@ test("each timed rule fires once when both processes find it due", async () => {
   await sweepTogether("2027-02-14T10:00:00-03:00");
 
   const automatic = await world.rows("select action from history where actor_id is null");
-  expect(automatic.map(({ action }) => action)).toEqual(expect.arrayContaining(["marked_no_show", "closed_automatically", "hours_approved_automatically"]));
+  expect(automatic.map(({ action }) => action)).toEqual(
+    expect.arrayContaining(["marked_no_show", "closed_automatically", "hours_approved_automatically"]),
+  );
   expect(await world.rows("select action from history group by record_id, action having count(*) > 1")).toEqual([]);
-  expect(await world.rows("select notice from notifications group by user_id, record_id, notice having count(*) > 1")).toEqual([]);
+  expect(
+    await world.rows("select notice from notifications group by user_id, record_id, notice having count(*) > 1"),
+  ).toEqual([]);
   expect(await world.rows("select from notifications where notice = 'flagged_approval_near'")).toHaveLength(1);
-  expect(await cast.transfers()).toMatchObject([{ amountCents: 24_000, pixKey: forgetful.professional.profile.pixKey }]);
+  expect(await cast.transfers()).toMatchObject([
+    { amountCents: 24_000, pixKey: forgetful.professional.profile.pixKey },
+  ]);
   expect(await manager.get(`/allocations/${absent.allocation.id}`)).toMatchObject({ status: "no_show" });
 });

@@ -54,7 +54,8 @@ export function withTwoServers() {
         await gate.query(`begin; select from ${table} for update`);
         for (const racer of racers) {
           running.push(racer());
-          const waiting = () => rows("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'");
+          const waiting = () =>
+            rows("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'");
           await vi.waitUntil(async () => (await waiting()).length >= running.length, { timeout: 30_000, interval: 10 });
         }
       } finally {

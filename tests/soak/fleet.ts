@@ -46,7 +46,10 @@ export class Fleet {
       const client = Object.assign(new Client(`${url}/api/v1`), { accessToken });
       const answer = await client.sendOnce(method, path, body, headers).catch(() => undefined);
       if (answer?.status === 500) {
-        const logged = process.output().split("\n").filter((line) => line.includes(answer.headers.get("x-request-id")));
+        const logged = process
+          .output()
+          .split("\n")
+          .filter((line) => line.includes(answer.headers.get("x-request-id")));
         throw new Error(`${method} ${path} answered 500.\n${logged.join("\n")}`);
       }
       if (answer && answer.status !== 503 && answer.status !== 429) {

@@ -17,7 +17,10 @@ async function runJob(cast: LiveCast, { manager, reviewer, rivals, disputed }, l
   ledger.applicationIds.push(...applications.map(({ id }) => id));
 
   const answers = await Promise.all(applications.map(({ id }) => manager.send("post", `/applications/${id}/confirm`)));
-  assert.deepEqual(answers.map(({ body }) => body.code ?? "confirmed").sort(), ["confirmed", ...rivals.slice(1).map(() => "shift_full")]);
+  assert.deepEqual(answers.map(({ body }) => body.code ?? "confirmed").sort(), [
+    "confirmed",
+    ...rivals.slice(1).map(() => "shift_full"),
+  ]);
   const winner = answers.findIndex(({ status }) => status === 200);
   const [professional] = rivals.splice(winner, 1);
 
@@ -31,7 +34,15 @@ async function runJob(cast: LiveCast, { manager, reviewer, rivals, disputed }, l
 
   ledger.ratingIds.push(...ratings.map(({ id }) => id));
   const { id, checkInAt, checkOutAt } = worked;
-  ledger.jobs.push({ id, shiftId: shift.id, checkInAt, checkOutAt, amountCents, payouts: disputed ? 2 : 1, professional });
+  ledger.jobs.push({
+    id,
+    shiftId: shift.id,
+    checkInAt,
+    checkOutAt,
+    amountCents,
+    payouts: disputed ? 2 : 1,
+    professional,
+  });
 }
 
 /** One organisation that fills shift after shift, each with a newly verified professional, until told to stop. */
@@ -39,7 +50,7 @@ export async function runOrganisation(cast: LiveCast, reviewer, bank: PixSimulat
   const manager = await cast.manager();
   ledger.userIds.push(manager.id);
   const rivals = [];
-  while (!stop.aborted) {
+  for (let round = 0; !stop.aborted; round++) {
     while (rivals.length < rivalsForASlot) {
       const professional = await cast.professional();
       ledger.userIds.push(professional.id);
@@ -47,6 +58,6 @@ export async function runOrganisation(cast: LiveCast, reviewer, bank: PixSimulat
       if (mishaps) bank.script(professional.profile.pixKey, mishaps);
       rivals.push(professional);
     }
-    await runJob(cast, { manager, reviewer, rivals, disputed: ledger.jobs.length % 4 === 1 }, ledger);
+    await runJob(cast, { manager, reviewer, rivals, disputed: round % 4 === 1 }, ledger);
   }
 }

@@ -8,8 +8,14 @@ export interface Spoiling {
 }
 
 const impossibleDates = ["2027-02-30", "2027-13-01", "0000-01-01", "+275760-09-13"];
-const impossibleInstants = [...impossibleDates.map((date) => `${date}T10:00:00Z`), "2027-02-10T25:00:00Z", "2027-02-10"];
-const spoiledCursors = ["spoiled", "2027-02-30T00:00:00Z 1", "\0 \0", "1e999 x"].map((text) => Buffer.from(text).toString("base64url"));
+const impossibleInstants = [
+  ...impossibleDates.map((date) => `${date}T10:00:00Z`),
+  "2027-02-10T25:00:00Z",
+  "2027-02-10",
+];
+const spoiledCursors = ["spoiled", "2027-02-30T00:00:00Z 1", "\0 \0", "1e999 x"].map((text) =>
+  Buffer.from(text).toString("base64url"),
+);
 const unknownId = "00000000-0000-4000-8000-000000000000";
 
 const typesOf = (schema) => (schema.anyOf ?? [schema]).flatMap(({ type }) => type ?? []);
@@ -35,17 +41,28 @@ function valuesFor(declared, field, asText): { bad: unknown[]; odd: unknown[] } 
   const schema = withoutNull(declared);
   const types = typesOf(declared);
   const ofOtherTypes = { string: "text", number: 7.5, boolean: true, array: [[]], object: {}, null: null };
-  const mistyped = asText ? [] : Object.entries(ofOtherTypes).flatMap(([type, value]) => (types.includes(type) ? [] : [value]));
+  const mistyped = asText
+    ? []
+    : Object.entries(ofOtherTypes).flatMap(([type, value]) => (types.includes(type) ? [] : [value]));
   switch (schema.type) {
     case "string":
       // Half a character cannot be written in a query or a form.
-      return { bad: [...mistyped, ...badStrings(schema, field), ...(asText ? [] : ["a\ud800b"])], odd: oddStrings(schema) };
+      return {
+        bad: [...mistyped, ...badStrings(schema, field), ...(asText ? [] : ["a\ud800b"])],
+        odd: oddStrings(schema),
+      };
     case "integer":
     case "number": {
       const { minimum, maximum } = schema;
-      const beyond = [minimum === undefined ? [] : [minimum - 1, -1e300], maximum === undefined ? [] : [maximum + 1, 1e300]];
+      const beyond = [
+        minimum === undefined ? [] : [minimum - 1, -1e300],
+        maximum === undefined ? [] : [maximum + 1, 1e300],
+      ];
       const unreadable = asText ? ["text", "NaN", "Infinity"] : [];
-      return { bad: [...mistyped, ...beyond.flat(), ...unreadable], odd: [minimum ?? -1e300, maximum ?? 1e300, 0, 1e-320, 2 ** 31] };
+      return {
+        bad: [...mistyped, ...beyond.flat(), ...unreadable],
+        odd: [minimum ?? -1e300, maximum ?? 1e300, 0, 1e-320, 2 ** 31],
+      };
     }
     case "array":
       return { bad: asText ? ["other_thing", "a\0b"] : mistyped, odd: [[]] };
@@ -72,7 +89,9 @@ function spoilingsWithin(declared, sample, path, asText): Spoiling[] {
 
 /** Missing, mistyped, huge and odd values for each field of a contract's query or body. */
 export function spoilingsOf(schema, sample, asText): Spoiling[] {
-  return schema ? spoilingsWithin(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }), sample, [], asText) : [];
+  return schema
+    ? spoilingsWithin(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }), sample, [], asText)
+    : [];
 }
 
 export function spoil(sample, { path: [field, ...deeper], value }: Spoiling) {

@@ -11,9 +11,13 @@ const debianFolder = "/usr/lib/postgresql";
 
 function binFolder() {
   const versions = existsSync(debianFolder) ? readdirSync(debianFolder).sort((a, b) => Number(b) - Number(a)) : [];
-  const folders = [...(process.env.PATH ?? "").split(delimiter), ...versions.map((version) => join(debianFolder, version, "bin"))];
-  const folder = folders.find((candidate) => existsSync(join(candidate, "initdb")));
-  if (!folder) throw new Error("This needs PostgreSQL's server programs. Install them, or put initdb on the PATH.");
+  const folders = [
+    ...(process.env.PATH ?? "").split(delimiter),
+    ...versions.map((version) => join(debianFolder, version, "bin")),
+  ];
+  const programs = ["initdb", "pg_ctl", "psql", "pg_dump", "pg_restore"];
+  const folder = folders.find((candidate) => programs.every((program) => existsSync(join(candidate, program))));
+  if (!folder) throw new Error("Install PostgreSQL's server and client programs, or put their folder on the PATH.");
   return folder;
 }
 

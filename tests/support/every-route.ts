@@ -26,7 +26,9 @@ export function pathOf(contract, { ids = [], query = {} }: Sample) {
 /** Sends it with whatever token the person holds, and never signs in again. */
 export function sendSample(person, contract, sample: Sample) {
   const { body, file } = sample;
-  const payload = contract.upload ? formWith(body ?? {}, contract.upload.field, ...(file === undefined ? [] : [file])) : body;
+  const payload = contract.upload
+    ? formWith(body ?? {}, contract.upload.field, ...(file === undefined ? [] : [file]))
+    : body;
   return person.sendOnce(contract.method, pathOf(contract, sample), payload);
 }
 
@@ -45,7 +47,7 @@ export function withScene() {
   };
   beforeEach(async () => {
     if (!restore) {
-      stage.scene = await setScene(world.cast);
+      stage.scene = await setScene(world);
       await world.cast.setClock(sceneTime);
       restore = await saveTables(world.ctx.db);
     }

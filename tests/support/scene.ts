@@ -1,5 +1,7 @@
 import { addHours } from "date-fns/addHours";
 import { playBank } from "@/server/demo/bank-return";
+import { issueResetCode } from "@/server/services/accounts/password-reset";
+import type { Context } from "@/server/services/context";
 import { documentPhoto, fixAt, password, usualShift, type Cast } from "./cast";
 
 /** Five minutes into the usual shift. */
@@ -11,7 +13,10 @@ export const endToEndId = (serial) => `E${`${serial}`.padStart(31, "0")}`;
 /** Unlike anyone else's, so that it can be looked for in what others are told. */
 const homePoint = { lat: -23.561234, lng: -46.681234 };
 const reason = "As agreed by phone";
-const hoursFrom = (start, hours) => ({ startsAt: new Date(start).toISOString(), endsAt: addHours(start, hours).toISOString() });
+const hoursFrom = (start, hours) => ({
+  startsAt: new Date(start).toISOString(),
+  endsAt: addHours(start, hours).toISOString(),
+});
 
 /** Work that is over, with a payout in each state that a route acts on. */
 async function pastWork(cast: Cast, pair) {
@@ -33,7 +38,11 @@ async function pastWork(cast: Cast, pair) {
   };
 
   await manager.put("/payments/rail", { rail: "pix_code" });
-  const byCode = { shownPayout: await codeShown(), paidPayout: await paidByCode(1), missingPayout: await paidByCode(2) };
+  const byCode = {
+    shownPayout: await codeShown(),
+    paidPayout: await paidByCode(1),
+    missingPayout: await paidByCode(2),
+  };
   await professional.post(`/payouts/${byCode.missingPayout.id}/not-received`, { reason });
 
   await manager.put("/bank-details", { ...bankAccount, account: "67890-1" });
@@ -71,7 +80,7 @@ async function presentWork(cast: Cast, pair) {
 }
 
 /** One organisation and one professional with a record in every state, and the people who must not reach them. */
-export async function setScene(cast: Cast) {
+export async function setScene({ cast, ctx }: { cast: Cast; ctx: Context }) {
   const pair = { manager: await cast.manager(), professional: await cast.professional({ homePoint }) };
   const { manager, professional } = pair;
   const people = {
@@ -97,7 +106,7 @@ export async function setScene(cast: Cast) {
 
   for (const person of Object.values(people)) if (person.account) await person.signIn();
   const deleted = await cast.professional({ name: "Davi Rocha" });
-  await deleted.post("/auth/sign-out", { refreshToken: deleted.refreshToken });
+  await deleted.delete("/me", { password });
 
   return {
     ...work,
@@ -109,6 +118,7 @@ export async function setScene(cast: Cast) {
     document: (await reviewer.get(`/review/credentials/${pendingCredential.id}`)).documents[0],
     photo: await documentPhoto(),
     invite: await manager.post("/invites"),
+    resetCode: (await issueResetCode(ctx, professional.email)).code,
     hoursBatch: (await manager.get("/approvals/summary")).unflagged,
     payoutCase: cases.find(({ kind }) => kind === "payout_not_received"),
   };

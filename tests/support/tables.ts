@@ -4,8 +4,11 @@ const tableNames = "from pg_tables where schemaname = 'public'";
 
 /** Copies every table aside, and answers a function that puts the copy back. */
 export async function saveTables(db) {
-  const forEachTable = (statement) => `execute (select string_agg(format('${statement}', tablename), ';') ${tableNames});`;
-  await db.execute(sql.raw(`do $$ begin create schema saved; ${forEachTable("create table saved.%1$I as table %1$I")} end $$`));
+  const forEachTable = (statement) =>
+    `execute (select string_agg(format('${statement}', tablename), ';') ${tableNames});`;
+  await db.execute(
+    sql.raw(`do $$ begin create schema saved; ${forEachTable("create table saved.%1$I as table %1$I")} end $$`),
+  );
   return () =>
     db.execute(
       sql.raw(`do $$ begin
@@ -17,7 +20,9 @@ export async function saveTables(db) {
 
 /** A hash of each table's rows, to show that a request wrote nothing. Wrong guesses are meant to be counted. */
 export async function tableHashes(db) {
-  const { rows: tables } = await db.execute(sql.raw(`select tablename ${tableNames} and tablename <> 'failed_attempts'`));
+  const { rows: tables } = await db.execute(
+    sql.raw(`select tablename ${tableNames} and tablename <> 'failed_attempts'`),
+  );
   const hashes = tables.map(
     ({ tablename }) => `(select md5(string_agg(t::text, '' order by t::text)) from "${tablename}" t) as "${tablename}"`,
   );
