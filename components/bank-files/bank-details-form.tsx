@@ -6,6 +6,7 @@ import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
+import { Screen } from "@/components/ui/screen";
 import { showToast } from "@/components/ui/toast";
 import { useSaveBankDetails } from "@/hooks/bank-files";
 import { useContractForm } from "@/hooks/contract-form";
@@ -36,8 +37,14 @@ export function BankDetailsForm({ details }: { details: BankDetails | null }): R
     showToast(t("bank.details.saved"), "success");
     router.dismissTo("/org/bank-files");
   });
-  return (
+  const footer = (
     <>
+      <FormError form={form} />
+      <Button label={t("bank.details.save")} busy={save.isPending} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen back title={t("bank.details.title")} subtitle={t("bank.details.subtitle")} footer={footer}>
       <FormText
         form={form}
         name="bankCode"
@@ -62,9 +69,7 @@ export function BankDetailsForm({ details }: { details: BankDetails | null }): R
         hint={t("bank.details.nextFileNumberHint", { number: details?.nextFileNumber ?? 1 })}
         inputMode="numeric"
       />
-      <Note tone="reassurance" text={t("bank.details.firstFile")} />
-      <FormError form={form} />
-      <Button label={t("bank.details.save")} busy={save.isPending} onPress={submit} />
-    </>
+      <Note text={t("bank.details.firstFile")} />
+    </Screen>
   );
 }

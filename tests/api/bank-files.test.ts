@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
+import { pretendReturnRoute } from "@/server/demo/bank-return";
 import { asUpload, makeFile, overwritten, owingByFile, returnOf, typedAccount } from "@/tests/support/bank-files";
+import { endToEndId } from "@/tests/support/payouts";
 import { withStandIn } from "@/tests/support/stand-in";
 
 const world = withStandIn();
@@ -89,6 +91,19 @@ describe("a remittance", () => {
     const again = await manager.send("get", `/bank-files/${file.id}/remittance`);
     expect(`${again.body}`).toBe(file.remittance);
     expect(again.headers.get("content-disposition")).toContain("PX000001.REM");
+  });
+
+  test("names someone who deleted their account only until they are paid", async () => {
+    const { manager, professionals, file } = await filed([{ name: "Zuleica Quintanilha" }]);
+    const path = `/bank-files/${file.id}`;
+    await professionals[0].delete("/me", { password: professionals[0].password });
+    expect(`${await manager.get(`${path}/remittance`)}`).toBe(file.remittance);
+
+    const paid = returnOf(file.remittance, "00");
+    expect(await apply(manager, paid)).toEqual(["settles"]);
+    expect(await manager.refusal("get", `${path}/remittance`)).toMatchObject({ code: "bank_file_names_deleted" });
+    const shown = [await manager.get(path), await manager.post("/bank-returns/preview", asUpload(paid))];
+    expect(JSON.stringify(shown)).not.toMatch(/zuleica/i);
   });
 
   test("is hidden from another organisation, whose return cannot settle it", async () => {
@@ -193,7 +208,7 @@ describe("voiding", () => {
     const { manager, payouts, file } = await filed([{}, {}, {}]);
     await manager.post(`/bank-files/${file.id}/void`);
     const { pixCode } = await manager.post(`/payouts/${payouts[1].id}/pix-code`);
-    const payment = { attemptId: pixCode.attemptId, endToEndId: "E12345678202702111000abcdefghijk" };
+    const payment = { attemptId: pixCode.attemptId, endToEndId: endToEndId() };
     await manager.post(`/payouts/${payouts[1].id}/pix-code/payment`, payment);
     const second = await makeFile(manager, [payouts[2]]);
 
@@ -208,4 +223,14 @@ describe("voiding", () => {
       code: "bank_file_outdated",
     });
   });
+});
+
+test("the pretend bank answers a file, and is not served outside the demo", async () => {
+  const { manager, file } = await filed([{}, {}]);
+  expect(await manager.refusal("get", `/demo/bank-files/${file.id}/return`)).toMatchObject({ status: 404 });
+
+  const actor = { userId: manager.id, role: "org_manager", orgId: manager.organisation.id };
+  const call = { ctx: world.ctx, actor, params: { id: file.id }, query: { answer: "mixed" } };
+  const { content } = (await pretendReturnRoute.handle(call as never)) as { content: string };
+  expect(await apply(manager, content)).toEqual(["rejects", "settles"]);
 });

@@ -1,10 +1,9 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { makeFile, owingByFile, returnOf } from "@/tests/support/bank-files";
-import { chooseFile } from "./support/credentials";
+import { button, chooseFile } from "./support/credentials";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 function uploadReturn(page: Page, content: string, through = "Choose another file") {
@@ -26,10 +25,10 @@ test("an organisation pays by bank file, from its bank details to the bank's ret
   await expectAccessible(page);
   await page.getByLabel("Account", { exact: true }).fill("67.890-1");
   await button(page, "Save bank details").click();
-  await expect(shown(page, "Branch 1234-5 · Account 67890-1")).toBeVisible();
+  await expect(shown(page, "Account 67890-1")).toBeVisible();
 
   await button(page, "New bank file").click();
-  await button(page, "Choose all 3").click();
+  await button(page, "Choose all (3)").click();
   await page.getByRole("checkbox", { name: /Bia Nunes/ }).click();
   await expectAccessible(page);
   await button(page, /^Make the file of 2 · R\$\s480,00$/).click();

@@ -1,5 +1,6 @@
 import { playBank, type BankReply } from "@/server/demo/bank-return";
 import { formWith, usualShift } from "./cast";
+import { approved } from "./payouts";
 
 export const typedAccount = { bankCode: "1", branch: "1234-5", account: "67.890-x", agreement: "000123456" };
 
@@ -13,9 +14,7 @@ export async function owingByFile(cast, people = [{}], { manager = undefined, ac
   for (const person of people) {
     await cast.setClock(Date.parse(usualShift.startsAt) - 86_400_000);
     const professional = await cast.professional(person);
-    const { allocation } = await cast.worked({ manager, professional });
-    await manager.post(`/allocations/${allocation.id}/approve`);
-    payouts.push((await manager.get(`/payouts?allocationId=${allocation.id}`)).items[0]);
+    payouts.push((await approved(cast, { manager, professional })).payout);
     professionals.push(professional);
   }
   return { manager, professionals, payouts };

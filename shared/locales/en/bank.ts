@@ -9,7 +9,7 @@ export default {
     details: {
       title: "Bank details",
       subtitle: "The account that your bank files pay from. It must be under the organisation's CNPJ.",
-      summary: "Branch {{branch}} · Account {{account}}",
+      summary: "Branch {{branch}}\nAccount {{account}}",
       missing: "Needed before the first file",
       enter: "Enter the bank details",
       bankCode: "Bank number",
@@ -29,7 +29,7 @@ export default {
     new: {
       title: "New bank file",
       subtitle: "A payout in a file cannot also be paid by Pix code.",
-      all: "Choose all {{count}}",
+      all: "Choose all ({{count}})",
       none: "Clear the choice",
       limit: "A file holds up to {{maximum}} payouts. Make another for the rest.",
       chooseOne: "Choose at least one payout.",

@@ -12,7 +12,7 @@ export default {
     details: {
       title: "Dados bancários",
       subtitle: "A conta de onde saem os pagamentos das remessas. Ela deve estar no CNPJ da instituição.",
-      summary: "Agência {{branch}} · Conta {{account}}",
+      summary: "Agência {{branch}}\nConta {{account}}",
       missing: "Necessários antes da primeira remessa",
       enter: "Informar os dados bancários",
       bankCode: "Número do banco",
@@ -32,7 +32,7 @@ export default {
     new: {
       title: "Nova remessa",
       subtitle: "Um pagamento em remessa não pode ser pago também por código Pix.",
-      all: "Marcar todos os {{count}}",
+      all: "Marcar todos ({{count}})",
       none: "Desmarcar todos",
       limit: "Uma remessa leva até {{maximum}} pagamentos. Gere outra para os demais.",
       chooseOne: "Marque pelo menos um pagamento.",
