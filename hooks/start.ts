@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { startCrashReports } from "@/lib/device/crash-reports";
 import { forgetEveryFile } from "@/lib/device/files/file-store";
 import { forgetSavedFiles } from "@/lib/device/files/save";
 import { attachToHost } from "@/lib/device/host";
@@ -32,6 +33,7 @@ function forgetFilesAtSignOut(): () => void {
 export function useStart(): boolean {
   const [state, setState] = useState<"starting" | "started" | Error>("starting");
   useEffect(() => {
+    void startCrashReports();
     Promise.all([restorePreferences().then(applyLanguage), restoreServerClock(), restoreSession()]).then(
       () => setState("started"),
       (error: Error) => setState(error),

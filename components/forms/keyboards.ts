@@ -8,3 +8,5 @@ export const emailKeyboard = {
 } satisfies TextInputProps;
 
 export const phoneKeyboard = { inputMode: "tel", autoComplete: "tel" } satisfies TextInputProps;
+
+export const codeKeyboard = { autoCapitalize: "characters", autoCorrect: false, autoComplete: "off" } as const;

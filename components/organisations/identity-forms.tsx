@@ -2,14 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
+import { codeKeyboard } from "@/components/forms/keyboards";
 import { Button } from "@/components/ui/button";
 import { useMe } from "@/hooks/accounts";
 import { useContractForm } from "@/hooks/contract-form";
 import { useAcceptInvite, useCreateOrganisation, useRenameOrganisation } from "@/hooks/organisations";
 import { acceptInvite, createOrganisation } from "@/shared/contracts/organisations";
 import { formatCnpj } from "@/shared/rules/cnpj";
-
-const codeKeyboard = { autoCapitalize: "characters", autoCorrect: false, autoComplete: "off" } as const;
 
 /** Registers the organisation or, on coming back to this step, corrects its name. */
 export function RegisterForm({ onDone }: { onDone: () => void }): ReactElement {

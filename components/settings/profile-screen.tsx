@@ -1,11 +1,13 @@
 import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Languages from "lucide-react-native/icons/languages";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { IdentityCard } from "@/components/settings/identity-card";
+import { PrivacyLinks } from "@/components/settings/privacy-links";
 import { OrganisationLinks, ProfessionalLinks } from "@/components/settings/role-links";
 import { SignOutButton } from "@/components/settings/sign-out-button";
 import { LinkRow, LinkRows } from "@/components/ui/link-row";
@@ -40,8 +42,14 @@ export function ProfileScreen(): ReactElement {
             label={t("settings.appearance.title")}
             onPress={() => router.push("/settings/appearance")}
           />
+          <LinkRow
+            icon={KeyRound}
+            label={t("accounts.password.title")}
+            onPress={() => router.push("/settings/password")}
+          />
         </LinkRows>
       </Section>
+      <PrivacyLinks />
       <SignOutButton />
     </Screen>
   );

@@ -14,7 +14,8 @@ export const payout = z.object({
   pixKeyType: z.enum(pixKeyTypes),
   /** Whole for its owner and masked for others. Null, like the name, once a deleted account has been paid. */
   pixKey: z.string().nullable(),
-  payee: z.object({ id, name: z.string().nullable(), deleted: z.boolean() }),
+  /** `cpf` is for reviewers only, who answer for the records that outlive an account. */
+  payee: z.object({ id, name: z.string().nullable(), cpf: z.string().optional(), deleted: z.boolean() }),
   status: z.enum(payoutStatuses),
   /** The rail of the attempt that is live, or that paid. */
   rail: z.enum(payoutRails).nullable(),

@@ -82,6 +82,7 @@ export async function selectPayouts(
       payee: {
         id: record.professionalId,
         name: (!hidden && (row.currentName || record.payeeName)) || null,
+        cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
         deleted: deletedAt !== null,
       },
       next: nextOf(record),

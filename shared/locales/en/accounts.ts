@@ -34,6 +34,7 @@ export default {
       whatHappens: "What will happen",
       signedOut: "You are signed out on every device. You can sign up again with this e-mail, with no history.",
       erased: "Your name, phone, e-mail and comments are erased. Others see “Deleted account”.",
+      erasedName: "Your name, phone and e-mail are erased. Others see “Deleted account”.",
       erasedProfessional: "Your documents, home and check-in positions are erased.",
       allocations_one: "Your confirmed shift is cancelled, and the organisation is told.",
       allocations_other: "Your {{count}} confirmed shifts are cancelled, and the organisations are told.",

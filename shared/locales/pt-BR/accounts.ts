@@ -37,6 +37,7 @@ export default {
       whatHappens: "O que vai acontecer",
       signedOut: "Você sai de todos os aparelhos. Pode criar outra conta com este e-mail, sem o histórico.",
       erased: "Seu nome, telefone, e-mail e comentários são apagados. Os outros veem “Conta excluída”.",
+      erasedName: "Seu nome, telefone e e-mail são apagados. Os outros veem “Conta excluída”.",
       erasedProfessional: "Seus documentos, o local da sua casa e as posições de check-in são apagados.",
       allocations_one: "Seu plantão confirmado é cancelado, e a instituição é avisada.",
       allocations_other: "Seus {{count}} plantões confirmados são cancelados, e as instituições são avisadas.",
