@@ -6,7 +6,7 @@ const payoutCard = (page) => page.getByTestId("payout").filter({ visible: true }
 
 test("9. Earnings shows a payout that succeeded as paid, with the amount", async ({ cast, openAs }) => {
   const { professional } = await approved(cast);
-  const page = await openAs(professional, { path: "/payouts" });
+  const page = await openAs(professional, { path: "/earnings" });
   await expect(payoutCard(page).getByText("Paid", { exact: true })).toBeVisible();
   await expect(payoutCard(page)).toContainText("R$ 240,00");
   await expectAccessible(page);
@@ -14,7 +14,7 @@ test("9. Earnings shows a payout that succeeded as paid, with the amount", async
 
 test("10. A refused key fails the payout with its reason, and correcting the key pays it", async ({ cast, openAs }) => {
   const { professional } = await approved(cast, { outcomes: ["refused_key"] });
-  const page = await openAs(professional, { path: "/payouts" });
+  const page = await openAs(professional, { path: "/earnings" });
   await expect(payoutCard(page).getByText("Failed", { exact: true })).toBeVisible();
   await expect(payoutCard(page)).toContainText("The bank refused the Pix key.");
   await payoutCard(page).getByRole("button", { name: "Correct my Pix key" }).click();
