@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FirstMinuteNote } from "@/components/demo/first-minute-note";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Hero, HeroPanel } from "@/components/ui/hero";
@@ -64,6 +65,7 @@ export function RunningClock({ allocation, checkInAt, clocking }: Props): ReactE
           ]}
         />
       </HeroPanel>
+      {worked.minutesWorked === 0 && <FirstMinuteNote />}
       <Button
         variant="white"
         label={t("attendance.checkOut")}

@@ -151,7 +151,7 @@ export const posts = {
     requirements: "Demonstração: candidate-se, confirme como instituição e faça o check-in em seguida.",
   },
   dressing: {
-    site: "outpatients",
+    site: "emergency",
     specialty: "nursing",
     start: "12:00",
     minutes: 15,

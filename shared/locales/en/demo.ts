@@ -3,6 +3,7 @@ export default {
     strip: "Demo: no money moves",
     switchRole: "Switch role",
     ownAccount: "Or use an account of your own.",
+    firstMinute: "Demo: stay 30 seconds, so that there is a minute to pay.",
     moreAccounts: "More sample accounts",
     accounts: {
       nurse: { label: "Try as a professional", description: "Ana, a nurse with a shift ready for check-in" },

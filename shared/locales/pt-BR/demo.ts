@@ -6,6 +6,7 @@ export default {
     strip: "Demonstração: sem dinheiro real",
     switchRole: "Trocar perfil",
     ownAccount: "Ou use uma conta sua.",
+    firstMinute: "Demonstração: fique 30 segundos, para haver um minuto a pagar.",
     moreAccounts: "Mais contas de exemplo",
     accounts: {
       nurse: { label: "Testar como profissional", description: "Ana, enfermeira com check-in liberado" },
