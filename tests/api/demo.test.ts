@@ -136,6 +136,16 @@ describe("a demo", { timeout: 240_000 }, () => {
     },
   );
 
+  test("replaces the nurse's two shifts after she is declined and released", async () => {
+    await restartAfter(60);
+    const [nurse, manager] = [await tap("nurse"), await tap("manager")];
+    const application = await nurse.post(`/shifts/${(await toApplyTo(nurse)).id}/applications`);
+    await manager.post(`/applications/${application.id}/decline`);
+    await manager.post(`/allocations/${(await readyFor(nurse)).id}/release`, { reason: "O paciente desmarcou." });
+    expect(await readyFor(await tap("nurse"))).toBeDefined();
+    await finishCoreJob();
+  });
+
   test("recovers from suspensions, an emptied queue and a changed password", async () => {
     const [nurse, manager, reviewer] = [await tap("nurse"), await tap("manager"), await tap("reviewer")];
     const reason = "Só para ver o que acontece.";
@@ -144,7 +154,7 @@ describe("a demo", { timeout: 240_000 }, () => {
     for (const { id } of (await reviewer.get("/review/credentials")).items) {
       await reviewer.post(`/review/credentials/${id}/reject`, { reason });
     }
-    await manager.put("/me/password", { currentPassword: demoPassword, newPassword: "outra-senha-1" });
+    await manager.put("/me/password", { password: demoPassword, newPassword: "outra-senha-1" });
 
     await restartAfter(60);
     await expectFullyStocked();
