@@ -36,7 +36,9 @@ async function capture(page, name) {
   // Toasts and transitions have to pass.
   await page.waitForTimeout(5000);
   const picture = await page.screenshot();
-  await sharp(picture).png(small).toFile(join(folder, `${name}.png`));
+  await sharp(picture)
+    .png(small)
+    .toFile(join(folder, `${name}.png`));
   console.log(`${folder}/${name}.png`);
   return picture;
 }

@@ -178,7 +178,7 @@ describe("outside the demo", () => {
   const world = withStandIn();
 
   test("there is no one-tap sign-in", async () => {
- const account = "nurse";
+    const account = "nurse";
     expect(await world.cast.nobody.refusal("post", "/auth/demo", { account })).toMatchObject({ status: 404 });
   });
 

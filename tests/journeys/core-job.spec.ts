@@ -10,7 +10,10 @@ const next = (page) => button(page, "Continue").click();
 
 async function signUp(page, role, name, email) {
   await page.getByRole("tab", { name: "I am new here" }).click();
-  await page.getByRole("radio", { name: new RegExp(role, "i") }).first().click();
+  await page
+    .getByRole("radio", { name: new RegExp(role, "i") })
+    .first()
+    .click();
   await page.getByLabel("Full name").fill(name);
   await page.getByLabel("Phone").fill("(11) 98765-4321");
   await page.getByLabel("E-mail").fill(email);
@@ -19,7 +22,10 @@ async function signUp(page, role, name, email) {
 }
 
 // Only what an operator does is not tapped: making the reviewer's account, and letting time pass.
-test("from an empty server, both sides sign up and see one shift through, by tapping only", async ({ cast, openAs }) => {
+test("from an empty server, both sides sign up and see one shift through, by tapping only", async ({
+  cast,
+  openAs,
+}) => {
   test.setTimeout(240_000);
   const desk = await openAs(undefined, { at: hospitalPoint });
   const phone = await openAs(undefined, { at: hospitalPoint });

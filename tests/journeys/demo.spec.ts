@@ -31,7 +31,11 @@ async function switchTo(page, role) {
 
 test("a newcomer abroad finishes the core job on the demo's accounts", async ({ openAs }) => {
   test.setTimeout(300_000);
-  const page = await openAs(undefined, { at: lisbon, timezoneId: "Europe/Lisbon", viewport: { width: 360, height: 640 } });
+  const page = await openAs(undefined, {
+    at: lisbon,
+    timezoneId: "Europe/Lisbon",
+    viewport: { width: 360, height: 640 },
+  });
   await expect(shown(page, "Demo: no money moves")).toBeVisible();
   await expect(button(page, /^Try as a reviewer/)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
