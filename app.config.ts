@@ -46,7 +46,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", lang: "pt-BR", favicon: "./assets/favicon.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     ["expo-localization", { supportedLocales: Object.keys(explanations) }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -18,7 +18,7 @@ export function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): React
   const { site, organisation } = shift;
   const { urgent, started, minutes } = shiftTerms(shift, now);
   return (
-    <Card stripe={urgent ? "bad" : "brand"} onPress={() => router.push(`/shifts/${shift.id}`)}>
+    <Card testID="feed-shift" stripe={urgent ? "bad" : "brand"} onPress={() => router.push(`/shifts/${shift.id}`)}>
       <ShiftHeading shift={shift} />
       <View className="gap-1">
         <Fact icon={Clock} tone="ink" text={`${format.hours(shift, site.timeZone)} · ${formatDuration(minutes)}`} />

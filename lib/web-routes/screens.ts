@@ -1,0 +1,3 @@
+import type { Routes } from "@/lib/web-routes/context";
+
+export const screens: Routes = require.context("../../app", true, /\.tsx$/);
