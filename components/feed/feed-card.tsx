@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { ShiftBadges } from "@/components/feed/shift-badges";
 import { ShiftHeading } from "@/components/feed/shift-heading";
@@ -13,7 +13,7 @@ import { useFormat } from "@/hooks/format";
 import type { FeedShift } from "@/shared/contracts/feed";
 import { formatDuration } from "@/shared/locales/format";
 
-export function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): ReactElement {
+export const FeedCard = memo(function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): ReactElement {
   const format = useFormat();
   const { site, organisation } = shift;
   const { urgent, started, minutes } = shiftTerms(shift, now);
@@ -32,4 +32,4 @@ export function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): React
       <ShiftBadges urgent={urgent} started={started} applicationStatus={shift.application?.status} />
     </Card>
   );
-}
+});

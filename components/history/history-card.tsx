@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Arithmetic } from "@/components/allocations/arithmetic";
 import { RateButton } from "@/components/ratings/rate-button";
@@ -16,7 +16,7 @@ import { formatMoney } from "@/shared/locales/format";
 import { ratingRefusal } from "@/shared/rules/rating";
 
 /** `action` stands in for the offer to rate. */
-export function HistoryCard({ allocation, action }: { allocation: Allocation; action?: ReactElement }): ReactElement {
+export const HistoryCard = memo(function HistoryCard({ allocation, action }: { allocation: Allocation; action?: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOwn = useMe().user.role === "professional";
@@ -50,4 +50,4 @@ export function HistoryCard({ allocation, action }: { allocation: Allocation; ac
       )}
     </Card>
   );
-}
+});

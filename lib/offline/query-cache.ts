@@ -1,8 +1,9 @@
-import { dehydrate, hydrate, QueryClient, type DehydratedState } from "@tanstack/react-query";
+import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteData } from "@tanstack/react-query";
 import { Unreachable } from "@/lib/api/errors";
 import { readStored, writeStored } from "@/lib/offline/stored";
 
 const keptForEachRoute = 20;
+const pagesKept = 5;
 const saveDelayMs = 100;
 
 export const queryClient = new QueryClient({
@@ -20,9 +21,16 @@ export const queryClient = new QueryClient({
 
 const storageKey = (userId: string): string => `cache:${userId}`;
 
+/** Whatever is stored is written again at each page, and read again from the server at each opening. */
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams ? { pages: pages.slice(0, pagesKept), pageParams: pageParams.slice(0, pagesKept) } : data;
+}
+
 /** The reads marked `offline`, each with its last good answer even if a later refresh failed. */
 function snapshot(): DehydratedState {
   const { queries } = dehydrate(queryClient, {
+    serializeData: firstPages,
     shouldDehydrateQuery: (query) => query.meta?.offline === true && query.state.data !== undefined,
   });
   const seen = new Map<unknown, number>();
