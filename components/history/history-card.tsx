@@ -16,7 +16,13 @@ import { formatMoney } from "@/shared/locales/format";
 import { ratingRefusal } from "@/shared/rules/rating";
 
 /** `action` stands in for the offer to rate. */
-export const HistoryCard = memo(function HistoryCard({ allocation, action }: { allocation: Allocation; action?: ReactElement }): ReactElement {
+export const HistoryCard = memo(function HistoryCard({
+  allocation,
+  action,
+}: {
+  allocation: Allocation;
+  action?: ReactElement;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOwn = useMe().user.role === "professional";
