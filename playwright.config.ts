@@ -7,6 +7,9 @@ const installedChromium = (process.env.PATH ?? "")
   .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
   .find((path) => existsSync(path));
 
+// With neither, Playwright uses the browser from `npx playwright install chromium`.
+export const launchOptions = { executablePath: process.env.CHROMIUM_PATH || installedChromium };
+
 export default defineConfig({
   testDir: "tests/journeys",
   globalSetup: "./tests/journeys/support/global-setup.mjs",
@@ -16,8 +19,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    // With neither, Playwright uses the browser from `npx playwright install chromium`.
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH || installedChromium },
+    launchOptions,
     viewport: { width: 390, height: 844 },
     locale: "en",
     timezoneId: "America/Sao_Paulo",

@@ -1,13 +1,16 @@
 // Writes the README's pictures to docs/images/, from a fresh demo of its own.
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
-import config from "../playwright.config.ts";
+import { launchOptions } from "../playwright.config.ts";
 import { professionals } from "../server/demo/script/people.ts";
 import { demoPassword } from "../shared/contracts/demo.ts";
-import { startServer } from "../tests/journeys/support/server.ts";
+
+// The journeys' code is CommonJS, and an import would leave it without its `__dirname`.
+const { startServer } = createRequire(import.meta.url)("../tests/journeys/support/server.ts");
 
 const folder = "docs/images";
 const viewport = { width: 390, height: 844 };
@@ -80,7 +83,7 @@ async function joinInStrip(pictures) {
 }
 
 await mkdir(folder, { recursive: true });
-const browser = await chromium.launch(config.use.launchOptions);
+const browser = await chromium.launch(launchOptions);
 const dataDir = await mkdtemp(join(tmpdir(), "plantonista-screenshots-"));
 const server = await startServer("demo", { DATA_DIR: dataDir });
 try {

@@ -72,7 +72,10 @@ describe("a demo", { timeout: 240_000 }, () => {
     const dashboard = await manager.get("/organisation/dashboard");
     expect(dashboard).toMatchObject({ checkedIn: 2, late: 1 });
     expect(dashboard.applicantsWaiting).toBeGreaterThan(0);
-    expect(await manager.get("/approvals/summary")).toMatchObject({ flaggedCount: 1, disputedCount: 1 });
+    // The timed rules may still be approving what fell due during a pause.
+    await expect
+      .poll(() => manager.get("/approvals/summary"), { timeout: 30_000, interval: 250 })
+      .toMatchObject({ flaggedCount: 1, disputedCount: 1 });
     expect((await reviewer.get("/review/credentials")).items).toHaveLength(3);
     expect((await (await tap("refusedKey")).get("/payouts?status=failed")).items).toHaveLength(1);
     for (const account of ["pixCodeManager", "bankFileManager"]) {
