@@ -51,33 +51,53 @@ async function loadFixture({ url, folder }: { url?: string; folder?: string }) {
   return { tables, migrations };
 }
 
-test("a database written by the first released schema is whole after migrating, and its people carry on", { timeout: 180_000 }, async () => {
-  const place = await emptyPlace();
-  const { tables, migrations } = await loadFixture(place);
-  const current = readMigrationFiles({ migrationsFolder }).map(({ hash, folderMillis }) => ({ hash, created_at: folderMillis }));
-  expect(current.slice(0, migrations.length), "A released migration was changed. Add a new one instead.").toEqual(migrations);
+test(
+  "a database written by the first released schema is whole after migrating, and its people carry on",
+  { timeout: 180_000 },
+  async () => {
+    const place = await emptyPlace();
+    const { tables, migrations } = await loadFixture(place);
+    const current = readMigrationFiles({ migrationsFolder }).map(({ hash, folderMillis }) => ({
+      hash,
+      created_at: folderMillis,
+    }));
+    expect(current.slice(0, migrations.length), "A released migration was changed. Add a new one instead.").toEqual(
+      migrations,
+    );
 
-  const connection = await connect({ ...place, use: "live" }, log);
-  const filled = tables.filter(({ rows }) => rows.length > 0);
-  expect(filled.length).toBeGreaterThan(20);
-  for (const { query, rows } of filled) expect(await rowsOf(connection.db, query), query).toEqual(rows);
+    const connection = await connect({ ...place, use: "live" }, log);
+    const filled = tables.filter(({ rows }) => rows.length > 0);
+    expect(filled.length).toBeGreaterThan(20);
+    for (const { query, rows } of filled) expect(await rowsOf(connection.db, query), query).toEqual(rows);
 
-  const [settings, clock] = [readSettings("live", { HOST: "127.0.0.1", PORT: "0" }), new HeldClock()];
-  clock.hold(new Date(sceneTime));
-  const ctx = { db: connection.db, clock, log, secret: strongSecret(), gateways: await openGateways(settings, log) };
-  const server = await startServer({ settings, connection, ctx });
-  onTestFinished(server.close);
-  const [manager, professional] = await Promise.all(
-    ["org_manager", "professional"].map(async (role) => {
-      const [{ email }] = await rowsOf(ctx.db, `select auth_subject as email from users where role = '${role}' order by id limit 1`);
-      return new Client(`${server.url}/api/v1`, { email, password });
-    }),
-  );
+    const [settings, clock] = [readSettings("live", { HOST: "127.0.0.1", PORT: "0" }), new HeldClock()];
+    clock.hold(new Date(sceneTime));
+    const ctx = { db: connection.db, clock, log, secret: strongSecret(), gateways: await openGateways(settings, log) };
+    const server = await startServer({ settings, connection, ctx });
+    onTestFinished(server.close);
+    const [manager, professional] = await Promise.all(
+      ["org_manager", "professional"].map(async (role) => {
+        const [{ email }] = await rowsOf(
+          ctx.db,
+          `select auth_subject as email from users where role = '${role}' order by id limit 1`,
+        );
+        return new Client(`${server.url}/api/v1`, { email, password });
+      }),
+    );
 
-  const [credential] = (await professional.get("/credentials")).items;
-  expect((await professional.send("get", `/credentials/${credential.id}/document`)).headers.get("content-type")).toBe("image/jpeg");
-  expect((await professional.get("/payouts?status=paid")).items).toMatchObject([{ amountCents: 24_000 }, { amountCents: 24_000 }]);
-  const [waiting] = (await manager.get("/allocations?status=checked_out")).items;
-  const { payoutToPayId } = await manager.post(`/allocations/${waiting.id}/approve`);
-  expect(await professional.get(`/payouts/${payoutToPayId}`)).toMatchObject({ status: "pending", amountCents: 24_000 });
-});
+    const [credential] = (await professional.get("/credentials")).items;
+    expect((await professional.send("get", `/credentials/${credential.id}/document`)).headers.get("content-type")).toBe(
+      "image/jpeg",
+    );
+    expect((await professional.get("/payouts?status=paid")).items).toMatchObject([
+      { amountCents: 24_000 },
+      { amountCents: 24_000 },
+    ]);
+    const [waiting] = (await manager.get("/allocations?status=checked_out")).items;
+    const { payoutToPayId } = await manager.post(`/allocations/${waiting.id}/approve`);
+    expect(await professional.get(`/payouts/${payoutToPayId}`)).toMatchObject({
+      status: "pending",
+      amountCents: 24_000,
+    });
+  },
+);

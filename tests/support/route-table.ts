@@ -152,6 +152,18 @@ export const routeTable: Record<string, [admitted: Person[], sample?: (s: Scene)
   "post /bank-returns/preview": [anyManager, (s) => ({ file: s.bankReturn })],
   "post /bank-returns": [anyManager, (s) => ({ file: s.bankReturn })],
 
+  "get /earnings": [anyProfessional],
+  "get /earnings/export": [anyProfessional, () => ({ query: { year: 2027 } })],
+  "get /earnings/statement": [anyProfessional, () => ({ query: { month: "2027-02" } })],
+  "get /earnings/summary": [anyProfessional, () => ({ query: { year: 2027 } })],
+  "get /statements": [anyManager, () => ({ query: { year: 2027 } })],
+  "get /statements/export": [anyManager, () => ({ query: { month: "2027-02", format: "csv" } })],
+  "get /history/calendar": [eitherRole, () => ({ query: { month: "2027-02" } })],
+  "get /history/places": [eitherRole],
+  "get /allocations/:id/receipt": [[...bothSides, ...reviewer], (s) => ({ ids: [s.missingPayout.allocationId] })],
+  "get /allocations/:id/payouts": [[...bothSides, ...reviewer], (s) => ({ ids: [s.missingPayout.allocationId] })],
+
+  "get /allocations/:id/ratings": [[...bothSides, ...reviewer], (s) => on(s.disputed)],
   "post /allocations/:id/ratings": [bothSides, (s) => on(s.checkedOut, { stars: 5, comment: reason })],
   "get /organisations/:id/ratings": [signedIn, (s) => on(s.manager.organisation)],
   "get /professionals/:id/ratings": [signedIn, (s) => on(s.professional)],

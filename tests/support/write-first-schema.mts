@@ -22,7 +22,10 @@ try {
   const { stdout } = await cluster.tool("pg_dump", "--no-owner", "--no-comments", "--rows-per-insert=1000", url);
   // What is left is plain SQL, which the embedded database can read too.
   const statements = stdout.split("\n").filter((line) => !/^(--|\\|$)/.test(line));
-  await writeFile(firstSchemaFile, `-- Made-up people, written by \`npm run fixture:first-schema\`.\n${statements.join("\n")}\n`);
+  await writeFile(
+    firstSchemaFile,
+    `-- Made-up people, written by \`npm run fixture:first-schema\`.\n${statements.join("\n")}\n`,
+  );
 } finally {
   await cluster.remove();
 }
