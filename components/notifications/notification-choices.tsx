@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
-import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/accounts";
@@ -37,13 +36,13 @@ export function NotificationChoices(): ReactElement {
   }
 
   return (
-    <Section title={t("notifications.choices.title")} subtitle={t("notifications.choices.subtitle")}>
+    <>
       <AlertsPrompt explainBlocked />
       <Loaded query={choices}>{({ mutedKinds }) => renderSwitches(mutedKinds)}</Loaded>
       {save.error && <Note tone="error" text={save.error.message} />}
       <Text variant="detail" tone="quiet">
         {t("notifications.choices.openAppOnly")}
       </Text>
-    </Section>
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactElement {
           />
           <LinkRow
             icon={Bell}
-            label={t("settings.notifications")}
+            label={t("notifications.choices.title")}
             onPress={() => router.push("/settings/notifications")}
           />
           <LinkRow

@@ -38,7 +38,7 @@
         paga na hora e um revisor decide o resto.
       </p>
       <h2>Não recebo alertas</h2>
-      <p>Os alertas só chegam com o aplicativo aberto. Todas as mensagens também ficam guardadas no sino.</p>
+      <p>Os alertas só chegam com o aplicativo aberto. Todas as mensagens também ficam guardadas em Avisos.</p>
       <h2>Para instituições</h2>
       <p>
         Confirme o ponto da unidade no mapa antes de publicar um plantão nela. Para incluir um gestor, abra Perfil,

@@ -6,7 +6,7 @@ import { Screen } from "@/components/ui/screen";
 export default function Notifications(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen back title={t("settings.notifications")}>
+    <Screen back title={t("notifications.choices.title")} subtitle={t("notifications.choices.subtitle")}>
       <NotificationChoices />
     </Screen>
   );

@@ -3,7 +3,6 @@ export default {
     save: "Save",
     saved: "Saved",
     seeRatings: "See ratings",
-    notifications: "Notifications",
     role: { professional: "Professional", org_manager: "Manager", reviewer: "Reviewer" },
     standing: {
       verified: "Verified",

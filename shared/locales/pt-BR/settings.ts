@@ -6,7 +6,6 @@ export default {
     save: "Salvar",
     saved: "Alterações salvas",
     seeRatings: "Ver avaliações",
-    notifications: "Notificações",
     role: { professional: "Profissional", org_manager: "Gestor", reviewer: "Revisor" },
     standing: {
       verified: "Verificado",
