@@ -43,6 +43,8 @@ export async function buildWeb() {
   run("npx expo export --platform web --output-dir dist/web", expoEnvironment);
   await buildServiceWorker();
   console.log("Compressing...");
-  await Promise.all(filesUnder(output).flatMap((file) => (/\.(js|css|html)$/.test(file) ? [precompress(file)] : [])));
+  await Promise.all(
+    filesUnder(output).flatMap((file) => (/\.(js|css|html|ico)$/.test(file) ? [precompress(file)] : [])),
+  );
   await writeFile(fingerprintFile, current);
 }
