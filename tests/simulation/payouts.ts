@@ -37,6 +37,7 @@ async function runWorker(ctx, bank, random, tally) {
     const death = new Promise((resolve) => (die = resolve));
     const crash = () => new Promise(() => die(++tally.restarts));
     const pixRail = {
+      paysFor: () => true,
       async send(transfer) {
         if (random() < 0.005) return crash();
         bank.script(transfer.pixKey, [lots[Math.floor(random() * lots.length)]]);

@@ -20,6 +20,8 @@ export type TransferState =
 
 /** A bank that sends Pix by API. Whenever the outcome is not known, a call throws. */
 export interface AutomaticRail {
+  /** Anyone can register an organisation, so the rail moves money only for those that it knows. */
+  paysFor(cnpj: string): boolean;
   send(transfer: Transfer): Promise<TransferState | { status: "already_exists" }>;
   ask(transfer: Transfer): Promise<TransferState | { status: "not_found" }>;
 }

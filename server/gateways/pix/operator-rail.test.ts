@@ -26,6 +26,7 @@ const bank = (onRepeat) => `
   const states = new Map();
   let serial = 0;
   export default () => ({
+    payers: ["12.ABC.345/01DE-35"],
     async send({ id, pixKeyType }) {
       if (states.has(id)) ${onRepeat};
       states.set(id, pixKeyType === "random" ? { status: "rejected", code: "AC03" } : { status: "paid", reference: "E" + ++serial });
@@ -55,10 +56,17 @@ test("a module that is not an adapter stops the start, naming the cause", async 
   await expect(loadOperatorRail(join(folder, "absent.mjs"))).rejects.toThrow(/PIX_RAIL_MODULE.*absent/);
 });
 
+test("an adapter pays for the organisations that it lists, and must list some", async () => {
+  const rail = await loadOperatorRail(await moduleOf(bank("")));
+  expect([rail.paysFor("12ABC34501DE35"), rail.paysFor("11222333000181")]).toEqual([true, false]);
+  const listingNobody = await moduleOf("export default () => ({ send() {}, ask() {} })");
+  await expect(loadOperatorRail(listingNobody)).rejects.toThrow(/`payers` must list/);
+});
+
 test("a malformed or late answer is no answer", async () => {
   const rail = await loadOperatorRail(
     await moduleOf(
-      'export default () => ({ send: async () => ({ status: "failed" }), ask: () => new Promise(() => {}) })',
+      'export default () => ({ payers: ["12ABC34501DE35"], send: async () => ({ status: "failed" }), ask: () => new Promise(() => {}) })',
     ),
   );
   await expect(rail.send(transfer)).rejects.toThrow();

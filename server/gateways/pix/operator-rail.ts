@@ -3,7 +3,8 @@ import { pathToFileURL } from "node:url";
 import { z } from "zod";
 import type { AutomaticRail } from "@/server/gateways/pix/automatic-rail";
 import { StartupError } from "@/server/settings";
-import { requiredText } from "@/shared/contracts/fields";
+import { requiredText, typed } from "@/shared/contracts/fields";
+import { readCnpj } from "@/shared/rules/cnpj";
 
 const answerWithinMs = 20_000;
 
@@ -23,22 +24,27 @@ async function inTime(call: Promise<unknown>): Promise<unknown> {
   return Promise.race([call, late]).finally(() => clearTimeout(timer));
 }
 
-async function createRail(path: string): Promise<AutomaticRail> {
-  const adapter = (await import(pathToFileURL(resolve(path)).href)) as { default?: () => Promise<AutomaticRail> };
+type Adapter = Pick<AutomaticRail, "send" | "ask"> & { payers: string[] };
+
+async function createRail(path: string): Promise<{ rail: Adapter; payers: string[] }> {
+  const adapter = (await import(pathToFileURL(resolve(path)).href)) as { default?: () => Promise<Adapter> };
   if (typeof adapter.default !== "function") throw new Error("its default export must be a function");
   const rail = await adapter.default();
   if (typeof rail?.send !== "function" || typeof rail.ask !== "function") {
     throw new Error("its default export must return an object with `send` and `ask`");
   }
-  return rail;
+  const payers = z.array(typed(readCnpj)).min(1).safeParse(rail.payers).data;
+  if (!payers) throw new Error("`payers` must list the valid CNPJ of each organisation that it pays for");
+  return { rail, payers };
 }
 
 /** The operator's adapter. An answer that is late or malformed throws, and so counts as no answer. */
 export async function loadOperatorRail(path: string): Promise<AutomaticRail> {
-  const rail = await createRail(path).catch((error: Error) => {
+  const { rail, payers } = await createRail(path).catch((error: Error) => {
     throw new StartupError(`PIX_RAIL_MODULE: cannot use ${path}: ${error.message}`);
   });
   return {
+    paysFor: (cnpj) => payers.includes(cnpj),
     send: async (transfer) => sendAnswer.parse(await inTime(rail.send(transfer))),
     ask: async (transfer) => askAnswer.parse(await inTime(rail.ask(transfer))),
   };

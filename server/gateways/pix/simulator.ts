@@ -25,6 +25,10 @@ export class PixSimulator implements AutomaticRail {
   private readonly scripts = new Map<string, SimulatedOutcome[]>();
 
   /** The next transfers to this key, written in any usual way, end as listed. */
+  paysFor(): boolean {
+    return true;
+  }
+
   script(pixKey: string, outcomes: SimulatedOutcome[]): void {
     this.scripts.set(pixKey, [...outcomes]);
   }

@@ -3,7 +3,7 @@ import { payouts, railChoices } from "@/drizzle/payouts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
-import { lockPayout, noteOnPayout, queuePayout, railOf } from "@/server/services/payouts/state";
+import { hasAutomaticRail, lockPayout, noteOnPayout, queuePayout, railOf } from "@/server/services/payouts/state";
 import { badValue, conflict } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 import { payoutRails, type PayoutRail } from "@/shared/rules/vocabulary";
@@ -14,15 +14,17 @@ interface RailChoice {
 }
 
 export async function readRailChoice(ctx: Context, actor: Actor): Promise<RailChoice> {
-  const available = payoutRails.filter((rail) => rail !== "automatic" || ctx.gateways.pixRail);
+  const automatic = await hasAutomaticRail(ctx, orgIdOf(actor));
+  const available = payoutRails.filter((rail) => rail !== "automatic" || automatic);
   return { rail: await railOf(ctx, orgIdOf(actor)), available };
 }
 
 /** Payouts that have no live attempt move to the new rail. */
 export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promise<RailChoice> {
   const orgId = orgIdOf(actor);
-  if (rail === "automatic" && !ctx.gateways.pixRail) throw badValue({ code: "no_automatic_rail" }, "rail");
   return transact(ctx, async (tx) => {
+    if (rail === "automatic" && !(await hasAutomaticRail(tx, orgId)))
+      throw badValue({ code: "no_automatic_rail" }, "rail");
     await tx.db
       .insert(railChoices)
       .values({ orgId, rail })

@@ -3,6 +3,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { subMinutes } from "date-fns/subMinutes";
 import { desc, eq, sql } from "drizzle-orm";
 import { professionals, users } from "@/drizzle/accounts";
+import { organisations } from "@/drizzle/organisations";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
@@ -68,11 +69,21 @@ export async function currentPayee(
   return { ...payee, ...retained };
 }
 
+export async function hasAutomaticRail(ctx: Context, orgId: string): Promise<boolean> {
+  const { pixRail } = ctx.gateways;
+  if (!pixRail) return false;
+  const payer = await ctx.db
+    .select({ cnpj: organisations.cnpj })
+    .from(organisations)
+    .where(eq(organisations.id, orgId));
+  return pixRail.paysFor(onlyRow(payer).cnpj);
+}
+
 /** The organisation's choice, where this server can honour it. */
 export async function railOf(ctx: Context, orgId: string): Promise<PayoutRail> {
   const [choice] = await ctx.db.select().from(railChoices).where(eq(railChoices.orgId, orgId));
   const rail = choice?.rail ?? "automatic";
-  return rail === "automatic" && !ctx.gateways.pixRail ? "pix_code" : rail;
+  return rail === "automatic" && !(await hasAutomaticRail(ctx, orgId)) ? "pix_code" : rail;
 }
 
 export async function updatePayout(tx: Transaction, locked: LockedPayout, changes: Partial<PayoutRow>): Promise<void> {

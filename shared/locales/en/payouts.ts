@@ -150,7 +150,7 @@ export default {
     payout_is_failed: "This payout is waiting for a corrected Pix key or for a reviewer.",
     payouts_overdue:
       "A professional has waited more than {{days}} days for your payment. Pay it in Payments to publish again.",
-    no_automatic_rail: "This server is not connected to a bank. Pay by Pix code or bank file.",
+    no_automatic_rail: "This server is not connected to your organisation's bank. Pay by Pix code or bank file.",
     rail_is_manual: "Your organisation does not pay automatically. Pay this by Pix code or bank file.",
     end_to_end_is_code: "This is the Pix code itself. Paste the transaction id from the bank's receipt.",
     end_to_end_form: "The id starts with E and has only letters and digits. Copy it from the bank's receipt.",

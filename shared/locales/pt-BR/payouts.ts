@@ -153,7 +153,8 @@ export default {
     payout_is_failed: "Este pagamento aguarda a correção da chave Pix ou um revisor.",
     payouts_overdue:
       "Há profissional esperando seu pagamento há mais de {{days}} dias. Pague em Pagamentos para voltar a publicar.",
-    no_automatic_rail: "Este servidor não está conectado a um banco. Pague por código Pix ou arquivo bancário.",
+    no_automatic_rail:
+      "Este servidor não está conectado ao banco da sua instituição. Pague por código Pix ou arquivo bancário.",
     rail_is_manual: "Sua instituição não paga automaticamente. Pague por código Pix ou arquivo bancário.",
     end_to_end_is_code: "Este é o próprio código Pix. Cole o ID da transação que está no comprovante.",
     end_to_end_form: "O ID começa com E e só tem letras e números. Copie do comprovante do banco.",
