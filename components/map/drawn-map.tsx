@@ -76,7 +76,7 @@ export function DrawnMap({ size, ...content }: SizedMapProps): ReactElement {
       ))}
       {onPick && (
         <View
-          className="absolute inset-0 cursor-crosshair"
+          className="absolute inset-0 web:cursor-crosshair"
           onStartShouldSetResponder={() => true}
           onResponderRelease={({ nativeEvent }) =>
             onPick(pointOf(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }))

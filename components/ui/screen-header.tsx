@@ -2,14 +2,15 @@ import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { IconButton } from "./icon-button";
+import { SystemBack } from "./system-back";
 import { Text } from "./text";
 
 export type ScreenHeaderProps = {
   title?: string;
   subtitle?: string;
-  /** `true` goes back, or home when the screen was opened from a link. */
+  /** `true` goes back, or home when the screen was opened from a link. Android's back button calls a function too. */
   back?: boolean | (() => void);
   /** Icon buttons at the right. */
   actions?: ReactNode;
@@ -33,6 +34,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
     <View className="gap-1 pb-1">
       <View className="min-h-12 flex-row items-center gap-3">
         {back && <IconButton icon={ChevronLeft} label={t("ui.back")} onPress={back === true ? goBack : back} />}
+        {typeof back === "function" && Platform.OS === "android" && <SystemBack onPress={back} />}
         <View className="flex-1">{!titleBelow && heading}</View>
         {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}
       </View>
