@@ -30,7 +30,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: identifier,
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: "pt-BR", CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: "pt-BR",
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches a developer's own network and nothing else.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: identifier,

@@ -95,6 +95,15 @@ const importTable = {
   ],
 };
 
+const missingOnHermes = [
+  ...["toSorted", "isWellFormed", "toWellFormed", "throwIfAborted"].map((property) => ({ property })),
+  ...["DisplayNames", "DurationFormat", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  ...["Object", "Map"].map((object) => ({ object, property: "groupBy" })),
+  ...["AbortSignal", "crypto"].map((object) => ({ object })),
+].map((entry) => ({ ...entry, message: "Browsers and Node have this, but the phone's JavaScript engine does not." }));
+
 const restrictImports = (patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 
 module.exports = defineConfig([
@@ -123,6 +132,11 @@ module.exports = defineConfig([
     files: typescriptFiles,
     ignores: testFiles,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
+  },
+  {
+    files: ["{app,components,hooks,lib,shared}/**"],
+    ignores: [...testFiles, "**/*.web.*"],
+    rules: { "no-restricted-properties": ["error", ...missingOnHermes] },
   },
   Object.entries(importTable).map(([files, patterns]) => ({
     files: [files],

@@ -36,7 +36,7 @@ await bundler.watch();
 
 const metro = spawn(process.execPath, ["node_modules/expo/bin/cli", "start", "--port", appPort], {
   cwd: root,
-  env: { EXPO_PUBLIC_API_URL: `http://localhost:${serverPort}`, ...expoEnvironment },
+  env: { ...expoEnvironment, EXPO_PUBLIC_DEV_SERVER_PORT: serverPort },
   stdio: "inherit",
 });
 for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => metro.kill());
