@@ -111,7 +111,8 @@ await check("autolinking finds every native module, although they are devDepende
     assert.ok(native.includes("expo-location"));
     assert.deepEqual(unlinked, [], `Not linked on ${platform}: ${unlinked}`);
   }
-  for (const repository of config.plugins.find(([name]) => name === "expo-build-properties")[1].android.extraMavenRepos) {
+  for (const repository of config.plugins.find(([name]) => name === "expo-build-properties")[1].android
+    .extraMavenRepos) {
     assert.ok(existsSync(join(root, "android/app", repository)), `${repository} is gone`);
   }
 });
@@ -130,11 +131,18 @@ await check("both bundles export, with the server's address and nothing of the w
   run(`npx expo export --platform ios --platform android --source-maps --output-dir dist/phone ${bytecode}`, env);
   for (const platform of platforms) {
     const folder = join(root, "dist/phone/_expo/static/js", platform);
-    const bundle = join(folder, readdirSync(folder).find((name) => !name.endsWith(".map")));
+    const bundle = join(
+      folder,
+      readdirSync(folder).find((name) => !name.endsWith(".map")),
+    );
     assert.ok(readFileSync(bundle).includes(serverAddress), `The ${platform} bundle has another server's address`);
     const { sources } = JSON.parse(readFileSync(`${bundle}.map`, "utf8"));
-    const foreign = /node_modules\/(react-native-web|mapbox-gl|idb-keyval)\/|^\/?(server|drizzle)\/|^\/?(lib|components)\/.*\.web\./;
-    assert.deepEqual(sources.filter((source) => foreign.test(source)), []);
+    const foreign =
+      /node_modules\/(react-native-web|mapbox-gl|idb-keyval)\/|^\/?(server|drizzle)\/|^\/?(lib|components)\/.*\.web\./;
+    assert.deepEqual(
+      sources.filter((source) => foreign.test(source)),
+      [],
+    );
     console.log(`    ${platform}: ${(statSync(bundle).size / 2 ** 20).toFixed(1)} MB`);
   }
 });
