@@ -4,9 +4,9 @@ import { join } from "node:path";
 
 const cli = join(__dirname, "../../../dist/server/cli.mjs");
 
-/** Starts the built server in a process of its own, on a free port. */
-export async function startServer(command: "stand-in" | "demo", environment = {}) {
-  const child = spawn(process.execPath, [cli, command], {
+/** Starts the built server in a process of its own, on a free port. `program` replaces it with another script. */
+export async function startServer(command: "stand-in" | "demo", environment = {}, program = [cli]) {
+  const child = spawn(process.execPath, [...program, command], {
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", DATABASE_URL: "", ...environment },
     stdio: ["ignore", "pipe", "inherit"],
   });
