@@ -50,7 +50,7 @@ async function captureScreens(browser, url) {
   const manager = await open(browser, url);
   await press(manager, "Testar como instituição");
   await openTab(manager, /^Aprovar/);
-  await see(manager, /^Aprovar R\$/);
+  await see(manager, "Aguardando aprovação");
   const approve = await capture(manager, "approve");
 
   const nurse = await open(browser, url);
@@ -58,7 +58,7 @@ async function captureScreens(browser, url) {
   await see(nurse, "Hospital Aurora");
   const feed = await capture(nurse, "feed");
   await openTab(nurse, "Ganhos");
-  await see(nurse, "Pago");
+  await see(nurse, "A receber");
   const earnings = await capture(nurse, "earnings");
 
   // He is always some hours into a shift.
@@ -74,7 +74,7 @@ async function captureScreens(browser, url) {
 async function joinInStrip(pictures) {
   const [width, height] = [viewport.width * 2, viewport.height * 2];
   const canvas = { width: pictures.length * (width + gap) + gap, height: height + 2 * gap };
-  const strip = await sharp({ create: { ...canvas, channels: 3, background: "darkgreen" } })
+  const strip = await sharp({ create: { ...canvas, channels: 3, background: "gainsboro" } })
     .composite(pictures.map((input, index) => ({ input, left: gap + index * (width + gap), top: gap })))
     .png()
     .toBuffer();
