@@ -1,5 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 const cli = join(__dirname, "../../../dist/server/cli.mjs");
@@ -28,4 +30,11 @@ export async function startServer(command: "stand-in" | "demo", environment = {}
       await exited;
     },
   };
+}
+
+/** A newly seeded demo, whose data goes when it stops. */
+export async function startFreshDemo() {
+  const folder = await mkdtemp(join(tmpdir(), "plantonista-demo-"));
+  const server = await startServer("demo", { DATA_DIR: folder });
+  return { url: server.url, stop: () => server.stop().then(() => rm(folder, { recursive: true })) };
 }
