@@ -1,19 +1,14 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { button } from "./support/credentials";
 import { test as base, expect, expectAccessible } from "./support/fixtures";
-import { startServer } from "./support/server";
+import { startFreshDemo } from "./support/server";
 
 const test = base.extend({
   baseURL: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const folder = await mkdtemp(join(tmpdir(), "plantonista-demo-"));
-      const server = await startServer("demo", { DATA_DIR: folder });
-      await provide(server.url);
-      await server.stop();
-      await rm(folder, { recursive: true });
+      const demo = await startFreshDemo();
+      await provide(demo.url);
+      await demo.stop();
     },
     { scope: "test", timeout: 240_000 },
   ],

@@ -32,7 +32,6 @@ function screensOf(group) {
 const recordLists = {
   "/allocations": "/allocations?status=disputed",
   "/check-in": "/allocations?phase=current",
-  "/org/bank-files": "/bank-files",
   "/org/pay": "/payouts",
   "/org/shifts": "/organisation/shifts",
   "/org/sites": "/sites",
@@ -46,6 +45,10 @@ const recordLists = {
 async function addressOf(screen, client) {
   if (screen.startsWith("/ratings")) return `/ratings/organisation/${(await client.get("/me")).organisation.id}`;
   if (!screen.includes("[id]")) return screen;
+  if (screen.startsWith("/org/bank-files")) {
+    const [owed] = (await client.get("/payouts?status=pending")).items;
+    return screen.replace("[id]", (await client.post("/bank-files", { payoutIds: [owed.id] })).id);
+  }
   return screen.replace("[id]", (await client.get(recordLists[screen.split("/[id]")[0]])).items[0].id);
 }
 
@@ -80,7 +83,9 @@ for (const { who, account, width, screens } of walks) {
         await expect(page.getByRole("heading").first()).toBeVisible();
         await expect(page.getByRole("progressbar", { name: "Carregando" })).toHaveCount(0);
         if (process.env.SCREENSHOT_DIR) {
-          await page.screenshot({ path: join(process.env.SCREENSHOT_DIR, `${screen.replace(/\W+/g, "-").slice(1)}.png`) });
+          await page.screenshot({
+            path: join(process.env.SCREENSHOT_DIR, `${screen.replace(/\W+/g, "-").slice(1)}.png`),
+          });
         }
         await expect.soft(page.locator("body")).not.toContainText(/Página não encontrada|\{\{|undefined|NaN/);
         expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), screen).toBe(width);
