@@ -4,7 +4,8 @@ import { realpathSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { root } from "./run.mjs";
 
-const { npm_command: command, npm_config_local_prefix: project = root } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? root;
 
 if (command === "pack" || command === "publish" || realpathSync(project) !== realpathSync(root)) {
   // Earlier builds leave chunks under other names, which would be packed too.

@@ -6,9 +6,9 @@ export const strongSecret = () => randomBytes(32).toString("base64");
 
 /** Runs a script with Node, on loopback and with none of the caller's own settings. */
 export function launch(script, args, settings = {}, input = "") {
-  const { PATH, SystemRoot } = process.env;
+  const system = { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot };
   const child = spawn(process.execPath, [script, ...args], {
-    env: { PATH, SystemRoot, HOST: "127.0.0.1", PORT: "0", ...settings },
+    env: { ...system, HOST: "127.0.0.1", PORT: "0", ...settings },
   });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding("utf8").on("data", (text) => (output += text));
