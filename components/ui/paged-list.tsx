@@ -91,7 +91,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       renderItem={renderCell}
       refreshControl={control}
       onEndReached={error ? undefined : loadMore}
-      onEndReachedThreshold={0.5}
+      // Further ahead than items are drawn: a page that comes later has many of its items drawn in one go.
+      onEndReachedThreshold={3}
       // Tab moves through drawn items only, and a browser's find does not see the others.
       drawDistance={Platform.OS === "web" ? 1500 : undefined}
       keyboardShouldPersistTaps="handled"
