@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile, rename, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
@@ -29,6 +29,18 @@ function fingerprint() {
   return hash.digest("hex");
 }
 
+/**
+ * Expo's hash of a script leaves out the names of the scripts that it loads. A browser would keep the old one, which
+ * asks for files that are gone. So every script is named after the whole build.
+ */
+async function nameScriptsAfter(build) {
+  const renamed = (text) => text.replace(/-([0-9a-f]{16})[0-9a-f]{16}\.js/g, `-$1${build.slice(0, 16)}.js`);
+  for (const file of filesUnder(output).filter((path) => /\.(js|html)$/.test(path))) {
+    await writeFile(file, renamed(await readFile(file, "utf8")));
+    await rename(file, renamed(file));
+  }
+}
+
 async function precompress(file) {
   const bytes = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
@@ -41,6 +53,7 @@ export async function buildWeb() {
   if (existsSync(output) && existsSync(fingerprintFile) && readFileSync(fingerprintFile, "utf8") === current) return;
   console.log("Building the app (a minute or two, only after a change)...");
   run("npx expo export --platform web --output-dir dist/web", expoEnvironment);
+  await nameScriptsAfter(current);
   await buildServiceWorker();
   console.log("Compressing...");
   await Promise.all(
