@@ -36,6 +36,8 @@ module.exports = {
   projects: [project("ios"), project("android")],
   globalSetup: `${support}/global-setup.mjs`,
   maxWorkers: 2,
+  // The query cache's timers outlive the screens by minutes.
+  forceExit: true,
   testTimeout: 180_000,
   collectCoverageFrom: nativeSiblings,
   coverageReporters: ["text"],
