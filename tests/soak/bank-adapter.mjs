@@ -8,5 +8,6 @@ async function call(operation, transfer) {
 }
 
 export default function openRail() {
-  return { send: (transfer) => call("send", transfer), ask: (transfer) => call("ask", transfer) };
+  const payers = process.env.SOAK_PAYERS.split(",");
+  return { payers, send: (transfer) => call("send", transfer), ask: (transfer) => call("ask", transfer) };
 }

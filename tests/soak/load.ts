@@ -46,8 +46,15 @@ async function runJob(cast: LiveCast, { manager, reviewer, rivals, disputed }, l
 }
 
 /** One organisation that fills shift after shift, each with a newly verified professional, until told to stop. */
-export async function runOrganisation(cast: LiveCast, reviewer, bank: PixSimulator, ledger: Ledger, stop: AbortSignal) {
-  const manager = await cast.manager();
+export async function runOrganisation(
+  cast: LiveCast,
+  cnpj,
+  reviewer,
+  bank: PixSimulator,
+  ledger: Ledger,
+  stop: AbortSignal,
+) {
+  const manager = await cast.manager({ cnpj });
   ledger.userIds.push(manager.id);
   const rivals = [];
   for (let round = 0; !stop.aborted; round++) {

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { randomInt } from "node:crypto";
 import { join } from "node:path";
+import { generateCnpj } from "@brazilian-utils/brazilian-utils/generate-cnpj";
 import { setTimeout as delay } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import pg from "pg";
@@ -68,7 +69,12 @@ async function restoredCopy(cluster, url) {
 async function soak(fleet: Fleet, cluster) {
   const bank = await startBank();
   const url = await cluster.createDatabase("plantonista");
-  const adapter = { PIX_RAIL_MODULE: join(import.meta.dirname, "bank-adapter.mjs"), SOAK_BANK_URL: bank.url };
+  const payers = Array.from({ length: plan.organisations }, () => generateCnpj());
+  const adapter = {
+    PIX_RAIL_MODULE: join(import.meta.dirname, "bank-adapter.mjs"),
+    SOAK_BANK_URL: bank.url,
+    SOAK_PAYERS: payers.join(),
+  };
   Object.assign(fleet.settings, { DATABASE_URL: url, SECRET: strongSecret(), ...adapter });
   await Promise.all([fleet.add(), fleet.add()]);
 
@@ -76,9 +82,7 @@ async function soak(fleet: Fleet, cluster) {
   const reviewer = await cast.reviewer();
   const startedAt = performance.now();
   await Promise.all([
-    ...Array.from({ length: plan.organisations }, () =>
-      runOrganisation(cast, reviewer, bank.simulator, ledger, stop.signal),
-    ),
+    ...payers.map((cnpj) => runOrganisation(cast, cnpj, reviewer, bank.simulator, ledger, stop.signal)),
     disrupt(fleet, cluster).then(() => stop.abort()),
   ]);
   const seconds = Math.round((performance.now() - startedAt) / 1000);

@@ -114,9 +114,14 @@ export class Cast {
   }
 
   /** A manager with an organisation and one confirmed site. */
-  async manager({ name = "Marcos Lima", legalName = "Hospital Aurora Ltda", site: siteFields = {} } = {}) {
+  async manager({
+    name = "Marcos Lima",
+    legalName = "Hospital Aurora Ltda",
+    cnpj = generateCnpj(),
+    site: siteFields = {},
+  } = {}) {
     const client = await this.newcomer("org_manager", { name, phone: "(11) 3456-7890" });
-    const organisation = await client.post("/organisations", { legalName, cnpj: generateCnpj() });
+    const organisation = await client.post("/organisations", { legalName, cnpj });
     const address = "Av. Doutor Arnaldo, 100, São Paulo, SP";
     const site = await client.post("/sites", { name: "Hospital Aurora", address, point: hospitalPoint, ...siteFields });
     return Object.assign(client, { organisation, site });
