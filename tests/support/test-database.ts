@@ -4,16 +4,16 @@ import pg from "pg";
 /** Set to run the API tests on PostgreSQL. Its user must be a superuser. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-async function administer(statement: string) {
+export async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
 
-/** An empty database of the caller's own on that server. */
-export async function createTestDatabase() {
+/** A database of the caller's own on that server: empty, or a copy of `template`. */
+export async function createTestDatabase(template?: string) {
   const name = `plantonista_test_${randomBytes(6).toString("hex")}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} ${template ? `template ${template} strategy file_copy` : ""}`);
   const url = Object.assign(new URL(postgresUrl ?? ""), { pathname: `/${name}` }).href;
-  return { url, drop: () => administer(`drop database ${name} with (force)`) };
+  return { name, url, drop: async () => void (await administer(`drop database ${name} with (force)`)) };
 }
