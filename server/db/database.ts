@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 interface RowsResult extends PgQueryResultHKT {
@@ -15,12 +16,21 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-/** Builds a hot query's SQL once for each database handle. Prepare it with `""`: a named statement gets a generic plan. */
-export function prepared<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const built = new WeakMap<Database, Query>();
-  return (db) => {
-    const query = built.get(db) ?? build(db);
-    built.set(db, query);
+/** Stands for a value that a `prepared` query is given when it runs. */
+export const given = sql.placeholder;
+
+/**
+ * Builds a hot query once for each connection, and for each variant if it has some: Drizzle takes longer to build a
+ * short statement than PostgreSQL takes to run it. Its values are `given`.
+ */
+export function prepared<Query, Variant extends string | void = void>(
+  build: (db: Database, variant: Variant) => { prepare(name: string): Query },
+): (db: Database, variant: Variant) => Query {
+  const built = new WeakMap<object, Map<Variant, Query>>();
+  return (db, variant) => {
+    const variants = built.get(db._.session) ?? new Map<Variant, Query>();
+    const query = variants.get(variant) ?? build(db, variant).prepare("");
+    built.set(db._.session, variants.set(variant, query));
     return query;
   };
 }

@@ -1,6 +1,6 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { answeredWrites } from "@/drizzle/requests";
-import { onlyRow } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Answer } from "@/server/http/answer";
 import { sealBody, unsealBody } from "@/server/services/accounts/stored-answers";
 import { keyedHash, transact, type Context } from "@/server/services/context";
@@ -15,6 +15,29 @@ interface KeyedWrite {
   request: string;
 }
 
+const thisWrite = and(eq(answeredWrites.userId, given("userId")), eq(answeredWrites.key, given("key")));
+
+const claimKey = prepared((db) =>
+  db
+    .insert(answeredWrites)
+    .values({ userId: given("userId"), key: given("key"), requestHash: given("requestHash"), createdAt: given("now") })
+    .onConflictDoNothing()
+    .returning({ key: answeredWrites.key }),
+);
+
+const firstAnswer = prepared((db) => db.select().from(answeredWrites).where(thisWrite));
+
+const storeAnswer = prepared((db) =>
+  db
+    .update(answeredWrites)
+    .set({
+      status: sql`${given("status")}`,
+      sealedBody: sql`${given("sealedBody")}`,
+      mentions: sql`${given("mentions")}`,
+    })
+    .where(thisWrite),
+);
+
 /**
  * The key, the write and its answer commit together, so a crash leaves all or none of them. A concurrent repeat waits
  * on the key's row, and then reads the first answer.
@@ -25,25 +48,17 @@ export function answerOnce(ctx: Context, write: KeyedWrite, act: (ctx: Context) 
     throw badValue({ code: "too_long", details: { maximum: maxKeyLength } }, "Idempotency-Key");
   }
   const requestHash = keyedHash(ctx, "write", write.request);
-  const thisWrite = and(eq(answeredWrites.userId, userId), eq(answeredWrites.key, key));
 
   return transact(ctx, async (tx) => {
-    const claimed = await tx.db
-      .insert(answeredWrites)
-      .values({ userId, key, requestHash, createdAt: tx.now })
-      .onConflictDoNothing()
-      .returning({ key: answeredWrites.key });
+    const claimed = await claimKey(tx.db).execute({ userId, key, requestHash, now: tx.now });
     if (claimed.length === 0) {
-      const first = onlyRow(await tx.db.select().from(answeredWrites).where(thisWrite));
+      const first = onlyRow(await firstAnswer(tx.db).execute({ userId, key }));
       if (first.requestHash !== requestHash) throw badValue({ code: "key_reused" });
       if (first.status === null) throw conflict("already_done");
       return { status: first.status, body: await unsealBody(tx, first.sealedBody) };
     }
     const answer = await act(tx);
-    await tx.db
-      .update(answeredWrites)
-      .set({ status: answer.status, ...(await sealBody(tx, answer.body)) })
-      .where(thisWrite);
+    await storeAnswer(tx.db).execute({ userId, key, status: answer.status, ...(await sealBody(tx, answer.body)) });
     return answer;
   });
 }

@@ -1,3 +1,5 @@
+import type { Placeholder } from "drizzle-orm";
+import { given } from "@/server/db/database";
 import { forbidden } from "@/server/services/refused";
 import type { Role } from "@/shared/rules/vocabulary";
 
@@ -7,6 +9,17 @@ export interface Actor {
   signInId: string;
   /** A manager's organisation, once they have one. */
   orgId: string | null;
+}
+
+/** Whose records a query may show: an actor, or in a prepared query their role and a place for their ids. */
+export interface Viewer {
+  role: Role;
+  userId: string | Placeholder;
+  orgId: string | Placeholder | null;
+}
+
+export function givenViewer(role: Role): Viewer {
+  return { role, userId: given("userId"), orgId: given("orgId") };
 }
 
 export function orgIdOf(actor: Actor): string {

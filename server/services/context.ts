@@ -5,6 +5,7 @@ import type { Clock } from "@/server/clock";
 import { driverError, type Database } from "@/server/db/database";
 import type { Gateways } from "@/server/gateways/gateways";
 import type { Refused } from "@/server/services/refused";
+import { sendSignals, type Signal } from "@/server/services/signals";
 
 /** What every service is given. Inside a transaction, `db` is that transaction: the embedded database hangs on any other. */
 export interface Context {
@@ -18,6 +19,8 @@ export interface Context {
 /** A function that takes this, not `Context`, is one step of its caller's transaction. Make no network call in one. */
 export interface Transaction extends Context {
   now: Date;
+  /** Sent in one statement when the work is done. Add to them with `signal`. */
+  signals: Signal[];
 }
 
 const deadlock = "40P01";
@@ -34,7 +37,12 @@ export async function transact<Result>(
 ): Promise<Result> {
   for (let tries = 1; ; tries++) {
     try {
-      return await ctx.db.transaction((db) => work({ ...ctx, db, now: ctx.clock.now() }));
+      return await ctx.db.transaction(async (db) => {
+        const tx: Transaction = { ...ctx, db, now: ctx.clock.now(), signals: [] };
+        const result = await work(tx);
+        await sendSignals(tx);
+        return result;
+      });
     } catch (error) {
       const { code, constraint = "" } = driverError(error);
       // Only the outermost transaction can let go of the locks that caused the deadlock.

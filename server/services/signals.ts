@@ -1,10 +1,11 @@
 import { sql } from "drizzle-orm";
-import type { Context } from "@/server/services/context";
+import { given, prepared } from "@/server/db/database";
+import type { Transaction } from "@/server/services/context";
 import type { Topic } from "@/shared/rules/vocabulary";
 
 export const signalChannel = "plantonista";
 
-/** Keep `userIds` to a hundred or so: a signal holds 8,000 bytes. */
+/** In a signal, which holds 8,000 bytes, keep `userIds` to a hundred or so. */
 export interface Audience {
   userIds?: string[];
   orgId?: string;
@@ -20,16 +21,26 @@ export type Signal =
   /** Raised locally after a break in which signals may have been missed. */
   | { type: "resumed" };
 
-export async function signal(ctx: Context, message: Signal): Promise<void> {
-  await ctx.db.execute(sql`select pg_notify(${signalChannel}, ${JSON.stringify(message)})`);
+export function signal(tx: Transaction, message: Signal): void {
+  tx.signals.push(message);
 }
 
 /** Has the audience's open screens read these topics again. */
-export function announce(ctx: Context, audience: Audience, topics: Topic[]): Promise<void> {
-  return signal(ctx, { type: "changed", audience, topics });
+export function announce(tx: Transaction, audience: Audience, topics: Topic[]): void {
+  signal(tx, { type: "changed", audience, topics });
 }
 
 /** Starts the sweeps now, not at their next turn, for follow-up work that this transaction stored. */
-export function wakeSweeps(ctx: Context): Promise<void> {
-  return signal(ctx, { type: "work_due" });
+export function wakeSweeps(tx: Transaction): void {
+  signal(tx, { type: "work_due" });
+}
+
+const notifyOfEach = prepared((db) =>
+  db
+    .select({ sent: sql`count(pg_notify(${signalChannel}, message))` })
+    .from(sql`unnest(${given("messages")}::text[]) as message`),
+);
+
+export async function sendSignals({ db, signals }: Transaction): Promise<void> {
+  if (signals.length > 0) await notifyOfEach(db).execute({ messages: signals.map((one) => JSON.stringify(one)) });
 }

@@ -1,6 +1,7 @@
 import { generateCnpj } from "@brazilian-utils/brazilian-utils/generate-cnpj";
 import { sql } from "drizzle-orm";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { transact } from "@/server/services/context";
 import { announce } from "@/server/services/signals";
 import { readSettings } from "@/server/settings";
 import { startStandIn } from "@/server/stand-in/start-stand-in";
@@ -12,11 +13,12 @@ import { createTestDatabase, postgresUrl } from "../support/test-database";
 const world = withStandIn();
 const patiently = { timeout: 20_000 };
 const listenAs = (person) => listen(world.url, person.accessToken);
+const tell = (audience, topics) => transact(world.ctx, async (tx) => announce(tx, audience, topics));
 const ended = (heard) => expect.poll(() => heard.socket.connected, patiently).toBe(false);
 
 /** Signals arrive in order, so whatever was said before this one has been heard by the time that it is. */
 async function drain(person, heard) {
-  await announce(world.ctx, { userIds: [person.id] }, ["ratings"]);
+  await tell({ userIds: [person.id] }, ["ratings"]);
   await expect.poll(() => heard.topics.at(-1), patiently).toBe("ratings");
   heard.topics.pop();
 }
@@ -53,8 +55,8 @@ describe("the live connection", () => {
   it("keeps the reviewers' news to reviewers, and sends news for absent people to nobody", async () => {
     const [reviewer, professional] = [await world.cast.reviewer(), await world.cast.newcomer("professional")];
     const [staff, phone] = [await listenAs(reviewer), await listenAs(professional)];
-    await announce(world.ctx, { reviewers: true }, ["cases"]);
-    await announce(world.ctx, { userIds: [] }, ["payouts"]);
+    await tell({ reviewers: true }, ["cases"]);
+    await tell({ userIds: [] }, ["payouts"]);
     await drain(reviewer, staff);
     await drain(professional, phone);
     expect([staff.topics, phone.topics]).toEqual([["cases"], []]);
@@ -92,7 +94,7 @@ describe("the live connection", () => {
     const manager = await world.cast.newcomer("org_manager");
     const desk = await listenAs(manager);
     const organisation = await manager.post("/organisations", { legalName: "Clínica Sol", cnpj: generateCnpj() });
-    await announce(world.ctx, { orgId: organisation.id }, ["payouts"]);
+    await tell({ orgId: organisation.id }, ["payouts"]);
     await drain(manager, desk);
     expect(desk.moves).toBe(1);
     expect(desk.topics).toContain("payouts");
@@ -103,7 +105,7 @@ describe("the live connection", () => {
     await second.post("/invites/accept", { code: (await owner.post("/invites")).code });
     const desk = await listenAs(second);
     await owner.delete(`/managers/${second.id}`);
-    await announce(world.ctx, { orgId: owner.organisation.id }, ["payouts"]);
+    await tell({ orgId: owner.organisation.id }, ["payouts"]);
     await drain(second, desk);
     expect(desk.topics).not.toContain("payouts");
   });

@@ -25,7 +25,7 @@ export function updatePersonalDetails(
       await reviewAgain(tx, holder, { actorId: userId, action: "name_changed" });
     }
     await tx.db.update(users).set({ name, phone }).where(eq(users.id, userId));
-    await announce(tx, { userIds: [userId] }, ["me"]);
+    announce(tx, { userIds: [userId] }, ["me"]);
     return { ...user, name, phone, email: user.authSubject };
   });
 }

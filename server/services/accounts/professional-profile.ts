@@ -55,7 +55,7 @@ export async function updateProfile(
       .update(professionals)
       .set({ ...fields, ...home, cpf })
       .where(eq(professionals.userId, userId));
-    await announce(tx, { userIds: [userId] }, ["me", "shifts"]);
+    announce(tx, { userIds: [userId] }, ["me", "shifts"]);
     return found(await readProfile(tx, userId));
   });
 }

@@ -10,8 +10,11 @@ const sealingKey = (ctx: Context): Buffer => Buffer.from(keyedHash(ctx, "answers
 const mentionOf = (ctx: Context, value: string): string => keyedHash(ctx, "mention", value).slice(0, 10);
 
 /** An answer can hold an invite code or other people's data, so it is never stored in clear. */
-export async function sealBody(ctx: Context, body: unknown): Promise<{ sealedBody?: string; mentions?: string[] }> {
-  if (body === undefined) return {};
+export async function sealBody(
+  ctx: Context,
+  body: unknown,
+): Promise<{ sealedBody: string | null; mentions: string[] }> {
+  if (body === undefined) return { sealedBody: null, mentions: [] };
   const telling = new Set<string>();
   const json = JSON.stringify(body, (field, value: unknown) => {
     if (typeof value === "string" && tellingField.test(field)) telling.add(value);

@@ -1,11 +1,11 @@
 import { createHash, randomBytes, subtle, type webcrypto } from "node:crypto";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, ne } from "drizzle-orm";
 import { errors, jwtVerify, SignJWT } from "jose";
 import { refreshTokens, signIns, users } from "@/drizzle/accounts";
 import { orgMembers } from "@/drizzle/organisations";
-import { onlyRow, prepared } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { keyedHash, transact, type Context, type Transaction } from "@/server/services/context";
 import { signedOut } from "@/server/services/refused";
@@ -58,7 +58,7 @@ function signInHolding(tx: Transaction, refreshToken: string): ReturnType<typeof
 
 async function endSignInHolding(tx: Transaction, refreshToken: string): Promise<void> {
   const [ended] = await tx.db.delete(signIns).where(signInHolding(tx, refreshToken)).returning();
-  if (ended) await signal(tx, { type: "access_changed", userId: ended.userId });
+  if (ended) signal(tx, { type: "access_changed", userId: ended.userId });
 }
 
 /** A token's successor is derived from it, so a repeat after a lost reply is handed the same one. */
@@ -94,7 +94,7 @@ export function signOut(ctx: Context, refreshToken = ""): Promise<void> {
 export async function endSignIns(tx: Transaction, userId: string, exceptSignInId?: string): Promise<void> {
   const others = exceptSignInId ? ne(signIns.id, exceptSignInId) : undefined;
   await tx.db.delete(signIns).where(and(eq(signIns.userId, userId), others));
-  await signal(tx, { type: "access_changed", userId });
+  signal(tx, { type: "access_changed", userId });
 }
 
 const actorBySignIn = prepared((db) =>
@@ -103,8 +103,7 @@ const actorBySignIn = prepared((db) =>
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .leftJoin(orgMembers, eq(orgMembers.userId, users.id))
-    .where(eq(signIns.id, sql.placeholder("signInId")))
-    .prepare(""),
+    .where(eq(signIns.id, given("signInId"))),
 );
 
 export async function actorOfSignIn(ctx: Context, signInId: string): Promise<Actor | undefined> {

@@ -1,17 +1,18 @@
 import { and, eq } from "drizzle-orm";
 import { allocations, type AllocationRow } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
-import type { ShiftRow } from "@/drizzle/shifts";
-import { onlyRow } from "@/server/db/database";
-import type { Actor } from "@/server/services/actor";
+import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import { given, onlyRow, prepared } from "@/server/db/database";
+import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
 import { recordHistory, type Act } from "@/server/services/history/record";
 import { notify, type Message } from "@/server/services/notifications/notify";
 import { found } from "@/server/services/refused";
-import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
+import { lockingShift, settleShiftStatus } from "@/server/services/shifts/status";
 import { announce } from "@/server/services/signals";
 import type english from "@/shared/locales/en";
+import type { Role } from "@/shared/rules/vocabulary";
 
 /** An allocation under its shift's lock. `changeAllocation` keeps `allocation` current. */
 export interface Locked {
@@ -25,29 +26,34 @@ export interface AllocationAct extends Act {
   action: keyof typeof english.lines;
 }
 
+const thisOne = eq(allocations.id, given("allocationId"));
+
+const lockItsShift = prepared((db, role: Role | "timed_rule") => {
+  const visible = role === "timed_rule" ? undefined : allocationsVisibleTo(givenViewer(role));
+  const shiftId = db.select({ id: allocations.shiftId }).from(allocations).where(and(thisOne, visible));
+  return lockingShift(db.select().from(shifts).$dynamic(), shiftId);
+});
+
+const allocationAtSite = prepared((db) =>
+  db
+    .select({ allocation: allocations, site: sites })
+    .from(allocations)
+    .innerJoin(sites, eq(sites.id, given("siteId")))
+    .where(thisOne),
+);
+
 /** Refuses an allocation that the actor may not see. A timed rule passes no actor. */
 export async function lockAllocation(tx: Transaction, allocationId: string, actor?: Actor): Promise<Locked> {
-  const thisOne = eq(allocations.id, allocationId);
-  const [visible] = await tx.db
-    .select({ shiftId: allocations.shiftId })
-    .from(allocations)
-    .where(and(thisOne, actor && allocationsVisibleTo(actor)));
-  const shift = await lockShift(tx, found(visible).shiftId);
-  const row = onlyRow(
-    await tx.db
-      .select({ allocation: allocations, site: sites })
-      .from(allocations)
-      .innerJoin(sites, eq(sites.id, shift.siteId))
-      .where(thisOne),
-  );
-  return { ...row, shift };
+  const shift = found((await lockItsShift(tx.db, actor?.role ?? "timed_rule").execute({ ...actor, allocationId }))[0]);
+  // A statement of its own, so that it sees what the lock's last holder wrote.
+  return { ...onlyRow(await allocationAtSite(tx.db).execute({ allocationId, siteId: shift.siteId })), shift };
 }
 
 /** Adds a line to the timeline, and refreshes both sides' screens. */
 export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, act: AllocationAct): Promise<void> {
   await recordHistory(tx, "allocation", allocation.id, act);
   const bothSides = { userIds: [allocation.professionalId], orgId: allocation.orgId };
-  await announce(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
+  announce(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
 }
 
 /** The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow. */
@@ -57,8 +63,8 @@ export async function changeAllocation(
   changes: Partial<AllocationRow>,
   act: AllocationAct,
 ): Promise<void> {
-  const thisOne = eq(allocations.id, locked.allocation.id);
-  locked.allocation = onlyRow(await tx.db.update(allocations).set(changes).where(thisOne).returning());
+  const { id } = locked.allocation;
+  locked.allocation = onlyRow(await tx.db.update(allocations).set(changes).where(eq(allocations.id, id)).returning());
   await settleShiftStatus(tx, locked.shift.id);
   await noteOnAllocation(tx, locked, act);
 }

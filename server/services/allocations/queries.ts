@@ -7,7 +7,8 @@ import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
 import { shifts } from "@/drizzle/shifts";
-import type { Actor } from "@/server/services/actor";
+import { given, prepared, type Database } from "@/server/db/database";
+import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { siteContact } from "@/server/services/organisations/site-contact";
 import { cutPage, keyset } from "@/server/services/paging";
@@ -16,29 +17,23 @@ import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/su
 import type { allocation, listAllocations as listContract } from "@/shared/contracts/allocations";
 import type { Page } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
-import type { CaseKind } from "@/shared/rules/vocabulary";
+import type { CaseKind, Role } from "@/shared/rules/vocabulary";
 
 export type AllocationView = z.input<typeof allocation>;
 
 /** A professional's own, an organisation's own, and for reviewers those that have come to them as a case. */
-export function allocationsVisibleTo(actor: Actor): SQL {
-  if (actor.role === "professional") return eq(allocations.professionalId, actor.userId);
-  if (actor.role === "org_manager") return eq(allocations.orgId, actor.orgId ?? sql`null`);
+export function allocationsVisibleTo({ role, userId, orgId }: Viewer): SQL {
+  if (role === "professional") return eq(allocations.professionalId, userId);
+  if (role === "org_manager") return eq(allocations.orgId, orgId ?? sql`null`);
   return sql`exists (select from ${cases} where ${cases.allocationId} = ${allocations.id})`;
 }
 
-/** The allocations that match `where`, among those that the actor may see. */
-export async function selectAllocations(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
-): Promise<AllocationView[]> {
-  const ratedSide = actor.role === "professional" ? "organisation" : "professional";
+function allocationRows(db: Database, viewer: Viewer, where: SQL | undefined) {
+  const ratedSide = viewer.role === "professional" ? "organisation" : "professional";
   const paid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
   const open = and(eq(cases.allocationId, allocations.id), isNull(cases.closedAt));
   const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
-  const rows = await ctx.db
+  return db
     .select({
       ...shiftSummaryColumns,
       record: allocations,
@@ -53,19 +48,38 @@ export async function selectAllocations(
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .where(and(allocationsVisibleTo(actor), where))
-    .orderBy(...order)
-    .limit(limit);
-  return rows.map((row) => ({
+    .where(and(allocationsVisibleTo(viewer), where));
+}
+
+function toView(row: Awaited<ReturnType<typeof allocationRows>>[number]): AllocationView {
+  return {
     ...row,
     ...row.record,
     shift: toShiftSummary(row),
     professional: { id: row.record.professionalId, name: row.professionalName || null },
-  }));
+  };
 }
 
+/** The allocations that match `where`, among those that the actor may see. */
+export async function selectAllocations(
+  ctx: Context,
+  actor: Actor,
+  where: SQL | undefined,
+  { order = [], limit }: { order?: SQL[]; limit: number },
+): Promise<AllocationView[]> {
+  return (
+    await allocationRows(ctx.db, actor, where)
+      .orderBy(...order)
+      .limit(limit)
+  ).map(toView);
+}
+
+const allocationById = prepared((db, role: Role) =>
+  allocationRows(db, givenViewer(role), eq(allocations.id, given("allocationId"))),
+);
+
 export async function readAllocation(ctx: Context, actor: Actor, allocationId: string): Promise<AllocationView> {
-  return found((await selectAllocations(ctx, actor, eq(allocations.id, allocationId)))[0]);
+  return toView(found((await allocationById(ctx.db, actor.role).execute({ ...actor, allocationId }))[0]));
 }
 
 /** Dates at the site, both included. The instants, a day wider than any zone needs, let the index narrow the search. */

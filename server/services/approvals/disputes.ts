@@ -56,7 +56,7 @@ export function answerCase(ctx: Context, actor: Actor, allocationId: string, ans
     await noteOnAllocation(tx, locked, { actorId: actor.userId, action: "case_answered", note: answer });
     const otherSide = actor.role === "professional" ? "organisation" : "professional";
     await tellAbout(tx, locked, otherSide, { kind: "case", notice: "case_answered" });
-    await announce(tx, { reviewers: true }, ["cases", "allocations"]);
+    announce(tx, { reviewers: true }, ["cases", "allocations"]);
   });
 }
 

@@ -132,7 +132,7 @@ export function declineTimeRequest(
     // With no arrival there is nothing to leave, and the no-show rule stops waiting.
     if (kind === "check_in" && awaitsArrival(locked.allocation)) {
       await endRequests(tx, locked, ["check_out"], "lapsed");
-      await wakeSweeps(tx);
+      wakeSweeps(tx);
     }
     const act = { actorId: actor.userId, action: `${kind}_declined`, facts: { at }, note: reason } as const;
     await noteOnAllocation(tx, locked, act);

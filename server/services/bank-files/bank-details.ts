@@ -47,7 +47,7 @@ export function saveBankDetails(
       .onConflictDoUpdate({ target: bankDetails.orgId, set: { account, nextFileNumber } })
       .returning();
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "bank_details_saved" });
-    await announce(tx, { orgId }, ["payouts"]);
+    announce(tx, { orgId }, ["payouts"]);
     return shown(onlyRow(saved));
   });
 }

@@ -34,7 +34,7 @@ export function createBankFile(ctx: Context, actor: Actor, payoutIds: string[]):
       const attempt = await startAttempt(tx, locked, "bank_file", actor.userId);
       await tx.db.insert(bankFileLines).values({ attemptId: attempt.id, fileId, position });
     }
-    await announce(tx, { orgId }, ["payouts"]);
+    announce(tx, { orgId }, ["payouts"]);
     return readBankFile(tx, actor, fileId);
   });
 }
@@ -54,7 +54,7 @@ export function voidBankFile(ctx: Context, actor: Actor, fileId: string): Promis
     await tx.db.update(bankFiles).set({ voidedAt: tx.now }).where(eq(bankFiles.id, fileId));
     const act = { actorId: actor.userId, action: "bank_file_voided", facts: { fileId } };
     await recordHistory(tx, "organisation", orgId, act);
-    await announce(tx, { orgId }, ["payouts"]);
+    announce(tx, { orgId }, ["payouts"]);
     return readBankFile(tx, actor, fileId);
   });
 }

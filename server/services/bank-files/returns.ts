@@ -59,7 +59,7 @@ async function applyFile(tx: Transaction, actor: Actor, file: Buffer): Promise<R
     .update(bankFiles)
     .set({ answeredAt: tx.now })
     .where(and(inArray(bankFiles.id, fileIds), isNull(bankFiles.answeredAt)));
-  await announce(tx, { orgId }, ["payouts"]);
+  announce(tx, { orgId }, ["payouts"]);
   return { lines };
 }
 

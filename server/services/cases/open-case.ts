@@ -34,7 +34,7 @@ export async function openCase(tx: Transaction, locked: Locked, matter: NewCase)
     { reviewers: true },
     { kind: "case", notice: "case_opened", recordType: "case", recordId: opened.id, payload },
   );
-  await announce(tx, { reviewers: true }, ["cases"]);
+  announce(tx, { reviewers: true }, ["cases"]);
 }
 
 interface Closing {
@@ -60,7 +60,7 @@ export async function closeCases(tx: Transaction, locked: Locked, closing: Closi
       ),
     )
     .returning({ id: cases.id });
-  if (closed.length > 0) await announce(tx, { reviewers: true }, ["cases"]);
+  if (closed.length > 0) announce(tx, { reviewers: true }, ["cases"]);
   return closed.length;
 }
 

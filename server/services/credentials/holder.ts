@@ -73,6 +73,6 @@ export async function settleVerification(tx: Transaction, userId: string): Promi
   const suspended = await isSuspended(tx, userId);
   const verification = suspended ? "rejected" : verificationOf(await currentCredentials(tx, userId));
   await tx.db.update(professionals).set({ verification }).where(eq(professionals.userId, userId));
-  await announce(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
-  await announce(tx, { reviewers: true }, ["credentials"]);
+  announce(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
+  announce(tx, { reviewers: true }, ["credentials"]);
 }

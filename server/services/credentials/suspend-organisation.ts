@@ -30,7 +30,7 @@ async function setSuspended(
   await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action, note });
   const notice = suspended ? "organisation_suspended" : "account_reinstated";
   await notify(tx, { orgId }, { kind: "credential", notice, recordType: "organisation", recordId: orgId });
-  await announce(tx, { orgId, reviewers: true }, ["me", "organisations"]);
+  announce(tx, { orgId, reviewers: true }, ["me", "organisations"]);
 }
 
 /** Frees the CNPJ, and cancels every published shift that nobody has begun. What is owed stays owed. */

@@ -40,6 +40,6 @@ export async function tellOrganisations(tx: Transaction, userId: string, lost: S
     const { id, orgId, startsAt } = allocation;
     const about = { recordType: "allocation", recordId: id, payload: { site, startsAt, timeZone } } as const;
     await notify(tx, { orgId }, { kind: "credential", notice: "allocation_uncovered", ...about });
-    await announce(tx, { orgId }, ["applications"]);
+    announce(tx, { orgId }, ["applications"]);
   }
 }

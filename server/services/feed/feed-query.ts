@@ -52,6 +52,5 @@ export const feedPage = prepared((db) => {
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, shifts.orgId))
     .leftJoin(applications, and(eq(applications.shiftId, page.id), eq(applications.professionalId, given("userId"))))
-    .orderBy(page.startsAt, page.id)
-    .prepare("");
+    .orderBy(page.startsAt, page.id);
 });

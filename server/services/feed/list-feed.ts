@@ -23,8 +23,7 @@ const searchDefaults = prepared((db) =>
       specialties: professionals.specialties,
     })
     .from(professionals)
-    .where(eq(professionals.userId, sql.placeholder("userId")))
-    .prepare(""),
+    .where(eq(professionals.userId, sql.placeholder("userId"))),
 );
 
 const iso = (ms: number): string => new Date(ms).toISOString();

@@ -18,7 +18,7 @@ export function saveChoices(ctx: Context, { userId }: Actor, choices: Choices): 
   const mutedKinds = [...new Set(choices.mutedKinds)];
   return transact(ctx, async (tx) => {
     await tx.db.update(users).set({ mutedKinds }).where(eq(users.id, userId));
-    await announce(tx, { userIds: [userId] }, ["me"]);
+    announce(tx, { userIds: [userId] }, ["me"]);
     return { mutedKinds };
   });
 }

@@ -67,7 +67,7 @@ export function markRead(ctx: Context, { userId }: Actor, batchId?: string): Pro
       .update(notifications)
       .set({ readAt: tx.now })
       .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), chosen));
-    await announce(tx, { userIds: [userId] }, ["notifications"]);
+    announce(tx, { userIds: [userId] }, ["notifications"]);
   });
 }
 

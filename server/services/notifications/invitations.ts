@@ -63,7 +63,7 @@ export function inviteProfessional(
 
     await tx.db.insert(shiftInvitations).values({ shiftId, professionalId, sentAt: tx.now });
     await tellAboutShift(tx, shift, { userIds }, "invited_to_apply");
-    await announce(tx, { orgId: shift.orgId }, ["applications"]);
+    announce(tx, { orgId: shift.orgId }, ["applications"]);
     return { outcome: "sent" };
   });
 }

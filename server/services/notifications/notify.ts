@@ -1,9 +1,9 @@
-import { and, eq, inArray, isNull, sql } from "drizzle-orm";
-import { union } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
 import { v7 } from "uuid";
 import { users } from "@/drizzle/accounts";
 import { notifications } from "@/drizzle/notifications";
 import { orgMembers } from "@/drizzle/organisations";
+import { given, prepared } from "@/server/db/database";
 import type { Transaction } from "@/server/services/context";
 import { signal, type Audience } from "@/server/services/signals";
 import type english from "@/shared/locales/en";
@@ -19,38 +19,29 @@ export interface Message {
   payload?: Record<string, unknown>;
 }
 
-async function membersOf(tx: Transaction, { userIds = [], orgId, reviewers }: Audience): Promise<string[]> {
-  const present = isNull(users.deletedAt);
-  const named = tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, userIds), present));
-  const managers = tx.db
-    .select({ id: orgMembers.userId })
-    .from(orgMembers)
-    .where(inArray(orgMembers.orgId, orgId ? [orgId] : []));
-  const staff = tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(reviewers ? and(eq(users.role, "reviewer"), present) : inArray(users.id, []));
-  return (await union(named, managers, staff)).map((member) => member.id);
-}
+const members = sql`select id from ${users} where id = any(${given("userIds")}::uuid[]) and deleted_at is null
+  union select user_id from ${orgMembers} where org_id = ${given("orgId")}::uuid
+  union select id from ${users} where ${given("reviewers")}::boolean and role = 'reviewer' and deleted_at is null`;
 
-/** `notify` for any number of people known to exist: one statement, whose size does not grow with them. */
-export async function notifyEach(tx: Transaction, userIds: string[], message: Message): Promise<void> {
-  if (userIds.length === 0) return;
-  const { kind, notice, recordType, recordId, payload = {} } = message;
-  const batchId = v7();
-  const ids = userIds.map(() => v7());
-  await tx.db.execute(sql`
-    insert into ${notifications} (id, user_id, kind, notice, record_type, record_id, payload, batch_id, sent_at)
-    select id, user_id, ${kind}, ${notice}, ${recordType}, ${recordId}::uuid, ${JSON.stringify(payload)}::text::jsonb,
-      ${batchId}::uuid, ${tx.now.toISOString()}::timestamptz
-    from unnest(${sql.param(ids)}::uuid[], ${sql.param(userIds)}::uuid[]) as recipients (id, user_id)`);
-  await signal(tx, { type: "notified", batchId });
-}
+/** Counts up from the batch's id, so that it is as time-ordered as that. */
+const messageId = sql`(left(${given("batchId")}::text, 28) || lpad(to_hex(row_number() over ()), 8, '0'))::uuid`;
+
+/** One statement, whose size does not grow with the audience. It fills the table's columns in their order. */
+const insertBatch = prepared((db) =>
+  db
+    .insert(notifications)
+    .select(
+      sql`select ${messageId}, members.id, ${given("kind")}::text, ${given("notice")}::text, ${given("recordType")}::text,
+        ${given("recordId")}::uuid, ${given("payload")}::text::jsonb, ${given("batchId")}::uuid,
+        ${given("sentAt")}::timestamptz, null from (${members}) as members`,
+    )
+    .returning({ id: notifications.id }),
+);
 
 /** Puts a message in each member's inbox. It reaches their devices when the transaction commits. */
 export async function notify(tx: Transaction, audience: Audience, message: Message): Promise<void> {
-  await notifyEach(tx, await membersOf(tx, audience), message);
+  const { userIds = [], orgId, reviewers = false } = audience;
+  const batch = { batchId: v7(), sentAt: tx.now, payload: JSON.stringify(message.payload ?? {}) };
+  const sent = await insertBatch(tx.db).execute({ ...message, ...batch, userIds, orgId, reviewers });
+  if (sent.length > 0) signal(tx, { type: "notified", batchId: batch.batchId });
 }

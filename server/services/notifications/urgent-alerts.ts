@@ -5,7 +5,7 @@ import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { metresBetween } from "@/server/db/distance";
 import type { Context, Transaction } from "@/server/services/context";
 import { verifiedAround, worksAs } from "@/server/services/notifications/matching";
-import { notifyEach } from "@/server/services/notifications/notify";
+import { notify } from "@/server/services/notifications/notify";
 import { aboutShift } from "@/server/services/shifts/changes";
 import { lockShift } from "@/server/services/shifts/status";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
@@ -56,7 +56,7 @@ async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<bo
   // After downtime the shift may be gone, and an alert would only spend someone's cap.
   if (closedRefusal(shift, tx.now) || fullRefusal(shift)) return true;
   const message = { kind: "urgent_shift", notice: "urgent_shift", ...(await aboutShift(tx, shift)) } as const;
-  await notifyEach(tx, await spendAlerts(tx, shift), message);
+  await notify(tx, { userIds: await spendAlerts(tx, shift) }, message);
   return true;
 }
 

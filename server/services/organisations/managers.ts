@@ -60,7 +60,7 @@ export async function acceptInvite(ctx: Context, actor: Actor, code: string): Pr
       if (!orgId) return undefined;
       await enrol(tx, actor.userId, orgId);
       await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "manager_joined" });
-      await announce(tx, { orgId }, ["organisations"]);
+      announce(tx, { orgId }, ["organisations"]);
       return readOrganisation(tx, orgId);
     }),
   );
@@ -104,7 +104,7 @@ export function removeManager(ctx: Context, actor: Actor, userId: string): Promi
       action: "manager_removed",
       facts: { userId },
     });
-    await announce(tx, { orgId, userIds: [userId] }, ["me", "organisations"]);
-    await signal(tx, { type: "access_changed", userId });
+    announce(tx, { orgId, userIds: [userId] }, ["me", "organisations"]);
+    signal(tx, { type: "access_changed", userId });
   });
 }

@@ -20,7 +20,7 @@ export async function enrol(tx: Transaction, userId: string, orgId: string): Pro
     .onConflictDoNothing()
     .returning();
   if (added.length === 0) throw conflict("already_in_organisation");
-  await signal(tx, { type: "access_changed", userId });
+  signal(tx, { type: "access_changed", userId });
 }
 
 export async function createOrganisation(
@@ -58,7 +58,7 @@ export async function renameOrganisation(
     await tx.db.update(organisations).set({ legalName }).where(eq(organisations.id, orgId));
     const facts = { from: before.legalName, to: legalName };
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "renamed", facts });
-    await announce(tx, { orgId }, ["me"]);
+    announce(tx, { orgId }, ["me"]);
     return { ...before, legalName };
   });
 }

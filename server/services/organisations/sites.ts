@@ -63,7 +63,7 @@ export async function createSite(
   return transact(ctx, async (tx) => {
     const values = { ...details, ...placement, orgId, pointConfirmed: point !== undefined, createdAt: tx.now };
     const { id } = onlyRow(await tx.db.insert(sites).values(values).returning());
-    await announce(tx, { orgId }, ["organisations", "me"]);
+    announce(tx, { orgId }, ["organisations", "me"]);
     return readSite(tx, actor, id);
   });
 }
@@ -133,7 +133,7 @@ export function updateSite(
       .update(sites)
       .set({ ...details, ...placement, pointConfirmed })
       .where(eq(sites.id, id));
-    await announce(tx, { orgId }, ["organisations", "shifts"]);
+    announce(tx, { orgId }, ["organisations", "shifts"]);
     return readSite(tx, actor, id);
   });
 }

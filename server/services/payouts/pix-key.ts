@@ -54,7 +54,7 @@ export async function changePixKey(
     }
     const owner = { userIds: [userId] };
     await notify(tx, owner, { kind: "payout", notice: "pix_key_changed", recordType: "user", recordId: userId });
-    await announce(tx, owner, ["me", "payouts"]);
+    announce(tx, owner, ["me", "payouts"]);
     return found(await readProfile(tx, userId));
   });
 }

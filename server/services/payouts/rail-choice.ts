@@ -40,7 +40,7 @@ export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promis
       if (locked.payout.step === leftBehind) await queuePayout(tx, locked);
     }
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "rail_chosen", facts: { rail } });
-    await announce(tx, { orgId }, ["payouts"]);
+    announce(tx, { orgId }, ["payouts"]);
     return readRailChoice(tx, actor);
   });
 }

@@ -134,7 +134,7 @@ export async function queuePayout(
   const idle = { rail: null, ...changes };
   if ((await railOf(tx, locked.payout.orgId)) !== "automatic") return moveTo(tx, locked, "pay", idle);
   await moveTo(tx, locked, "send", { ...idle, dueAt: sendAt });
-  await wakeSweeps(tx);
+  wakeSweeps(tx);
 }
 
 /** Adds a line to the allocation's timeline. Its sentence can use the payout's `{{amountCents}}`. */

@@ -56,7 +56,7 @@ export function rateAllocation(
           .returning(),
       );
       await addToTotals(tx, rating);
-      await announce(tx, { userIds: [professionalId], orgId: shift.orgId }, ["ratings", "allocations", "me"]);
+      announce(tx, { userIds: [professionalId], orgId: shift.orgId }, ["ratings", "allocations", "me"]);
       return rating;
     },
     { ratings_one_a_side: () => conflict("already_rated") },

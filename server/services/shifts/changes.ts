@@ -39,7 +39,7 @@ export async function announceShift(tx: Transaction, shift: ShiftRow, profession
   const userIds = professionalIds ?? (await applicantIds(tx, shift.id, ["applied", "confirmed"]));
   for (let from = 0; from === 0 || from < userIds.length; from += usersInOneSignal) {
     const audience = { orgId: shift.orgId, userIds: userIds.slice(from, from + usersInOneSignal) };
-    await announce(tx, audience, ["shifts", "applications", "allocations"]);
+    announce(tx, audience, ["shifts", "applications", "allocations"]);
   }
 }
 

@@ -41,7 +41,7 @@ async function insertDraft(tx: Transaction, site: SiteRow, terms: ShiftTerms): P
 /** The alerts' sweep sends them once this commits, and skips whoever the shift has alerted before. */
 export async function callForAlerts(tx: Transaction, shiftId: string): Promise<void> {
   await tx.db.update(shifts).set({ alertsDueAt: tx.now }).where(eq(shifts.id, shiftId));
-  await wakeSweeps(tx);
+  wakeSweeps(tx);
 }
 
 export async function openDraft(tx: Transaction, actor: Actor, site: SiteRow, draft: ShiftRow): Promise<void> {

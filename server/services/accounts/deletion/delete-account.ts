@@ -39,6 +39,6 @@ export async function deleteAccount(ctx: Context, actor: Actor, password: string
     await eraseAnswersMentioning(tx, [userId, identity.name, ...identity.contacts]);
     await endSignIns(tx, userId);
     await recordHistory(tx, "user", userId, { actorId: userId, action: "account_deleted" });
-    await announce(tx, { reviewers: true }, ["cases", "credentials", "organisations"]);
+    announce(tx, { reviewers: true }, ["cases", "credentials", "organisations"]);
   });
 }

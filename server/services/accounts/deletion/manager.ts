@@ -79,5 +79,5 @@ export async function eraseManager(tx: Transaction, actor: Actor, identity: Iden
   await strikeFromAllocations(tx, pattern, inArray(allocations.orgId, orgIds));
   const shiftIds = await strikeFromShifts(tx, pattern, inArray(shifts.orgId, orgIds));
   await eraseAnswersMentioning(tx, [actor.userId, ...uncontacted.map(({ id }) => id), ...shiftIds]);
-  for (const orgId of orgIds) await announce(tx, { orgId }, ["organisations", "shifts", "allocations", "payouts"]);
+  for (const orgId of orgIds) announce(tx, { orgId }, ["organisations", "shifts", "allocations", "payouts"]);
 }

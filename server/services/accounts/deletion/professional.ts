@@ -48,7 +48,7 @@ async function refreshOrganisations(tx: Transaction, userId: string): Promise<vo
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
     .where(eq(applications.professionalId, userId));
   for (const { orgId } of known) {
-    await announce(tx, { orgId }, ["shifts", "applications", "allocations", "payouts", "earnings"]);
+    announce(tx, { orgId }, ["shifts", "applications", "allocations", "payouts", "earnings"]);
   }
 }
 
