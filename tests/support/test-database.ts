@@ -4,8 +4,8 @@ import pg from "pg";
 /** Set to run the API tests on PostgreSQL. Its user must be a superuser. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-export async function administer(statement: string) {
-  const client = new pg.Client(postgresUrl);
+export async function administer(statement: string, url = postgresUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   return (await client.query(statement).finally(() => client.end())).rows;
 }
