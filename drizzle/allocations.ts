@@ -59,6 +59,7 @@ export const allocations = pgTable(
     check("allocations_not_negative", sql`minutes_worked >= 0 and amount_cents >= 0 and awarded_cents >= 0`),
     index().on(t.shiftId),
     index().on(t.professionalId, t.startsAt, t.id),
+    index().on(t.professionalId, t.status, t.startsAt),
     index().on(t.orgId, t.startsAt, t.id),
     index().on(t.orgId, t.status, t.startsAt),
     index("allocations_unattended")

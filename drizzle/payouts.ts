@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { professionals, users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { instant, primaryId } from "@/drizzle/columns";
@@ -45,10 +45,13 @@ export const payouts = pgTable(
     remindAt: instant(),
     createdAt: instant().notNull(),
     paidAt: instant(),
+    /** The site's calendar date at `paidAt`, which decides the month and year of payment. */
+    paidOn: date(),
   },
   (t) => [
     check("payouts_positive", sql`amount_cents > 0`),
     check("payouts_paid_or_waiting", sql`(status = 'paid') = (step is null)`),
+    check("payouts_dated", sql`(paid_at is null) = (paid_on is null)`),
     index().on(t.allocationId),
     index("payouts_due")
       .on(t.dueAt)

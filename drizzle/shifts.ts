@@ -1,10 +1,11 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, date, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "@/drizzle/columns";
+import { shiftCell } from "@/drizzle/grid";
 import { organisations, sites } from "@/drizzle/organisations";
 import type { ShiftStatus, Specialty } from "@/shared/rules/vocabulary";
 
-/** The feed's partial indexes serve only queries that repeat this condition to the letter. */
+/** The feed's partial index serves only queries that repeat this condition to the letter. */
 export const isListed = sql`shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots`;
 
 export const shifts = pgTable(
@@ -43,8 +44,10 @@ export const shifts = pgTable(
   (t) => [
     check("shifts_not_oversold", sql`taken <= slots`),
     check("shifts_end_after_start", sql`ends_at > starts_at`),
-    index("shifts_listed_by_start").on(t.startsAt, t.id, t.lat, t.lng, t.specialty).where(isListed),
-    index("shifts_listed_by_place").on(t.lat, t.lng, t.startsAt, t.id, t.specialty).where(isListed),
+    // Holds all that the feed filters by, so that only the page itself is read from the table.
+    index("shifts_listed")
+      .on(shiftCell, t.startsAt, t.id, t.lat, t.lng, t.specialty, t.urgent, t.endsAt, t.siteDate)
+      .where(isListed),
     index().on(t.orgId, t.status, t.startsAt, t.id),
     index().on(t.siteId),
     index("shifts_unfinished")

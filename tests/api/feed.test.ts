@@ -1,4 +1,7 @@
+import { sql } from "drizzle-orm";
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { cellsAround, shiftCell } from "@/drizzle/grid";
 import { pointAt } from "@/shared/rules/distance";
 import { dayBefore, hospitalPoint, metresFromHospital, usualShift } from "../support/cast";
 import { withStandIn } from "../support/stand-in";
@@ -38,6 +41,32 @@ describe("distance", () => {
     }
     const atTheDoor = await professional.get(`/shifts?lat=${hospitalPoint.lat}&lng=${hospitalPoint.lng}`);
     expect(atTheDoor.items[0].distanceM).toBe(0);
+  });
+
+  test("every point in a circle lies in one of the cells that are searched", async () => {
+    const between = (min, max) => fc.double({ min, max, noNaN: true });
+    const circles = fc.record({
+      center: fc.record({ lat: between(-34, 6), lng: between(-74, -32) }),
+      radiusM: fc.integer({ min: 1000, max: 100_000 }),
+    });
+    for (const { center, radiusM } of fc.sample(circles, { numRuns: 100, seed: 1 })) {
+      const rim = Array.from({ length: 360 }, (_, bearing) => pointAt(center, radiusM - 0.01, bearing));
+      const { rows } = await world.ctx.db.execute(sql`select distinct ${shiftCell} as cell
+        from json_to_recordset(${JSON.stringify([center, ...rim])}::text::json) as shifts (lat float8, lng float8)`);
+      expect(cellsAround(center, radiusM)).toEqual(expect.arrayContaining(rows.map((row) => row.cell)));
+    }
+  });
+
+  test("shifts in different directions share one order and its pages", async () => {
+    const made = [];
+    for (const [index, bearing] of [0, 270, 0, 45, 270].entries()) {
+      const manager = await world.cast.manager({ site: { point: pointAt(hospitalPoint, 40_000, bearing) } });
+      made.push((await world.cast.publishedShift(manager, startingIn(20 + index))).id);
+    }
+    const professional = await world.cast.professional({ radiusKm: 50 });
+    const first = await professional.get("/shifts?limit=3");
+    const rest = await feedIds(professional, `cursor=${first.nextCursor}`);
+    expect([...first.items.map((shift) => shift.id), ...rest]).toEqual(made);
   });
 
   test("with no home point, a position is needed", async () => {

@@ -93,6 +93,9 @@ test(
       { amountCents: 24_000 },
       { amountCents: 24_000 },
     ]);
+    expect((await professional.get("/earnings")).byPayment.months).toMatchObject([
+      { month: "2027-02", paidCents: 48_000 },
+    ]);
     const [waiting] = (await manager.get("/allocations?status=checked_out")).items;
     const { payoutToPayId } = await manager.post(`/allocations/${waiting.id}/approve`);
     expect(await professional.get(`/payouts/${payoutToPayId}`)).toMatchObject({

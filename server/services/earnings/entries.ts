@@ -7,7 +7,7 @@ import { shifts } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { allocationFigures, dateOfPayment, hasAmount, payoutSums } from "@/server/services/earnings/figures";
+import { allocationFigures, hasAmount, payoutSums } from "@/server/services/earnings/figures";
 import type { Figures } from "@/shared/rules/earnings";
 import type { AllocationStatus, Specialty } from "@/shared/rules/vocabulary";
 
@@ -51,7 +51,7 @@ export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined
       site: { id: sites.id, name: sites.name, address: sites.address, timeZone: sites.timeZone },
       organisation: { legalName: organisations.legalName, cnpj: organisations.cnpj },
       professional: { id: users.id, name: users.name },
-      payments: sql<Payment[]>`(select coalesce(json_agg(json_build_object('date', ${dateOfPayment},
+      payments: sql<Payment[]>`(select coalesce(json_agg(json_build_object('date', ${payouts.paidOn},
         'amountCents', ${payouts.amountCents}, 'reference', ${payouts.providerRef})
         order by ${payouts.paidAt}, ${payouts.createdAt}), '[]') from ${payouts} where ${isPaid})`,
     })
@@ -68,7 +68,7 @@ export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined
 /** The payments made in a year, or ever, oldest first, whenever the work was done. */
 export async function selectReceived(ctx: Context, actor: Actor, year?: number): Promise<Received[]> {
   const prefix = String(year ?? "");
-  const paidThen = sql`exists (select from ${payouts} where ${isPaid} and starts_with(${dateOfPayment}, ${prefix}))`;
+  const paidThen = sql`exists (select from ${payouts} where ${isPaid} and starts_with(${payouts.paidOn}::text, ${prefix}))`;
   return (await selectEntries(ctx, actor, paidThen))
     .flatMap((entry) => entry.payments.map((payment) => ({ ...payment, entry })))
     .filter(({ date }) => date.startsWith(prefix))

@@ -1,6 +1,6 @@
 import { eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
-import { sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import type { Figures } from "@/shared/rules/earnings";
 import type { PayoutStatus } from "@/shared/rules/vocabulary";
@@ -11,16 +11,19 @@ export const hasAmount = isNotNull(allocations.amountCents);
 const inPayouts = (...statuses: PayoutStatus[]): SQL =>
   sql`coalesce(sum(${payouts.amountCents}) filter (where ${inArray(payouts.status, statuses)}), 0)::int`;
 
-/** To be cross-joined laterally to `allocations`: one look at each allocation's payouts. */
+/** Such an allocation's payouts are all paid, and add up to its award. So years of settled work need no look at them. */
+const settled = sql`${allocations.status} = 'paid'`;
+
+/** To be cross-joined laterally to `allocations`: one look at the payouts of each that is not settled. */
 export const payoutSums = sql`(select ${inPayouts("paid")} as paid, ${inPayouts("pending", "processing")} as on_the_way,
-  ${inPayouts("failed")} as failed from ${payouts} where ${eq(payouts.allocationId, allocations.id)}) as sums`;
+  ${inPayouts("failed")} as failed from ${payouts} where ${eq(payouts.allocationId, allocations.id)} and not ${settled}) as sums`;
 
 const notAwarded = sql`${allocations.amountCents} - ${allocations.awardedCents}`;
 
 /** One allocation's figures. Every screen and document adds up these, which is why they agree. */
 export const allocationFigures: Record<keyof Figures, SQL<number>> = {
   totalCents: sql`${allocations.amountCents}`,
-  paidCents: sql`sums.paid`,
+  paidCents: sql`case when ${settled} then ${allocations.awardedCents} else sums.paid end`,
   onTheWayCents: sql`sums.on_the_way`,
   failedCents: sql`sums.failed`,
   awaitingCents: sql`case when ${allocations.status} = 'checked_out' then ${notAwarded} else 0 end`,
@@ -34,10 +37,7 @@ export const summedFigures = Object.fromEntries(
   Object.entries(allocationFigures).map(([name, figure]) => [name, sql<number>`sum(${figure})::float8`]),
 ) as typeof allocationFigures;
 
-export const monthOfWork = sql<string>`to_char(${allocations.siteDate}, 'YYYY-MM')`;
-
-/** On the site's calendar, like the work. For a query that joins `sites`. */
-export const dateOfPayment = sql<string>`to_char(${payouts.paidAt} at time zone ${sites.timeZone}, 'YYYY-MM-DD')`;
+export const monthOf = (date: PgColumn): SQL<string> => sql`left(${date}::text, 7)`;
 
 /** Runs of rows with the same key, in the order in which each key first appears. */
 export function groupsOf<Row, Key>(rows: readonly Row[], keyOf: (row: Row) => Key): [Key, [Row, ...Row[]]][] {

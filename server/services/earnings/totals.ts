@@ -1,20 +1,13 @@
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
-import { onlyRow } from "@/server/db/database";
-import { orgIdOf, type Actor } from "@/server/services/actor";
+import { given, onlyRow, prepared } from "@/server/db/database";
+import { givenViewer, orgIdOf, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import {
-  dateOfPayment,
-  groupsOf,
-  hasAmount,
-  monthOfWork,
-  payoutSums,
-  summedFigures,
-} from "@/server/services/earnings/figures";
+import { groupsOf, hasAmount, monthOf, payoutSums, summedFigures } from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp, type Figures } from "@/shared/rules/earnings";
@@ -25,8 +18,14 @@ type Earnings = Written<typeof contracts.readEarnings, "output">;
 /** One organisation's figures for one month. */
 type Cell = Figures & { month: string; orgId: string };
 
+const monthOfWork = monthOf(allocations.siteDate);
+const ownAllocation = allocationsVisibleTo(givenViewer("professional"));
+
 function periodOf(cells: Cell[]): contracts.Period {
-  const shares = groupsOf(cells, (cell) => cell.orgId).map(([id, own]) => ({ id, totalCents: addUp(own).totalCents }));
+  const shares = groupsOf(cells, (cell) => cell.orgId).map(([id, own]) => ({
+    id,
+    totalCents: own.reduce((sum, cell) => sum + cell.totalCents, 0),
+  }));
   return { ...addUp(cells), organisations: shares };
 }
 
@@ -37,70 +36,66 @@ function periodsOf(cells: Cell[]): contracts.Periods {
   };
 }
 
-function workCells(ctx: Context, actor: Actor): Promise<(Cell & { legalName: string })[]> {
+const workCells = prepared((db) => {
   const legalName = sql<string>`(select ${organisations.legalName} from ${organisations}
     where ${eq(organisations.id, allocations.orgId)})`;
-  return ctx.db
+  return db
     .select({ month: monthOfWork, orgId: allocations.orgId, legalName, ...summedFigures })
     .from(allocations)
     .crossJoinLateral(payoutSums)
-    .where(and(allocationsVisibleTo(actor), hasAmount))
+    .where(and(ownAllocation, hasAmount))
     .groupBy(monthOfWork, allocations.orgId)
     .orderBy(desc(monthOfWork), allocations.orgId);
-}
+});
 
-async function paymentCells(ctx: Context, actor: Actor): Promise<Cell[]> {
-  const month = sql<string>`left(${dateOfPayment}, 7)`;
-  const rows = await ctx.db
+const paymentCells = prepared((db) => {
+  const month = monthOf(payouts.paidOn);
+  return db
     .select({ month, orgId: payouts.orgId, cents: sql<number>`sum(${payouts.amountCents})::float8` })
     .from(payouts)
-    .innerJoin(allocations, and(eq(allocations.id, payouts.allocationId), allocationsVisibleTo(actor)))
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
-    .where(and(eq(payouts.professionalId, actor.userId), eq(payouts.status, "paid")))
+    .where(and(eq(payouts.professionalId, given("userId")), eq(payouts.status, "paid")))
     .groupBy(month, payouts.orgId)
     .orderBy(desc(month), payouts.orgId);
-  return rows.map(({ cents, ...cell }) => ({ ...addUp([]), ...cell, totalCents: cents, paidCents: cents }));
-}
+});
 
-async function nextApprovals(ctx: Context, actor: Actor): Promise<Earnings["approvals"]> {
-  const rows = await ctx.db
+const nextApprovals = prepared((db) =>
+  db
     .selectDistinctOn([monthOfWork], { month: monthOfWork, at: allocations.autoApproveAt, timeZone: sites.timeZone })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .innerJoin(sites, eq(sites.id, shifts.siteId))
-    .where(and(allocationsVisibleTo(actor), eq(allocations.status, "checked_out")))
-    .orderBy(monthOfWork, allocations.autoApproveAt);
-  return rows.flatMap(({ at, ...row }) => (at ? [{ ...row, at }] : []));
-}
+    .where(and(ownAllocation, sql`${allocations.status} = 'checked_out'`))
+    .orderBy(monthOfWork, allocations.autoApproveAt),
+);
 
-async function expectedPay(ctx: Context, actor: Actor): Promise<Earnings["expected"]> {
-  return onlyRow(
-    await ctx.db
-      .select({ cents: sql<number>`coalesce(sum(${shifts.payCents}), 0)::float8`, shifts: sql<number>`count(*)::int` })
-      .from(allocations)
-      .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-      .where(and(allocationsVisibleTo(actor), inArray(allocations.status, ["confirmed", "checked_in"]))),
-  );
-}
+const expectedPay = prepared((db) =>
+  db
+    .select({ cents: sql<number>`coalesce(sum(${shifts.payCents}), 0)::float8`, shifts: sql<number>`count(*)::int` })
+    .from(allocations)
+    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .where(and(ownAllocation, sql`${allocations.status} in ('confirmed', 'checked_in')`)),
+);
 
-export async function readEarnings(ctx: Context, actor: Actor): Promise<Earnings> {
+export async function readEarnings({ db }: Context, { userId }: Actor): Promise<Earnings> {
   const [work, payments, approvals, expected] = await Promise.all([
-    workCells(ctx, actor),
-    paymentCells(ctx, actor),
-    nextApprovals(ctx, actor),
-    expectedPay(ctx, actor),
+    workCells(db).execute({ userId }),
+    paymentCells(db).execute({ userId }),
+    nextApprovals(db).execute({ userId }),
+    expectedPay(db).execute({ userId }),
   ]);
+  const nothing = addUp([]);
   return {
     ...periodsOf(work),
-    byPayment: periodsOf(payments),
+    byPayment: periodsOf(
+      payments.map(({ month, orgId, cents }) => ({ ...nothing, month, orgId, totalCents: cents, paidCents: cents })),
+    ),
     organisations: groupsOf(work, (cell) => cell.orgId).map(([id, own]) => ({
       id,
       legalName: own[0].legalName,
       ...addUp(own),
     })),
-    approvals,
-    expected,
+    approvals: approvals.flatMap(({ at, ...row }) => (at ? [{ ...row, at }] : [])),
+    expected: onlyRow(expected),
   };
 }
 

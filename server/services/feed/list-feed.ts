@@ -1,18 +1,15 @@
-import { millisecondsInDay } from "date-fns/constants";
-import { eq, sql } from "drizzle-orm";
-import { NIL } from "uuid";
+import { eq } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
-import { prepared } from "@/server/db/database";
+import { given, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
-import { feedPage } from "@/server/services/feed/feed-query";
-import { cutPage, readCursor } from "@/server/services/paging";
+import { feedPage, feedValues } from "@/server/services/feed/feed-query";
+import { cutPage } from "@/server/services/paging";
 import { badValue, forbidden } from "@/server/services/refused";
 import { toShiftSummary } from "@/server/services/shifts/summary";
 import type * as contracts from "@/shared/contracts/feed";
 import type { Written } from "@/shared/contracts/route";
-import { boundingBox, distanceM } from "@/shared/rules/distance";
-import { urgentWithinMs } from "@/shared/rules/schedule";
+import { distanceM } from "@/shared/rules/distance";
 
 const searchDefaults = prepared((db) =>
   db
@@ -23,21 +20,8 @@ const searchDefaults = prepared((db) =>
       specialties: professionals.specialties,
     })
     .from(professionals)
-    .where(eq(professionals.userId, sql.placeholder("userId"))),
+    .where(eq(professionals.userId, given("userId"))),
 );
-
-const iso = (ms: number): string => new Date(ms).toISOString();
-
-/** The stretch of the indexes to read. A shift lasts a day at most, and every Brazilian clock is behind UTC. */
-function startRange({ cursor, date }: contracts.FeedQuery, now: Date): Record<string, string> {
-  const earliestMs = Math.max(now.getTime() - millisecondsInDay, date ? Date.parse(date) : 0);
-  const [lastAt, lastId] = cursor ? readCursor(cursor) : [new Date(earliestMs), NIL];
-  return {
-    afterStart: iso(Math.max(earliestMs, lastAt.getTime())),
-    afterId: lastId,
-    lastStart: date ? iso(Date.parse(date) + 2 * millisecondsInDay) : "infinity",
-  };
-}
 
 export async function listFeed(
   ctx: Context,
@@ -52,19 +36,9 @@ export async function listFeed(
 
   const origin = { lat, lng };
   const radiusM = (query.radiusKm ?? profile.radiusKm) * 1000;
-  const now = ctx.clock.now();
-  const rows = await feedPage(ctx.db).execute({
-    ...origin,
-    ...boundingBox(origin, radiusM),
-    ...startRange(query, now),
-    radiusM,
-    userId,
-    now: now.toISOString(),
-    specialties: query.specialty ? [query.specialty] : profile.specialties,
-    date: query.date ?? null,
-    urgentUntil: query.urgent ? iso(now.getTime() + urgentWithinMs) : null,
-    limit: query.limit + 1,
-  });
+  const specialties = query.specialty ? [query.specialty] : profile.specialties;
+  const search = { ...query, userId, origin, radiusM, specialties };
+  const rows = await feedPage(ctx.db).execute(feedValues(search, ctx.clock.now()));
   const items = rows.map(({ description, requirements, application, ...row }) => ({
     ...toShiftSummary(row),
     description,

@@ -43,7 +43,14 @@ async function voidRecordedPayment(tx: Transaction, locked: LockedPayout): Promi
     waitedMinutes: waitedMinutes + Math.max(0, differenceInMinutes(tx.now, paidAt ?? tx.now)),
   });
   const { key } = await currentPayee(tx, professionalId);
-  const unpaid = { ...key, paidAt: null, providerRef: null, rail: null, failureReason: "not_received" } as const;
+  const unpaid = {
+    ...key,
+    paidAt: null,
+    paidOn: null,
+    providerRef: null,
+    rail: null,
+    failureReason: "not_received",
+  } as const;
 
   // Another attempt may have paid it after all, or be about to.
   if (await attemptThatIs(tx, "live", payoutId)) {

@@ -17,6 +17,7 @@ import {
 } from "@/server/services/payouts/state";
 import { found } from "@/server/services/refused";
 import { effectOf, retryAfterMinutes, type Effect, type Outcome, type Rejection } from "@/shared/rules/payouts";
+import { siteDate } from "@/shared/rules/schedule";
 
 /** Marks the payout as paid by this attempt, which need not be the live one. */
 export async function settle(
@@ -34,7 +35,8 @@ export async function settle(
     await tellOfPayout(tx, locked, "organisation", "payout_do_not_pay");
   }
   const dueAt = overtaken?.rail === "automatic" ? locked.payout.dueAt : null;
-  await moveTo(tx, locked, null, { paidAt: tx.now, rail, providerRef, pixKeyType, pixKey, failureReason: null, dueAt });
+  const dated = { paidAt: tx.now, paidOn: siteDate(tx.now, locked.site.timeZone) };
+  await moveTo(tx, locked, null, { ...dated, rail, providerRef, pixKeyType, pixKey, failureReason: null, dueAt });
   await noteOnPayout(tx, locked, { actorId, action: rail === "pix_code" ? "payout_recorded" : "payout_paid" });
   await closeCases(tx, locked, { kinds: ["payout_failed"], payoutId: locked.payout.id });
   await tellOfPayout(tx, locked, "professional", "payout_paid");
