@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { Router, type Request, type Response } from "express";
+import { z } from "zod";
 import { languageOf, refusalAnswer, type Answer } from "@/server/http/answer";
 import { answerOnce } from "@/server/http/idempotency";
 import { rateLimiter } from "@/server/http/limits";
@@ -44,6 +45,7 @@ export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Rout
   for (const { contract, handle } of routes) {
     // Every phone asks for health to learn whether it is online, and it costs less to answer than to count.
     const limit = contract === health ? undefined : limiter;
+    let shape: z.ZodType | undefined;
     router[contract.method](contract.path, async (request, response, next) => {
       // Lets `/shifts/:id` and a fixed path beside it be declared in any order.
       if (!Object.values(request.params).every((param) => id.safeParse(param).success)) return next();
@@ -58,7 +60,9 @@ export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Rout
       const act = async (actCtx: Context): Promise<Answer> => {
         try {
           const outcome = await handle({ ...call, ctx: actCtx });
-          return output ? { status: 200, body: output.parse(outcome) } : { status: 204 };
+          if (!output) return { status: 204 };
+          shape ??= z.compile(output);
+          return { status: 200, body: shape.parse(outcome) };
         } catch (error) {
           if (error instanceof Refused) return refusalAnswer(error, language);
           throw error;

@@ -52,12 +52,9 @@ function allocationRows(db: Database, viewer: Viewer, where: SQL | undefined) {
 }
 
 function toView(row: Awaited<ReturnType<typeof allocationRows>>[number]): AllocationView {
-  return {
-    ...row,
-    ...row.record,
-    shift: toShiftSummary(row),
-    professional: { id: row.record.professionalId, name: row.professionalName || null },
-  };
+  const { record, contact, paidCents, openCases, rated } = row;
+  const professional = { id: record.professionalId, name: row.professionalName || null };
+  return Object.assign(record, { contact, paidCents, openCases, rated, professional, shift: toShiftSummary(row) });
 }
 
 /** The allocations that match `where`, among those that the actor may see. */

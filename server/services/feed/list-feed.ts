@@ -39,12 +39,13 @@ export async function listFeed(
   const specialties = query.specialty ? [query.specialty] : profile.specialties;
   const search = { ...query, userId, origin, radiusM, specialties };
   const rows = await feedPage(ctx.db).execute(feedValues(search, ctx.clock.now()));
-  const items = rows.map(({ description, requirements, application, ...row }) => ({
-    ...toShiftSummary(row),
-    description,
-    requirements,
-    application,
-    distanceM: Math.round(distanceM(origin, row.site)),
-  }));
+  const items = rows.map((row) =>
+    Object.assign(toShiftSummary(row), {
+      description: row.description,
+      requirements: row.requirements,
+      application: row.application,
+      distanceM: Math.round(distanceM(origin, row.site)),
+    }),
+  );
   return { ...cutPage(items, query.limit, (shift) => shift.startsAt), origin };
 }

@@ -36,9 +36,9 @@ export const shiftSummaryColumns = {
 
 export function toShiftSummary(row: SelectResultFields<typeof shiftSummaryColumns>): z.input<typeof shiftSummary> {
   const { shift, site, organisation } = row;
-  return {
-    ...shift,
-    site: { ...site, id: shift.siteId, point: { lat: site.lat, lng: site.lng } },
-    organisation: { ...organisation, id: shift.orgId },
-  };
+  // Completes the row in place: copying thirty of them by spreading took a tenth of the feed's time.
+  return Object.assign(shift, {
+    site: Object.assign(site, { id: shift.siteId, point: { lat: site.lat, lng: site.lng } }),
+    organisation: Object.assign(organisation, { id: shift.orgId }),
+  });
 }
