@@ -6,7 +6,8 @@ import {
   readAllocationPayouts,
   readAllocationRatings,
 } from "@/server/services/earnings/history";
-import { listStatements, readEarnings } from "@/server/services/earnings/totals";
+import { listStatements } from "@/server/services/earnings/statements";
+import { readEarnings } from "@/server/services/earnings/totals";
 import * as earnings from "@/shared/contracts/earnings";
 import * as history from "@/shared/contracts/history";
 

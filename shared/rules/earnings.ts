@@ -2,7 +2,7 @@
 export const earningParts = ["paidCents", "onTheWayCents", "awaitingCents", "disputedCents", "failedCents"] as const;
 export type EarningPart = (typeof earningParts)[number];
 
-const figureNames = ["totalCents", ...earningParts, "minutes", "shifts"] as const;
+export const figureNames = ["totalCents", ...earningParts, "minutes", "shifts"] as const;
 export type Figures = Record<(typeof figureNames)[number], number>;
 
 export function addUp(rows: readonly Figures[]): Figures {

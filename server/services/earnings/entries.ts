@@ -7,7 +7,7 @@ import { shifts } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { allocationFigures, hasAmount, payoutSums } from "@/server/services/earnings/figures";
+import { allocationFigures, hasAmount } from "@/server/services/earnings/figures";
 import type { Figures } from "@/shared/rules/earnings";
 import type { AllocationStatus, Specialty } from "@/shared/rules/vocabulary";
 
@@ -60,7 +60,6 @@ export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .crossJoinLateral(payoutSums)
     .where(and(allocationsVisibleTo(actor), hasAmount, where))
     .orderBy(allocations.startsAt, allocations.id);
 }

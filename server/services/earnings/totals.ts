@@ -1,66 +1,80 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
 import { given, onlyRow, prepared } from "@/server/db/database";
-import { givenViewer, orgIdOf, type Actor } from "@/server/services/actor";
-import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
+import { givenViewer, type Actor } from "@/server/services/actor";
+import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { groupsOf, hasAmount, monthOf, payoutSums, summedFigures } from "@/server/services/earnings/figures";
+import { allocationFigures, eachFigure, groupsOf, hasAmount, monthName, monthOf, monthOfWork, total } from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
-import { addUp, type Figures } from "@/shared/rules/earnings";
-import { yearOf, yearRange } from "@/shared/rules/months";
+import { addUp } from "@/shared/rules/earnings";
+import { yearOf } from "@/shared/rules/months";
 
 type Earnings = Written<typeof contracts.readEarnings, "output">;
+type Months = contracts.Periods["months"];
+type Shares = contracts.Period["organisations"];
 
-/** One organisation's figures for one month. */
-type Cell = Figures & { month: string; orgId: string };
-
-const monthOfWork = monthOf(allocations.siteDate);
 const ownAllocation = allocationsVisibleTo(givenViewer("professional"));
 
-function periodOf(cells: Cell[]): contracts.Period {
-  const shares = groupsOf(cells, (cell) => cell.orgId).map(([id, own]) => ({
-    id,
-    totalCents: own.reduce((sum, cell) => sum + cell.totalCents, 0),
-  }));
-  return { ...addUp(cells), organisations: shares };
-}
+const sharesOf = (orgId: SQLWrapper, cents: SQLWrapper): SQL<Shares> =>
+  sql`json_agg(json_build_object('id', ${orgId}, 'totalCents', ${cents}))`;
 
-function periodsOf(cells: Cell[]): contracts.Periods {
-  return {
-    months: groupsOf(cells, (cell) => cell.month).map(([month, own]) => ({ month, ...periodOf(own) })),
-    years: groupsOf(cells, (cell) => yearOf(cell.month)).map(([year, own]) => ({ year, ...periodOf(own) })),
-  };
-}
-
-const workCells = prepared((db) => {
-  const legalName = sql<string>`(select ${organisations.legalName} from ${organisations}
-    where ${eq(organisations.id, allocations.orgId)})`;
+/** By month and by organisation in one statement, so that the two agree. */
+const workTotals = prepared((db) => {
+  const cells = db.$with("cells").as(
+    db
+      .select({
+        month: sql`${monthOfWork}`.as("month"),
+        orgId: allocations.orgId,
+        ...eachFigure((name) => total(allocationFigures[name]).as(name)),
+      })
+      .from(allocations)
+      .where(and(ownAllocation, hasAmount))
+      .groupBy(monthOfWork, allocations.orgId),
+  );
+  const figures = eachFigure((name) => total(cells[name]).as(name));
+  const months = db
+    .select({
+      month: monthName(cells.month).as("month"),
+      ...figures,
+      organisations: sharesOf(cells.orgId, cells.totalCents).as("organisations"),
+    })
+    .from(cells)
+    .groupBy(sql`${cells.month}`);
+  const legalName = sql`(select legal_name from ${organisations} where id = ${cells.orgId})`.as("legalName");
+  const hirers = db
+    .select({ id: sql`${cells.orgId}`.as("id"), legalName, ...figures })
+    .from(cells)
+    .groupBy(cells.orgId);
   return db
-    .select({ month: monthOfWork, orgId: allocations.orgId, legalName, ...summedFigures })
-    .from(allocations)
-    .crossJoinLateral(payoutSums)
-    .where(and(ownAllocation, hasAmount))
-    .groupBy(monthOfWork, allocations.orgId)
-    .orderBy(desc(monthOfWork), allocations.orgId);
+    .with(cells)
+    .select({
+      months: sql<Months>`(select coalesce(json_agg(one order by month desc), '[]') from ${months} as one)`,
+      organisations: sql<Earnings["organisations"]>`(select coalesce(json_agg(one order by id), '[]') from ${hirers} as one)`,
+    })
+    .from(sql`(select) as once`);
 });
 
-const paymentCells = prepared((db) => {
-  const month = monthOf(payouts.paidOn);
-  return db
-    .select({ month, orgId: payouts.orgId, cents: sql<number>`sum(${payouts.amountCents})::float8` })
+const paymentTotals = prepared((db) => {
+  const cells = db
+    .select({ month: monthOf(payouts.paidOn).as("month"), orgId: payouts.orgId, cents: total(payouts.amountCents).as("cents") })
     .from(payouts)
-    .where(and(eq(payouts.professionalId, given("userId")), eq(payouts.status, "paid")))
-    .groupBy(month, payouts.orgId)
-    .orderBy(desc(month), payouts.orgId);
+    .where(and(eq(payouts.professionalId, given("userId")), sql`${payouts.status} = 'paid'`))
+    .groupBy(monthOf(payouts.paidOn), payouts.orgId)
+    .as("cells");
+  return db
+    .select({ month: monthName(cells.month), totalCents: total(cells.cents), organisations: sharesOf(cells.orgId, cells.cents) })
+    .from(cells)
+    .groupBy(sql`cells.month`)
+    .orderBy(desc(sql`cells.month`));
 });
 
 const nextApprovals = prepared((db) =>
   db
-    .selectDistinctOn([monthOfWork], { month: monthOfWork, at: allocations.autoApproveAt, timeZone: sites.timeZone })
+    .selectDistinctOn([monthOfWork], { month: monthName(monthOfWork), at: allocations.autoApproveAt, timeZone: sites.timeZone })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .innerJoin(sites, eq(sites.id, shifts.siteId))
@@ -76,52 +90,30 @@ const expectedPay = prepared((db) =>
     .where(and(ownAllocation, sql`${allocations.status} in ('confirmed', 'checked_in')`)),
 );
 
+function withYears(months: Months): contracts.Periods {
+  const years = groupsOf(months, ({ month }) => yearOf(month)).map(([year, own]) => {
+    const shares = groupsOf(
+      own.flatMap((month) => month.organisations),
+      ({ id }) => id,
+    ).map(([id, parts]) => ({ id, totalCents: parts.reduce((sum, part) => sum + part.totalCents, 0) }));
+    return { year, organisations: shares, ...addUp(own) };
+  });
+  return { months, years };
+}
+
 export async function readEarnings({ db }: Context, { userId }: Actor): Promise<Earnings> {
   const [work, payments, approvals, expected] = await Promise.all([
-    workCells(db).execute({ userId }),
-    paymentCells(db).execute({ userId }),
+    workTotals(db).execute({ userId }).then(onlyRow),
+    paymentTotals(db).execute({ userId }),
     nextApprovals(db).execute({ userId }),
-    expectedPay(db).execute({ userId }),
+    expectedPay(db).execute({ userId }).then(onlyRow),
   ]);
   const nothing = addUp([]);
   return {
-    ...periodsOf(work),
-    byPayment: periodsOf(
-      payments.map(({ month, orgId, cents }) => ({ ...nothing, month, orgId, totalCents: cents, paidCents: cents })),
-    ),
-    organisations: groupsOf(work, (cell) => cell.orgId).map(([id, own]) => ({
-      id,
-      legalName: own[0].legalName,
-      ...addUp(own),
-    })),
+    ...withYears(work.months),
+    byPayment: withYears(payments.map((month) => ({ ...nothing, paidCents: month.totalCents, ...month }))),
+    organisations: work.organisations,
     approvals: approvals.flatMap(({ at, ...row }) => (at ? [{ ...row, at }] : [])),
-    expected: onlyRow(expected),
-  };
-}
-
-export async function listStatements(
-  ctx: Context,
-  actor: Actor,
-  year: number,
-): Promise<Written<typeof contracts.listStatements, "output">> {
-  const worked = and(eq(allocations.orgId, orgIdOf(actor)), hasAmount);
-  const cells = await ctx.db
-    .select({ month: monthOfWork, id: sites.id, name: sites.name, ...summedFigures })
-    .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
-    .crossJoinLateral(payoutSums)
-    .where(and(worked, workedBetween(yearRange(year))))
-    .groupBy(monthOfWork, sites.id)
-    .orderBy(desc(monthOfWork), sites.name, sites.id);
-  const [first] = await ctx.db
-    .select({ date: allocations.siteDate })
-    .from(allocations)
-    .where(worked)
-    .orderBy(allocations.startsAt)
-    .limit(1);
-  return {
-    months: groupsOf(cells, (cell) => cell.month).map(([month, own]) => ({ month, ...addUp(own), sites: own })),
-    firstYear: first ? yearOf(first.date) : null,
+    expected,
   };
 }

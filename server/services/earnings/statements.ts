@@ -1,0 +1,40 @@
+import { and, desc, eq } from "drizzle-orm";
+import { allocations } from "@/drizzle/allocations";
+import { sites } from "@/drizzle/organisations";
+import { shifts } from "@/drizzle/shifts";
+import { orgIdOf, type Actor } from "@/server/services/actor";
+import { workedBetween } from "@/server/services/allocations/queries";
+import type { Context } from "@/server/services/context";
+import { allocationFigures, eachFigure, groupsOf, hasAmount, monthName, monthOfWork, total } from "@/server/services/earnings/figures";
+import type * as contracts from "@/shared/contracts/earnings";
+import type { Written } from "@/shared/contracts/route";
+import { addUp } from "@/shared/rules/earnings";
+import { yearOf, yearRange } from "@/shared/rules/months";
+
+const summedFigures = eachFigure((name) => total(allocationFigures[name]));
+
+export async function listStatements(
+  ctx: Context,
+  actor: Actor,
+  year: number,
+): Promise<Written<typeof contracts.listStatements, "output">> {
+  const worked = and(eq(allocations.orgId, orgIdOf(actor)), hasAmount);
+  const cells = await ctx.db
+    .select({ month: monthName(monthOfWork), id: sites.id, name: sites.name, ...summedFigures })
+    .from(allocations)
+    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .where(and(worked, workedBetween(yearRange(year))))
+    .groupBy(monthOfWork, sites.id)
+    .orderBy(desc(monthOfWork), sites.name, sites.id);
+  const [first] = await ctx.db
+    .select({ date: allocations.siteDate })
+    .from(allocations)
+    .where(worked)
+    .orderBy(allocations.startsAt)
+    .limit(1);
+  return {
+    months: groupsOf(cells, (cell) => cell.month).map(([month, own]) => ({ month, ...addUp(own), sites: own })),
+    firstYear: first ? yearOf(first.date) : null,
+  };
+}
