@@ -19,9 +19,12 @@ export interface Connection {
 /** Stands for a value that a `prepared` query is given when it runs. */
 export const given = sql.placeholder;
 
+let statementCount = 0;
+
 /**
- * Builds a hot query once for each connection, and for each variant if it has some: Drizzle takes longer to build a
- * short statement than PostgreSQL takes to run it. Its values are `given`.
+ * Builds and plans a hot query once for each connection, and for each variant if it has some: both take longer than
+ * running a short statement. Its values are `given`. PostgreSQL may keep one plan for all values, so prepare only a
+ * query that one plan suits, never one with optional filters that choose between indexes.
  */
 export function prepared<Query, Variant extends string | void = void>(
   build: (db: Database, variant: Variant) => { prepare(name: string): Query },
@@ -29,7 +32,7 @@ export function prepared<Query, Variant extends string | void = void>(
   const built = new WeakMap<object, Map<Variant, Query>>();
   return (db, variant) => {
     const variants = built.get(db._.session) ?? new Map<Variant, Query>();
-    const query = variants.get(variant) ?? build(db, variant).prepare("");
+    const query = variants.get(variant) ?? build(db, variant).prepare(`s${++statementCount}`);
     built.set(db._.session, variants.set(variant, query));
     return query;
   };

@@ -4,11 +4,10 @@ import pg from "pg";
 import type { Logger } from "pino";
 import type { Connection, Database } from "@/server/db/database";
 import { migrationsFolder } from "@/server/db/migrations";
-import { PlanningClient } from "@/server/db/planning-client";
 
 const migrationLock = 0x706c616e;
 const relistenAfterMs = 1000;
-/** A new connection must plan every statement again. */
+/** A new connection must plan each prepared statement again. */
 const keepIdleMs = 10 * 60_000;
 
 const connectionOptions = {
@@ -41,7 +40,7 @@ function pooledDatabase(pool: pg.Pool): Database {
 
 export function connectToPostgres(url: string, log: Logger): Connection {
   const options = { ...connectionOptions, connectionString: url };
-  const pool = new pg.Pool({ ...options, Client: PlanningClient, idleTimeoutMillis: keepIdleMs });
+  const pool = new pg.Pool({ ...options, idleTimeoutMillis: keepIdleMs });
   const onLost = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
   // Without a listener on both, a database restart would end the process. Queries in flight reject by themselves.
   pool.on("error", () => undefined).on("connect", (client) => client.on("error", onLost));

@@ -5,7 +5,15 @@ import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { allocationFigures, eachFigure, groupsOf, hasAmount, monthName, monthOfWork, total } from "@/server/services/earnings/figures";
+import {
+  allocationFigures,
+  eachFigure,
+  groupsOf,
+  hasAmount,
+  monthName,
+  monthOfWork,
+  total,
+} from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp } from "@/shared/rules/earnings";

@@ -7,7 +7,16 @@ import { given, onlyRow, prepared } from "@/server/db/database";
 import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { allocationFigures, eachFigure, groupsOf, hasAmount, monthName, monthOf, monthOfWork, total } from "@/server/services/earnings/figures";
+import {
+  allocationFigures,
+  eachFigure,
+  groupsOf,
+  hasAmount,
+  monthName,
+  monthOf,
+  monthOfWork,
+  total,
+} from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp } from "@/shared/rules/earnings";
@@ -53,20 +62,30 @@ const workTotals = prepared((db) => {
     .with(cells)
     .select({
       months: sql<Months>`(select coalesce(json_agg(one order by month desc), '[]') from ${months} as one)`,
-      organisations: sql<Earnings["organisations"]>`(select coalesce(json_agg(one order by id), '[]') from ${hirers} as one)`,
+      organisations: sql<
+        Earnings["organisations"]
+      >`(select coalesce(json_agg(one order by id), '[]') from ${hirers} as one)`,
     })
     .from(sql`(select) as once`);
 });
 
 const paymentTotals = prepared((db) => {
   const cells = db
-    .select({ month: monthOf(payouts.paidOn).as("month"), orgId: payouts.orgId, cents: total(payouts.amountCents).as("cents") })
+    .select({
+      month: monthOf(payouts.paidOn).as("month"),
+      orgId: payouts.orgId,
+      cents: total(payouts.amountCents).as("cents"),
+    })
     .from(payouts)
     .where(and(eq(payouts.professionalId, given("userId")), sql`${payouts.status} = 'paid'`))
     .groupBy(monthOf(payouts.paidOn), payouts.orgId)
     .as("cells");
   return db
-    .select({ month: monthName(cells.month), totalCents: total(cells.cents), organisations: sharesOf(cells.orgId, cells.cents) })
+    .select({
+      month: monthName(cells.month),
+      totalCents: total(cells.cents),
+      organisations: sharesOf(cells.orgId, cells.cents),
+    })
     .from(cells)
     .groupBy(sql`cells.month`)
     .orderBy(desc(sql`cells.month`));
@@ -74,7 +93,11 @@ const paymentTotals = prepared((db) => {
 
 const nextApprovals = prepared((db) =>
   db
-    .selectDistinctOn([monthOfWork], { month: monthName(monthOfWork), at: allocations.autoApproveAt, timeZone: sites.timeZone })
+    .selectDistinctOn([monthOfWork], {
+      month: monthName(monthOfWork),
+      at: allocations.autoApproveAt,
+      timeZone: sites.timeZone,
+    })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .innerJoin(sites, eq(sites.id, shifts.siteId))
