@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId, ratingTotals } from "@/drizzle/columns";
+import { instant, plainCopyOf, primaryId, ratingTotals } from "@/drizzle/columns";
+import { homeCell } from "@/drizzle/grid";
 import type { NotificationKind, PixKeyType, Role, Specialty, Verification } from "@/shared/rules/vocabulary";
 
 /** Deletion keeps the row, which allocations and payouts point at, and empties its personal columns. */
@@ -13,6 +14,7 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     role: text().$type<Role>().notNull(),
     name: text().notNull(),
+    plainName: plainCopyOf("name"),
     phone: text().notNull(),
     pushToken: text(),
     /** Kinds that stay in the inbox without raising a notification on the device. */
@@ -24,7 +26,9 @@ export const users = pgTable(
     uniqueIndex("users_email")
       .on(t.authSubject)
       .where(sql`deleted_at is null`),
-    index().on(t.createdAt, t.id),
+    index("users_directory")
+      .on(t.createdAt, t.id, t.plainName)
+      .where(sql`deleted_at is null`),
     index("users_reviewers")
       .on(t.id)
       .where(sql`role = 'reviewer'`),
@@ -106,11 +110,9 @@ export const professionals = pgTable(
     index("professionals_deleted_payees")
       .on(t.userId)
       .where(sql`payee_name is not null`),
-    index("professionals_verified_homes")
-      .on(t.homeLat, t.homeLng)
+    // Holds all that a search filters by, so that those whom it passes over are not read from the table.
+    index("professionals_verified")
+      .on(homeCell, ratingScore, t.userId, t.homeLat, t.homeLng, t.findable, t.specialties, t.ratingSum, t.ratingCount)
       .where(sql`verification = 'verified'`),
-    index("professionals_by_rating")
-      .on(ratingScore, t.userId)
-      .where(sql`verification = 'verified' and findable`),
   ],
 );

@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/explicit-module-boundary-types -- Drizzle infers each row's type from these builders. */
-import { customType, integer, jsonb, timestamp, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { customType, integer, jsonb, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { v7 } from "uuid";
 import type { Point } from "@/shared/rules/vocabulary";
 
@@ -15,6 +16,20 @@ export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
   dataType: () => "bytea",
   fromDriver: (stored) => Buffer.from(stored),
 });
+
+const accented = "áàâãäéèêëíìîïóòôõöúùûüçñ";
+const unaccented = "aaaaaeeeeiiiiooooouuuucn";
+
+/**
+ * A column's text in lower case and without accents, stored because working it out for each row makes a search a
+ * hundred times slower. The database's lower() knows only ASCII under the C locale, so accented capitals are listed too.
+ */
+export const plainCopyOf = (column: string) =>
+  text()
+    .notNull()
+    .generatedAlwaysAs(
+      sql.raw(`lower(translate(${column}, '${accented}${accented.toUpperCase()}', '${unaccented.repeat(2)}'))`),
+    );
 
 /** The average is `ratingSum / ratingCount`, so that concurrent ratings add up instead of overwriting each other. */
 export const ratingTotals = () => ({

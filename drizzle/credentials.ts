@@ -53,10 +53,10 @@ export const credentials = pgTable(
     index().on(t.userId),
     index().on(t.councilNumber),
     index("credentials_queue")
-      .on(t.submittedAt, t.id)
+      .on(t.submittedAt, t.id, t.councilType, t.councilUf, t.userId)
       .where(sql`status = 'pending'`),
     index("credentials_expiry")
-      .on(t.validUntil)
+      .on(t.validUntil, t.remindedDays)
       .where(sql`status = 'approved'`),
   ],
 );

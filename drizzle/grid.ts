@@ -1,15 +1,18 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { boundingBox, distanceM } from "@/shared/rules/distance";
 import type { Point } from "@/shared/rules/vocabulary";
 
-// A cell is about 22 km across. Changing either number needs a migration, since an index is built on them.
+// A cell is about 22 km across. Changing either number needs a migration, since indexes are built on them.
 const cellsADegree = 5;
 const cellsARow = 2000;
 
-/** The cell of the map in which a shift lies. */
-export const shiftCell = sql.raw(
-  `(floor(shifts.lat * ${cellsADegree})::int * ${cellsARow} + floor(shifts.lng * ${cellsADegree})::int)`,
-);
+function cellOf(lat: string, lng: string): SQL {
+  return sql.raw(`(floor(${lat} * ${cellsADegree})::int * ${cellsARow} + floor(${lng} * ${cellsADegree})::int)`);
+}
+
+/** The cell of the map in which a shift lies, and that of a professional's home. */
+export const shiftCell = cellOf("shifts.lat", "shifts.lng");
+export const homeCell = cellOf("professionals.home_lat", "professionals.home_lng");
 
 /** The rows, or columns, that a span of degrees crosses, each with its degree nearest to `aim`. */
 function strips(from: number, to: number, aim: number): { index: number; nearest: number }[] {

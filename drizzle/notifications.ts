@@ -46,7 +46,7 @@ export const urgentAlertDays = pgTable(
     day: date().notNull(),
     sent: integer().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.day] })],
+  (t) => [primaryKey({ columns: [t.day, t.userId] })],
 );
 
 export const shiftInvitations = pgTable(

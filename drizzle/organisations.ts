@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
-import { instant, primaryId, ratingTotals } from "@/drizzle/columns";
+import { instant, plainCopyOf, primaryId, ratingTotals } from "@/drizzle/columns";
 import type { Uf } from "@/shared/rules/vocabulary";
 
 export const organisations = pgTable(
@@ -9,6 +9,7 @@ export const organisations = pgTable(
   {
     id: primaryId(),
     legalName: text().notNull(),
+    plainName: plainCopyOf("legal_name"),
     cnpj: text().notNull(),
     ...ratingTotals(),
     createdAt: instant().notNull(),
@@ -18,6 +19,7 @@ export const organisations = pgTable(
     uniqueIndex("organisations_cnpj")
       .on(t.cnpj)
       .where(sql`suspended_at is null`),
+    index().on(t.createdAt, t.id),
   ],
 );
 

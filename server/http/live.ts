@@ -121,11 +121,8 @@ export class Live {
   private async push(batchId: string): Promise<void> {
     const batch = await readBatch(this.ctx, batchId);
     if (!batch) return;
-    const who = (muted: boolean): Audience => ({
-      userIds: batch.recipients.filter((recipient) => recipient.muted === muted).map(({ userId }) => userId),
-    });
-    this.tell(who(false), "notified", batch.message);
-    this.tell(who(true), "changed", ["notifications"]);
+    this.tell({ userIds: batch.userIds.alerted }, "notified", batch.message);
+    this.tell({ userIds: batch.userIds.muted }, "changed", ["notifications"]);
   }
 
   private async readmitUser(userId: string): Promise<void> {

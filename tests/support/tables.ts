@@ -4,16 +4,20 @@ const tableNames = "from pg_tables where schemaname = 'public'";
 
 /** Copies every table aside, and answers a function that puts the copy back. */
 export async function saveTables(db) {
+  const writtenColumns = `(select string_agg(quote_ident(attname), ',') from pg_attribute
+    where attrelid = tablename::text::regclass and attnum > 0 and not attisdropped and attgenerated = '')`;
   const forEachTable = (statement) =>
-    `execute (select string_agg(format('${statement}', tablename), ';') ${tableNames});`;
+    `execute (select string_agg(format('${statement}', tablename, ${writtenColumns}), ';') ${tableNames});`;
   await db.execute(
-    sql.raw(`do $$ begin create schema saved; ${forEachTable("create table saved.%1$I as table %1$I")} end $$`),
+    sql.raw(
+      `do $$ begin create schema saved; ${forEachTable("create table saved.%1$I as select %2$s from %1$I")} end $$`,
+    ),
   );
   return () =>
     db.execute(
       sql.raw(`do $$ begin
         set local session_replication_role = replica;
-        ${forEachTable("delete from %1$I; insert into %1$I table saved.%1$I")}
+        ${forEachTable("delete from %1$I; insert into %1$I (%2$s) table saved.%1$I")}
       end $$`),
     );
 }

@@ -28,12 +28,14 @@ export function createBankFile(ctx: Context, actor: Actor, payoutIds: string[]):
     const { id: fileId } = onlyRow(await tx.db.insert(bankFiles).values(values).returning());
 
     const inLockOrder = [...new Set(payoutIds.map((payoutId) => payoutId.toLowerCase()))].sort();
+    const lines = [];
     for (const [position, payoutId] of inLockOrder.entries()) {
       const locked = await lockPayout(tx, payoutId, actor);
       if (locked.payout.status !== "pending") throw conflict("bank_file_payout_taken", { payoutId });
       const attempt = await startAttempt(tx, locked, "bank_file", actor.userId);
-      await tx.db.insert(bankFileLines).values({ attemptId: attempt.id, fileId, position });
+      lines.push({ attemptId: attempt.id, fileId, position });
     }
+    await tx.db.insert(bankFileLines).values(lines);
     announce(tx, { orgId }, ["payouts"]);
     return readBankFile(tx, actor, fileId);
   });

@@ -47,8 +47,16 @@ export async function findProfessionals(
   query: Query,
 ): Promise<Written<typeof contracts.findProfessionals, "output">> {
   const { after, order, limit } = keyset(query, "desc", users.createdAt, users.id);
-  const suspended = query.suspended ? isNotNull(suspensions.userId) : undefined;
-  const people = await selectPeople(ctx, and(matchesPerson(ctx, query.search), suspended, after), order, limit);
+  const listed = query.suspended ? suspensions : professionals;
+  // The ids come first, so that a search by name reads the directory's index alone.
+  const ids = ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(listed, eq(listed.userId, users.id))
+    .where(and(isNull(users.deletedAt), matchesPerson(ctx, query.search), after))
+    .orderBy(...order)
+    .limit(limit);
+  const people = await selectPeople(ctx, inArray(users.id, ids), order, limit);
   const held = await credentialsOf(
     ctx,
     people.map(({ id }) => id),
@@ -65,7 +73,7 @@ export async function readProfessional(ctx: Context, userId: string): Promise<Do
 function matchesOrganisation(search?: string): SQL | undefined {
   if (!search) return undefined;
   const cnpj = readCnpj(search).value;
-  return cnpj ? eq(organisations.cnpj, cnpj) : hasWords(organisations.legalName, search);
+  return cnpj ? eq(organisations.cnpj, cnpj) : hasWords(organisations.plainName, search);
 }
 
 export async function findOrganisations(

@@ -64,11 +64,17 @@ export async function readDocumentPage(
 ): Promise<Written<typeof contracts.readDocumentPage, "output">> {
   const document = await openDocument(ctx, actor, id, documentId);
   if (page > document.pages) throw notFound();
+  const dataUriOf = (jpeg: Buffer): string => `data:image/jpeg;base64,${jpeg.toString("base64")}`;
+  // A photo was drawn afresh when it was stored, so it needs no second drawing.
+  if (document.contentType === "image/jpeg") {
+    const { width, height } = await sharp(document.content).metadata();
+    return { dataUri: dataUriOf(document.content), width, height };
+  }
   const { data, info } = await (
     await pictureOf(document, page)
   )
     .resize(pageSidePx, pageSidePx, { fit: "inside", withoutEnlargement: true })
     .jpeg({ quality: 85 })
     .toBuffer({ resolveWithObject: true });
-  return { dataUri: `data:image/jpeg;base64,${data.toString("base64")}`, width: info.width, height: info.height };
+  return { dataUri: dataUriOf(data), width: info.width, height: info.height };
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL } from "drizzle-orm";
+import { and, count, eq, sql, type SQL } from "drizzle-orm";
 import { users } from "@/drizzle/accounts";
 import { credentials } from "@/drizzle/credentials";
 import type { Context } from "@/server/services/context";
@@ -10,7 +10,7 @@ import type { Read, Written } from "@/shared/contracts/route";
 
 function waiting(ctx: Context, { councilType, councilUf, search }: contracts.QueueFilters): SQL | undefined {
   return and(
-    eq(credentials.status, "pending"),
+    sql`${credentials.status} = 'pending'`,
     councilType && eq(credentials.councilType, councilType),
     councilUf && eq(credentials.councilUf, councilUf),
     matchesPerson(ctx, search),
@@ -40,7 +40,8 @@ export async function countQueue(
   const rows = await ctx.db
     .select({ councilType: credentials.councilType, pending: count() })
     .from(credentials)
-    .innerJoin(users, eq(users.id, credentials.userId))
+    // PostgreSQL drops a left join that nothing reads, as happens when there is no search.
+    .leftJoin(users, eq(users.id, credentials.userId))
     .where(waiting(ctx, filters))
     .groupBy(credentials.councilType);
   return {

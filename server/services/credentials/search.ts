@@ -6,17 +6,12 @@ import type { Context } from "@/server/services/context";
 import { readCpf } from "@/shared/rules/cpf";
 import { visibleText } from "@/shared/rules/typed-text";
 
-const accented = "áàâãäéèêëíìîïóòôõöúùûüçñ";
-
-function unaccented(text: string): string {
-  return text.normalize("NFD").replace(/\p{Mark}/gu, "");
-}
-
-/** Every word of the search is somewhere in the column, whatever its accents and letter case. */
-export function hasWords(column: PgColumn, search: string): SQL {
-  // The database's lower() knows only ASCII under the C locale, so accented capitals are listed too.
-  const plain = sql`lower(translate(${column}, ${accented + accented.toUpperCase()}, ${unaccented(accented).repeat(2)}))`;
-  const words = unaccented(visibleText(search)).toLowerCase().split(/\s+/);
+/** Every word of the search, whatever its accents and letter case, is somewhere in this `plainCopyOf` a name. */
+export function hasWords(plain: PgColumn, search: string): SQL {
+  const unaccented = visibleText(search)
+    .normalize("NFD")
+    .replace(/\p{Mark}/gu, "");
+  const words = unaccented.toLowerCase().split(/\s+/);
   return sql.join(
     words.map((word) => sql`strpos(${plain}, ${word}) > 0`),
     sql` and `,
@@ -28,7 +23,7 @@ export function matchesPerson(ctx: Context, search?: string): SQL | undefined {
   if (!search) return undefined;
   if (search.includes("@")) return eq(users.authSubject, search.toLowerCase());
   const digits = search.replace(/\D/g, "");
-  if (!digits) return hasWords(users.name, search);
+  if (!digits) return hasWords(users.plainName, search);
 
   const cpf = readCpf(search).value ?? "";
   const number = digits.replace(/^0+/, "").padStart(4, "0");

@@ -7,7 +7,6 @@ import { recordHistory } from "@/server/services/history/record";
 import { notify } from "@/server/services/notifications/notify";
 import { conflict, found } from "@/server/services/refused";
 import { cancelLockedShift } from "@/server/services/shifts/cancel";
-import { lockShift } from "@/server/services/shifts/status";
 import { announce } from "@/server/services/signals";
 
 async function setSuspended(
@@ -39,12 +38,12 @@ export function suspendOrganisation(ctx: Context, actor: Actor, orgId: string, r
     // First, since publishing holds this row: no shift can then appear behind the list below.
     await setSuspended(tx, actor, orgId, reason, true);
     const ahead = await tx.db
-      .select({ id: shifts.id })
+      .select()
       .from(shifts)
       .where(and(eq(shifts.orgId, orgId), inArray(shifts.status, ["open", "filled"]), gt(shifts.endsAt, tx.now)))
       .orderBy(asc(shifts.id))
       .for("no key update");
-    for (const { id } of ahead) await cancelLockedShift(tx, await lockShift(tx, id), actor.userId);
+    for (const shift of ahead) await cancelLockedShift(tx, shift, actor.userId);
   });
 }
 

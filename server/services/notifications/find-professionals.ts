@@ -72,29 +72,45 @@ export async function findProfessionals(
     lng: middleOfSquare(professionals.homeLng),
   });
   const reachM = query.withinKm * 1000;
+  const { cells, inCell } = verifiedAround(site.point, reachM + squareReachM);
 
-  const rows = await ctx.db
-    .select({
-      id: professionals.userId,
-      name: sql<string>`(select name from ${users} where ${users}.id = ${professionals}.user_id)`,
-      chosen: professionals.specialties,
-      ...reputationOf(professionals),
-      score: ratingScore,
-      awayM,
-    })
+  // The best of each cell, and then the best of those, as the feed does it.
+  const inEach = ctx.db
+    .select({ id: professionals.userId, score: ratingScore.as("score"), awayM: awayM.as("away_m") })
     .from(professionals)
     .where(
       and(
-        verifiedAround(site.point, reachM + squareReachM),
+        inCell,
         eq(professionals.findable, sql`true`),
         sql`${awayM} <= ${reachM}`,
-        worksAs(ctx, shift?.specialty ?? query.specialty, date),
+        worksAs(shift?.specialty ?? query.specialty, date),
         query.minRating ? gte(ratingScore, Math.round(query.minRating * 100)) : undefined,
         afterCursor(query.cursor),
       ),
     )
     .orderBy(desc(ratingScore), desc(professionals.userId))
-    .limit(query.limit + 1);
+    .limit(query.limit + 1)
+    .as("in_each");
+  const best = ctx.db
+    .select({ id: inEach.id, score: inEach.score, awayM: inEach.awayM })
+    .from(cells)
+    .crossJoinLateral(inEach)
+    .orderBy(desc(inEach.score), desc(inEach.id))
+    .limit(query.limit + 1)
+    .as("best");
+  const rows = await ctx.db
+    .select({
+      id: best.id,
+      name: users.name,
+      chosen: professionals.specialties,
+      ...reputationOf(professionals),
+      score: best.score,
+      awayM: best.awayM,
+    })
+    .from(best)
+    .innerJoin(professionals, eq(professionals.userId, best.id))
+    .innerJoin(users, eq(users.id, best.id))
+    .orderBy(desc(best.score), desc(best.id));
 
   const page = rows.slice(0, query.limit);
   const ids = page.map((row) => row.id);

@@ -1,8 +1,8 @@
-import { and, count, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { and, count, eq, getTableColumns, isNull, not, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { notifications } from "@/drizzle/notifications";
-import { onlyRow } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
@@ -73,20 +73,30 @@ export function markRead(ctx: Context, { userId }: Actor, batchId?: string): Pro
 
 export interface Batch {
   message: LiveMessage;
-  recipients: { userId: string; muted: boolean }[];
+  /** Who was sent it, apart by whether they have muted its kind. */
+  userIds: Record<"alerted" | "muted", string[]>;
 }
+
+const inBatch = eq(notifications.batchId, given("batchId"));
+const firstOfBatch = prepared((db) => db.select().from(notifications).where(inBatch).limit(1));
+
+/** As JSON, which is read far quicker than ten thousand rows. */
+const idsWhere = (which: SQL): SQL<string[]> => sql`coalesce(json_agg(${users.id}) filter (where ${which}), '[]')`;
+
+const recipientsOfBatch = prepared((db) =>
+  db
+    .select({ alerted: idsWhere(not(isMuted)), muted: idsWhere(isMuted) })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(inBatch),
+);
 
 /** One sending and all who were sent it, in two queries however many they are. */
 export async function readBatch(ctx: Context, batchId: string): Promise<Batch | undefined> {
-  const inBatch = eq(notifications.batchId, batchId);
-  const [row] = await ctx.db.select().from(notifications).where(inBatch).limit(1);
+  const [row] = await firstOfBatch(ctx.db).execute({ batchId });
   if (!row) return undefined;
-  const recipients = await ctx.db
-    .select({ userId: notifications.userId, muted: isMuted })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .where(inBatch);
+  const userIds = onlyRow(await recipientsOfBatch(ctx.db).execute({ batchId }));
   const { kind, recordType, recordId } = row;
   const wording = { "pt-BR": word(row, "pt-BR"), en: word(row, "en") };
-  return { message: { batchId, kind, recordType, recordId, wording }, recipients };
+  return { message: { batchId, kind, recordType, recordId, wording }, userIds };
 }

@@ -20,18 +20,19 @@ const home = { lat: professionals.homeLat, lng: professionals.homeLng };
  * publishes cannot both take a person's last alert, and it takes their rows in one order, so they cannot deadlock.
  */
 async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> {
+  const { cells, inCell } = verifiedAround(shift, widestRadiusM);
   const matches = tx.db
     .select({
       userId: professionals.userId,
       day: sql`(${tx.now.toISOString()}::timestamptz at time zone ${professionals.homeTimeZone})::date`.as("day"),
       sent: sql`1`.as("sent"),
     })
-    .from(professionals)
+    .from(cells)
+    .innerJoin(professionals, inCell)
     .where(
       and(
-        verifiedAround(shift, widestRadiusM),
         sql`${metresBetween(shift, home)} <= ${professionals.radiusKm} * 1000`,
-        worksAs(tx, shift.specialty, shift.siteDate),
+        worksAs(shift.specialty, shift.siteDate),
         sql`not exists (select from ${notifications} where ${notifications.kind} = 'urgent_shift'
           and ${notifications.recordId} = ${shift.id} and ${notifications.userId} = ${professionals.userId})`,
       ),
@@ -41,7 +42,7 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
     .insert(urgentAlertDays)
     .select(matches)
     .onConflictDoUpdate({
-      target: [urgentAlertDays.userId, urgentAlertDays.day],
+      target: [urgentAlertDays.day, urgentAlertDays.userId],
       set: { sent: sql`${urgentAlertDays.sent} + 1` },
       setWhere: sql`${urgentAlertDays.sent} < ${alertsADay}`,
     })

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { payoutAttempts, type AttemptRow } from "@/drizzle/payouts";
-import { onlyRow } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Context, Transaction } from "@/server/services/context";
 import { currentPayee, moveTo, noteOnPayout, queuePayout, type LockedPayout } from "@/server/services/payouts/state";
 import { conflict } from "@/server/services/refused";
@@ -14,17 +14,39 @@ const starts = {
   bank_file: { step: "upload_return", action: "payout_filed" },
 } as const;
 
+const ofPayout = eq(payoutAttempts.payoutId, given("payoutId"));
+
+const attemptByStatus = prepared((db) =>
+  db
+    .select()
+    .from(payoutAttempts)
+    .where(and(ofPayout, eq(payoutAttempts.status, given("status")))),
+);
+
+const insertAttempt = prepared((db) =>
+  db
+    .insert(payoutAttempts)
+    .values({
+      id: given("id"),
+      payoutId: given("payoutId"),
+      number: sql`${db.$count(payoutAttempts, ofPayout)} + 1`,
+      rail: given("rail"),
+      pixKeyType: given("pixKeyType"),
+      pixKey: given("pixKey"),
+      payeeCpf: given("payeeCpf"),
+      startedAt: given("now"),
+      startedBy: given("actorId"),
+    })
+    .returning(),
+);
+
 /** A payout has at most one attempt that is live, and one that paid. */
 export async function attemptThatIs(
   ctx: Context,
   status: Extract<AttemptStatus, "live" | "paid">,
   payoutId: string,
 ): Promise<AttemptRow | undefined> {
-  const [attempt] = await ctx.db
-    .select()
-    .from(payoutAttempts)
-    .where(and(eq(payoutAttempts.payoutId, payoutId), eq(payoutAttempts.status, status)));
-  return attempt;
+  return (await attemptByStatus(ctx.db).execute({ payoutId, status }))[0];
 }
 
 export async function updateAttempt(tx: Transaction, attemptId: string, changes: Partial<AttemptRow>): Promise<void> {
@@ -41,16 +63,11 @@ export async function startAttempt(
   rail: PayoutRail,
   actorId: string | null,
 ): Promise<AttemptRow> {
-  const { id: payoutId, status, pixKeyType, pixKey, payeeCpf } = locked.payout;
+  const { id: payoutId, status } = locked.payout;
   if (status !== "pending") throw conflict(`payout_is_${status}`);
-  const number = (await tx.db.$count(payoutAttempts, eq(payoutAttempts.payoutId, payoutId))) + 1;
   const id = randomBytes(10).toString("hex").toUpperCase();
-  const attempt = onlyRow(
-    await tx.db
-      .insert(payoutAttempts)
-      .values({ id, payoutId, number, rail, pixKeyType, pixKey, payeeCpf, startedAt: tx.now, startedBy: actorId })
-      .returning(),
-  );
+  const values = { ...locked.payout, id, payoutId, rail, actorId, now: tx.now };
+  const attempt = onlyRow(await insertAttempt(tx.db).execute(values));
   await moveTo(tx, locked, starts[rail].step, { rail, failureReason: null });
   await noteOnPayout(tx, locked, { actorId, action: starts[rail].action });
   return attempt;

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
@@ -6,8 +6,9 @@ import { cases } from "@/drizzle/cases";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payoutAttempts, payouts, type PayoutRow } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
-import type { Actor } from "@/server/services/actor";
-import { allocationsVisibleTo } from "@/server/services/allocations/queries";
+import { given, prepared, type Database } from "@/server/db/database";
+import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
+import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { brCode } from "@/server/services/payouts/br-code";
@@ -19,12 +20,12 @@ import type * as contracts from "@/shared/contracts/payouts";
 import type { Read, Written } from "@/shared/contracts/route";
 import { payoutSteps } from "@/shared/rules/payouts";
 import { maskPixKey } from "@/shared/rules/pix-key";
-import type { CaseKind } from "@/shared/rules/vocabulary";
+import type { CaseKind, Role } from "@/shared/rules/vocabulary";
 
 export type PayoutView = z.input<typeof contracts.payout>;
 export type PayoutDetail = Written<typeof contracts.readPayout, "output">;
 
-export function payoutsVisibleTo(actor: Actor): SQL {
+export function payoutsVisibleTo(actor: Viewer): SQL {
   if (actor.role === "professional") return eq(payouts.professionalId, actor.userId);
   if (actor.role === "org_manager") return eq(payouts.orgId, actor.orgId ?? sql`null`);
   return allocationsVisibleTo(actor);
@@ -41,19 +42,13 @@ function nextOf({ step, dueAt, waitingSince }: PayoutRow): PayoutView["next"] {
   return step && { step, actor: payoutSteps[step].actor, at: waitingSince ? payBy(waitingSince) : dueAt };
 }
 
-/** The payouts that match `where`, among those that the actor may see. */
-export async function selectPayouts(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
-): Promise<PayoutView[]> {
+function payoutRows(db: Database, viewer: Viewer, where: SQL | undefined) {
   const open = and(
     eq(cases.allocationId, payouts.allocationId),
     eq(cases.payoutId, payouts.id),
     isNull(cases.closedAt),
   );
-  const rows = await ctx.db
+  return db
     .select({
       ...shiftSummaryColumns,
       record: payouts,
@@ -68,30 +63,41 @@ export async function selectPayouts(
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, payouts.orgId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
-    .where(and(payoutsVisibleTo(actor), where))
+    .where(and(payoutsVisibleTo(viewer), where));
+}
+
+function toView(row: Awaited<ReturnType<typeof payoutRows>>[number], actor: Actor, now: Date): PayoutView {
+  const { record, deletedAt } = row;
+  const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
+  const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
+  return {
+    ...record,
+    pixKey: hidden ? null : shownKey,
+    payee: {
+      id: record.professionalId,
+      name: (!hidden && (row.currentName || record.payeeName)) || null,
+      cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
+      deleted: deletedAt !== null,
+    },
+    next: nextOf(record),
+    overdue: record.waitingSince !== null && payBy(record.waitingSince) < now,
+    reportable: row.reportable,
+    openCases: row.openCases,
+    shift: toShiftSummary(row),
+  };
+}
+
+/** The payouts that match `where`, among those that the actor may see. */
+export async function selectPayouts(
+  ctx: Context,
+  actor: Actor,
+  where: SQL | undefined,
+  { order, limit }: { order: SQL[]; limit: number },
+): Promise<PayoutView[]> {
+  const rows = await payoutRows(ctx.db, actor, where)
     .orderBy(...order)
     .limit(limit);
-  const now = ctx.clock.now();
-  return rows.map((row) => {
-    const { record, deletedAt } = row;
-    const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
-    const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
-    return {
-      ...record,
-      pixKey: hidden ? null : shownKey,
-      payee: {
-        id: record.professionalId,
-        name: (!hidden && (row.currentName || record.payeeName)) || null,
-        cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
-        deleted: deletedAt !== null,
-      },
-      next: nextOf(record),
-      overdue: record.waitingSince !== null && payBy(record.waitingSince) < now,
-      reportable: row.reportable,
-      openCases: row.openCases,
-      shift: toShiftSummary(row),
-    };
-  });
+  return rows.map((row) => toView(row, actor, ctx.clock.now()));
 }
 
 export async function listPayouts(
@@ -102,23 +108,31 @@ export async function listPayouts(
   const page = keyset(query, query.order, payouts.createdAt, payouts.id);
   const filters = [
     query.status && inArray(payouts.status, query.status),
+    // Written out, as the index of unpaid ones needs it.
+    query.status?.includes("paid") === false && sql`${payouts.status} <> 'paid'`,
     query.orgId && eq(payouts.orgId, query.orgId),
     query.allocationId && eq(payouts.allocationId, query.allocationId),
-    query.from && gte(allocations.siteDate, query.from),
-    query.to && lte(allocations.siteDate, query.to),
+    workedBetween(query),
   ].map((filter) => filter || undefined);
   const rows = await selectPayouts(ctx, actor, and(page.after, ...filters), page);
   return cutPage(rows, query.limit, (row) => row.createdAt);
 }
 
-export async function readPayout(ctx: Context, actor: Actor, payoutId: string): Promise<PayoutDetail> {
-  const payout = found((await selectPayouts(ctx, actor, eq(payouts.id, payoutId)))[0]);
-  const attempts = await ctx.db
+const payoutById = prepared((db, role: Role) => payoutRows(db, givenViewer(role), eq(payouts.id, given("payoutId"))));
+
+const attemptsOf = prepared((db) =>
+  db
     .select({ attempt: payoutAttempts, starter: users.name })
     .from(payoutAttempts)
     .leftJoin(users, eq(users.id, payoutAttempts.startedBy))
-    .where(eq(payoutAttempts.payoutId, payoutId))
-    .orderBy(payoutAttempts.number);
+    .where(eq(payoutAttempts.payoutId, given("payoutId")))
+    .orderBy(payoutAttempts.number),
+);
+
+export async function readPayout(ctx: Context, actor: Actor, payoutId: string): Promise<PayoutDetail> {
+  const [row] = await payoutById(ctx.db, actor.role).execute({ ...actor, payoutId });
+  const payout = toView(found(row), actor, ctx.clock.now());
+  const attempts = await attemptsOf(ctx.db).execute({ payoutId });
   const open = attempts.find(({ attempt }) => attempt.status === "live" && attempt.rail === "pix_code")?.attempt;
   return {
     ...payout,

@@ -3,7 +3,7 @@ import { payouts, railChoices } from "@/drizzle/payouts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
-import { hasAutomaticRail, lockPayout, noteOnPayout, queuePayout, railOf } from "@/server/services/payouts/state";
+import { lockPayout, noteOnPayout, queuePayout, railOf, railsOf } from "@/server/services/payouts/state";
 import { badValue, conflict } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 import { payoutRails, type PayoutRail } from "@/shared/rules/vocabulary";
@@ -14,16 +14,15 @@ interface RailChoice {
 }
 
 export async function readRailChoice(ctx: Context, actor: Actor): Promise<RailChoice> {
-  const automatic = await hasAutomaticRail(ctx, orgIdOf(actor));
-  const available = payoutRails.filter((rail) => rail !== "automatic" || automatic);
-  return { rail: await railOf(ctx, orgIdOf(actor)), available };
+  const { rail, hasAutomatic } = await railsOf(ctx, orgIdOf(actor));
+  return { rail, available: payoutRails.filter((each) => each !== "automatic" || hasAutomatic) };
 }
 
 /** Payouts that have no live attempt move to the new rail. */
 export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promise<RailChoice> {
   const orgId = orgIdOf(actor);
   return transact(ctx, async (tx) => {
-    if (rail === "automatic" && !(await hasAutomaticRail(tx, orgId)))
+    if (rail === "automatic" && !(await railsOf(tx, orgId)).hasAutomatic)
       throw badValue({ code: "no_automatic_rail" }, "rail");
     await tx.db
       .insert(railChoices)

@@ -5,7 +5,7 @@ import { desc, eq, sql } from "drizzle-orm";
 import { professionals, users } from "@/drizzle/accounts";
 import { organisations } from "@/drizzle/organisations";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
-import { onlyRow } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import {
   lockAllocation,
@@ -31,29 +31,34 @@ export interface PixKey {
   pixKey: string;
 }
 
+const thisOne = eq(payouts.id, given("payoutId"));
+const itsAllocation = prepared((db) => db.select({ allocationId: payouts.allocationId }).from(payouts).where(thisOne));
+const lockRow = prepared((db) => db.select().from(payouts).where(thisOne).for("no key update"));
+
 /** Refuses a payout that the actor may not see. A timed rule passes no actor. */
 export async function lockPayout(tx: Transaction, payoutId: string, actor?: Actor): Promise<LockedPayout> {
-  const thisOne = eq(payouts.id, payoutId);
-  const [owner] = await tx.db.select({ allocationId: payouts.allocationId }).from(payouts).where(thisOne);
+  const [owner] = await itsAllocation(tx.db).execute({ payoutId });
   const locked = await lockAllocation(tx, found(owner).allocationId, actor);
-  return { ...locked, payout: onlyRow(await tx.db.select().from(payouts).where(thisOne).for("no key update")) };
+  return { ...locked, payout: onlyRow(await lockRow(tx.db).execute({ payoutId })) };
 }
+
+const holdPayee = prepared((db) => {
+  const { pixKeyType, pixKey, cpf } = professionals;
+  const name = sql<string>`coalesce(${professionals.payeeName}, ${users.name})`;
+  return db
+    .select({ key: { pixKeyType, pixKey }, cpf, name, deletedAt: users.deletedAt })
+    .from(professionals)
+    .innerJoin(users, eq(users.id, professionals.userId))
+    .where(eq(professionals.userId, given("professionalId")))
+    .for("share", { of: professionals });
+});
 
 /** Holds off a change of key until this transaction ends, so that the change cannot miss what it writes. */
 export async function currentPayee(
   tx: Transaction,
   professionalId: string,
 ): Promise<{ key: PixKey; name: string; cpf: string; deletedAt: Date | null }> {
-  const { pixKeyType, pixKey, cpf } = professionals;
-  const name = sql<string>`coalesce(${professionals.payeeName}, ${users.name})`;
-  const payee = onlyRow(
-    await tx.db
-      .select({ key: { pixKeyType, pixKey }, cpf, name, deletedAt: users.deletedAt })
-      .from(professionals)
-      .innerJoin(users, eq(users.id, professionals.userId))
-      .where(eq(professionals.userId, professionalId))
-      .for("share", { of: professionals }),
-  );
+  const payee = onlyRow(await holdPayee(tx.db).execute({ professionalId }));
   if (payee.cpf) return payee;
   // A deleted profile is emptied once all is paid, yet a bank's late answer can still reopen a payout.
   const [retained] = await tx.db
@@ -69,21 +74,24 @@ export async function currentPayee(
   return { ...payee, ...retained };
 }
 
-export async function hasAutomaticRail(ctx: Context, orgId: string): Promise<boolean> {
-  const { pixRail } = ctx.gateways;
-  if (!pixRail) return false;
-  const payer = await ctx.db
-    .select({ cnpj: organisations.cnpj })
+const payerById = prepared((db) =>
+  db
+    .select({ cnpj: organisations.cnpj, chosen: railChoices.rail })
     .from(organisations)
-    .where(eq(organisations.id, orgId));
-  return pixRail.paysFor(onlyRow(payer).cnpj);
+    .leftJoin(railChoices, eq(railChoices.orgId, organisations.id))
+    .where(eq(organisations.id, given("orgId"))),
+);
+
+/** `rail` is the organisation's choice, where this server can honour it. */
+export async function railsOf(ctx: Context, orgId: string): Promise<{ rail: PayoutRail; hasAutomatic: boolean }> {
+  const { cnpj, chosen } = onlyRow(await payerById(ctx.db).execute({ orgId }));
+  const hasAutomatic = ctx.gateways.pixRail?.paysFor(cnpj) ?? false;
+  const rail = chosen ?? "automatic";
+  return { rail: rail === "automatic" && !hasAutomatic ? "pix_code" : rail, hasAutomatic };
 }
 
-/** The organisation's choice, where this server can honour it. */
 export async function railOf(ctx: Context, orgId: string): Promise<PayoutRail> {
-  const [choice] = await ctx.db.select().from(railChoices).where(eq(railChoices.orgId, orgId));
-  const rail = choice?.rail ?? "automatic";
-  return rail === "automatic" && !(await hasAutomaticRail(ctx, orgId)) ? "pix_code" : rail;
+  return (await railsOf(ctx, orgId)).rail;
 }
 
 export async function updatePayout(tx: Transaction, locked: LockedPayout, changes: Partial<PayoutRow>): Promise<void> {

@@ -3,7 +3,7 @@ import { professionals } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { ratings } from "@/drizzle/ratings";
 import { anyMention } from "@/server/services/accounts/deletion/patterns";
-import { unsettled } from "@/server/services/accounts/deletion/standing";
+import { unsettledOf } from "@/server/services/accounts/deletion/standing";
 import { strikeFromAllocations } from "@/server/services/accounts/deletion/words";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
 import type { Context, Transaction } from "@/server/services/context";
@@ -13,7 +13,7 @@ function deletedAndSettled(ctx: Context): SQL | undefined {
   const owing = ctx.db
     .select({ id: allocations.id })
     .from(allocations)
-    .where(and(eq(allocations.professionalId, professionals.userId), unsettled));
+    .where(unsettledOf("professionalId", professionals.userId));
   return and(isNotNull(professionals.payeeName), notExists(owing));
 }
 

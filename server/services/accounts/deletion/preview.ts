@@ -5,7 +5,7 @@ import { suspensions } from "@/drizzle/credentials";
 import { orgMembers } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
-import { atWork, publishedAhead, stillAhead, unsettled } from "@/server/services/accounts/deletion/standing";
+import { atWork, publishedAhead, stillAhead, unsettledOf } from "@/server/services/accounts/deletion/standing";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import type { DeletionPreview } from "@/shared/contracts/accounts";
@@ -20,7 +20,7 @@ const nothingAtStake: DeletionPreview = {
   keepsCpfHash: false,
 };
 
-async function debtsOn(ctx: Context, theirs: SQL): Promise<{ owedCents: number; unsettledCount: number }> {
+async function debtsOn(ctx: Context, unsettled: SQL): Promise<{ owedCents: number; unsettledCount: number }> {
   const paidCents = sql`(select coalesce(sum(payouts.amount_cents), 0) from payouts
     where payouts.allocation_id = allocations.id and payouts.status = 'paid')`;
   const worthCents = sql`greatest(allocations.amount_cents, allocations.awarded_cents)`;
@@ -31,7 +31,7 @@ async function debtsOn(ctx: Context, theirs: SQL): Promise<{ owedCents: number; 
         unsettledCount: sql<number>`count(*)::int`,
       })
       .from(allocations)
-      .where(and(theirs, unsettled)),
+      .where(unsettled),
   );
 }
 
@@ -46,7 +46,7 @@ async function forProfessional(ctx: Context, userId: string): Promise<DeletionPr
   return {
     ...nothingAtStake,
     blocker: (await ctx.db.$count(allocations, and(theirs, atWork(now)))) > 0 ? "checked_in_now" : null,
-    owedCents: (await debtsOn(ctx, theirs)).owedCents,
+    owedCents: (await debtsOn(ctx, unsettledOf("professionalId", userId))).owedCents,
     allocationsCancelled: await ctx.db.$count(allocations, and(theirs, stillAhead(now))),
     applicationsWithdrawn: waiting.length,
     keepsCpfHash: (await ctx.db.$count(suspensions, eq(suspensions.userId, userId))) > 0,
@@ -55,7 +55,7 @@ async function forProfessional(ctx: Context, userId: string): Promise<DeletionPr
 
 async function forManager(ctx: Context, orgId: string): Promise<DeletionPreview> {
   if ((await ctx.db.$count(orgMembers, eq(orgMembers.orgId, orgId))) > 1) return nothingAtStake;
-  const { owedCents, unsettledCount } = await debtsOn(ctx, eq(allocations.orgId, orgId));
+  const { owedCents, unsettledCount } = await debtsOn(ctx, unsettledOf("orgId", orgId));
   const blocker = owedCents > 0 ? "organisation_owes" : "organisation_unsettled";
   return {
     ...nothingAtStake,

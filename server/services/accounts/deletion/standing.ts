@@ -1,5 +1,7 @@
 import { and, eq, gt, inArray, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
+import { payouts } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
 
 // Conditions over `allocations` and `shifts`, shared by the preview and the deletion so that they cannot disagree.
@@ -7,10 +9,15 @@ import { shifts } from "@/drizzle/shifts";
 const awaitsManager = sql`exists (select from time_requests
   where time_requests.allocation_id = allocations.id and time_requests.status = 'pending')`;
 
-/** Money is owed on it, or may yet be. */
-export const unsettled = sql`(allocations.status in ('checked_in', 'checked_out', 'disputed') or ${awaitsManager}
-  or exists (select from payouts where payouts.allocation_id = allocations.id and payouts.status <> 'paid')
-  or exists (select from cases where cases.allocation_id = allocations.id and cases.closed_at is null))`;
+/** One of theirs on which money is owed, or may yet be. It starts from what is open, however long their history. */
+export function unsettledOf(side: "professionalId" | "orgId", id: string | PgColumn): SQL {
+  const theirs = eq(allocations[side], id);
+  return sql`${theirs} and allocations.id = any(array(
+    select id from allocations where ${theirs} and status in ('checked_in', 'checked_out', 'disputed')
+    union all select allocation_id from payouts where ${eq(payouts[side], id)} and status <> 'paid'
+    union all select allocation_id from time_requests where status = 'pending'
+    union all select allocation_id from cases where closed_at is null))`;
+}
 
 /** Held by someone who has neither arrived nor said that they have. */
 export function stillAhead(now: Date): SQL | undefined {
