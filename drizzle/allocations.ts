@@ -59,7 +59,19 @@ export const allocations = pgTable(
     check("allocations_not_negative", sql`minutes_worked >= 0 and amount_cents >= 0 and awarded_cents >= 0`),
     index().on(t.shiftId),
     index().on(t.professionalId, t.startsAt, t.id),
-    index().on(t.professionalId, t.status, t.startsAt),
+    // Holds all that earnings add up, so that years of work are summed without reading the table.
+    index("allocations_figures").on(
+      t.professionalId,
+      t.status,
+      t.startsAt,
+      t.id,
+      t.siteDate,
+      t.orgId,
+      t.amountCents,
+      t.awardedCents,
+      t.awardedMinutes,
+      t.minutesWorked,
+    ),
     index().on(t.orgId, t.startsAt, t.id),
     index().on(t.orgId, t.status, t.startsAt),
     index("allocations_unattended")

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { professionals } from "@/drizzle/accounts";
 import { instant, primaryId } from "@/drizzle/columns";
@@ -20,5 +21,8 @@ export const applications = pgTable(
   (t) => [
     uniqueIndex("applications_one_each").on(t.shiftId, t.professionalId),
     index().on(t.professionalId, t.createdAt, t.id),
+    index("applications_waiting")
+      .on(t.shiftId)
+      .where(sql`status = 'applied'`),
   ],
 );

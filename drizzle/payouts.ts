@@ -65,6 +65,9 @@ export const payouts = pgTable(
     index("payouts_paid")
       .on(t.orgId, t.paidAt)
       .where(sql`status = 'paid'`),
+    index("payouts_received")
+      .on(t.professionalId, t.paidOn, t.orgId, t.amountCents)
+      .where(sql`status = 'paid'`),
     index().on(t.professionalId, t.createdAt, t.id),
     index().on(t.orgId, t.createdAt, t.id),
   ],

@@ -5,7 +5,7 @@ import { shiftCell } from "@/drizzle/grid";
 import { organisations, sites } from "@/drizzle/organisations";
 import type { ShiftStatus, Specialty } from "@/shared/rules/vocabulary";
 
-/** The feed's partial index serves only queries that repeat this condition to the letter. */
+/** A partial index serves only queries that repeat this condition to the letter. */
 export const isListed = sql`shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots`;
 
 export const shifts = pgTable(
@@ -48,6 +48,7 @@ export const shifts = pgTable(
     index("shifts_listed")
       .on(shiftCell, t.startsAt, t.id, t.lat, t.lng, t.specialty, t.urgent, t.endsAt, t.siteDate)
       .where(isListed),
+    index("shifts_hiring").on(t.orgId, t.startsAt, t.id, t.endsAt).where(isListed),
     index().on(t.orgId, t.status, t.startsAt, t.id),
     index().on(t.siteId),
     index("shifts_unfinished")

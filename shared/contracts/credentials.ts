@@ -9,7 +9,6 @@ import { categories, councilTypes, credentialStatuses, specialties, ufs } from "
 export const documentLimits = { field: "document", maxFiles: 4, maxBytes: mostDocumentBytes };
 
 export const credentialDocument = z.object({ id, contentType: z.string(), pages: z.int() });
-export type CredentialDocument = z.output<typeof credentialDocument>;
 
 export const credential = credentialBadge.extend({
   id,

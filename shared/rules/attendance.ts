@@ -49,11 +49,7 @@ export function awaitsLeaving({ status, flags }: Pick<Attendance, "status" | "fl
   return status === "checked_in" || (status === "checked_out" && flags.includes("auto_closed"));
 }
 
-export function noShowAt({ startsAt, confirmedAt }: { startsAt: Date; confirmedAt: Date }): Date {
-  return new Date(Math.max(startsAt.getTime(), confirmedAt.getTime()) + noShowAfterMs);
-}
-
-export function autoCloseAt({ endsAt }: Pick<Schedule, "endsAt">): Date {
+function autoCloseAt({ endsAt }: Pick<Schedule, "endsAt">): Date {
   return new Date(endsAt.getTime() + autoCloseAfterMs);
 }
 

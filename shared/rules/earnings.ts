@@ -1,6 +1,5 @@
 /** Where each cent of an amount stands. The parts add up to `totalCents`. */
 export const earningParts = ["paidCents", "onTheWayCents", "awaitingCents", "disputedCents", "failedCents"] as const;
-export type EarningPart = (typeof earningParts)[number];
 
 export const figureNames = ["totalCents", ...earningParts, "minutes", "shifts"] as const;
 export type Figures = Record<(typeof figureNames)[number], number>;

@@ -133,16 +133,16 @@ function drawFooters(pdf: Pdf, footer: string): void {
 
 export async function writePdf(paper: Paper): Promise<Buffer> {
   const { default: PdfDocument } = await import("pdfkit");
-  const plain = fontFile("DejaVuSansCondensed");
   const pdf = new PdfDocument({
     size: "A4",
     margins: { top: margin, left: margin, right: margin, bottom: margin + footerHeight },
-    font: plain,
+    // No default font, which would be parsed and never used.
+    font: "",
     bufferPages: true,
     lang: paper.language,
     info: { Title: paper.title, Creator: paper.brand, CreationDate: paper.issuedAt },
   });
-  pdf.registerFont("plain", plain).registerFont("bold", fontFile("DejaVuSansCondensed-Bold"));
+  pdf.registerFont("plain", fontFile("DejaVuSansCondensed")).registerFont("bold", fontFile("DejaVuSansCondensed-Bold"));
   drawHead(pdf, paper);
   for (const section of paper.sections) await drawSection(pdf, section);
   drawFooters(pdf, paper.footer);

@@ -84,17 +84,21 @@ export async function listManagers(
   return cutPage(rows, page.limit, (row) => row.joinedAt);
 }
 
+/** Of two managers who leave, or remove each other, at once, one is then seen to be the last. */
+export async function lockManagers(tx: Transaction, orgId: string): Promise<string[]> {
+  const members = await tx.db
+    .select()
+    .from(orgMembers)
+    .where(eq(orgMembers.orgId, orgId))
+    .orderBy(orgMembers.userId)
+    .for("update");
+  return members.map(({ userId }) => userId);
+}
+
 export function removeManager(ctx: Context, actor: Actor, userId: string): Promise<void> {
   const orgId = orgIdOf(actor);
   return transact(ctx, async (tx) => {
-    // Locked, so that two managers who remove each other at once leave one.
-    const members = await tx.db
-      .select()
-      .from(orgMembers)
-      .where(eq(orgMembers.orgId, orgId))
-      .orderBy(orgMembers.userId)
-      .for("update");
-    const ids = members.map((member) => member.userId);
+    const ids = await lockManagers(tx, orgId);
     if (!ids.includes(userId) || !ids.includes(actor.userId)) throw notFound();
     if (ids.length === 1) throw conflict("last_manager");
     await tx.db.delete(orgMembers).where(eq(orgMembers.userId, userId));

@@ -45,7 +45,6 @@ export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboa
       open: countWhere(eq(shifts.status, "open")),
       filled: countWhere(eq(shifts.status, "filled")),
       in_progress: countWhere(eq(shifts.status, "in_progress")),
-      unfilledSoon: countWhere(unfilledSoon(now)),
     })
     .from(shifts)
     .where(and(eq(shifts.orgId, orgId), inArray(shifts.status, ["draft", "open", "filled", "in_progress"])));
@@ -70,11 +69,12 @@ export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboa
         inArray(allocations.status, ["confirmed", "checked_in", "checked_out", "no_show"]),
       ),
     );
-  const [byStatus, waiting, attendance, payoutsToPay] = await Promise.all([
+  const [byStatus, soon, waiting, attendance, payoutsToPay] = await Promise.all([
     shiftCounts.then(onlyRow),
+    ctx.db.$count(shifts, and(eq(shifts.orgId, orgId), unfilledSoon(now))),
     applicants.then(onlyRow),
     allocationCounts.then(onlyRow),
     ctx.db.$count(payouts, and(eq(payouts.orgId, orgId), ne(payouts.status, "paid"), isNotNull(payouts.waitingSince))),
   ]);
-  return { ...waiting, ...attendance, payoutsToPay, unfilledSoon: byStatus.unfilledSoon, shifts: byStatus };
+  return { ...waiting, ...attendance, payoutsToPay, unfilledSoon: soon, shifts: byStatus };
 }

@@ -13,7 +13,7 @@ import {
   lockOwnShift,
   tellAboutShift,
 } from "@/server/services/shifts/changes";
-import { callForAlerts, checkPublishable, holdSite, openDraft, placedAt } from "@/server/services/shifts/post";
+import { callForAlerts, checkPublishable, holdSite, openDrafts, placedAt } from "@/server/services/shifts/post";
 import { readShift } from "@/server/services/shifts/queries";
 import { settleShiftStatus } from "@/server/services/shifts/status";
 import type { ShiftEdit, ShiftView } from "@/shared/contracts/shifts";
@@ -62,7 +62,7 @@ export function updateShift(ctx: Context, actor: Actor, shiftId: string, edit: S
     const changes = { ...terms, ...placedAt(site, terms.startsAt), version: version + 1 };
     const after = onlyRow(await tx.db.update(shifts).set(changes).where(eq(shifts.id, shiftId)).returning());
     if (isDraft) {
-      if (publish) await openDraft(tx, actor, site, after);
+      if (publish) await openDrafts(tx, actor, site, [after]);
       await announceShift(tx, after, []);
     } else {
       await followPublishedEdit(tx, actor, before, after);

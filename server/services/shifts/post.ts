@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray } from "drizzle-orm";
+import { and, asc, eq, inArray, type SQL } from "drizzle-orm";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
@@ -33,9 +33,9 @@ export function checkPublishable(site: SiteRow, shift: Pick<ShiftRow, "endsAt">,
   if (now >= shift.endsAt) throw badValue({ code: "shift_in_past" }, "endsAt", 409);
 }
 
-async function insertDraft(tx: Transaction, site: SiteRow, terms: ShiftTerms): Promise<ShiftRow> {
-  const values = { ...terms, ...placedAt(site, terms.startsAt), createdAt: tx.now };
-  return onlyRow(await tx.db.insert(shifts).values(values).returning());
+function insertDrafts(tx: Transaction, site: SiteRow, each: ShiftTerms[]): Promise<ShiftRow[]> {
+  const values = each.map((terms) => ({ ...terms, ...placedAt(site, terms.startsAt), createdAt: tx.now }));
+  return tx.db.insert(shifts).values(values).returning();
 }
 
 /** The alerts' sweep sends them once this commits, and skips whoever the shift has alerted before. */
@@ -44,17 +44,25 @@ export async function callForAlerts(tx: Transaction, shiftId: string): Promise<v
   wakeSweeps(tx);
 }
 
-export async function openDraft(tx: Transaction, actor: Actor, site: SiteRow, draft: ShiftRow): Promise<void> {
-  await refuseIfOverdue(tx, draft.orgId);
-  checkPublishable(site, draft, tx.now);
-  await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now }).where(eq(shifts.id, draft.id));
-  await recordHistory(tx, "shift", draft.id, { actorId: actor.userId, action: "published" });
-  if (isUrgent(draft, tx.now)) await callForAlerts(tx, draft.id);
+const among = (rows: ShiftRow[]): SQL =>
+  inArray(
+    shifts.id,
+    rows.map(({ id }) => id),
+  );
+
+export async function openDrafts(tx: Transaction, actor: Actor, site: SiteRow, drafts: ShiftRow[]): Promise<void> {
+  await refuseIfOverdue(tx, site.orgId);
+  for (const draft of drafts) checkPublishable(site, draft, tx.now);
+  await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now }).where(among(drafts));
+  for (const draft of drafts) {
+    await recordHistory(tx, "shift", draft.id, { actorId: actor.userId, action: "published" });
+    if (isUrgent(draft, tx.now)) await callForAlerts(tx, draft.id);
+  }
 }
 
 export function createShift(ctx: Context, actor: Actor, terms: ShiftTerms): Promise<ShiftView> {
   return transact(ctx, async (tx) => {
-    const draft = await insertDraft(tx, await holdSite(tx, actor, terms.siteId), terms);
+    const draft = onlyRow(await insertDrafts(tx, await holdSite(tx, actor, terms.siteId), [terms]));
     await announceShift(tx, draft, []);
     return readShift(tx, actor, draft.id);
   });
@@ -66,7 +74,7 @@ export function publishShift(ctx: Context, actor: Actor, shiftId: string): Promi
     await holdActiveOrganisation(tx, actor);
     const shift = await lockOwnShift(tx, actor, shiftId);
     if (shift.status === "draft") {
-      await openDraft(tx, actor, await holdSite(tx, actor, shift.siteId), shift);
+      await openDrafts(tx, actor, await holdSite(tx, actor, shift.siteId), [shift]);
       await announceShift(tx, shift, []);
     } else {
       const closed = closedRefusal(shift, tx.now);
@@ -83,22 +91,17 @@ export function createSeries(ctx: Context, actor: Actor, series: ShiftSeries): P
   return transact(ctx, async (tx) => {
     if (publish) await holdActiveOrganisation(tx, actor);
     const site = await holdSite(tx, actor, terms.siteId);
-    const first = await insertDraft(tx, site, terms);
-    const drafts = [first];
-    const time = siteTime(terms.startsAt, site.timeZone);
-    for (const date of new Set(alsoOn.filter((other) => other !== first.siteDate))) {
+    const [firstDate, time] = [siteDate(terms.startsAt, site.timeZone), siteTime(terms.startsAt, site.timeZone)];
+    const further = [...new Set(alsoOn.filter((date) => date !== firstDate))].map((date) => {
       const { startsAt } = scheduleAt(date, time, time, site.timeZone);
       const endsAt = new Date(startsAt.getTime() + lengthMs);
       if (publish && tx.now >= endsAt) throw badValue({ code: "series_date_past", details: { date } }, "alsoOn", 409);
-      drafts.push(await insertDraft(tx, site, { ...terms, startsAt, endsAt }));
-    }
-    if (publish) for (const draft of drafts) await openDraft(tx, actor, site, draft);
-    await announceShift(tx, first, []);
-    const made = inArray(
-      shifts.id,
-      drafts.map((draft) => draft.id),
-    );
-    const items = await selectShifts(tx, actor, made, { order: [asc(shifts.startsAt)], limit: drafts.length });
+      return { ...terms, startsAt, endsAt };
+    });
+    const drafts = await insertDrafts(tx, site, [terms, ...further]);
+    if (publish) await openDrafts(tx, actor, site, drafts);
+    await announceShift(tx, onlyRow(drafts), []);
+    const items = await selectShifts(tx, actor, among(drafts), { order: [asc(shifts.startsAt)], limit: drafts.length });
     return { items, nextCursor: null };
   });
 }

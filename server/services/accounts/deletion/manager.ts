@@ -13,6 +13,7 @@ import { lockAllocation } from "@/server/services/allocations/changes";
 import { cancelAllocation } from "@/server/services/applications/release";
 import type { Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
+import { lockManagers } from "@/server/services/organisations/managers";
 import { conflict } from "@/server/services/refused";
 import { cancelLockedShift } from "@/server/services/shifts/cancel";
 import { announce } from "@/server/services/signals";
@@ -45,14 +46,8 @@ async function closeOrganisation(tx: Transaction, actor: Actor, orgId: string): 
 }
 
 async function leaveOrganisation(tx: Transaction, actor: Actor, orgId: string): Promise<void> {
-  // Locked, so that of two managers who leave at once, one is the last.
-  const members = await tx.db
-    .select()
-    .from(orgMembers)
-    .where(eq(orgMembers.orgId, orgId))
-    .orderBy(orgMembers.userId)
-    .for("update");
-  if (members.every(({ userId }) => userId === actor.userId)) await closeOrganisation(tx, actor, orgId);
+  const managerIds = await lockManagers(tx, orgId);
+  if (managerIds.every((userId) => userId === actor.userId)) await closeOrganisation(tx, actor, orgId);
   await tx.db.delete(orgMembers).where(eq(orgMembers.userId, actor.userId));
   await tx.db.delete(orgInvites).where(eq(orgInvites.createdBy, actor.userId));
 }
