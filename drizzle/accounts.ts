@@ -29,6 +29,8 @@ export const users = pgTable(
     index("users_directory")
       .on(t.createdAt, t.id, t.plainName)
       .where(sql`deleted_at is null`),
+    // For a rare name, which the index above would be read to its end for.
+    index("users_names").using("gin", t.plainName.op("gin_trgm_ops")),
     index("users_reviewers")
       .on(t.id)
       .where(sql`role = 'reviewer'`),

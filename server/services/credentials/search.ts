@@ -1,4 +1,4 @@
-import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, like, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { professionals, users } from "@/drizzle/accounts";
 import { credentials } from "@/drizzle/credentials";
@@ -13,7 +13,7 @@ export function hasWords(plain: PgColumn, search: string): SQL {
     .replace(/\p{Mark}/gu, "");
   const words = unaccented.toLowerCase().split(/\s+/);
   return sql.join(
-    words.map((word) => sql`strpos(${plain}, ${word}) > 0`),
+    words.map((word) => like(plain, `%${word.replace(/[\\%_]/g, "\\$&")}%`)),
     sql` and `,
   );
 }
@@ -21,7 +21,7 @@ export function hasWords(plain: PgColumn, search: string): SQL {
 /** Finds a professional by e-mail, CPF, registration number or name, in a query that has `users`. */
 export function matchesPerson(ctx: Context, search?: string): SQL | undefined {
   if (!search) return undefined;
-  if (search.includes("@")) return eq(users.authSubject, search.toLowerCase());
+  if (search.includes("@")) return and(eq(users.authSubject, search.toLowerCase()), isNull(users.deletedAt));
   const digits = search.replace(/\D/g, "");
   if (!digits) return hasWords(users.plainName, search);
 

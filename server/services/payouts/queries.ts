@@ -6,7 +6,7 @@ import { cases } from "@/drizzle/cases";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payoutAttempts, payouts, type PayoutRow } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
-import { given, prepared, type Database } from "@/server/db/database";
+import { given, prepared } from "@/server/db/database";
 import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
@@ -25,7 +25,7 @@ import type { CaseKind, Role } from "@/shared/rules/vocabulary";
 export type PayoutView = z.input<typeof contracts.payout>;
 export type PayoutDetail = Written<typeof contracts.readPayout, "output">;
 
-export function payoutsVisibleTo(actor: Viewer): SQL {
+function payoutsVisibleTo(actor: Viewer): SQL {
   if (actor.role === "professional") return eq(payouts.professionalId, actor.userId);
   if (actor.role === "org_manager") return eq(payouts.orgId, actor.orgId ?? sql`null`);
   return allocationsVisibleTo(actor);
@@ -42,7 +42,7 @@ function nextOf({ step, dueAt, waitingSince }: PayoutRow): PayoutView["next"] {
   return step && { step, actor: payoutSteps[step].actor, at: waitingSince ? payBy(waitingSince) : dueAt };
 }
 
-function payoutRows(db: Database, viewer: Viewer, where: SQL | undefined) {
+const payoutsByIds = prepared((db, role: Role) => {
   const open = and(
     eq(cases.allocationId, payouts.allocationId),
     eq(cases.payoutId, payouts.id),
@@ -63,10 +63,12 @@ function payoutRows(db: Database, viewer: Viewer, where: SQL | undefined) {
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, payouts.orgId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
-    .where(and(payoutsVisibleTo(viewer), where));
-}
+    .where(and(payoutsVisibleTo(givenViewer(role)), sql`${payouts.id} = any(${given("ids")}::uuid[])`));
+});
 
-function toView(row: Awaited<ReturnType<typeof payoutRows>>[number], actor: Actor, now: Date): PayoutView {
+type Row = Awaited<ReturnType<ReturnType<typeof payoutsByIds>["execute"]>>[number];
+
+function toView(row: Row, actor: Actor, now: Date): PayoutView {
   const { record, deletedAt } = row;
   const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
   const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
@@ -87,17 +89,14 @@ function toView(row: Awaited<ReturnType<typeof payoutRows>>[number], actor: Acto
   };
 }
 
-/** The payouts that match `where`, among those that the actor may see. */
-export async function selectPayouts(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order, limit }: { order: SQL[]; limit: number },
-): Promise<PayoutView[]> {
-  const rows = await payoutRows(ctx.db, actor, where)
-    .orderBy(...order)
-    .limit(limit);
-  return rows.map((row) => toView(row, actor, ctx.clock.now()));
+/** The array has the allocations found first, so that the cost follows the period and not the whole history. */
+function forWorkBetween(ctx: Context, actor: Actor, dates: { from?: string; to?: string }): SQL | undefined {
+  const between = workedBetween(dates);
+  const worked = ctx.db
+    .select({ id: allocations.id })
+    .from(allocations)
+    .where(and(allocationsVisibleTo(actor), between));
+  return between && sql`${payouts.allocationId} = any(array(${worked.getSQL()}))`;
 }
 
 export async function listPayouts(
@@ -112,13 +111,23 @@ export async function listPayouts(
     query.status?.includes("paid") === false && sql`${payouts.status} <> 'paid'`,
     query.orgId && eq(payouts.orgId, query.orgId),
     query.allocationId && eq(payouts.allocationId, query.allocationId),
-    workedBetween(query),
   ].map((filter) => filter || undefined);
-  const rows = await selectPayouts(ctx, actor, and(page.after, ...filters), page);
-  return cutPage(rows, query.limit, (row) => row.createdAt);
+  // The page is picked before the rest is joined to it.
+  const picked = await ctx.db
+    .select({ id: payouts.id })
+    .from(payouts)
+    // Only a reviewer's view reads it. For anyone else PostgreSQL drops the join.
+    .leftJoin(allocations, eq(allocations.id, payouts.allocationId))
+    .where(and(payoutsVisibleTo(actor), page.after, ...filters, forWorkBetween(ctx, actor, query)))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  const ids = picked.map(({ id }) => id);
+  const rows = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids });
+  const views = rows
+    .map((row) => toView(row, actor, ctx.clock.now()))
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return cutPage(views, query.limit, (view) => view.createdAt);
 }
-
-const payoutById = prepared((db, role: Role) => payoutRows(db, givenViewer(role), eq(payouts.id, given("payoutId"))));
 
 const attemptsOf = prepared((db) =>
   db
@@ -130,7 +139,7 @@ const attemptsOf = prepared((db) =>
 );
 
 export async function readPayout(ctx: Context, actor: Actor, payoutId: string): Promise<PayoutDetail> {
-  const [row] = await payoutById(ctx.db, actor.role).execute({ ...actor, payoutId });
+  const [row] = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids: [payoutId] });
   const payout = toView(found(row), actor, ctx.clock.now());
   const attempts = await attemptsOf(ctx.db).execute({ payoutId });
   const open = attempts.find(({ attempt }) => attempt.status === "live" && attempt.rail === "pix_code")?.attempt;
