@@ -22,7 +22,7 @@ export function givenViewer(role: Role): Viewer {
   return { role, userId: given("userId"), orgId: given("orgId") };
 }
 
-export function orgIdOf(actor: Actor): string {
+export function orgIdOf<Id>(actor: { orgId: Id | null }): Id {
   if (!actor.orgId) throw forbidden("onboarding_needed");
   return actor.orgId;
 }

@@ -7,7 +7,8 @@ import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
 import { shifts } from "@/drizzle/shifts";
-import { given, prepared, type Database } from "@/server/db/database";
+import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
+import { prepared } from "@/server/db/database";
 import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { siteContact } from "@/server/services/organisations/site-contact";
@@ -28,8 +29,8 @@ export function allocationsVisibleTo({ role, userId, orgId }: Viewer): SQL {
   return sql`exists (select from ${cases} where ${cases.allocationId} = ${allocations.id})`;
 }
 
-function allocationRows(db: Database, viewer: Viewer, where: SQL | undefined) {
-  const ratedSide = viewer.role === "professional" ? "organisation" : "professional";
+const allocationRows = prepared((db, role: Role) => {
+  const ratedSide = role === "professional" ? "organisation" : "professional";
   const paid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
   const open = and(eq(cases.allocationId, allocations.id), isNull(cases.closedAt));
   const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
@@ -48,35 +49,22 @@ function allocationRows(db: Database, viewer: Viewer, where: SQL | undefined) {
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .where(and(allocationsVisibleTo(viewer), where));
-}
+    .where(and(allocationsVisibleTo(givenViewer(role)), amongGivenIds(allocations.id)))
+    .orderBy(inGivenOrder(allocations.id));
+});
 
-function toView(row: Awaited<ReturnType<typeof allocationRows>>[number]): AllocationView {
-  const { record, contact, paidCents, openCases, rated } = row;
-  const professional = { id: record.professionalId, name: row.professionalName || null };
-  return Object.assign(record, { contact, paidCents, openCases, rated, professional, shift: toShiftSummary(row) });
+/** Those of these allocations that the actor may see, in the same order. */
+export async function readAllocations(ctx: Context, actor: Actor, ids: string[]): Promise<AllocationView[]> {
+  const rows = await allocationRows(ctx.db, actor.role).execute({ ...actor, ids });
+  return rows.map((row) => {
+    const { record, contact, paidCents, openCases, rated } = row;
+    const professional = { id: record.professionalId, name: row.professionalName || null };
+    return Object.assign(record, { contact, paidCents, openCases, rated, professional, shift: toShiftSummary(row) });
+  });
 }
-
-/** The allocations that match `where`, among those that the actor may see. */
-export async function selectAllocations(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order = [], limit }: { order?: SQL[]; limit: number },
-): Promise<AllocationView[]> {
-  return (
-    await allocationRows(ctx.db, actor, where)
-      .orderBy(...order)
-      .limit(limit)
-  ).map(toView);
-}
-
-const allocationById = prepared((db, role: Role) =>
-  allocationRows(db, givenViewer(role), eq(allocations.id, given("allocationId"))),
-);
 
 export async function readAllocation(ctx: Context, actor: Actor, allocationId: string): Promise<AllocationView> {
-  return toView(found((await allocationById(ctx.db, actor.role).execute({ ...actor, allocationId }))[0]));
+  return found((await readAllocations(ctx, actor, [allocationId]))[0]);
 }
 
 /** Dates at the site, both included. The instants, a day wider than any zone needs, let the index narrow the search. */
@@ -110,6 +98,13 @@ export async function listAllocations(
   query: Read<typeof listContract, "query">,
 ): Promise<Page<AllocationView>> {
   const page = keyset(query, query.order, allocations.startsAt, allocations.id);
-  const rows = await selectAllocations(ctx, actor, and(page.after, allocationsMatching(ctx, query)), page);
-  return cutPage(rows, query.limit, (row) => row.shift.startsAt);
+  const onPage = await ctx.db
+    .select({ id: allocations.id })
+    .from(allocations)
+    // As a left join, it costs nothing unless a filter needs it.
+    .leftJoin(shifts, eq(shifts.id, allocations.shiftId))
+    .where(and(allocationsVisibleTo(actor), page.after, allocationsMatching(ctx, query)))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return cutPage(await readAllocations(ctx, actor, idsOf(onPage)), query.limit, (row) => row.shift.startsAt);
 }

@@ -3,7 +3,9 @@ import { professionals, users } from "@/drizzle/accounts";
 import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
-import { orgIdOf, type Actor } from "@/server/services/actor";
+import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
+import { prepared } from "@/server/db/database";
+import { givenViewer, orgIdOf, type Actor, type Viewer } from "@/server/services/actor";
 import { isBusy, slotRefusal, workedUnder } from "@/server/services/applications/standing";
 import type { Context } from "@/server/services/context";
 import { credentialsOf } from "@/server/services/credentials/held";
@@ -14,6 +16,7 @@ import { readShift } from "@/server/services/shifts/queries";
 import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
 import type { ApplicantView, ApplicationsQuery, ApplicationView } from "@/shared/contracts/applications";
 import type { Page } from "@/shared/contracts/fields";
+import type { Role } from "@/shared/rules/vocabulary";
 
 /** Each route's contract keeps the part that its caller is to see. */
 type FullView = ApplicationView & ApplicantView;
@@ -28,27 +31,21 @@ const completedShifts = sql<number>`(select count(*)::int from allocations worke
   and worked.status in ('checked_out', 'approved', 'disputed', 'paid'))`;
 
 /** For a query that joins applications to their shifts. */
-export function applicationsVisibleTo(actor: Actor): SQL {
-  return actor.role === "professional"
-    ? eq(applications.professionalId, actor.userId)
-    : eq(shifts.orgId, orgIdOf(actor));
+export function applicationsVisibleTo(viewer: Viewer): SQL {
+  return viewer.role === "professional"
+    ? eq(applications.professionalId, viewer.userId)
+    : eq(shifts.orgId, orgIdOf(viewer));
 }
 
-export async function selectApplications(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
-): Promise<FullView[]> {
-  const manages = actor.role === "org_manager";
-  const rows = await ctx.db
+const applicationRows = prepared((db, role: Role) =>
+  db
     .select({
       ...shiftSummaryColumns,
       record: applications,
       name: users.name,
       verification: professionals.verification,
       ...reputationOf(professionals),
-      completedShifts: manages ? completedShifts : sql<number>`0`,
+      completedShifts: role === "org_manager" ? completedShifts : sql<number>`0`,
       allocation: latestAllocation,
       busy: isBusy(applications.professionalId),
     })
@@ -58,9 +55,13 @@ export async function selectApplications(
     .innerJoin(organisations, eq(organisations.id, shifts.orgId))
     .innerJoin(professionals, eq(professionals.userId, applications.professionalId))
     .innerJoin(users, eq(users.id, applications.professionalId))
-    .where(and(applicationsVisibleTo(actor), where))
-    .orderBy(...order)
-    .limit(limit);
+    .where(and(applicationsVisibleTo(givenViewer(role)), amongGivenIds(applications.id)))
+    .orderBy(inGivenOrder(applications.id)),
+);
+
+/** Those of these applications that the actor may see, in the same order. */
+async function readApplications(ctx: Context, actor: Actor, ids: string[]): Promise<FullView[]> {
+  const rows = await applicationRows(ctx.db, actor.role).execute({ ...actor, ids });
   const credentials = await credentialsOf(ctx, [...new Set(rows.map((row) => row.record.professionalId))]);
   return rows.map(({ record, ...row }) => {
     const shift = toShiftSummary(row);
@@ -80,7 +81,7 @@ export async function selectApplications(
 }
 
 export async function readApplication(ctx: Context, actor: Actor, applicationId: string): Promise<FullView> {
-  return found((await selectApplications(ctx, actor, eq(applications.id, applicationId)))[0]);
+  return found((await readApplications(ctx, actor, [applicationId]))[0]);
 }
 
 async function pageOfApplications(
@@ -88,16 +89,21 @@ async function pageOfApplications(
   actor: Actor,
   query: ApplicationsQuery,
   direction: "asc" | "desc",
-  where?: SQL,
+  where: SQL,
 ): Promise<Page<FullView>> {
   const page = keyset(query, direction, applications.createdAt, applications.id);
   const ofStatus = query.status && inArray(applications.status, query.status);
-  const rows = await selectApplications(ctx, actor, and(where, ofStatus, page.after), page);
-  return cutPage(rows, query.limit, (row) => row.createdAt);
+  const onPage = await ctx.db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(and(where, ofStatus, page.after))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return cutPage(await readApplications(ctx, actor, idsOf(onPage)), query.limit, (row) => row.createdAt);
 }
 
 export function listApplications(ctx: Context, actor: Actor, query: ApplicationsQuery): Promise<Page<ApplicationView>> {
-  return pageOfApplications(ctx, actor, query, "desc");
+  return pageOfApplications(ctx, actor, query, "desc", eq(applications.professionalId, actor.userId));
 }
 
 export async function listApplicants(

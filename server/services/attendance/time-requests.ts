@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { allocations } from "@/drizzle/allocations";
 import { timeRequests, type TimeRequestRow } from "@/drizzle/attendance";
@@ -8,7 +8,7 @@ import { lockAllocation, noteOnAllocation, tellAbout, type Locked } from "@/serv
 import {
   allocationsVisibleTo,
   readAllocation,
-  selectAllocations,
+  readAllocations,
   type AllocationView,
 } from "@/server/services/allocations/queries";
 import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
@@ -81,7 +81,7 @@ export async function listTimeRequests(ctx: Context, actor: Actor, query: PageQu
     .orderBy(...page.order)
     .limit(page.limit);
   const ids = rows.map(({ request }) => request.allocationId);
-  const about = await selectAllocations(ctx, actor, inArray(allocations.id, ids), { limit: page.limit });
+  const about = await readAllocations(ctx, actor, ids);
   const requests = rows.map(({ request }) => ({
     ...request,
     allocation: found(about.find(({ id }) => id === request.allocationId)),

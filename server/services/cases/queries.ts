@@ -1,8 +1,7 @@
 import { and, asc, eq, inArray, isNotNull, isNull, notInArray } from "drizzle-orm";
-import { allocations } from "@/drizzle/allocations";
 import { cases } from "@/drizzle/cases";
 import type { Actor } from "@/server/services/actor";
-import { readAllocation, selectAllocations, type AllocationView } from "@/server/services/allocations/queries";
+import { readAllocation, readAllocations, type AllocationView } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { found } from "@/server/services/refused";
@@ -29,7 +28,7 @@ export async function listCases(
     .orderBy(...page.order)
     .limit(page.limit);
   const ids = rows.map((row) => row.allocationId);
-  const records = await selectAllocations(ctx, actor, inArray(allocations.id, ids), { limit: page.limit });
+  const records = await readAllocations(ctx, actor, ids);
   const views = rows.map((row) => ({ ...row, allocation: found(records.find(({ id }) => id === row.allocationId)) }));
   return cutPage(views, query.limit, (view) => view.openedAt);
 }

@@ -1,6 +1,8 @@
-import { and, desc, inArray, isNull } from "drizzle-orm";
+import { and, desc, isNull } from "drizzle-orm";
 import type { z } from "zod";
 import { credentials } from "@/drizzle/credentials";
+import { amongGivenIds } from "@/server/db/by-ids";
+import { prepared } from "@/server/db/database";
 import type { Context } from "@/server/services/context";
 import type { credential } from "@/shared/contracts/credentials";
 import { apiBasePath } from "@/shared/contracts/route";
@@ -27,16 +29,20 @@ export function present(row: CredentialRow): HeldCredential {
   };
 }
 
+const currentCredentials = prepared((db) =>
+  db
+    .select()
+    .from(credentials)
+    .where(and(amongGivenIds(credentials.userId), isNull(credentials.replacedAt)))
+    .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
+);
+
 /**
  * Each professional's current credentials, of every status, the latest first. They suit the coverage rule as they are,
  * and the `credentialBadge` contract strips one to what an organisation may see.
  */
 export async function credentialsOf(ctx: Context, userIds: string[]): Promise<Map<string, HeldCredential[]>> {
-  const rows = await ctx.db
-    .select()
-    .from(credentials)
-    .where(and(inArray(credentials.userId, userIds), isNull(credentials.replacedAt)))
-    .orderBy(desc(credentials.submittedAt), desc(credentials.id));
+  const rows = await currentCredentials(ctx.db).execute({ ids: userIds });
   const held = new Map(userIds.map((userId): [string, HeldCredential[]] => [userId, []]));
   for (const row of rows) held.get(row.userId)?.push(present(row));
   return held;

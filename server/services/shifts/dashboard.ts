@@ -5,11 +5,12 @@ import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { payouts } from "@/drizzle/payouts";
 import { isListed, shifts } from "@/drizzle/shifts";
+import { idsOf } from "@/server/db/by-ids";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
-import { selectShifts, waitingOnShift } from "@/server/services/shifts/queries";
+import { readShifts, waitingOnShift } from "@/server/services/shifts/queries";
 import type { Page } from "@/shared/contracts/fields";
 import {
   lateAfterMinutes,
@@ -33,7 +34,13 @@ export async function listOwnShifts(ctx: Context, actor: Actor, query: OwnShifts
   const isOver = !query.need && (query.status === "completed" || query.status === "cancelled");
   const page = keyset(query, isOver ? "desc" : "asc", shifts.startsAt, shifts.id);
   const wanted = query.need ? needs[query.need] : eq(shifts.status, query.status);
-  return cutPage(await selectShifts(ctx, actor, and(wanted, page.after), page), query.limit, (row) => row.startsAt);
+  const onPage = await ctx.db
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(and(eq(shifts.orgId, orgIdOf(actor)), wanted, page.after))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return cutPage(await readShifts(ctx, actor, idsOf(onPage)), query.limit, (row) => row.startsAt);
 }
 
 export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboard> {

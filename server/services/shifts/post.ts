@@ -1,6 +1,7 @@
-import { and, asc, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import { idsOf } from "@/server/db/by-ids";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
@@ -8,7 +9,7 @@ import { recordHistory } from "@/server/services/history/record";
 import { refuseIfOverdue } from "@/server/services/payouts/overdue";
 import { badValue, conflict, found } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, lockOwnShift } from "@/server/services/shifts/changes";
-import { readShift, selectShifts } from "@/server/services/shifts/queries";
+import { readShift, readShifts } from "@/server/services/shifts/queries";
 import { wakeSweeps } from "@/server/services/signals";
 import type { Page } from "@/shared/contracts/fields";
 import type { ShiftSeries, ShiftTerms, ShiftView } from "@/shared/contracts/shifts";
@@ -44,16 +45,13 @@ export async function callForAlerts(tx: Transaction, shiftId: string): Promise<v
   wakeSweeps(tx);
 }
 
-const among = (rows: ShiftRow[]): SQL =>
-  inArray(
-    shifts.id,
-    rows.map(({ id }) => id),
-  );
-
 export async function openDrafts(tx: Transaction, actor: Actor, site: SiteRow, drafts: ShiftRow[]): Promise<void> {
   await refuseIfOverdue(tx, site.orgId);
   for (const draft of drafts) checkPublishable(site, draft, tx.now);
-  await tx.db.update(shifts).set({ status: "open", publishedAt: tx.now }).where(among(drafts));
+  await tx.db
+    .update(shifts)
+    .set({ status: "open", publishedAt: tx.now })
+    .where(inArray(shifts.id, idsOf(drafts)));
   for (const draft of drafts) {
     await recordHistory(tx, "shift", draft.id, { actorId: actor.userId, action: "published" });
     if (isUrgent(draft, tx.now)) await callForAlerts(tx, draft.id);
@@ -101,7 +99,7 @@ export function createSeries(ctx: Context, actor: Actor, series: ShiftSeries): P
     const drafts = await insertDrafts(tx, site, [terms, ...further]);
     if (publish) await openDrafts(tx, actor, site, drafts);
     await announceShift(tx, onlyRow(drafts), []);
-    const items = await selectShifts(tx, actor, among(drafts), { order: [asc(shifts.startsAt)], limit: drafts.length });
-    return { items, nextCursor: null };
+    const byStart = drafts.toSorted((a, b) => a.startsAt.getTime() - b.startsAt.getTime());
+    return { items: await readShifts(tx, actor, idsOf(byStart)), nextCursor: null };
   });
 }
