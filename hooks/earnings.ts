@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
 import { useNow } from "@/hooks/now";
 import { useRead } from "@/hooks/requests";
 import type { Answer } from "@/lib/api/call";
@@ -15,5 +16,6 @@ export function useStatements(year: number): UseQueryResult<Answer<typeof listSt
 
 /** `YYYY-MM-DD` by the server's clock, in the phone's zone. */
 export function useToday(): string {
-  return siteDate(useNow(60_000), Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const [timeZone] = useState(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
+  return siteDate(useNow(60_000), timeZone);
 }

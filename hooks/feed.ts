@@ -1,5 +1,5 @@
 import type { InfiniteData } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useMe } from "@/hooks/accounts";
 import { useOnline } from "@/hooks/connection";
 import { useRoughPosition, type LocationProblem } from "@/hooks/location";
@@ -61,10 +61,12 @@ export function useFeed(filters: FeedFilters, now: Date): Feed {
     if (moved) void refetch();
   }, [moved, refetch]);
 
+  // A saved list outlives some of its shifts.
+  const items = useMemo(() => pages.items.filter((shift) => Date.parse(shift.endsAt) > now.getTime()), [pages.items, now]);
+
   return {
     ...pages,
-    // A saved list outlives some of its shifts.
-    items: pages.items.filter((shift) => new Date(shift.endsAt) > now),
+    items,
     // The offline banner already says why a saved list could not be refreshed.
     error: !online && pages.data ? null : pages.error,
     radiusKm,

@@ -7,9 +7,8 @@ import {
   formatMonth,
   formatSiteDay,
   formatSiteMoment,
-  formatSiteTime,
 } from "@/shared/locales/format";
-import { siteDate } from "@/shared/rules/schedule";
+import { siteDate, siteTime } from "@/shared/rules/schedule";
 
 type Instant = Date | string;
 
@@ -49,7 +48,7 @@ const zoneCities: Record<string, string> = {
 function zoneLabel(at: Instant, timeZone: string): string | undefined {
   const date = new Date(at);
   const onThePhone = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
-  if (formatSiteTime(at, timeZone) === onThePhone) return undefined;
+  if (siteTime(at, timeZone) === onThePhone) return undefined;
   const name = timeZone.slice(timeZone.lastIndexOf("/") + 1);
   return translator.t("welcome.time.zone", { city: zoneCities[name] ?? name.replaceAll("_", " ") });
 }
@@ -62,7 +61,7 @@ function withRemarks(text: string, ...remarks: (string | undefined)[]): string {
 function hours({ startsAt, endsAt }: Span, timeZone: string): string {
   const sameDay = siteDate(new Date(startsAt), timeZone) === siteDate(new Date(endsAt), timeZone);
   return withRemarks(
-    `${formatSiteTime(startsAt, timeZone)}–${formatSiteTime(endsAt, timeZone)}`,
+    `${siteTime(startsAt, timeZone)}–${siteTime(endsAt, timeZone)}`,
     sameDay ? undefined : translator.t("welcome.time.nextDay"),
     zoneLabel(startsAt, timeZone),
   );
@@ -77,7 +76,7 @@ export function useFormat(): Format {
       date: (calendarDate) => formatDate(calendarDate, language),
       month: (calendarMonth) => formatMonth(calendarMonth, language),
       day: (at, timeZone) => formatSiteDay(at, timeZone, language),
-      time: (at, timeZone) => withRemarks(formatSiteTime(at, timeZone), zoneLabel(at, timeZone)),
+      time: (at, timeZone) => withRemarks(siteTime(at, timeZone), zoneLabel(at, timeZone)),
       moment: (at, timeZone) => withRemarks(formatSiteMoment(at, timeZone, language), zoneLabel(at, timeZone)),
       hours,
       schedule: (shift, timeZone) => `${formatSiteDay(shift.startsAt, timeZone, language)} · ${hours(shift, timeZone)}`,

@@ -29,12 +29,26 @@ function forgetFilesAtSignOut(): () => void {
   });
 }
 
-/** Brings back what the device remembers, and says when that is done. It waits for no API call, so it works offline. */
+/** Brings back what the device remembers. It waits for no API call, so it works offline. */
+async function restore(): Promise<void> {
+  void startCrashReports();
+  await Promise.all([restorePreferences().then(applyLanguage), restoreServerClock(), restoreSession()]);
+}
+
+let startedAhead = false;
+
+/** Does the waiting before anything is drawn, so that the first drawing is a whole screen. */
+export async function startAhead(): Promise<void> {
+  await restore();
+  startedAhead = true;
+}
+
+/** Starts the app, and says when its screens can be drawn. */
 export function useStart(): boolean {
-  const [state, setState] = useState<"starting" | "started" | Error>("starting");
+  const [state, setState] = useState<"starting" | "started" | Error>(startedAhead ? "started" : "starting");
   useEffect(() => {
-    void startCrashReports();
-    Promise.all([restorePreferences().then(applyLanguage), restoreServerClock(), restoreSession()]).then(
+    if (startedAhead) return;
+    restore().then(
       () => setState("started"),
       (error: Error) => setState(error),
     );

@@ -17,10 +17,9 @@ import { useAskForTime } from "@/hooks/time-requests";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { askForTime, reasonMaxLength } from "@/shared/contracts/attendance";
 import { calendarDate, typed } from "@/shared/contracts/fields";
-import { formatSiteTime } from "@/shared/locales/format";
 import type { EventKind } from "@/shared/rules/attendance";
 import { readTime } from "@/shared/rules/calendar";
-import { instantAt, siteDate } from "@/shared/rules/schedule";
+import { instantAt, siteDate, siteTime } from "@/shared/rules/schedule";
 
 // The time of day is named `at`, so that the server's refusal of the instant lands beside it.
 const askedTime = z.object({ date: calendarDate, at: typed(readTime), reason: askForTime.body.shape.reason });
@@ -39,7 +38,7 @@ export function AskManagerSheet({ allocation, kind, suggestedAt, onClose }: Prop
   const { id, shift } = allocation;
   const { timeZone } = shift.site;
   const form = useContractForm(askedTime, {
-    defaultValues: { date: siteDate(suggestedAt, timeZone), at: formatSiteTime(suggestedAt, timeZone), reason: "" },
+    defaultValues: { date: siteDate(suggestedAt, timeZone), at: siteTime(suggestedAt, timeZone), reason: "" },
     draft: `time-request:${id}:${kind}`,
   });
   const send = form.submit(async (_typed, { date, at, reason }) => {

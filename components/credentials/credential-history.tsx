@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/format";
 import type { CredentialAct } from "@/shared/contracts/credentials";
 import { credentialDate, credentialTimeZone } from "@/shared/rules/credential-validity";
-import { formatSiteTime } from "@/shared/locales/format";
+import { siteTime } from "@/shared/rules/schedule";
 
 // prettier-ignore
 const actions = [
@@ -18,7 +18,7 @@ function Act({ act }: { act: CredentialAct }): ReactElement {
   const format = useFormat();
   const action = actions.find((each) => each === act.action);
   const source = (act.facts.councilCheck as { source: string | null } | undefined)?.source;
-  const when = `${format.date(credentialDate(new Date(act.at)))} ${formatSiteTime(act.at, credentialTimeZone)}`;
+  const when = `${format.date(credentialDate(new Date(act.at)))} ${siteTime(act.at, credentialTimeZone)}`;
   return (
     <View role="listitem" className="gap-0.5 border-l-2 border-hairline pl-3">
       <Text variant="label">{action ? t(`credentials.act.${action}`) : act.action}</Text>

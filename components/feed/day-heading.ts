@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/format";
 import type { ShiftSummary } from "@/shared/contracts/shift-summary";
@@ -12,12 +13,18 @@ export function todayAndTomorrow(now: Date, timeZone: string): { today: string; 
 export function useDayHeading(now: Date): (shift: ShiftSummary) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  return ({ startsAt, siteDate: date, site }) => {
-    if (new Date(startsAt) <= now) return t("feed.day.started");
-    const day = format.day(startsAt, site.timeZone);
-    const { today, tomorrow } = todayAndTomorrow(now, site.timeZone);
-    if (date === today) return t("feed.day.today", { day });
-    if (date === tomorrow) return t("feed.day.tomorrow", { day });
-    return day.charAt(0).toUpperCase() + day.slice(1);
-  };
+  return useMemo(() => {
+    function nameDay({ startsAt, siteDate: date, site }: ShiftSummary): string {
+      const day = format.day(startsAt, site.timeZone);
+      const { today, tomorrow } = todayAndTomorrow(now, site.timeZone);
+      if (date === today) return t("feed.day.today", { day });
+      if (date === tomorrow) return t("feed.day.tomorrow", { day });
+      return day.charAt(0).toUpperCase() + day.slice(1);
+    }
+    // A list asks twice for each row that it draws, and its rows share a few days.
+    const names: Record<string, string> = {};
+    const started = t("feed.day.started");
+    return (shift) =>
+      new Date(shift.startsAt) <= now ? started : (names[`${shift.siteDate} ${shift.site.timeZone}`] ??= nameDay(shift));
+  }, [format, now, t]);
 }

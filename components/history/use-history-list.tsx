@@ -73,6 +73,7 @@ export function useHistoryList(initialMonth?: string): PagedListProps<Allocation
 
   return {
     query,
+    recycled: true,
     renderItem: (allocation) => <HistoryCard allocation={allocation} />,
     groupOf: (allocation) =>
       calendar?.date ? format.date(calendar.date) : asHeading(format.month(monthOf(allocation))),

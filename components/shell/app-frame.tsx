@@ -8,10 +8,16 @@ import { ScreenStack } from "@/components/shell/screen-stack";
 import { useColors, useScheme } from "@/components/ui/theme";
 import { ToastHost } from "@/components/ui/toast";
 import { useAttendanceSync } from "@/hooks/attendance";
+import { useSession } from "@/lib/session";
+
+function SignedInWork(): ReactElement {
+  useAttendanceSync();
+  return <LiveAlerts />;
+}
 
 /** What surrounds every screen. */
 export function AppFrame(): ReactElement {
-  useAttendanceSync();
+  const signedIn = useSession((session) => session.account !== undefined);
   const { page, ink, hairline, accent } = useColors();
   const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: page, card: page, text: ink, border: hairline, primary: accent };
@@ -24,7 +30,7 @@ export function AppFrame(): ReactElement {
           </ConnectionBanner>
         </DemoStrip>
         <ToastHost />
-        <LiveAlerts />
+        {signedIn && <SignedInWork />}
       </View>
     </NavigationTheme>
   );

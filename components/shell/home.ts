@@ -1,6 +1,6 @@
 import type { Me } from "@/shared/contracts/accounts";
 
-const homes = { professional: "/feed", org_manager: "/org/dashboard", reviewer: "/review/queue" };
+export const homes = { professional: "/feed", org_manager: "/org/dashboard", reviewer: "/review/queue" };
 
 /** The onboarding that this user has yet to go through, if any. */
 export function pendingOnboarding({ user, professional, organisation }: Me): string | undefined {

@@ -31,13 +31,15 @@ export type PagedListProps<Item> = {
   /** Replaces the query's own refetch, when the header has data to refresh too. */
   onRefresh?: () => unknown;
   wide?: boolean;
+  /** For long lists of items that keep no state: one that scrolls away is refilled, where otherwise it is built anew. */
+  recycled?: boolean;
 };
 
 // Otherwise an item that arrives at the top lands out of sight, above the one that was first.
 const followTop = { disabled: true };
 
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, empty, header, groupOf, groupAside, onRefresh, wide } = props;
+  const { query, renderItem, empty, header, groupOf, groupAside, onRefresh, wide, recycled } = props;
   const { t } = useTranslation();
   const { control, refresh, refreshing } = usePullToRefresh(onRefresh ?? query.refetch);
   const { items, error } = query;
@@ -52,7 +54,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     const opensGroup = previous === undefined || groupOf?.(previous) !== group;
     // The key stops a recycled cell from carrying one item's half-typed text to another.
     return (
-      <Column key={item.id} wide={wide} className="gap-3 pb-3">
+      <Column key={recycled ? undefined : item.id} wide={wide} className="gap-3 pb-3">
         {group && opensGroup ? <Section title={group} aside={groupAside?.(item)} /> : null}
         {renderItem(item)}
       </Column>
@@ -92,9 +94,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       refreshControl={control}
       onEndReached={error ? undefined : loadMore}
       // Further ahead than items are drawn: a page that comes later has many of its items drawn in one go.
-      onEndReachedThreshold={3}
+      onEndReachedThreshold={5}
       // Tab moves through drawn items only, and a browser's find does not see the others.
-      drawDistance={Platform.OS === "web" ? 1500 : undefined}
+      drawDistance={Platform.OS === "web" ? 700 : undefined}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={followTop}
       ListHeaderComponent={

@@ -2,6 +2,7 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { formatNumber } from "@/shared/locales/format";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -27,7 +28,7 @@ export function Stars({ value, count }: { value: number | null | undefined; coun
       </View>
     );
   }
-  const average = value.toLocaleString(i18n.language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const average = formatNumber(value, i18n.language, 1);
   return (
     <View accessible role="img" aria-label={t("ui.rated", { average, count })} className="flex-row items-center gap-1">
       <Icon icon={Star} size={16} tone="gold" filled />

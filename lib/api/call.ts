@@ -4,9 +4,6 @@ import { authorised } from "@/lib/api/tokens";
 import { headerOf, readAnswer, send, type Request } from "@/lib/api/transport";
 import type { Contract, Params, Read, Written } from "@/shared/contracts/route";
 
-/** A file to upload: a browser's `File`, or a phone's file by its address. */
-export type Upload = File | { uri: string; name: string; type: string };
-
 export interface Download {
   bytes: ArrayBuffer;
   contentType: string;
@@ -22,8 +19,7 @@ type Part<Name extends string, Value> = [Value] extends [undefined]
 /** What a contract's caller supplies. A part may be left out when nothing in it is required. */
 export type CallInput<C extends Contract> = Part<"params", Params<C>> &
   Part<"query", Written<C, "query">> &
-  Part<"body", Written<C, "body">> &
-  Part<"files", C["upload"] extends object ? Upload[] : undefined>;
+  Part<"body", Written<C, "body">>;
 
 export type Answer<C extends Contract> = C["output"] extends "file" ? Download : Read<C, "output">;
 
@@ -31,22 +27,6 @@ interface AnyInput {
   params?: Record<string, string>;
   query?: object;
   body?: object;
-  files?: Upload[];
-}
-
-const uploadTimeoutMs = 300_000;
-
-function multipart(field: string, { body = {}, files = [] }: AnyInput): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(body)) if (value != null) form.append(name, String(value));
-  // React Native's FormData reads a file from its `uri`; the DOM's types do not know that.
-  for (const file of files) form.append(field, file as File);
-  return form;
-}
-
-function contentOf({ body, files }: AnyInput): string {
-  if (!body && !files) return "";
-  return JSON.stringify([body, files?.map((file) => ("uri" in file ? file.uri : [file.name, file.size]))]);
 }
 
 async function exchange(contract: Contract, request: Request): Promise<unknown> {
@@ -74,21 +54,16 @@ export function call<C extends Contract>(
     method: contract.method,
     url: apiUrl(contract.path, given.params),
     params: given.query,
-    ...(contract.upload
-      ? { data: multipart(contract.upload.field, given), timeout: uploadTimeoutMs, background: true }
-      : { data: given.body ?? (contract.body ? {} : undefined) }),
+    data: given.body ?? (contract.body ? {} : undefined),
     ...options,
   };
   const withHeaders = (headers: Record<string, string>): Promise<Answer<C>> =>
-    exchange(contract, {
-      ...request,
-      // Left to itself, axios labels a phone's form as URL-encoded.
-      headers: contract.upload ? { ...headers, "Content-Type": "multipart/form-data" } : headers,
-    }) as Promise<Answer<C>>;
+    exchange(contract, { ...request, headers }) as Promise<Answer<C>>;
 
   if (contract.role === "anyone") return withHeaders({});
   if (contract.method === "get") return authorised(withHeaders);
-  return withIdempotencyKey(`${contract.method} ${request.url}`, contentOf(given), (key) =>
+  const content = given.body ? JSON.stringify(given.body) : "";
+  return withIdempotencyKey(`${contract.method} ${request.url}`, content, (key) =>
     authorised((headers) => withHeaders({ ...headers, "Idempotency-Key": key })),
   );
 }

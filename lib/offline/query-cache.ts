@@ -1,4 +1,4 @@
-import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteData } from "@tanstack/react-query";
+import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteData, type QueryState } from "@tanstack/react-query";
 import { Unreachable } from "@/lib/api/errors";
 import { readStored, writeStored } from "@/lib/offline/stored";
 
@@ -25,6 +25,10 @@ const storageKey = (userId: string): string => `cache:${userId}`;
 function firstPages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams ? { pages: pages.slice(0, pagesKept), pageParams: pageParams.slice(0, pagesKept) } : data;
+}
+
+function addedUnkeptPage({ fetchMeta, data }: QueryState): boolean {
+  return fetchMeta?.fetchMore !== undefined && (data as InfiniteData<unknown>).pages.length > pagesKept;
 }
 
 /** The reads marked `offline`, each with its last good answer even if a later refresh failed. */
@@ -55,6 +59,7 @@ export async function openQueryCache(userId: string): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== "updated" || event.action.type !== "success" || !event.query.meta?.offline) return;
+    if (addedUnkeptPage(event.query.state)) return;
     timer ??= setTimeout(() => {
       timer = undefined;
       void writeStored(storageKey(userId), snapshot());

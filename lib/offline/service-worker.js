@@ -4,7 +4,6 @@
 
 const cacheName = `app-${build.version}`;
 const page = "/index.html";
-const pageTimeoutMs = 3000;
 
 // A build is stored whole or not at all, and takes over only once it is stored.
 self.addEventListener("install", (event) => {
@@ -25,13 +24,9 @@ async function dropOldBuilds() {
 
 self.addEventListener("activate", (event) => event.waitUntil(dropOldBuilds().then(() => self.clients.claim())));
 
-/** The server's page if it comes promptly, so that an update shows at once. Otherwise the stored one. */
+/** The stored page, so that a weak signal holds nothing up. An update is stored meanwhile, for the next opening. */
 async function openPage(request) {
-  const fresh = fetch(request);
-  const timeout = new Promise((resolve) => setTimeout(resolve, pageTimeoutMs));
-  const response = await Promise.race([fresh.catch(() => undefined), timeout]);
-  if (response?.ok) return response;
-  return (await caches.match(page, { cacheName, ignoreVary: true })) ?? fresh;
+  return (await caches.match(page, { cacheName, ignoreVary: true })) ?? fetch(request);
 }
 
 async function openFile(request) {
@@ -42,7 +37,7 @@ self.addEventListener("fetch", (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== "GET" || origin !== self.location.origin || pathname.startsWith("/api/")) return;
-  if (request.mode === "navigate") event.respondWith(openPage(request));
+  if (request.mode === "navigate" && !pathname.includes(".")) event.respondWith(openPage(request));
   // These names hold a hash of their content, so a stored copy is never stale.
   else if (/^\/(_expo|assets)\//.test(pathname)) event.respondWith(openFile(request));
 });

@@ -1,3 +1,5 @@
+import { siteTime } from "@/shared/rules/schedule";
+
 type Instant = Date | string;
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -14,17 +16,31 @@ function formatIn(at: Instant, timeZone: string, language: string, parts: Intl.D
   return format.format(new Date(at));
 }
 
-const reais = new Intl.NumberFormat("pt-BR", { style: "currency", currency: "BRL" });
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** A number with exactly `decimals` places, or with `optional` only those that are not zero. */
+export function formatNumber(value: number, language: string, decimals: number, optional = false): string {
+  const key = `${language} ${decimals} ${optional}`;
+  let format = numberFormats.get(key);
+  if (!format) {
+    const digits = { minimumFractionDigits: optional ? 0 : decimals, maximumFractionDigits: decimals };
+    numberFormats.set(key, (format = new Intl.NumberFormat(language, digits)));
+  }
+  return format.format(value);
+}
+
+let reais: Intl.NumberFormat | undefined;
 
 /** `R$ 1.234,56` in every language: it is how the amount stands in the bank's app, and how it is typed. */
 export function formatMoney(cents: number): string {
+  reais ??= new Intl.NumberFormat("pt-BR", { style: "currency", currency: "BRL" });
   return reais.format(cents / 100);
 }
 
 /** `480 m`, `4,8 km`, `48 km`. */
 export function formatDistance(metres: number, language: string): string {
   if (Math.round(metres) < 1000) return `${Math.round(metres)}\u00a0m`;
-  return `${(metres / 1000).toLocaleString(language, { maximumFractionDigits: metres < 10_000 ? 1 : 0 })}\u00a0km`;
+  return `${formatNumber(metres / 1000, language, metres < 10_000 ? 1 : 0, true)}\u00a0km`;
 }
 
 /** `45 min`, `6 h`, `10 h 18 min`. */
@@ -55,11 +71,6 @@ export function formatWeekdayLetter(date: string, language: string): string {
   return formatIn(date, "UTC", language, { weekday: "narrow" });
 }
 
-/** `19:00` on the site's clock. */
-export function formatSiteTime(at: Instant, timeZone: string): string {
-  return formatIn(at, timeZone, "pt-BR", { hour: "2-digit", minute: "2-digit" });
-}
-
 /** `Wed 10 Feb` on the site's calendar. */
 export function formatSiteDay(at: Instant, timeZone: string, language: string): string {
   return formatIn(at, timeZone, language, { weekday: "short", day: "numeric", month: "short" });
@@ -67,5 +78,5 @@ export function formatSiteDay(at: Instant, timeZone: string, language: string): 
 
 /** `Wed 10 Feb, 19:00` at the site. */
 export function formatSiteMoment(at: Instant, timeZone: string, language: string): string {
-  return `${formatSiteDay(at, timeZone, language)}, ${formatSiteTime(at, timeZone)}`;
+  return `${formatSiteDay(at, timeZone, language)}, ${siteTime(at, timeZone)}`;
 }

@@ -68,6 +68,7 @@ export default function FeedScreen(): ReactElement {
         }
         query={narrowed ? { ...feed, items: atTappedSites, hasNextPage: false } : feed}
         onRefresh={feed.refresh}
+        recycled
         groupOf={dayHeading}
         renderItem={(shift) => (
           <>

@@ -1,4 +1,4 @@
-// On the web, metro.config.js gives Expo Router this list of routes in place of its own. The router's own splitting
+// On the web, Expo Router gets this list of routes in place of its own. The router's own splitting
 // puts whatever two screens share into the first download, and waits 300 ms at each layout on the way to a screen.
 // Here there are two parts: what leads to the sign-in, and every other screen in one script.
 import { use, type ComponentType, type ReactElement } from "react";
@@ -14,8 +14,8 @@ const every = require.context("../../app", true, /\.tsx$/, "lazy");
 let download: Promise<Routes> | undefined;
 let downloaded: Routes | undefined;
 
-function downloadScreens(): Promise<Routes> {
-  download ??= import("@/lib/web-routes/screens").then(({ screens }) => (downloaded = screens));
+export function downloadScreens(): Promise<Routes> {
+  download ??= import("@/lib/web/screens").then(({ screens }) => (downloaded = screens));
   return download;
 }
 
@@ -31,6 +31,6 @@ function laterRoute(file: string): Route {
   return { default: LaterScreen };
 }
 
-export const ctx = Object.assign((file: string) => (firstFiles.has(file) ? first(file) : laterRoute(file)), {
-  keys: every.keys,
-});
+const load = (file: string): Route => (firstFiles.has(file) ? first(file) : laterRoute(file));
+
+export const routes = Object.assign(load, { keys: every.keys }) as typeof first;

@@ -1,3 +1,3 @@
-import type { Routes } from "@/lib/web-routes/context";
+import type { Routes } from "@/lib/web/routes";
 
 export const screens: Routes = require.context("../../app", true, /\.tsx$/);
