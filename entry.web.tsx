@@ -6,9 +6,10 @@ import "expo/src/Expo.fx";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { homes } from "@/components/shell/home";
+import { routes } from "@/components/shell/web-routes";
+import { downloadScreens } from "@/components/shell/web-screens-download";
 import { startAhead } from "@/hooks/start";
 import { useSession } from "@/lib/session";
-import { downloadScreens, routes } from "@/lib/web/routes";
 
 async function prepare(): Promise<void> {
   await startAhead();

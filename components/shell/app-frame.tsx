@@ -2,18 +2,12 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "@reac
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DemoStrip } from "@/components/demo/demo-strip";
-import { LiveAlerts } from "@/components/notifications/live-alerts";
 import { ConnectionBanner } from "@/components/shell/connection-banner";
 import { ScreenStack } from "@/components/shell/screen-stack";
+import { SignedInWork } from "@/components/shell/signed-in-work";
 import { useColors, useScheme } from "@/components/ui/theme";
 import { ToastHost } from "@/components/ui/toast";
-import { useAttendanceSync } from "@/hooks/attendance";
 import { useSession } from "@/lib/session";
-
-function SignedInWork(): ReactElement {
-  useAttendanceSync();
-  return <LiveAlerts />;
-}
 
 /** What surrounds every screen. */
 export function AppFrame(): ReactElement {

@@ -3,6 +3,27 @@ html {
   scrollbar-color: var(--edge) transparent;
 }
 
+/* What react-native-web gives a View and a Text, for the bare elements of lib/web. Any class overrides it. */
+:where(.view) {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.words) {
+  position: relative;
+  font: 14px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
 /* Two rings, so that focus shows on the page and on a green card alike. */
 body :focus-visible {
   outline: 2px solid var(--accent);

@@ -9,6 +9,7 @@ import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { LoadFailure, type Loadable } from "./load-failure";
 import { Section } from "./section";
 import { Skeleton } from "./skeleton";
+import { useDrawDistance } from "./use-draw-distance";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
 export type ListQuery<Item> = Loadable & {
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { t } = useTranslation();
   const { control, refresh, refreshing } = usePullToRefresh(onRefresh ?? query.refetch);
   const { items, error } = query;
+  const drawDistance = useDrawDistance(items.length > 0);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
@@ -95,8 +97,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={error ? undefined : loadMore}
       // Further ahead than items are drawn: a page that comes later has many of its items drawn in one go.
       onEndReachedThreshold={5}
-      // Tab moves through drawn items only, and a browser's find does not see the others.
-      drawDistance={Platform.OS === "web" ? 700 : undefined}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={followTop}
       ListHeaderComponent={

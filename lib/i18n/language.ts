@@ -1,5 +1,5 @@
-import { getLocales } from "expo-localization";
 import { initReactI18next } from "react-i18next";
+import { deviceLanguages } from "@/lib/device/languages";
 import { loadCatalogue } from "@/lib/i18n/catalogues";
 import { usePreferences } from "@/lib/preferences";
 import type { Refusal } from "@/shared/rules/refusal";
@@ -12,17 +12,28 @@ initReactI18next.init(translator);
 function wantedLanguage(): Language {
   const { language } = usePreferences.getState();
   if (language !== "system") return language;
-  const spoken = getLocales().find(({ languageCode }) => languageCode === "pt" || languageCode === "en");
-  return spoken?.languageCode === "pt" ? "pt-BR" : "en";
+  return deviceLanguages().find((code) => code === "pt" || code === "en") === "pt" ? "pt-BR" : "en";
+}
+
+let everyTextWanted = false;
+
+async function loadTexts(language: Language): Promise<void> {
+  const texts = await loadCatalogue(language, everyTextWanted);
+  // The options spare a deep copy of every text.
+  translator.addResourceBundle(language, "translation", texts, true, false, { silent: true, skipCopy: true });
 }
 
 /** Loads and switches to the user's chosen language, or else the device's. */
 export async function applyLanguage(): Promise<void> {
   const language = wantedLanguage();
-  if (!translator.hasResourceBundle(language, "translation")) {
-    translator.addResourceBundle(language, "translation", await loadCatalogue(language));
-  }
+  await loadTexts(language);
   if (language === wantedLanguage()) await translator.changeLanguage(language);
+}
+
+/** Adds the texts that a browser leaves until after the sign-in, in this language and any chosen later. */
+export function loadEveryText(): Promise<void> {
+  everyTextWanted = true;
+  return loadTexts(wantedLanguage());
 }
 
 /** Words a rule's refusal as the server would. */

@@ -12,7 +12,7 @@ function preloadTexts(): RequestHandler {
   const scripts = existsSync(join(folder, scriptsPath)) ? readdirSync(join(folder, scriptsPath)) : [];
   return (request, response, next) => {
     const language = request.acceptsLanguages("en", "pt") === "pt" ? "pt-BR" : "en";
-    const script = scripts.find((name) => name.startsWith(`${language}-`) && name.endsWith(".js"));
+    const script = scripts.find((name) => name.startsWith(`${language}-signed-out-`) && name.endsWith(".js"));
     if (script) response.setHeader("Link", `<${scriptsPath}/${script}>; rel=preload; as=script`);
     next();
   };

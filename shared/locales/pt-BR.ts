@@ -1,54 +1,5 @@
 import { catalogue } from "@/shared/locales/catalogue";
-import accounts from "@/shared/locales/pt-BR/accounts";
-import alerts from "@/shared/locales/pt-BR/alerts";
-import applications from "@/shared/locales/pt-BR/applications";
-import approvals from "@/shared/locales/pt-BR/approvals";
-import attendance from "@/shared/locales/pt-BR/attendance";
-import bank from "@/shared/locales/pt-BR/bank";
-import cases from "@/shared/locales/pt-BR/cases";
-import common from "@/shared/locales/pt-BR/common";
-import credentials from "@/shared/locales/pt-BR/credentials";
-import demo from "@/shared/locales/pt-BR/demo";
-import earnings from "@/shared/locales/pt-BR/earnings";
-import feed from "@/shared/locales/pt-BR/feed";
-import notifications from "@/shared/locales/pt-BR/notifications";
-import onboarding from "@/shared/locales/pt-BR/onboarding";
-import organisations from "@/shared/locales/pt-BR/organisations";
-import payments from "@/shared/locales/pt-BR/payments";
-import payouts from "@/shared/locales/pt-BR/payouts";
-import places from "@/shared/locales/pt-BR/places";
-import ratings from "@/shared/locales/pt-BR/ratings";
-import review from "@/shared/locales/pt-BR/review";
-import settings from "@/shared/locales/pt-BR/settings";
-import shifts from "@/shared/locales/pt-BR/shifts";
-import typed from "@/shared/locales/pt-BR/typed";
-import ui from "@/shared/locales/pt-BR/ui";
-import welcome from "@/shared/locales/pt-BR/welcome";
+import signedIn from "@/shared/locales/pt-BR-signed-in";
+import signedOut from "@/shared/locales/pt-BR-signed-out";
 
-export default catalogue({
-  accounts,
-  alerts,
-  applications,
-  approvals,
-  attendance,
-  bank,
-  cases,
-  common,
-  credentials,
-  demo,
-  earnings,
-  feed,
-  notifications,
-  onboarding,
-  organisations,
-  payments,
-  payouts,
-  places,
-  ratings,
-  review,
-  settings,
-  shifts,
-  typed,
-  ui,
-  welcome,
-});
+export default catalogue({ ...signedOut, ...signedIn });

@@ -1,6 +1,6 @@
 import MapIcon from "lucide-react-native/icons/map";
 import Radar from "lucide-react-native/icons/radar";
-import { useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ReadyShiftCard } from "@/components/attendance/ready-shift-card";
 import { useDayHeading } from "@/components/feed/day-heading";
@@ -27,40 +27,43 @@ export default function FeedScreen(): ReactElement {
   const dayHeading = useDayHeading(now);
 
   const { radiusKm } = feed;
-  const chooseRadius = (): void => setChoosingRadius(true);
+  const chooseRadius = useCallback(() => setChoosingRadius(true), []);
   const atTappedSites = mapShown ? feed.items.filter((shift) => tappedSiteIds.includes(shift.siteId)) : [];
   const narrowed = atTappedSites.length > 0;
   const nextStep = Object.values(filters).some(Boolean)
     ? { text: t("feed.empty.filteredText"), action: { label: t("feed.empty.clear"), onPress: () => setFilters({}) } }
     : { text: t("feed.empty.text"), action: { label: t("feed.empty.widen"), onPress: chooseRadius } };
 
+  // Each page that arrives draws this screen again, in the middle of a scroll.
+  const actions = useMemo(
+    () => (
+      <>
+        <IconButton icon={MapIcon} label={t(mapShown ? "feed.hideMap" : "feed.showMap")} chosen={mapShown} onPress={() => setMapShown(!mapShown)} />
+        <InboxButton />
+      </>
+    ),
+    [mapShown, t],
+  );
+  const notesAndFilters = useMemo(
+    () => (
+      <>
+        <ReadyShiftCard />
+        <VerificationNote />
+        <FilterBar filters={filters} onChange={setFilters} radiusKm={radiusKm} onRadiusPress={chooseRadius} now={now} />
+      </>
+    ),
+    [filters, radiusKm, chooseRadius, now],
+  );
+
   return (
     <>
       <ListScreen
         title={t("feed.title")}
         subtitle={t(feed.fromHome ? "feed.within.home" : "feed.within.position", { radiusKm })}
-        actions={
-          <>
-            <IconButton
-              icon={MapIcon}
-              label={t(mapShown ? "feed.hideMap" : "feed.showMap")}
-              chosen={mapShown}
-              onPress={() => setMapShown(!mapShown)}
-            />
-            <InboxButton />
-          </>
-        }
+        actions={actions}
         header={
           <>
-            <ReadyShiftCard />
-            <VerificationNote />
-            <FilterBar
-              filters={filters}
-              onChange={setFilters}
-              radiusKm={radiusKm}
-              onRadiusPress={chooseRadius}
-              now={now}
-            />
+            {notesAndFilters}
             {mapShown && (
               <FeedMap feed={feed} now={now} siteIds={narrowed ? tappedSiteIds : []} onChoose={setTappedSiteIds} />
             )}

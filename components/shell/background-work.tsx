@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import { LiveAlerts } from "@/components/notifications/live-alerts";
+import { useAttendanceSync } from "@/hooks/attendance";
+
+/** Draws nothing. It runs on every screen while someone is signed in. */
+export function BackgroundWork(): ReactElement {
+  useAttendanceSync();
+  return <LiveAlerts />;
+}

@@ -1,0 +1,1 @@
+export { BackgroundWork as SignedInWork } from "@/components/shell/background-work";
