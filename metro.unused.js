@@ -15,7 +15,15 @@ const onTheWeb = {
   zod: ["json-schema-processors", "to-json-schema", "deep-partial", "in-out"],
   // It sends by XMLHttpRequest.
   axios: ["adapters/fetch"],
-  "react-i18next": ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext", "withTranslation", "withSSR", "useSSR"],
+  "react-i18next": [
+    "Trans",
+    "TransWithoutContext",
+    "IcuTrans",
+    "IcuTransWithoutContext",
+    "withTranslation",
+    "withSSR",
+    "useSSR",
+  ],
   "@tanstack/query-core": ["queriesObserver", "streamedQuery"],
   "expo-crypto": ["aes"],
   // Screens draw their own headers, links, tab bar and errors.

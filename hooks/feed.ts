@@ -62,7 +62,10 @@ export function useFeed(filters: FeedFilters, now: Date): Feed {
   }, [moved, refetch]);
 
   // A saved list outlives some of its shifts.
-  const items = useMemo(() => pages.items.filter((shift) => Date.parse(shift.endsAt) > now.getTime()), [pages.items, now]);
+  const items = useMemo(
+    () => pages.items.filter((shift) => Date.parse(shift.endsAt) > now.getTime()),
+    [pages.items, now],
+  );
 
   return {
     ...pages,

@@ -1,13 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { translator } from "@/lib/i18n/language";
-import {
-  formatDate,
-  formatDistance,
-  formatMonth,
-  formatSiteDay,
-  formatSiteMoment,
-} from "@/shared/locales/format";
+import { formatDate, formatDistance, formatMonth, formatSiteDay, formatSiteMoment } from "@/shared/locales/format";
 import { siteDate, siteTime } from "@/shared/rules/schedule";
 
 type Instant = Date | string;

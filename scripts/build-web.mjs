@@ -8,7 +8,8 @@ import { buildServiceWorker } from "./build-service-worker.mjs";
 import { expoEnvironment, root, run } from "./run.mjs";
 
 const sourceFolders = ["app", "assets", "components", "hooks", "lib", "public", "shared"];
-const sourceFiles = /^(\.env|entry\.web\.tsx|metro\.unused\.js|global\.css|package-lock\.json|(app|babel|metro|tailwind|theme)\.config\..*)$/;
+const sourceFiles =
+  /^(\.env|entry\.web\.tsx|metro\.unused\.js|global\.css|package-lock\.json|(app|babel|metro|tailwind|theme)\.config\..*)$/;
 const output = join(root, "dist/web");
 const fingerprintFile = join(root, "dist/web.sha256");
 

@@ -25,6 +25,8 @@ export function useDayHeading(now: Date): (shift: ShiftSummary) => string {
     const names: Record<string, string> = {};
     const started = t("feed.day.started");
     return (shift) =>
-      new Date(shift.startsAt) <= now ? started : (names[`${shift.siteDate} ${shift.site.timeZone}`] ??= nameDay(shift));
+      new Date(shift.startsAt) <= now
+        ? started
+        : (names[`${shift.siteDate} ${shift.site.timeZone}`] ??= nameDay(shift));
   }, [format, now, t]);
 }

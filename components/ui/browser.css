@@ -18,7 +18,14 @@ html {
 
 :where(.words) {
   position: relative;
-  font: 14px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;

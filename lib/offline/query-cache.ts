@@ -1,4 +1,11 @@
-import { dehydrate, hydrate, QueryClient, type DehydratedState, type InfiniteData, type QueryState } from "@tanstack/react-query";
+import {
+  dehydrate,
+  hydrate,
+  QueryClient,
+  type DehydratedState,
+  type InfiniteData,
+  type QueryState,
+} from "@tanstack/react-query";
 import { Unreachable } from "@/lib/api/errors";
 import { readStored, writeStored } from "@/lib/offline/stored";
 

@@ -19,4 +19,24 @@ import settings from "@/shared/locales/en/settings";
 import shifts from "@/shared/locales/en/shifts";
 
 /** The subjects that a browser downloads with the signed-in screens. */
-export default { alerts, applications, approvals, attendance, bank, cases, credentials, earnings, feed, notifications, onboarding, organisations, payments, payouts, places, ratings, review, settings, shifts };
+export default {
+  alerts,
+  applications,
+  approvals,
+  attendance,
+  bank,
+  cases,
+  credentials,
+  earnings,
+  feed,
+  notifications,
+  onboarding,
+  organisations,
+  payments,
+  payouts,
+  places,
+  ratings,
+  review,
+  settings,
+  shifts,
+};

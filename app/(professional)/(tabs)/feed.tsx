@@ -38,7 +38,12 @@ export default function FeedScreen(): ReactElement {
   const actions = useMemo(
     () => (
       <>
-        <IconButton icon={MapIcon} label={t(mapShown ? "feed.hideMap" : "feed.showMap")} chosen={mapShown} onPress={() => setMapShown(!mapShown)} />
+        <IconButton
+          icon={MapIcon}
+          label={t(mapShown ? "feed.hideMap" : "feed.showMap")}
+          chosen={mapShown}
+          onPress={() => setMapShown(!mapShown)}
+        />
         <InboxButton />
       </>
     ),

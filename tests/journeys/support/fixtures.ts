@@ -109,7 +109,9 @@ export async function moveTo(page: Page, { lat, lng }: Point, accuracyM = 10) {
 
 /** Waits until the app can be reloaded with no network. The page must be opened with `serviceWorkers: "allow"`. */
 export async function keptForOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, { timeout: 60_000 });
+  // Not `controller`: a page that was loading as the worker started has none, though its reload will.
+  const workerState = () => page.evaluate(async () => (await navigator.serviceWorker.ready).active?.state);
+  await expect.poll(workerState).toBe("activated");
 }
 
 export async function expectAccessible(page: Page) {
