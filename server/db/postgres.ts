@@ -18,8 +18,8 @@ const connectionOptions = {
   keepAliveInitialDelayMillis: 10_000,
   // Frees the locks of a process that did the same.
   idle_in_transaction_session_timeout: 60_000,
-  // Compiling a short query costs more than running it.
-  options: "-c jit=off",
+  // Compiling a short query, or starting workers for it, costs more than running it.
+  options: "-c jit=off -c max_parallel_workers_per_gather=0",
 };
 
 const handleOn = (client: pg.Pool | pg.PoolClient): Database =>

@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
@@ -27,14 +27,14 @@ export async function listStatements(
   year: number,
 ): Promise<Written<typeof contracts.listStatements, "output">> {
   const worked = and(eq(allocations.orgId, orgIdOf(actor)), hasAmount);
+  const name = sql<string>`(select ${sites.name} from ${sites} where ${eq(sites.id, shifts.siteId)})`;
   const cells = await ctx.db
-    .select({ month: monthName(monthOfWork), id: sites.id, name: sites.name, ...summedFigures })
+    .select({ month: monthName(monthOfWork), id: shifts.siteId, name, ...summedFigures })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
     .where(and(worked, workedBetween(yearRange(year))))
-    .groupBy(monthOfWork, sites.id)
-    .orderBy(desc(monthOfWork), sites.name, sites.id);
+    .groupBy(monthOfWork, shifts.siteId)
+    .orderBy(desc(monthOfWork), name, shifts.siteId);
   const [first] = await ctx.db
     .select({ date: allocations.siteDate })
     .from(allocations)
