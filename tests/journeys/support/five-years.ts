@@ -64,6 +64,7 @@ function night(professional, { site, organisation }, month, day) {
       rail: "automatic",
       providerRef: `E${allocationId.replaceAll("-", "").slice(1)}`,
       paidAt,
+      paidOn: paidAt.toISOString().slice(0, 10),
     },
   };
 }
