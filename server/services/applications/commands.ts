@@ -4,8 +4,8 @@ import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { credentials } from "@/drizzle/credentials";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
-import { onlyRow } from "@/server/db/database";
-import type { Actor } from "@/server/services/actor";
+import { given, onlyRow, prepared } from "@/server/db/database";
+import { givenViewer, orgIdOf, type Actor } from "@/server/services/actor";
 import { lockAllocation, noteOnAllocation, tellAbout } from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { applicationsVisibleTo, readApplication } from "@/server/services/applications/queries";
@@ -15,27 +15,47 @@ import { conflict, found, notFound } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, tellAboutShift } from "@/server/services/shifts/changes";
 import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
 import type { ApplicationView } from "@/shared/contracts/applications";
-import type { ApplicationStatus } from "@/shared/rules/vocabulary";
+import type { ApplicationStatus, Role } from "@/shared/rules/vocabulary";
 
 type ApplicationRow = typeof applications.$inferSelect;
+
+const holdUser = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, given("userId")), isNull(users.deletedAt)))
+    .for("share"),
+);
+
+const holdCredentials = prepared((db) =>
+  db
+    .select({ id: credentials.id })
+    .from(credentials)
+    .where(eq(credentials.userId, given("userId")))
+    .for("share"),
+);
 
 /**
  * Call it before locking the shift. A deletion or a credential's suspension then either came first and is seen, or
  * waits for this transaction and sees what it made.
  */
 async function holdProfessional(tx: Transaction, userId: string): Promise<void> {
-  const present = and(eq(users.id, userId), isNull(users.deletedAt));
-  const [user] = await tx.db.select({ id: users.id }).from(users).where(present).for("share");
+  const [user] = await holdUser(tx.db).execute({ userId });
   if (!user) throw conflict("application_withdrawn");
-  await tx.db.select({ id: credentials.id }).from(credentials).where(eq(credentials.userId, userId)).for("share");
+  await holdCredentials(tx.db).execute({ userId });
 }
 
-async function findApplication(tx: Transaction, actor: Actor, applicationId: string): Promise<ApplicationRow> {
-  const [row] = await tx.db
+const applicationById = prepared((db, role: Role) =>
+  db
     .select({ application: applications })
     .from(applications)
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
-    .where(and(eq(applications.id, applicationId), applicationsVisibleTo(actor)));
+    .where(and(eq(applications.id, given("applicationId")), applicationsVisibleTo(givenViewer(role)))),
+);
+
+async function findApplication(tx: Transaction, actor: Actor, applicationId: string): Promise<ApplicationRow> {
+  const orgId = actor.role === "org_manager" ? orgIdOf(actor) : null;
+  const [row] = await applicationById(tx.db, actor.role).execute({ ...actor, orgId, applicationId });
   return found(row).application;
 }
 
@@ -75,7 +95,7 @@ export function applyToShift(ctx: Context, actor: Actor, shiftId: string): Promi
         .insert(applications)
         .values({ shiftId, professionalId, ...fresh })
         .onConflictDoUpdate({ target: [applications.shiftId, applications.professionalId], set: fresh })
-        .returning(),
+        .returning({ id: applications.id }),
     );
     await tellAboutShift(tx, shift, { orgId: shift.orgId }, "application_received");
     await announceShift(tx, shift, [professionalId]);
@@ -95,7 +115,7 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
 
     const { orgId, startsAt, endsAt, siteDate } = shift;
     const values = { shiftId, applicationId, professionalId, orgId, startsAt, endsAt, siteDate, confirmedAt: tx.now };
-    const { id } = onlyRow(await tx.db.insert(allocations).values(values).returning());
+    const { id } = onlyRow(await tx.db.insert(allocations).values(values).returning({ id: allocations.id }));
     await settleShiftStatus(tx, shiftId);
     const locked = await lockAllocation(tx, id);
     await noteOnAllocation(tx, locked, { actorId: actor.userId, action: "allocation_confirmed" });

@@ -3,6 +3,7 @@ import { professionals } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { shifts } from "@/drizzle/shifts";
+import { given, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { credentialsHeldBy, isBusy, slotRefusal, workedUnder } from "@/server/services/applications/standing";
 import type { Context } from "@/server/services/context";
@@ -17,6 +18,32 @@ function wholePoint({ lat, lng }: { lat?: number | null; lng?: number | null }):
   return lat == null || lng == null ? undefined : { lat, lng };
 }
 
+const standingWithShift = prepared((db) =>
+  db
+    .select({
+      lat: professionals.homeLat,
+      lng: professionals.homeLng,
+      application: { id: applications.id, status: applications.status },
+      allocationId: allocations.id,
+      busy: isBusy(given("userId")),
+    })
+    .from(shifts)
+    .leftJoin(professionals, eq(professionals.userId, given("userId")))
+    .leftJoin(
+      applications,
+      and(eq(applications.shiftId, given("shiftId")), eq(applications.professionalId, given("userId"))),
+    )
+    .leftJoin(
+      allocations,
+      and(
+        eq(allocations.shiftId, given("shiftId")),
+        eq(allocations.professionalId, given("userId")),
+        isNull(allocations.cancelledAt),
+      ),
+    )
+    .where(eq(shifts.id, given("shiftId"))),
+);
+
 /** A shift, and for a professional where they stand with it. */
 export async function readShiftDetail(
   ctx: Context,
@@ -27,26 +54,7 @@ export async function readShiftDetail(
   const shift = await readShift(ctx, actor, shiftId);
   if (actor.role !== "professional") return shift;
 
-  const [row] = await ctx.db
-    .select({
-      lat: professionals.homeLat,
-      lng: professionals.homeLng,
-      application: { id: applications.id, status: applications.status },
-      allocationId: allocations.id,
-      busy: isBusy(actor.userId),
-    })
-    .from(shifts)
-    .leftJoin(professionals, eq(professionals.userId, actor.userId))
-    .leftJoin(applications, and(eq(applications.shiftId, shiftId), eq(applications.professionalId, actor.userId)))
-    .leftJoin(
-      allocations,
-      and(
-        eq(allocations.shiftId, shiftId),
-        eq(allocations.professionalId, actor.userId),
-        isNull(allocations.cancelledAt),
-      ),
-    )
-    .where(eq(shifts.id, shiftId));
+  const [row] = await standingWithShift(ctx.db).execute({ shiftId, userId: actor.userId });
   const { application, allocationId, busy, ...home } = found(row);
   const held = await credentialsHeldBy(ctx, actor.userId);
   const origin = wholePoint(position) ?? wholePoint(home);

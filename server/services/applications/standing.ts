@@ -1,5 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { shifts } from "@/drizzle/shifts";
 import type { Context } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
@@ -17,7 +16,7 @@ export async function credentialsHeldBy(ctx: Context, userId: string): Promise<H
 }
 
 /** In a query over shifts: whether the professional holds another shift at those hours, in any organisation. */
-export function isBusy(professionalId: PgColumn | string): SQL<boolean> {
+export function isBusy(professionalId: SQLWrapper): SQL<boolean> {
   return sql`exists (select from allocations held
     where held.professional_id = ${professionalId} and held.cancelled_at is null and held.shift_id <> ${shifts}.id
     and tstzrange(held.starts_at, held.ends_at) && tstzrange(${shifts}.starts_at, ${shifts}.ends_at))`;

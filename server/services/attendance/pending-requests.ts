@@ -1,19 +1,24 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { timeRequests, type TimeRequestRow } from "@/drizzle/attendance";
+import { given, prepared } from "@/server/db/database";
 import type { Locked } from "@/server/services/allocations/changes";
 import { closeCases } from "@/server/services/cases/open-case";
 import type { Transaction } from "@/server/services/context";
 import type { EventKind } from "@/shared/rules/attendance";
+
+const pendingOn = prepared((db) =>
+  db
+    .select()
+    .from(timeRequests)
+    .where(and(eq(timeRequests.allocationId, given("allocationId")), eq(timeRequests.status, "pending"))),
+);
 
 /** At most one of each kind. */
 export async function pendingRequests(
   tx: Transaction,
   { allocation }: Locked,
 ): Promise<Partial<Record<EventKind, TimeRequestRow>>> {
-  const pending = await tx.db
-    .select()
-    .from(timeRequests)
-    .where(and(eq(timeRequests.allocationId, allocation.id), eq(timeRequests.status, "pending")));
+  const pending = await pendingOn(tx.db).execute({ allocationId: allocation.id });
   return Object.fromEntries(pending.map((request) => [request.kind, request]));
 }
 

@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { attendanceEvents, timeRequests } from "@/drizzle/attendance";
+import { given, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import {
   changeAllocation,
@@ -110,6 +111,19 @@ function asRefused(refusal: Refusal): Refused {
   return byState ? conflict(refusal.code) : badValue(refusal);
 }
 
+const firstVerdict = prepared((db) =>
+  db
+    .select({ refusal: attendanceEvents.refusal })
+    .from(attendanceEvents)
+    .where(
+      and(
+        eq(attendanceEvents.allocationId, given("allocationId")),
+        eq(attendanceEvents.kind, given("kind")),
+        eq(attendanceEvents.eventId, given("eventId")),
+      ),
+    ),
+);
+
 /** A refused event is committed before it is answered. The shift's lock puts racing repeats in line. */
 export async function receiveEvent(
   ctx: Context,
@@ -120,16 +134,7 @@ export async function receiveEvent(
 ): Promise<AllocationView> {
   const refusal = await transact(ctx, async (tx) => {
     const locked = await lockAllocation(tx, allocationId, actor);
-    const [first] = await tx.db
-      .select({ refusal: attendanceEvents.refusal })
-      .from(attendanceEvents)
-      .where(
-        and(
-          eq(attendanceEvents.allocationId, allocationId),
-          eq(attendanceEvents.kind, kind),
-          eq(attendanceEvents.eventId, sent.eventId),
-        ),
-      );
+    const [first] = await firstVerdict(tx.db).execute({ allocationId, kind, eventId: sent.eventId });
     if (first) return first.refusal;
 
     const event = await examine(tx, actor, locked, kind, sent);

@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { cases } from "@/drizzle/cases";
+import { given, prepared } from "@/server/db/database";
 import { noteOnAllocation, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 import { notify } from "@/server/services/notifications/notify";
@@ -64,7 +65,13 @@ export async function closeCases(tx: Transaction, locked: Locked, closing: Closi
   return closed.length;
 }
 
+const openKinds = prepared((db) =>
+  db
+    .select({ kind: cases.kind })
+    .from(cases)
+    .where(and(eq(cases.allocationId, given("allocationId")), isNull(cases.closedAt))),
+);
+
 export async function openCaseKinds(tx: Transaction, { allocation }: Locked): Promise<CaseKind[]> {
-  const open = and(eq(cases.allocationId, allocation.id), isNull(cases.closedAt));
-  return (await tx.db.select({ kind: cases.kind }).from(cases).where(open)).map((row) => row.kind);
+  return (await openKinds(tx.db).execute({ allocationId: allocation.id })).map((row) => row.kind);
 }

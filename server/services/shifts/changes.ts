@@ -1,8 +1,9 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import type { ShiftRow } from "@/drizzle/shifts";
-import { onlyRow } from "@/server/db/database";
+import { idsOf } from "@/server/db/by-ids";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Transaction } from "@/server/services/context";
 import { notify, type Message } from "@/server/services/notifications/notify";
@@ -19,19 +20,29 @@ export async function lockOwnShift(tx: Transaction, actor: Actor, shiftId: strin
   return shift;
 }
 
+const holdOrganisation = prepared((db) =>
+  db
+    .select({ suspendedAt: organisations.suspendedAt })
+    .from(organisations)
+    .where(eq(organisations.id, given("orgId")))
+    .for("share"),
+);
+
 /** Call it before locking a shift. A suspension then waits for this transaction, and so sees what it made. */
 export async function holdActiveOrganisation(tx: Transaction, actor: Actor): Promise<void> {
-  const thisOne = eq(organisations.id, orgIdOf(actor));
-  const { suspendedAt } = onlyRow(await tx.db.select().from(organisations).where(thisOne).for("share"));
+  const { suspendedAt } = onlyRow(await holdOrganisation(tx.db).execute({ orgId: orgIdOf(actor) }));
   if (suspendedAt) throw forbidden("hiring_suspended");
 }
 
-export async function applicantIds(tx: Transaction, shiftId: string, statuses: ApplicationStatus[]): Promise<string[]> {
-  const rows = await tx.db
+const applicants = prepared((db) =>
+  db
     .select({ id: applications.professionalId })
     .from(applications)
-    .where(and(eq(applications.shiftId, shiftId), inArray(applications.status, statuses)));
-  return rows.map((row) => row.id);
+    .where(and(eq(applications.shiftId, given("shiftId")), sql`${applications.status} = any(${given("statuses")})`)),
+);
+
+export async function applicantIds(tx: Transaction, shiftId: string, statuses: ApplicationStatus[]): Promise<string[]> {
+  return idsOf(await applicants(tx.db).execute({ shiftId, statuses }));
 }
 
 /** Refreshes the screens of the shift's managers and of these professionals: by default, all who have a stake in it. */
@@ -43,9 +54,16 @@ export async function announceShift(tx: Transaction, shift: ShiftRow, profession
   }
 }
 
+const siteById = prepared((db) =>
+  db
+    .select({ name: sites.name, timeZone: sites.timeZone })
+    .from(sites)
+    .where(eq(sites.id, given("siteId"))),
+);
+
 /** A message's subject, for a notice that uses `{{site}}`, `{{specialty}}`, `{{startsAt, moment}}` or `{{payCents, money}}`. */
 export async function aboutShift(tx: Transaction, shift: ShiftRow): Promise<Omit<Message, "kind" | "notice">> {
-  const site = onlyRow(await tx.db.select().from(sites).where(eq(sites.id, shift.siteId)));
+  const site = onlyRow(await siteById(tx.db).execute({ siteId: shift.siteId }));
   const { id: shiftId, specialty, startsAt, payCents } = shift;
   const payload = { shiftId, site: site.name, specialty, startsAt, timeZone: site.timeZone, payCents };
   return { recordType: "shift", recordId: shiftId, payload };
