@@ -5,7 +5,7 @@ import { payoutAttempts } from "@/drizzle/payouts";
 import { transact } from "@/server/services/context";
 import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
-import { lockPayout } from "@/server/services/payouts/state";
+import { lockPayout } from "@/server/services/payouts/lock";
 import { password } from "../support/cast";
 import { approved, endToEndId, transfers } from "../support/payouts";
 import { withStandIn } from "../support/stand-in";

@@ -16,7 +16,7 @@ import { decidePayoutCase } from "@/server/services/payouts/decide-case";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { changePixKey } from "@/server/services/payouts/pix-key";
 import { sendAgain } from "@/server/services/payouts/rail-choice";
-import { lockPayout } from "@/server/services/payouts/state";
+import { lockPayout } from "@/server/services/payouts/lock";
 import { dayBefore, password } from "../support/cast";
 import { createTestDatabase, postgresUrl } from "../support/test-database";
 import { seedWorkedShifts } from "./payout-world";

@@ -8,8 +8,8 @@ import { fileWithPayments, readBankFile, type FileDetail } from "@/server/servic
 import { transact, type Context } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
 import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
-import { lockPayout } from "@/server/services/payouts/state";
-import { conflict } from "@/server/services/refused";
+import { lockPayouts } from "@/server/services/payouts/lock";
+import { conflict, found } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 import { maxFileNumber } from "@/shared/contracts/bank-files";
 
@@ -27,11 +27,11 @@ export function createBankFile(ctx: Context, actor: Actor, payoutIds: string[]):
     const values = { orgId, number, payer, createdAt: tx.now, createdBy: actor.userId };
     const { id: fileId } = onlyRow(await tx.db.insert(bankFiles).values(values).returning());
 
-    const inLockOrder = [...new Set(payoutIds.map((payoutId) => payoutId.toLowerCase()))].sort();
+    const distinctIds = [...new Set(payoutIds.map((payoutId) => payoutId.toLowerCase()))];
     const lines = [];
-    for (const [position, payoutId] of inLockOrder.entries()) {
-      const locked = await lockPayout(tx, payoutId, actor);
-      if (locked.payout.status !== "pending") throw conflict("bank_file_payout_taken", { payoutId });
+    for (const [position, locked] of (await lockPayouts(tx, distinctIds, actor)).entries()) {
+      const { id: payoutId, status } = locked.payout;
+      if (status !== "pending") throw conflict("bank_file_payout_taken", { payoutId });
       const attempt = await startAttempt(tx, locked, "bank_file", actor.userId);
       lines.push({ attemptId: attempt.id, fileId, position });
     }
@@ -50,8 +50,9 @@ export function voidBankFile(ctx: Context, actor: Actor, fileId: string): Promis
     if (file.voidedAt) return readBankFile(tx, actor, fileId);
     if (file.answeredAt) throw conflict("bank_file_was_sent");
 
-    for (const { attempt, payout } of payments) {
-      await voidAttempt(tx, await lockPayout(tx, payout.id, actor), attempt.id, actor.userId);
+    const attemptIds = new Map(payments.map(({ payout, attempt }) => [payout.id, attempt.id]));
+    for (const locked of await lockPayouts(tx, [...attemptIds.keys()], actor)) {
+      await voidAttempt(tx, locked, found(attemptIds.get(locked.payout.id)), actor.userId);
     }
     await tx.db.update(bankFiles).set({ voidedAt: tx.now }).where(eq(bankFiles.id, fileId));
     const act = { actorId: actor.userId, action: "bank_file_voided", facts: { fileId } };

@@ -8,7 +8,7 @@ import { selectFiled, type FiledPayment } from "@/server/services/bank-files/que
 import { readReturn, type BankAnswer } from "@/server/services/bank-files/read-return";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
-import { lockPayout } from "@/server/services/payouts/state";
+import { lockPayout } from "@/server/services/payouts/lock";
 import { announce } from "@/server/services/signals";
 import type { ReturnLine } from "@/shared/contracts/bank-files";
 

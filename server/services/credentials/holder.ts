@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { credentials, suspensions } from "@/drizzle/credentials";
-import { onlyRow } from "@/server/db/database";
+import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
 import { recordHistory, type Act } from "@/server/services/history/record";
@@ -16,32 +16,31 @@ export interface Holder {
   credentials: CredentialRow[];
 }
 
-export function currentCredentials(tx: Transaction, userId: string): Promise<CredentialRow[]> {
-  return tx.db
-    .select()
-    .from(credentials)
-    .where(and(eq(credentials.userId, userId), isNull(credentials.replacedAt)))
-    .orderBy(desc(credentials.submittedAt), desc(credentials.id));
-}
+const thisOne = eq(professionals.userId, given("userId"));
 
-async function isSuspended(tx: Transaction, userId: string): Promise<boolean> {
-  return (await tx.db.$count(suspensions, eq(suspensions.userId, userId))) > 0;
+const lockProfile = prepared((db) =>
+  db.select({ cpf: professionals.cpf }).from(professionals).where(thisOne).for("no key update"),
+);
+
+const standingRows = prepared((db) =>
+  db
+    .select({ suspendedAt: suspensions.suspendedAt, credential: credentials })
+    .from(professionals)
+    .leftJoin(suspensions, eq(suspensions.userId, professionals.userId))
+    .leftJoin(credentials, and(eq(credentials.userId, professionals.userId), isNull(credentials.replacedAt)))
+    .where(thisOne)
+    .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
+);
+
+export async function standingOf(tx: Transaction, userId: string): Promise<Pick<Holder, "suspended" | "credentials">> {
+  const rows = await standingRows(tx.db).execute({ userId });
+  return { suspended: Boolean(rows[0]?.suspendedAt), credentials: rows.flatMap(({ credential }) => credential ?? []) };
 }
 
 /** Every change to a professional's credentials starts here, so that they happen one at a time. */
 export async function lockHolder(tx: Transaction, userId: string): Promise<Holder | undefined> {
-  const [profile] = await tx.db
-    .select({ cpf: professionals.cpf })
-    .from(professionals)
-    .where(eq(professionals.userId, userId))
-    .for("no key update");
-  if (!profile) return undefined;
-  return {
-    userId,
-    cpf: profile.cpf,
-    suspended: await isSuspended(tx, userId),
-    credentials: await currentCredentials(tx, userId),
-  };
+  const [profile] = await lockProfile(tx.db).execute({ userId });
+  return profile && { userId, cpf: profile.cpf, ...(await standingOf(tx, userId)) };
 }
 
 export async function changeCredential(
@@ -70,8 +69,8 @@ function verificationOf(held: CredentialRow[]): Verification {
 
 /** Ends every change: the profile follows its credentials, and open screens follow the profile. */
 export async function settleVerification(tx: Transaction, userId: string): Promise<void> {
-  const suspended = await isSuspended(tx, userId);
-  const verification = suspended ? "rejected" : verificationOf(await currentCredentials(tx, userId));
+  const standing = await standingOf(tx, userId);
+  const verification = standing.suspended ? "rejected" : verificationOf(standing.credentials);
   await tx.db.update(professionals).set({ verification }).where(eq(professionals.userId, userId));
   announce(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
   announce(tx, { reviewers: true }, ["credentials"]);

@@ -9,11 +9,13 @@ import type * as contracts from "@/shared/contracts/credential-review";
 import type { Read, Written } from "@/shared/contracts/route";
 
 function waiting(ctx: Context, { councilType, councilUf, search }: contracts.QueueFilters): SQL | undefined {
+  const person = matchesPerson(ctx, search);
   return and(
     sql`${credentials.status} = 'pending'`,
     councilType && eq(credentials.councilType, councilType),
     councilUf && eq(credentials.councilUf, councilUf),
-    matchesPerson(ctx, search),
+    // Asked of each holder in the queue, who are far fewer than all who share a name.
+    person && sql`(select ${person} from ${users} where ${users.id} = ${credentials.userId})`,
   );
 }
 
@@ -40,8 +42,6 @@ export async function countQueue(
   const rows = await ctx.db
     .select({ councilType: credentials.councilType, pending: count() })
     .from(credentials)
-    // PostgreSQL drops a left join that nothing reads, as happens when there is no search.
-    .leftJoin(users, eq(users.id, credentials.userId))
     .where(waiting(ctx, filters))
     .groupBy(credentials.councilType);
   return {

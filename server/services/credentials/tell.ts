@@ -4,7 +4,7 @@ import { sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
-import { currentCredentials } from "@/server/services/credentials/holder";
+import { standingOf } from "@/server/services/credentials/holder";
 import { notify, type Message } from "@/server/services/notifications/notify";
 import { announce } from "@/server/services/signals";
 import { coverageRefusal } from "@/shared/rules/coverage";
@@ -31,8 +31,9 @@ export async function tellOrganisations(tx: Transaction, userId: string, lost: S
         inArray(shifts.specialty, lost),
       ),
     );
+  if (ahead.length === 0) return;
   // One that expired at midnight still covers the night shift that began on its last date.
-  const held = (await currentCredentials(tx, userId)).map((each) =>
+  const held = (await standingOf(tx, userId)).credentials.map((each) =>
     each.status === "expired" ? { ...each, status: "approved" as const } : each,
   );
   for (const { allocation, specialty, site, timeZone } of ahead) {

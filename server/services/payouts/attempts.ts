@@ -1,9 +1,10 @@
 import { randomBytes } from "node:crypto";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import { payoutAttempts, type AttemptRow } from "@/drizzle/payouts";
 import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Context, Transaction } from "@/server/services/context";
-import { currentPayee, moveTo, noteOnPayout, queuePayout, type LockedPayout } from "@/server/services/payouts/state";
+import type { LockedPayout } from "@/server/services/payouts/lock";
+import { currentPayee, moveTo, noteOnPayout, queuePayout } from "@/server/services/payouts/state";
 import { conflict } from "@/server/services/refused";
 import type { AttemptStatus } from "@/shared/rules/payouts";
 import type { PayoutRail } from "@/shared/rules/vocabulary";
@@ -73,6 +74,15 @@ export async function startAttempt(
   return attempt;
 }
 
+const voidIfLive = prepared((db) => {
+  const { id, status, rail } = payoutAttempts;
+  return db
+    .update(payoutAttempts)
+    .set({ status: "voided", endedAt: sql`${given("now")}` })
+    .where(and(eq(id, given("attemptId")), ofPayout, eq(status, "live"), ne(rail, "automatic")))
+    .returning({ id });
+});
+
 /** Gives up a manual attempt that was never paid, which frees the payout. Answers false if it was no longer live. */
 export async function voidAttempt(
   tx: Transaction,
@@ -80,9 +90,8 @@ export async function voidAttempt(
   attemptId: string,
   actorId: string,
 ): Promise<boolean> {
-  const live = await attemptThatIs(tx, "live", locked.payout.id);
-  if (live?.id !== attemptId || live.rail === "automatic") return false;
-  await updateAttempt(tx, attemptId, { status: "voided" });
+  const voided = await voidIfLive(tx.db).execute({ attemptId, payoutId: locked.payout.id, now: tx.now.toISOString() });
+  if (voided.length === 0) return false;
   await queuePayout(tx, locked, (await currentPayee(tx, locked.payout.professionalId)).key);
   await noteOnPayout(tx, locked, { actorId, action: "payout_attempt_voided" });
   return true;

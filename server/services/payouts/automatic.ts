@@ -6,7 +6,8 @@ import type { AutomaticRail, Transfer, TransferState } from "@/server/gateways/p
 import type { Context, Transaction } from "@/server/services/context";
 import { attemptThatIs, startAttempt } from "@/server/services/payouts/attempts";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
-import { lockPayout, railOf, startRound, updatePayout } from "@/server/services/payouts/state";
+import { lockPayout } from "@/server/services/payouts/lock";
+import { railOf, startRound, updatePayout } from "@/server/services/payouts/state";
 import { sweepEach } from "@/server/services/sweep-each";
 import { rejectionOf, type Outcome } from "@/shared/rules/payouts";
 

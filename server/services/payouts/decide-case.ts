@@ -10,15 +10,14 @@ import { attemptThatIs, updateAttempt } from "@/server/services/payouts/attempts
 import { settle } from "@/server/services/payouts/outcomes";
 import { replaceKey } from "@/server/services/payouts/pix-key";
 import { readPayout, type PayoutDetail } from "@/server/services/payouts/queries";
+import { lockPayout, type LockedPayout } from "@/server/services/payouts/lock";
 import {
   currentPayee,
-  lockPayout,
   moveTo,
   noteOnPayout,
   startRound,
   tellOfPayout,
   updatePayout,
-  type LockedPayout,
 } from "@/server/services/payouts/state";
 import { badValue, conflict, found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/payments";

@@ -5,6 +5,7 @@ import { settlePaidStatus } from "@/server/services/allocations/settle-paid";
 import { closeCases, openCase } from "@/server/services/cases/open-case";
 import type { Transaction } from "@/server/services/context";
 import { attemptThatIs, updateAttempt } from "@/server/services/payouts/attempts";
+import type { LockedPayout } from "@/server/services/payouts/lock";
 import {
   currentPayee,
   moveTo,
@@ -13,7 +14,6 @@ import {
   startRound,
   tellOfPayout,
   updatePayout,
-  type LockedPayout,
 } from "@/server/services/payouts/state";
 import { found } from "@/server/services/refused";
 import { effectOf, retryAfterMinutes, type Effect, type Outcome, type Rejection } from "@/shared/rules/payouts";

@@ -6,7 +6,8 @@ import { transact, type Context, type Transaction } from "@/server/services/cont
 import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { readPayout } from "@/server/services/payouts/queries";
-import { lockPayout, tellOfPayout, type LockedPayout } from "@/server/services/payouts/state";
+import { lockPayout, type LockedPayout } from "@/server/services/payouts/lock";
+import { tellOfPayout } from "@/server/services/payouts/state";
 import { badValue, conflict, found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/payments";
 import type { Read } from "@/shared/contracts/route";

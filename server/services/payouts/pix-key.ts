@@ -1,6 +1,7 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { payouts } from "@/drizzle/payouts";
+import { idsOf } from "@/server/db/by-ids";
 import { readProfile, type Profile } from "@/server/services/accounts/me";
 import { confirmPassword } from "@/server/services/accounts/passwords";
 import type { Actor } from "@/server/services/actor";
@@ -8,7 +9,8 @@ import { transact, type Context, type Transaction } from "@/server/services/cont
 import { recordHistory } from "@/server/services/history/record";
 import { notify } from "@/server/services/notifications/notify";
 import { referToReviewers } from "@/server/services/payouts/outcomes";
-import { lockPayout, noteOnPayout, startRound, type LockedPayout, type PixKey } from "@/server/services/payouts/state";
+import { lockPayouts, type LockedPayout } from "@/server/services/payouts/lock";
+import { noteOnPayout, startRound, type PixKey } from "@/server/services/payouts/state";
 import { forbidden, found } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 
@@ -16,10 +18,8 @@ async function lockAwaitingKey(tx: Transaction, professionalId: string): Promise
   const waiting = await tx.db
     .select({ id: payouts.id })
     .from(payouts)
-    .where(and(eq(payouts.professionalId, professionalId), eq(payouts.step, "correct_key")))
-    .orderBy(payouts.id);
-  const all: LockedPayout[] = [];
-  for (const { id } of waiting) all.push(await lockPayout(tx, id));
+    .where(and(eq(payouts.professionalId, professionalId), eq(payouts.step, "correct_key")));
+  const all = await lockPayouts(tx, idsOf(waiting));
   return all.filter(({ payout }) => payout.step === "correct_key");
 }
 

@@ -6,6 +6,7 @@ import { cases } from "@/drizzle/cases";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payoutAttempts, payouts, type PayoutRow } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
+import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
 import { given, prepared } from "@/server/db/database";
 import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
@@ -63,7 +64,8 @@ const payoutsByIds = prepared((db, role: Role) => {
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, payouts.orgId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
-    .where(and(payoutsVisibleTo(givenViewer(role)), sql`${payouts.id} = any(${given("ids")}::uuid[])`));
+    .where(and(payoutsVisibleTo(givenViewer(role)), amongGivenIds(payouts.id)))
+    .orderBy(inGivenOrder(payouts.id));
 });
 
 type Row = Awaited<ReturnType<ReturnType<typeof payoutsByIds>["execute"]>>[number];
@@ -112,7 +114,6 @@ export async function listPayouts(
     query.orgId && eq(payouts.orgId, query.orgId),
     query.allocationId && eq(payouts.allocationId, query.allocationId),
   ].map((filter) => filter || undefined);
-  // The page is picked before the rest is joined to it.
   const picked = await ctx.db
     .select({ id: payouts.id })
     .from(payouts)
@@ -121,11 +122,8 @@ export async function listPayouts(
     .where(and(payoutsVisibleTo(actor), page.after, ...filters, forWorkBetween(ctx, actor, query)))
     .orderBy(...page.order)
     .limit(page.limit);
-  const ids = picked.map(({ id }) => id);
-  const rows = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids });
-  const views = rows
-    .map((row) => toView(row, actor, ctx.clock.now()))
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const rows = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids: idsOf(picked) });
+  const views = rows.map((row) => toView(row, actor, ctx.clock.now()));
   return cutPage(views, query.limit, (view) => view.createdAt);
 }
 

@@ -1,9 +1,11 @@
 import { and, eq } from "drizzle-orm";
 import { payouts, railChoices } from "@/drizzle/payouts";
+import { idsOf } from "@/server/db/by-ids";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
-import { lockPayout, noteOnPayout, queuePayout, railOf, railsOf } from "@/server/services/payouts/state";
+import { lockPayout, lockPayouts } from "@/server/services/payouts/lock";
+import { noteOnPayout, queuePayout, railOf, railsOf } from "@/server/services/payouts/state";
 import { badValue, conflict } from "@/server/services/refused";
 import { announce } from "@/server/services/signals";
 import { payoutRails, type PayoutRail } from "@/shared/rules/vocabulary";
@@ -32,10 +34,8 @@ export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promis
     const moving = await tx.db
       .select({ id: payouts.id })
       .from(payouts)
-      .where(and(eq(payouts.orgId, orgId), eq(payouts.status, "pending"), eq(payouts.step, leftBehind)))
-      .orderBy(payouts.id);
-    for (const { id } of moving) {
-      const locked = await lockPayout(tx, id);
+      .where(and(eq(payouts.orgId, orgId), eq(payouts.status, "pending"), eq(payouts.step, leftBehind)));
+    for (const locked of await lockPayouts(tx, idsOf(moving))) {
       if (locked.payout.step === leftBehind) await queuePayout(tx, locked);
     }
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "rail_chosen", facts: { rail } });

@@ -6,40 +6,17 @@ import { professionals, users } from "@/drizzle/accounts";
 import { organisations } from "@/drizzle/organisations";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
 import { given, onlyRow, prepared } from "@/server/db/database";
-import type { Actor } from "@/server/services/actor";
-import {
-  lockAllocation,
-  noteOnAllocation,
-  tellAbout,
-  type AllocationAct,
-  type Locked,
-} from "@/server/services/allocations/changes";
+import { noteOnAllocation, tellAbout, type AllocationAct } from "@/server/services/allocations/changes";
 import type { Context, Transaction } from "@/server/services/context";
 import type { Message } from "@/server/services/notifications/notify";
-import { found } from "@/server/services/refused";
+import type { LockedPayout } from "@/server/services/payouts/lock";
 import { wakeSweeps } from "@/server/services/signals";
 import { overdueAfterMs, payoutSteps, type PayoutStep } from "@/shared/rules/payouts";
 import type { PayoutRail, PixKeyType } from "@/shared/rules/vocabulary";
 
-/** A payout under its allocation's lock and its own. `updatePayout` keeps `payout` current. */
-export interface LockedPayout extends Locked {
-  payout: PayoutRow;
-}
-
 export interface PixKey {
   pixKeyType: PixKeyType;
   pixKey: string;
-}
-
-const thisOne = eq(payouts.id, given("payoutId"));
-const itsAllocation = prepared((db) => db.select({ allocationId: payouts.allocationId }).from(payouts).where(thisOne));
-const lockRow = prepared((db) => db.select().from(payouts).where(thisOne).for("no key update"));
-
-/** Refuses a payout that the actor may not see. A timed rule passes no actor. */
-export async function lockPayout(tx: Transaction, payoutId: string, actor?: Actor): Promise<LockedPayout> {
-  const [owner] = await itsAllocation(tx.db).execute({ payoutId });
-  const locked = await lockAllocation(tx, found(owner).allocationId, actor);
-  return { ...locked, payout: onlyRow(await lockRow(tx.db).execute({ payoutId })) };
 }
 
 const holdPayee = prepared((db) => {

@@ -1,3 +1,4 @@
+import { subHours } from "date-fns/subHours";
 import { and, eq, gt, inArray, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
@@ -40,5 +41,7 @@ export function publishedAhead(orgId: string, now: Date): SQL | undefined {
     eq(shifts.orgId, orgId),
     inArray(shifts.status, ["open", "filled", "in_progress"]),
     gt(shifts.endsAt, now),
+    // A shift lasts a day at most. Saying so lets the organisation's own index narrow the search.
+    gt(shifts.startsAt, subHours(now, 24)),
   );
 }
