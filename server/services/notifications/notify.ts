@@ -26,17 +26,19 @@ const members = sql`select id from ${users} where id = any(${given("userIds")}::
 /** Counts up from the batch's id, so that it is as time-ordered as that. */
 const messageId = sql`(left(${given("batchId")}::text, 28) || lpad(to_hex(row_number() over ()), 8, '0'))::uuid`;
 
-/** One statement, whose size does not grow with the audience. It fills the table's columns in their order. */
-const insertBatch = prepared((db) =>
-  db
+/** One statement, whose size and answer do not grow with the audience. It fills the table's columns in their order. */
+const insertBatch = prepared((db) => {
+  const inserting = db
     .insert(notifications)
     .select(
       sql`select ${messageId}, members.id, ${given("kind")}::text, ${given("notice")}::text, ${given("recordType")}::text,
         ${given("recordId")}::uuid, ${given("payload")}::text::jsonb, ${given("batchId")}::uuid,
-        ${given("sentAt")}::timestamptz, null from (${members}) as members`,
+        ${given("sentAt")}::timestamptz, null from (${members} order by 1) as members`,
     )
-    .returning({ id: notifications.id }),
-);
+    .returning({ id: notifications.id });
+  const sent = db.$with("sent").as(inserting);
+  return db.with(sent).select({ id: sent.id }).from(sent).limit(1);
+});
 
 /** Puts a message in each member's inbox. It reaches their devices when the transaction commits. */
 export async function notify(tx: Transaction, audience: Audience, message: Message): Promise<void> {

@@ -2,6 +2,7 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { notifications, urgentAlertDays } from "@/drizzle/notifications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import { onlyRow } from "@/server/db/database";
 import { metresBetween } from "@/server/db/distance";
 import type { Context, Transaction } from "@/server/services/context";
 import { verifiedAround, worksAs } from "@/server/services/notifications/matching";
@@ -33,12 +34,12 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
       and(
         sql`${metresBetween(shift, home)} <= ${professionals.radiusKm} * 1000`,
         worksAs(shift.specialty, shift.siteDate),
-        sql`not exists (select from ${notifications} where ${notifications.kind} = 'urgent_shift'
-          and ${notifications.recordId} = ${shift.id} and ${notifications.userId} = ${professionals.userId})`,
+        sql`${professionals.userId} not in (select ${notifications.userId} from ${notifications}
+          where ${notifications.kind} = 'urgent_shift' and ${notifications.recordId} = ${shift.id})`,
       ),
     )
     .orderBy(professionals.userId);
-  const counted = await tx.db
+  const counting = tx.db
     .insert(urgentAlertDays)
     .select(matches)
     .onConflictDoUpdate({
@@ -47,7 +48,10 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
       setWhere: sql`${urgentAlertDays.sent} < ${alertsADay}`,
     })
     .returning({ userId: urgentAlertDays.userId });
-  return counted.map(({ userId }) => userId);
+  // As one value, which is read far quicker than ten thousand rows.
+  const counted = tx.db.$with("counted").as(counting);
+  const userIds = sql<string[]>`coalesce(json_agg(${counted.userId}), '[]')`;
+  return onlyRow(await tx.db.with(counted).select({ userIds }).from(counted)).userIds;
 }
 
 async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<boolean> {
