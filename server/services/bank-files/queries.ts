@@ -1,7 +1,9 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { users } from "@/drizzle/accounts";
 import { bankFileLines, bankFiles, type BankFileRow } from "@/drizzle/bank-files";
 import { payoutAttempts, payouts, type AttemptRow, type PayoutRow } from "@/drizzle/payouts";
+import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
+import { given, prepared } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { writeRemittance } from "@/server/services/bank-files/write-remittance";
 import type { Context } from "@/server/services/context";
@@ -29,29 +31,33 @@ export interface FiledPayment {
   shownName: string | null;
 }
 
-/** The organisation's filed payments that match `where`, in their files' order. */
-export async function selectFiled(ctx: Context, orgId: string, where: SQL): Promise<FiledPayment[]> {
-  const rows = await ctx.db
+const filedRows = prepared((db, by: "fileId" | "attemptId") =>
+  db
     .select({ fileId: bankFileLines.fileId, attempt: payoutAttempts, payout: payouts, deletedAt: users.deletedAt })
     .from(bankFileLines)
     .innerJoin(payoutAttempts, eq(payoutAttempts.id, bankFileLines.attemptId))
     .innerJoin(payouts, eq(payouts.id, payoutAttempts.payoutId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
-    .where(and(eq(payouts.orgId, orgId), where))
-    .orderBy(bankFileLines.position);
+    .where(and(eq(payouts.orgId, given("orgId")), sql`${bankFileLines[by]} = any(${given("keys")})`))
+    .orderBy(bankFileLines.position),
+);
+
+/** The organisation's payments in these files, or with these attempts, in their files' order. */
+export async function selectFiled(
+  ctx: Context,
+  orgId: string,
+  by: "fileId" | "attemptId",
+  keys: string[],
+): Promise<FiledPayment[]> {
+  const rows = await filedRows(ctx.db, by).execute({ orgId, keys });
   return rows.map(({ deletedAt, ...row }) => ({
     ...row,
     shownName: deletedAt && row.payout.status === "paid" ? null : row.payout.payeeName,
   }));
 }
 
-async function selectFiles(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { order = [], limit = 1 }: { order?: SQL[]; limit?: number } = {},
-): Promise<(BankFileRow & FileSummary)[]> {
-  const totals = ctx.db
+const filesByIds = prepared((db) => {
+  const totals = db
     .select({
       count: sql<number>`count(*)::int`.as("line_count"),
       totalCents: sql<number>`sum(${payouts.amountCents})::float8`.as("total_cents"),
@@ -64,14 +70,17 @@ async function selectFiles(
     .where(eq(bankFileLines.fileId, bankFiles.id))
     .as("totals");
   const { count, totalCents, paidCount, waitingCount } = totals;
-  const rows = await ctx.db
+  return db
     .select({ file: bankFiles, creator: users.name, count, totalCents, paidCount, waitingCount })
     .from(bankFiles)
     .innerJoin(users, eq(users.id, bankFiles.createdBy))
     .crossJoinLateral(totals)
-    .where(and(eq(bankFiles.orgId, orgIdOf(actor)), where))
-    .orderBy(...order)
-    .limit(limit);
+    .where(and(eq(bankFiles.orgId, given("orgId")), amongGivenIds(bankFiles.id)))
+    .orderBy(inGivenOrder(bankFiles.id));
+});
+
+async function selectFiles(ctx: Context, actor: Actor, ids: string[]): Promise<(BankFileRow & FileSummary)[]> {
+  const rows = await filesByIds(ctx.db).execute({ orgId: orgIdOf(actor), ids });
   return rows.map(({ file, creator, ...sums }) => {
     const unvoided = sums.waitingCount > 0 ? "waiting" : "closed";
     return { ...file, ...sums, createdByName: creator || null, status: file.voidedAt ? "voided" : unvoided };
@@ -80,7 +89,13 @@ async function selectFiles(
 
 export async function listBankFiles(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<FileSummary>> {
   const page = keyset(query, "desc", bankFiles.createdAt, bankFiles.id);
-  return cutPage(await selectFiles(ctx, actor, page.after, page), query.limit, (file) => file.createdAt);
+  const picked = await ctx.db
+    .select({ id: bankFiles.id })
+    .from(bankFiles)
+    .where(and(eq(bankFiles.orgId, orgIdOf(actor)), page.after))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return cutPage(await selectFiles(ctx, actor, idsOf(picked)), query.limit, (file) => file.createdAt);
 }
 
 export async function fileWithPayments(
@@ -88,8 +103,8 @@ export async function fileWithPayments(
   actor: Actor,
   fileId: string,
 ): Promise<{ file: BankFileRow & FileSummary; payments: FiledPayment[] }> {
-  const file = found((await selectFiles(ctx, actor, eq(bankFiles.id, fileId)))[0]);
-  return { file, payments: await selectFiled(ctx, file.orgId, eq(bankFileLines.fileId, fileId)) };
+  const file = found((await selectFiles(ctx, actor, [fileId]))[0]);
+  return { file, payments: await selectFiled(ctx, file.orgId, "fileId", [fileId]) };
 }
 
 /** A file is withheld once sending it could pay a debt twice, or once it would show a deleted person. */

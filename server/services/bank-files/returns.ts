@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull } from "drizzle-orm";
-import { bankFileLines, bankFiles } from "@/drizzle/bank-files";
+import { bankFiles } from "@/drizzle/bank-files";
 import { organisations } from "@/drizzle/organisations";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
@@ -47,7 +47,7 @@ async function applyFile(tx: Transaction, actor: Actor, file: Buffer): Promise<R
 
   // A bank puts every payment of the account in one return, also those ordered from other systems.
   const references = answers.map(({ reference }) => reference);
-  const payments = await selectFiled(tx, orgId, inArray(bankFileLines.attemptId, references));
+  const payments = await selectFiled(tx, orgId, "attemptId", references);
   const lines = answers.map((answer) => reported(answer, "not_ours", null));
   for (const payment of payments.toSorted((a, b) => a.payout.id.localeCompare(b.payout.id))) {
     for (const [index, answer] of answers.entries()) {

@@ -3,6 +3,8 @@ import { professionals, users } from "@/drizzle/accounts";
 import { suspensions } from "@/drizzle/credentials";
 import { history } from "@/drizzle/history";
 import { organisations } from "@/drizzle/organisations";
+import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
+import { prepared } from "@/server/db/database";
 import type { Context } from "@/server/services/context";
 import { credentialsOf } from "@/server/services/credentials/held";
 import { actsOn, recordsOf } from "@/server/services/credentials/records";
@@ -17,8 +19,8 @@ type Query = Read<typeof contracts.findProfessionals, "query">;
 type Dossier = Written<typeof contracts.readProfessional, "output">;
 type Person = Omit<Dossier, "credentials" | "history">;
 
-function selectPeople(ctx: Context, where: SQL | undefined, order: SQL[], limit: number): Promise<Person[]> {
-  return ctx.db
+const peopleByIds = prepared((db) =>
+  db
     .select({
       id: users.id,
       name: users.name,
@@ -33,13 +35,12 @@ function selectPeople(ctx: Context, where: SQL | undefined, order: SQL[], limit:
     .from(users)
     .innerJoin(professionals, eq(professionals.userId, users.id))
     .leftJoin(suspensions, eq(suspensions.userId, users.id))
-    .where(and(isNull(users.deletedAt), where))
-    .orderBy(...order)
-    .limit(limit);
-}
+    .where(and(isNull(users.deletedAt), amongGivenIds(users.id)))
+    .orderBy(inGivenOrder(users.id)),
+);
 
 export async function readPerson(ctx: Context, userId: string): Promise<Person> {
-  return found((await selectPeople(ctx, eq(users.id, userId), [], 1))[0]);
+  return found((await peopleByIds(ctx.db).execute({ ids: [userId] }))[0]);
 }
 
 export async function findProfessionals(
@@ -48,19 +49,15 @@ export async function findProfessionals(
 ): Promise<Written<typeof contracts.findProfessionals, "output">> {
   const { after, order, limit } = keyset(query, "desc", users.createdAt, users.id);
   const listed = query.suspended ? suspensions : professionals;
-  // The ids come first, so that a search by name reads the directory's index alone.
-  const ids = ctx.db
+  const page = await ctx.db
     .select({ id: users.id })
     .from(users)
     .innerJoin(listed, eq(listed.userId, users.id))
     .where(and(isNull(users.deletedAt), matchesPerson(ctx, query.search), after))
     .orderBy(...order)
     .limit(limit);
-  const people = await selectPeople(ctx, inArray(users.id, ids), order, limit);
-  const held = await credentialsOf(
-    ctx,
-    people.map(({ id }) => id),
-  );
+  const people = await peopleByIds(ctx.db).execute({ ids: idsOf(page) });
+  const held = await credentialsOf(ctx, idsOf(people));
   const items = people.map((person) => ({ ...person, credentials: held.get(person.id) ?? [] }));
   return cutPage(items, query.limit, (person) => person.createdAt);
 }

@@ -1,8 +1,10 @@
-import { and, asc, desc, eq, inArray, isNull } from "drizzle-orm";
+import { and, asc, desc, eq, isNull } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { credentialDocuments, credentials, suspensions } from "@/drizzle/credentials";
 import { history } from "@/drizzle/history";
+import { amongGivenIds, idsOf } from "@/server/db/by-ids";
+import { given, prepared } from "@/server/db/database";
 import type { Context } from "@/server/services/context";
 import { present } from "@/server/services/credentials/held";
 import type * as contracts from "@/shared/contracts/credentials";
@@ -25,34 +27,46 @@ function continuesSitting(act: Act, later?: Act): boolean {
   );
 }
 
-/** The latest first. */
-export async function actsOn(ctx: Context, recordIds: string[]): Promise<Act[]> {
-  const rows = await ctx.db
+const actRows = prepared((db) =>
+  db
     .select({ act: history, reviewerName: users.name })
     .from(history)
     .leftJoin(users, and(eq(users.id, history.actorId), eq(users.role, "reviewer"), isNull(users.deletedAt)))
-    .where(inArray(history.recordId, recordIds))
+    .where(amongGivenIds(history.recordId))
     .orderBy(desc(history.at), desc(history.id))
-    .limit(mostActs);
+    .limit(mostActs),
+);
+
+/** The latest first. */
+export async function actsOn(ctx: Context, recordIds: string[]): Promise<Act[]> {
+  const rows = await actRows(ctx.db).execute({ ids: recordIds });
   return rows
     .map(({ act, reviewerName }) => ({ ...act, reviewerName }))
     .filter((act, index, acts) => !continuesSitting(act, acts[index - 1]));
 }
 
-/** Every credential that a professional has sent, the latest first, each with the history of its whole lineage. */
-export async function recordsOf(ctx: Context, userId: string): Promise<CredentialRecord[]> {
-  const rows = await ctx.db
+const sentBy = prepared((db) =>
+  db
     .select()
     .from(credentials)
-    .where(eq(credentials.userId, userId))
-    .orderBy(desc(credentials.submittedAt), desc(credentials.id));
-  const ids = rows.map(({ id }) => id);
+    .where(eq(credentials.userId, given("userId")))
+    .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
+);
+
+const documentsOf = prepared((db) => {
   const { id, credentialId, contentType, pages } = credentialDocuments;
-  const documents = await ctx.db
+  return db
     .select({ id, credentialId, contentType, pages })
     .from(credentialDocuments)
-    .where(inArray(credentialId, ids))
+    .where(amongGivenIds(credentialId))
     .orderBy(asc(id));
+});
+
+/** Every credential that a professional has sent, the latest first, each with the history of its whole lineage. */
+export async function recordsOf(ctx: Context, userId: string): Promise<CredentialRecord[]> {
+  const rows = await sentBy(ctx.db).execute({ userId });
+  const ids = idsOf(rows);
+  const documents = await documentsOf(ctx.db).execute({ ids });
   const acts = await actsOn(ctx, ids);
 
   return rows.map((row) => {
