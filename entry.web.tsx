@@ -11,6 +11,9 @@ import { downloadScreens } from "@/components/shell/web-screens-download";
 import { startAhead } from "@/hooks/start";
 import { useSession } from "@/lib/session";
 
+// A failure is reported by the screen that needs the script.
+useSession.subscribe(({ account }) => account && downloadScreens().catch(() => undefined));
+
 async function prepare(): Promise<void> {
   await startAhead();
   const { account } = useSession.getState();

@@ -59,7 +59,8 @@ export async function buildWeb() {
   const current = fingerprint();
   if (existsSync(output) && existsSync(fingerprintFile) && readFileSync(fingerprintFile, "utf8") === current) return;
   console.log("Building the app (a minute or two, only after a change)...");
-  run("npx expo export --platform web --output-dir dist/web", expoEnvironment);
+  // Plain exports in place of a getter for each make the first script an eighth shorter.
+  run("npx expo export --platform web --output-dir dist/web", { ...expoEnvironment, EXPO_UNSTABLE_LIVE_BINDINGS: "0" });
   await nameScriptsAfter(current);
   await compileEntryEarly();
   await buildServiceWorker();

@@ -10,6 +10,7 @@ import { MonthHero } from "@/components/earnings/month-hero";
 import { MonthList } from "@/components/earnings/month-list";
 import { monthIn } from "@/components/earnings/period";
 import { PixKeyCard } from "@/components/payouts/pix-key-card";
+import { Afterwards } from "@/components/ui/afterwards";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Segmented } from "@/components/ui/segmented";
 import { Tiles } from "@/components/ui/tiles";
@@ -67,11 +68,12 @@ export function Overview({ earnings }: { earnings: Earnings }): ReactElement {
       <StillToCome earnings={earnings} />
       <MonthChart periods={periods} month={month} firstMonth={firstMonth} lastMonth={lastMonth} onChoose={setChosen} />
       <Segmented label={t("earnings.basis.label")} options={options} value={basis} onChange={setBasis} />
+<Afterwards>
       <LatestPayouts />
       <PixKeyCard />
       <Breakdown organisations={earnings.organisations} periods={periods} month={month} />
       <MonthList periods={periods} year={yearOf(month)} basis={basis} />
-      <Documents month={month} basis={basis} />
+      <Documents month={month} basis={basis} /></Afterwards>
     </>
   );
 }

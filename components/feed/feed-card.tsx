@@ -5,7 +5,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { ShiftBadges } from "@/components/feed/shift-badges";
 import { ShiftHeading } from "@/components/feed/shift-heading";
-import { shiftTerms } from "@/components/feed/shift-terms";
+import type { ShiftTerms } from "@/components/feed/shift-terms";
 import { Card } from "@/components/ui/card";
 import { Fact } from "@/components/ui/fact";
 import { Stars } from "@/components/ui/stars";
@@ -13,10 +13,10 @@ import { useFormat } from "@/hooks/format";
 import type { FeedShift } from "@/shared/contracts/feed";
 import { formatDuration } from "@/shared/locales/format";
 
-export const FeedCard = memo(function FeedCard({ shift, now }: { shift: FeedShift; now: Date }): ReactElement {
+/** It takes the terms and not the time, so that a tick of the clock draws only the cards that it changes. */
+export const FeedCard = memo(function FeedCard({ shift, urgent, started, minutes }: { shift: FeedShift } & ShiftTerms): ReactElement {
   const format = useFormat();
   const { site, organisation } = shift;
-  const { urgent, started, minutes } = shiftTerms(shift, now);
   return (
     <Card testID="feed-shift" stripe={urgent ? "bad" : "brand"} onPress={() => router.push(`/shifts/${shift.id}`)}>
       <ShiftHeading shift={shift} />

@@ -3,7 +3,7 @@ import { hourlyCents } from "@/shared/rules/pay";
 import { isUrgent, scheduledMinutes } from "@/shared/rules/schedule";
 import { closedRefusal } from "@/shared/rules/vacancy";
 
-interface ShiftTerms {
+export interface ShiftTerms {
   minutes: number;
   hourlyCents: number;
   urgent: boolean;

@@ -8,6 +8,7 @@ import { FeedCard } from "@/components/feed/feed-card";
 import { FeedMap } from "@/components/feed/feed-map";
 import { FilterBar } from "@/components/feed/filter-bar";
 import { RadiusSheet } from "@/components/feed/radius-sheet";
+import { shiftTerms } from "@/components/feed/shift-terms";
 import { VerificationNote } from "@/components/feed/verification-note";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { InboxButton } from "@/components/notifications/inbox-button";
@@ -80,7 +81,7 @@ export default function FeedScreen(): ReactElement {
         groupOf={dayHeading}
         renderItem={(shift) => (
           <>
-            <FeedCard shift={shift} now={now} />
+            <FeedCard shift={shift} {...shiftTerms(shift, now)} />
             {/* Under the first shift, so that it never pushes that one off a small screen. */}
             {shift.id === feed.items[0]?.id && <AlertsPrompt />}
           </>
