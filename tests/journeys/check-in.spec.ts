@@ -38,6 +38,14 @@ test("5. check-in is refused at 500 m, with the distance, and succeeds at 50 m",
   await expectAccessible(page);
 });
 
+test("two taps lead from opening the app to being checked in", async ({ cast, openAs }) => {
+  const { page, read } = await onCheckIn({ cast, openAs }, "18:55", { path: "/", at: hospitalPoint });
+  await button(page, "Go to check-in").click();
+  await button(page, "Check in").click();
+  await expect(page.getByText("Check-in received")).toBeVisible();
+  expect((await read()).status).toBe("checked_in");
+});
+
 test("6. with location denied, Check-in explains why it is needed and links to settings", async ({ cast, openAs }) => {
   const { page } = await onCheckIn({ cast, openAs }, "18:55");
   await expect(page.getByText("Your location shows that you are at the site.")).toBeVisible();
