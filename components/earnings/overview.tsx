@@ -68,12 +68,13 @@ export function Overview({ earnings }: { earnings: Earnings }): ReactElement {
       <StillToCome earnings={earnings} />
       <MonthChart periods={periods} month={month} firstMonth={firstMonth} lastMonth={lastMonth} onChoose={setChosen} />
       <Segmented label={t("earnings.basis.label")} options={options} value={basis} onChange={setBasis} />
-<Afterwards>
-      <LatestPayouts />
-      <PixKeyCard />
-      <Breakdown organisations={earnings.organisations} periods={periods} month={month} />
-      <MonthList periods={periods} year={yearOf(month)} basis={basis} />
-      <Documents month={month} basis={basis} /></Afterwards>
+      <Afterwards>
+        <LatestPayouts />
+        <PixKeyCard />
+        <Breakdown organisations={earnings.organisations} periods={periods} month={month} />
+        <MonthList periods={periods} year={yearOf(month)} basis={basis} />
+        <Documents month={month} basis={basis} />
+      </Afterwards>
     </>
   );
 }

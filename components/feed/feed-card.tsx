@@ -14,7 +14,12 @@ import type { FeedShift } from "@/shared/contracts/feed";
 import { formatDuration } from "@/shared/locales/format";
 
 /** It takes the terms and not the time, so that a tick of the clock draws only the cards that it changes. */
-export const FeedCard = memo(function FeedCard({ shift, urgent, started, minutes }: { shift: FeedShift } & ShiftTerms): ReactElement {
+export const FeedCard = memo(function FeedCard({
+  shift,
+  urgent,
+  started,
+  minutes,
+}: { shift: FeedShift } & ShiftTerms): ReactElement {
   const format = useFormat();
   const { site, organisation } = shift;
   return (

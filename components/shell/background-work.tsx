@@ -6,5 +6,9 @@ import { useAttendanceSync } from "@/hooks/attendance";
 /** Draws nothing. It runs on every screen while someone is signed in. */
 export function BackgroundWork(): ReactElement {
   useAttendanceSync();
-  return <Afterwards><LiveAlerts /></Afterwards>;
+  return (
+    <Afterwards>
+      <LiveAlerts />
+    </Afterwards>
+  );
 }
