@@ -4,6 +4,7 @@ import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { asHeading } from "@/components/earnings/period";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { MessageCard } from "@/components/notifications/message-card";
 import { subjectLink } from "@/components/notifications/subject-link";
@@ -53,7 +54,7 @@ export default function InboxScreen(): ReactElement {
       header={<AlertsPrompt />}
       query={inbox}
       groupOf={({ sentAt }) =>
-        siteDate(new Date(sentAt), zone) === today ? t("notifications.today") : format.day(sentAt, zone)
+        siteDate(new Date(sentAt), zone) === today ? t("notifications.today") : asHeading(format.day(sentAt, zone))
       }
       renderItem={(message) => (
         <MessageCard message={message} time={format.time(message.sentAt, zone)} onPress={() => open(message)} />

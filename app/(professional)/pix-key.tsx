@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
@@ -8,6 +7,7 @@ import { PixKeyFields } from "@/components/payouts/pix-key-fields";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { Screen } from "@/components/ui/screen";
+import { leaveScreen } from "@/components/ui/screen-header";
 import { showToast } from "@/components/ui/toast";
 import { useMe } from "@/hooks/accounts";
 import { useContractForm } from "@/hooks/contract-form";
@@ -24,8 +24,7 @@ export default function PixKeyScreen(): ReactElement {
   const save = form.submit(async (body) => {
     await change.mutateAsync({ body });
     showToast(t("payouts.key.saved"));
-    if (router.canGoBack()) router.back();
-    else router.replace("/payouts");
+    leaveScreen("/payouts");
   });
   return (
     <Screen

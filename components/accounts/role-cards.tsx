@@ -1,8 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { ChoiceGroup } from "@/components/ui/choice-group";
+import { Pair } from "@/components/ui/pair";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { signUp } from "@/shared/contracts/accounts";
 
 const roles = signUp.body.shape.role.options;
@@ -11,32 +13,34 @@ type Choice = (typeof roles)[number];
 export function RoleCards({ value, onChange }: { value: Choice; onChange: (role: Choice) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t("welcome.roleChoice")} className="flex-row gap-3">
-      {roles.map((role) => {
-        const chosen = role === value;
-        return (
-          <Pressable
-            key={role}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(role)}
-            className={clsx(
-              "min-h-[150px] flex-1 gap-1.5 rounded-card border-2 p-3.5 active:opacity-70",
-              chosen ? "border-accent bg-wash" : "border-hairline bg-card",
-            )}
-          >
-            <Text variant="caps" tone={chosen ? "accent" : "gold"}>
-              {t(`welcome.roles.${role}.eyebrow`)}
-            </Text>
-            <Text variant="lead" tone={chosen ? "accent" : "ink"}>
-              {t(`common.role.${role}`)}
-            </Text>
-            <Text variant="detail" tone={chosen ? "accent" : "quiet"}>
-              {t(`welcome.roles.${role}.description`)}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
+    <ChoiceGroup role="radiogroup" label={t("welcome.roleChoice")}>
+      <Pair>
+        {roles.map((role) => {
+          const chosen = role === value;
+          return (
+            <Touchable
+              key={role}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(role)}
+              className={clsx(
+                "min-h-[150px] grow gap-1.5 rounded-card border-2 p-3.5",
+                chosen ? "border-accent bg-wash" : "border-hairline bg-card",
+              )}
+            >
+              <Text variant="caps" tone={chosen ? "accent" : "gold"}>
+                {t(`welcome.roles.${role}.eyebrow`)}
+              </Text>
+              <Text variant="lead" tone={chosen ? "accent" : "ink"}>
+                {t(`common.role.${role}`)}
+              </Text>
+              <Text variant="detail" tone={chosen ? "accent" : "quiet"}>
+                {t(`welcome.roles.${role}.description`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Pair>
+    </ChoiceGroup>
   );
 }

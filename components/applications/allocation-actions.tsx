@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { Pair } from "@/components/ui/pair";
 import { ReasonBox } from "@/components/ui/reason-box";
 import { showToast } from "@/components/ui/toast";
 import { useRelease } from "@/hooks/applications";
@@ -37,14 +37,14 @@ export function AllocationActions({ allocation, name }: Props): ReactElement {
     );
   }
   return (
-    <View className="flex-row gap-2.5">
+    <Pair>
       {releasable && (
         <Button
           label={t("applications.release")}
           spokenLabel={t("applications.releaseName", { name })}
           variant="objection"
           small
-          className="flex-1"
+          className="grow"
           disabled={!online}
           onPress={() => setAsking(true)}
         />
@@ -54,9 +54,9 @@ export function AllocationActions({ allocation, name }: Props): ReactElement {
         spokenLabel={t("applications.allocationOf", { name })}
         variant="secondary"
         small
-        className="flex-1"
+        className="grow"
         onPress={() => router.push(`/allocations/${allocation.id}`)}
       />
-    </View>
+    </Pair>
   );
 }

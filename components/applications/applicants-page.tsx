@@ -5,7 +5,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApplicantCard } from "@/components/applications/applicant-card";
 import { ShiftOverview } from "@/components/shifts/shift-overview";
-import { Button } from "@/components/ui/button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
 import { Section } from "@/components/ui/section";
@@ -27,15 +26,10 @@ export function ApplicantsPage({ shift, refetch }: { shift: Shift } & Pick<UseQu
   const others = useApplicants(shift.id, tab === "waiting" ? ["applied"] : ["declined", "withdrawn"]);
   const whyEmpty = tab === "past" ? tab : hiring ? "open" : "closed";
 
-  const findProfessionals = hiring && (
-    <Button
-      label={t("shifts.findProfessionals")}
-      variant="link"
-      small
-      className="shrink"
-      onPress={() => router.push({ pathname: "/org/professionals", params: { shiftId: shift.id } })}
-    />
-  );
+  const findProfessionals = {
+    label: t("shifts.findProfessionals"),
+    onPress: () => router.push({ pathname: "/org/professionals", params: { shiftId: shift.id } }),
+  };
   const header = (
     <>
       <ShiftOverview shift={shift} />
@@ -46,7 +40,7 @@ export function ApplicantsPage({ shift, refetch }: { shift: Shift } & Pick<UseQu
           </Loaded>
         </Section>
       )}
-      <Section title={t("applications.title")} aside={findProfessionals}>
+      <Section title={t("applications.title")} link={hiring ? findProfessionals : undefined}>
         <Segmented
           label={t("applications.title")}
           options={tabs.map((value) => ({ value, label: t(`applications.tab.${value}`) }))}

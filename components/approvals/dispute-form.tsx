@@ -7,6 +7,7 @@ import { payForTyped } from "@/components/approvals/pay-for-typed";
 import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
 import { Button } from "@/components/ui/button";
+import { Pair } from "@/components/ui/pair";
 import { showToast } from "@/components/ui/toast";
 import { useDisputeHours } from "@/hooks/approvals";
 import { useContractForm } from "@/hooks/contract-form";
@@ -46,10 +47,10 @@ export function DisputeForm({ allocation, onCancel }: { allocation: Allocation; 
         autoCapitalize="none"
       />
       <FormError form={form} />
-      <View className="flex-row gap-2.5">
-        <Button label={t("ui.cancel")} variant="secondary" small className="flex-1" onPress={onCancel} />
-        <Button label={t("approvals.dispute.send")} small className="flex-1" busy={send.isPending} onPress={submit} />
-      </View>
+      <Pair>
+        <Button label={t("ui.cancel")} variant="secondary" small className="grow" onPress={onCancel} />
+        <Button label={t("approvals.dispute.send")} small className="grow" busy={send.isPending} onPress={submit} />
+      </Pair>
     </View>
   );
 }

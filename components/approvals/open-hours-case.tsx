@@ -82,7 +82,7 @@ export function OpenHoursCase({ allocation, isManager }: Props & { isManager: bo
           title={t(`cases.kind.${kind}`)}
           text={[reason && `“${reason}”`, kind === "dispute" && agreement, t("approvals.withReviewer")]
             .filter(Boolean)
-            .join("\n")}
+            .join("\n\n")}
         />
       ))}
       <Answer allocation={allocation} />

@@ -10,6 +10,7 @@ import { DateField } from "@/components/ui/date-field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TimeField } from "@/components/ui/time-field";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { dismissRefusals } from "@/hooks/check-in";
 import { useOnline } from "@/hooks/connection";
 import { useContractForm } from "@/hooks/contract-form";
@@ -33,6 +34,7 @@ interface Props {
 
 export function AskManagerSheet({ allocation, kind, suggestedAt, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const online = useOnline();
   const ask = useAskForTime();
   const { id, shift } = allocation;
@@ -61,13 +63,13 @@ export function AskManagerSheet({ allocation, kind, suggestedAt, onClose }: Prop
   return (
     <Sheet visible title={t(`attendance.ask.title.${kind}`)} onClose={onClose} footer={footer}>
       <Text tone="quiet">{t("attendance.ask.explanation")}</Text>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow basis-40">
+      <View className={cramped ? "gap-3" : "flex-row gap-3"}>
+        <View className={cramped ? undefined : "flex-[3]"}>
           <FormField form={form} name="date">
             {(field) => <DateField {...field} label={t("attendance.ask.date")} />}
           </FormField>
         </View>
-        <View className="grow basis-32">
+        <View className={cramped ? undefined : "flex-[2]"}>
           <FormField form={form} name="at">
             {(field) => <TimeField {...field} label={t("attendance.ask.time")} />}
           </FormField>

@@ -12,9 +12,9 @@ export function DeliveryNote({ delivery, onDismiss }: { delivery?: Delivery; onD
   const title = t(`attendance.delivery.${delivery.state}.${delivery.kind}`);
   switch (delivery.state) {
     case "received":
-      return <Note tone="good" text={title} />;
+      return <Note outcome tone="good" text={title} />;
     case "saved":
-      return <Note tone="waiting" icon={CloudOff} title={title} text={t("attendance.delivery.saved.text")} />;
+      return <Note outcome tone="waiting" icon={CloudOff} title={title} text={t("attendance.delivery.saved.text")} />;
     case "only_in_memory":
       return <Note tone="error" title={title} text={t("attendance.delivery.only_in_memory.text")} />;
     case "refused": {

@@ -1,3 +1,6 @@
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LiveCard } from "@/components/attendance/live-card";
@@ -5,7 +8,11 @@ import { MapView } from "@/components/map/map-view";
 import { presenceOf } from "@/hooks/live-allocations";
 import type { Allocation } from "@/shared/contracts/allocations";
 
-const tones = { late: "urgent", working: "underway", expected: "brand" } as const;
+const looks = {
+  late: { tone: "urgent", icon: TriangleAlert },
+  working: { tone: "underway", icon: Check },
+  expected: { tone: "brand", icon: Clock },
+} as const;
 
 /** A pin stands where its professional checked in, or else on the site. Nobody's position is followed. */
 export function LiveMap({ allocations, now }: { allocations: Allocation[]; now: Date }): ReactElement | null {
@@ -22,7 +29,7 @@ export function LiveMap({ allocations, now }: { allocations: Allocation[]; now: 
       point: allocation.checkInPoint ?? allocation.shift.site.point,
       label: `${name}: ${t(`attendance.live.presence.${presence}`)}`,
       tag: name.split(" ")[0],
-      tone: tones[presence],
+      ...looks[presence],
     };
   });
   const { site } = first.shift;

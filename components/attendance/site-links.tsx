@@ -18,7 +18,7 @@ export function SiteLinks({ allocation }: { allocation: Allocation }): ReactElem
         <LinkRow
           icon={Phone}
           label={t("attendance.links.call")}
-          description={[contact.name, formatPhone(contact.phone)].filter(Boolean).join(" · ")}
+          description={[contact.name, formatPhone(contact.phone)].filter(Boolean).join("\n")}
           onPress={() => void Linking.openURL(`tel:${contact.phone}`)}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
+import { codeKeyboard } from "@/components/forms/keyboards";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { Screen } from "@/components/ui/screen";
@@ -20,9 +21,6 @@ const typedDetails = saveBankDetails.body.extend({
     .transform((digits) => (digits ? Number(digits) : undefined))
     .pipe(saveBankDetails.body.shape.nextFileNumber),
 });
-
-/** A check digit can be a letter, and needs a hyphen, so a number pad will not do. */
-const codeKeyboard = { autoCapitalize: "characters", autoCorrect: false, autoComplete: "off" } as const;
 
 export function BankDetailsForm({ details }: { details: BankDetails | null }): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +50,7 @@ export function BankDetailsForm({ details }: { details: BankDetails | null }): R
         hint={t("bank.details.bankCodeHint")}
         inputMode="numeric"
       />
+      {/* A check digit can be a letter, and needs a hyphen, so a number pad will not do. */}
       {(["branch", "account", "agreement"] as const).map((name) => (
         <FormText
           key={name}

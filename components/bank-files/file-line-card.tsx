@@ -1,23 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { attemptTones } from "@/components/payouts/attempt-tones";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
-import type { StatusTone } from "@/components/ui/status-tone";
 import { Text } from "@/components/ui/text";
 import type { FileLine } from "@/shared/contracts/bank-files";
 import { formatMoney } from "@/shared/locales/format";
-import type { AttemptStatus } from "@/shared/rules/payouts";
-
-const tones: Record<AttemptStatus, StatusTone> = {
-  live: "underway",
-  paid: "good",
-  rejected: "bad",
-  voided: "neutral",
-  unmatched: "bad",
-  reversed: "neutral",
-};
 
 export function FileLineCard({ line }: { line: FileLine }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +16,7 @@ export function FileLineCard({ line }: { line: FileLine }): ReactElement {
       <CardHeading
         title={line.payeeName ?? t("common.deletedPerson")}
         subtitle={formatMoney(line.amountCents)}
-        aside={<Badge label={t(`bank.file.line.${line.status}`)} tone={tones[line.status]} />}
+        aside={<Badge label={t(`bank.file.line.${line.status}`)} tone={attemptTones[line.status]} />}
       />
       {line.status === "rejected" && line.rejection && (
         <Text tone="bad">{`${t(`payouts.reason.${line.rejection}`)} (${line.bankCode})`}</Text>

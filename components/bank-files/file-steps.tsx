@@ -3,6 +3,7 @@ import Download from "lucide-react-native/icons/download";
 import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -38,7 +39,11 @@ export function FileSteps({ file }: { file: BankFileDetail }): ReactElement | nu
             busy={isPending}
             onPress={() => download({ params: { id: file.id } })}
           />
-          {waiting && <Divider />}
+          {waiting && (
+            <View className="py-2">
+              <Divider />
+            </View>
+          )}
         </>
       )}
       {waiting && (

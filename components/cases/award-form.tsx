@@ -30,7 +30,7 @@ export function AwardForm({ allocation }: { allocation: Allocation }): ReactElem
   const hint =
     pay && pay.minutes >= range.least
       ? t("cases.award.outcome", { ...pay, dueCents: pay.amountCents - allocation.awardedCents })
-      : t("cases.award.range", range);
+      : t("cases.award.range", { ...range, hours: Math.ceil(range.least / 60) });
   const submit = form.submit(async (_typed, body) => {
     await resolve.mutateAsync({ params: { allocationId: allocation.id }, body });
     showToast(t("cases.award.sent"), "success");

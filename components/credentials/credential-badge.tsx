@@ -3,6 +3,7 @@ import MapPinned from "lucide-react-native/icons/map-pinned";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { asHeading } from "@/components/earnings/period";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import type { Badge as CredentialFacts } from "@/shared/contracts/credential-badge";
@@ -39,7 +40,7 @@ export function CredentialBadge({ badge, siteUf }: Props): ReactElement {
           <Badge tone="waiting" icon={MapPinned} label={t("credentials.badge.otherState", { councilUf, siteUf })} />
         ) : null}
       </View>
-      <Text tone="quiet">{facts.filter(Boolean).join(" · ")}</Text>
+      <Text tone="quiet">{asHeading(facts.filter(Boolean).join(" · "))}</Text>
     </View>
   );
 }

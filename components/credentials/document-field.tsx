@@ -53,7 +53,7 @@ interface FilesProps {
 function Files({ value, onChange, error, label }: FilesProps): ReactElement {
   const { t } = useTranslation();
   const { pick, remove, preparing, problem } = useDocumentPicker(value, onChange, documentLimits.maxFiles);
-  const button = { variant: "secondary", small: true, className: "grow basis-36" } as const;
+  const button = { variant: "secondary", small: true, className: "max-w-full grow" } as const;
   return (
     <Field
       label={label}

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "@/components/forms/form-field";
-import { Chips } from "@/components/ui/chips";
+import { ChipsField } from "@/components/ui/chips-field";
 import { RadioRows } from "@/components/ui/choice-rows";
-import { Field } from "@/components/ui/field";
 import { Note } from "@/components/ui/note";
 import { Select } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
@@ -40,9 +39,9 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
     <>
       {councilType !== "NONE" && (
         <FormField form={form} name="councilNumber">
-          {({ value, onChange, error }, ref) => (
+          {({ value, onChange, error, focusRef }) => (
             <TextField
-              ref={ref}
+              focusRef={focusRef}
               label={t("credentials.form.number")}
               hint={t("credentials.form.numberHint")}
               placeholder="COREN-SP 123.456-ENF"
@@ -59,15 +58,15 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
         </FormField>
       )}
       <FormField form={form} name="councilType">
-        {({ error }) => (
-          <Field label={t("credentials.form.council")} error={error && t("refusals.not_an_option")}>
-            <Chips
-              label={t("credentials.form.council")}
-              options={councilTypes.map((value) => ({ value, label: t(`credentials.council.${value}`) }))}
-              value={councilType}
-              onChange={chooseCouncil}
-            />
-          </Field>
+        {({ error, focusRef }) => (
+          <ChipsField
+            error={error && t("refusals.not_an_option")}
+            focusRef={focusRef}
+            label={t("credentials.form.council")}
+            options={councilTypes.map((value) => ({ value, label: t(`credentials.council.${value}`) }))}
+            value={councilType}
+            onChange={chooseCouncil}
+          />
         )}
       </FormField>
       {councilType === "NONE" ? (

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PayoutCard } from "@/components/payouts/payout-card";
-import { Button } from "@/components/ui/button";
 import { LoadFailure } from "@/components/ui/load-failure";
 import { Section } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
@@ -29,15 +28,11 @@ export function LatestPayouts(): ReactElement {
   return (
     <Section
       title={t("earnings.payouts.title")}
-      aside={
-        <Button
-          small
-          variant="link"
-          label={t("earnings.payouts.all")}
-          spokenLabel={t("earnings.payouts.allSpoken")}
-          onPress={() => router.push("/payouts")}
-        />
-      }
+      link={{
+        label: t("earnings.payouts.all"),
+        spokenLabel: t("earnings.payouts.allSpoken"),
+        onPress: () => router.push("/payouts"),
+      }}
     >
       {payouts.length > 0 ? payouts.map((payout) => <PayoutCard key={payout.id} payout={payout} />) : absence()}
     </Section>

@@ -1,17 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { monthIn } from "@/components/earnings/period";
+import { asHeading, monthIn } from "@/components/earnings/period";
 import { Stepper } from "@/components/earnings/stepper";
+import { barText } from "@/components/ui/bar-text";
 import { Card } from "@/components/ui/card";
+import { ChoiceGroup } from "@/components/ui/choice-group";
 import { classes } from "@/components/ui/classes";
+import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/touchable";
+import { useWidthForText } from "@/components/ui/use-is-cramped";
 import { useFormat } from "@/hooks/format";
 import type { Period, Periods } from "@/shared/contracts/earnings";
-import { formatMonthName } from "@/shared/locales/format";
+import { formatMoney, formatMonthName } from "@/shared/locales/format";
 import { monthsAfter, monthsBetween, yearOf } from "@/shared/rules/months";
 
 const height = 112;
@@ -60,7 +64,7 @@ interface Props {
 export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useWidthForText();
   const end = monthsAfter(lastMonth, -12 * Math.floor(monthsBetween(month, lastMonth) / 12));
   const start = monthsAfter(end, -11);
   const bars = Array.from({ length: 12 }, (_, index) => monthsAfter(start, index)).map((name) => ({
@@ -68,18 +72,25 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
     period: monthIn(periods, name),
   }));
   const mostCents = Math.max(...bars.map(({ period }) => period.totalCents));
-  const nameLength = width / fontScale >= widthForShortNames ? "short" : "narrow";
-  const dated = (name: string): string => `${formatMonthName(name, i18n.language, "short")} ${yearOf(name)}`;
+  const nameLength = width >= widthForShortNames ? "short" : "narrow";
+  const dated = (name: string): string => `${formatMonthName(name, i18n.language, "short")}\u00a0${yearOf(name)}`;
+  const range = `${dated(start)} – ${dated(end)}`;
   return (
     <Card>
-      <Stepper
-        unit="twelve"
-        label={`${dated(start)} – ${dated(end)}`}
-        isFirst={start <= firstMonth}
-        isLast={end === lastMonth}
-        onStep={(direction) => onChoose(monthsAfter(end, 12 * direction))}
-      />
-      <View role="radiogroup" aria-label={t("earnings.chart.title")} className="-mx-2 flex-row">
+      {firstMonth < start || end < lastMonth ? (
+        <Stepper
+          unit="twelve"
+          label={range}
+          isFirst={start <= firstMonth}
+          isLast={end === lastMonth}
+          onStep={(direction) => onChoose(monthsAfter(end, 12 * direction))}
+        />
+      ) : (
+        <Text variant="caps" tone="quiet">
+          {range}
+        </Text>
+      )}
+      <ChoiceGroup role="radiogroup" label={t("earnings.chart.title")} className="-mx-2 flex-row">
         {bars.map(({ name, period }) => (
           <Touchable
             key={name}
@@ -95,13 +106,13 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
           >
             <Bar period={period} mostCents={mostCents || 1} />
             <View className={classes("rounded-tick py-0.5", name === month && "bg-brand")}>
-              <Text variant="detail" tone={name === month ? "white" : "quiet"} center>
+              <Text variant="detail" tone={name === month ? "white" : "quiet"} center {...barText}>
                 {formatMonthName(name, i18n.language, nameLength).slice(0, 3)}
               </Text>
             </View>
           </Touchable>
         ))}
-      </View>
+      </ChoiceGroup>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         <Key solid label={t("earnings.part.paidCents")} />
         <Key label={t("earnings.chart.unpaid")} />
@@ -111,6 +122,15 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
           </Text>
         )}
       </View>
+      <Divider />
+      {/* Twelve bars across a phone are narrower than a thumb. */}
+      <Stepper
+        unit="month"
+        label={`${asHeading(format.month(month))}\n${formatMoney(monthIn(periods, month).totalCents)}`}
+        isFirst={month <= firstMonth}
+        isLast={month >= lastMonth}
+        onStep={(direction) => onChoose(monthsAfter(month, direction))}
+      />
     </Card>
   );
 }

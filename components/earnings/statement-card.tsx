@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { HeroPanel } from "@/components/ui/hero";
+import { Pair } from "@/components/ui/pair";
 import { Rows } from "@/components/ui/rows";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
@@ -33,7 +34,7 @@ function DownloadButton({ month, kind }: { month: string; kind: "csv" | "pdf" })
       onPress={() =>
         download({ query: { month, format: kind } }, { onError: (message) => showToast(message, "error") })
       }
-      className="flex-1"
+      className="grow"
     />
   );
 }
@@ -47,22 +48,24 @@ export function StatementCard({ statement }: { statement: Statement }): ReactEle
       stripe={paidCents < totalCents ? "waiting" : "good"}
       onPress={() => router.push(`/org/history?month=${month}`)}
       footer={
-        <View className="flex-row gap-3">
+        <Pair>
           <DownloadButton month={month} kind="pdf" />
           <DownloadButton month={month} kind="csv" />
-        </View>
+        </Pair>
       }
     >
       <CardHeading
         title={asHeading(format.month(month))}
-        subtitle={`${t("earnings.shifts", { count: shifts })} · ${formatDuration(minutes)}`}
+        subtitle={`${t("earnings.shifts", { count: shifts })}\n${formatDuration(minutes)}`}
         aside={
           <Text variant="banner" tone="accent">
             {formatMoney(totalCents)}
           </Text>
         }
       />
-      <Split figures={statement} />
+      <View className="pb-1">
+        <Split figures={statement} />
+      </View>
       <HeroPanel>
         <Text variant="caps" tone="quiet">
           {t("earnings.statements.bySite")}

@@ -27,7 +27,7 @@ export function ApplyBar({ shift }: { shift: OfferedShift }): ReactElement {
         {refused ? (
           <Note title={t("feed.card.unavailable")} text={refused} />
         ) : (
-          <Note tone="good" title={t("feed.apply.sent")} text={t("feed.apply.waiting")} />
+          <Note outcome tone="good" title={t("feed.apply.sent")} text={t("feed.apply.waiting")} />
         )}
         <WithdrawButton applicationId={application.id} shift={shift} />
       </>

@@ -11,11 +11,12 @@ interface BoundField<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
+  focusRef: RefCallBack;
 }
 
 interface Props<Values extends FieldValues, Name extends Path<Values>> extends FieldBinding<Values, Name> {
-  /** Spread `field` on any field of the design system. `ref` lets the form focus it when it is wrong. */
-  children: (field: BoundField<PathValue<Values, Name>>, ref: RefCallBack) => ReactElement;
+  /** Spread `field` on any field of the design system. */
+  children: (field: BoundField<PathValue<Values, Name>>) => ReactElement;
 }
 
 export function FormField<Values extends FieldValues, Name extends Path<Values>>({
@@ -28,5 +29,10 @@ export function FormField<Values extends FieldValues, Name extends Path<Values>>
     shownFields.add(name);
     return () => void shownFields.delete(name);
   }, [name, shownFields]);
-  return children({ value: field.value, onChange: field.onChange, error: fieldState.error?.message }, field.ref);
+  return children({
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+    focusRef: field.ref,
+  });
 }

@@ -5,6 +5,8 @@ import Svg, { Circle, G, Line, Path } from "react-native-svg";
 import { type Frame, frameFor, groupPins, pointOf, scaleBarM, spotOf } from "@/components/map/geometry";
 import type { Ring, SizedMapProps } from "@/components/map/map-types";
 import { PinMarker } from "@/components/map/pin-marker";
+import { barText } from "@/components/ui/bar-text";
+import { classes } from "@/components/ui/classes";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/components/ui/theme";
 import { formatDistance } from "@/shared/locales/format";
@@ -58,7 +60,13 @@ export function DrawnMap({ size, ...content }: SizedMapProps): ReactElement {
   return (
     <View className="flex-1">
       <Ground frame={frame} stepWidth={stepM / frame.metresPerPoint} ring={ring} />
-      <Text variant="detail" tone="quiet" aria-hidden className="absolute right-3 top-7 w-5 text-center font-bold">
+      <Text
+        variant="detail"
+        tone="quiet"
+        aria-hidden
+        {...barText}
+        className={classes(barText.className, "absolute right-3 top-7 w-5 text-center font-bold")}
+      >
         {t("places.map.north")}
       </Text>
       <Text variant="detail" tone="quiet" className="absolute bottom-5 left-3">

@@ -23,7 +23,7 @@ export interface PinGroup {
 const leastReachM = 150;
 const edgeMargin = 30;
 const touchSize = 44;
-const taggedWidth = 76;
+const taggedWidth = 88;
 
 /** The frame that shows every pin and the whole ring, unless a reach is given. */
 export function frameFor({ center, pins, ring, reachM }: MapContent, size: Size): Frame {

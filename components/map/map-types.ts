@@ -1,3 +1,4 @@
+import type { Glyph } from "@/components/ui/icon";
 import type { Point } from "@/shared/rules/vocabulary";
 
 export interface Pin {
@@ -7,8 +8,10 @@ export interface Pin {
   label: string;
   /** A few characters shown on the pin, such as the pay. */
   tag?: string;
+  /** Says by shape what the tone says by colour. */
+  icon?: Glyph;
   /** `self` is the viewer's own dot, which cannot be pressed. */
-  tone?: "brand" | "urgent" | "underway" | "waiting" | "self";
+  tone?: "brand" | "urgent" | "underway" | "self";
 }
 
 export interface Ring {

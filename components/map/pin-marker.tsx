@@ -1,12 +1,15 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { PinGroup } from "@/components/map/geometry";
 import type { MapContent } from "@/components/map/map-types";
+import { barText } from "@/components/ui/bar-text";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 
-const fills = { brand: "bg-brand", urgent: "bg-bad", underway: "bg-underway", waiting: "bg-waiting" };
+const fills = { brand: "bg-brand", urgent: "bg-bad", underway: "bg-underway" };
 
 interface PinMarkerProps extends Pick<MapContent, "selectedId" | "onPinPress"> {
   pins: PinGroup["pins"];
@@ -17,7 +20,7 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
   const { t } = useTranslation();
   const selectedAt = pins.findIndex((pin) => pin.id === selectedId);
   const shown = pins[selectedAt] ?? pins.find((pin) => pin.tone === "urgent") ?? pins[0];
-  const { tone = "brand", tag } = shown;
+  const { tone = "brand", tag, icon } = shown;
 
   if (tone === "self") {
     return (
@@ -35,21 +38,19 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
   const more = pins.length - 1;
   const label = more > 0 ? t("places.map.several", { label: shown.label, more }) : shown.label;
   const caption = tag ? `${tag}${more > 0 ? ` +${more}` : ""}` : more > 0 && String(pins.length);
+  const ink = tone === "brand" ? "white" : "inverse";
   const body = (
     <View
       className={clsx(
-        "min-h-7 min-w-7 items-center justify-center rounded-full border-2",
+        "min-h-7 min-w-7 flex-row items-center justify-center gap-1 rounded-full border-2",
         fills[tone],
         selectedAt >= 0 ? "border-ink" : "border-page",
         tag && "px-2",
       )}
     >
+      {icon && <Icon icon={icon} size={16} tone={ink} />}
       {caption ? (
-        <Text
-          variant="detail"
-          numberOfLines={1}
-          className={clsx("font-bold", tone === "brand" ? "text-white" : "text-page")}
-        >
+        <Text variant="badge" tone={ink} numberOfLines={1} {...barText}>
           {caption}
         </Text>
       ) : (
@@ -67,8 +68,7 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
   }
   const next = selectedAt >= 0 ? (pins[selectedAt + 1] ?? pins[0]) : shown;
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       onPress={() =>
         onPinPress(
@@ -76,9 +76,9 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
           pins.map((pin) => pin.id),
         )
       }
-      className="min-h-12 min-w-12 items-center justify-center active:opacity-70"
+      className="min-h-12 min-w-12 items-center justify-center rounded-full"
     >
       {body}
-    </Pressable>
+    </Touchable>
   );
 }

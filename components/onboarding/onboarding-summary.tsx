@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { credentialTitle, specialtyNames } from "@/components/credentials/wording";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { Rows, type Row } from "@/components/ui/rows";
@@ -57,17 +56,13 @@ export function OnboardingSummary({ profile, credential, edit }: Onboarding): Re
       )}
       {parts.map(([step, rows]) => {
         const title = t(`onboarding.steps.${step}.title`);
-        const change = (
-          <Button
-            small
-            variant="link"
-            label={t("onboarding.edit")}
-            spokenLabel={`${t("onboarding.edit")}: ${title}`}
-            onPress={() => edit(step)}
-          />
-        );
+        const label = t("onboarding.edit");
         return (
-          <Section key={step} title={title} aside={change}>
+          <Section
+            key={step}
+            title={title}
+            link={{ label, spokenLabel: `${label}: ${title}`, onPress: () => edit(step) }}
+          >
             <Card stripe="brand">
               <Rows rows={rows} />
             </Card>

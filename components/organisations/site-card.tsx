@@ -9,13 +9,15 @@ import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Fact } from "@/components/ui/fact";
 import { Icon } from "@/components/ui/icon";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import type { Site } from "@/shared/contracts/organisations";
 import { formatPhone } from "@/shared/rules/phone";
 
 /** Opens the site's editor. */
 export function SiteCard({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
-  const contact = [site.contactName, site.contactPhone && formatPhone(site.contactPhone)].filter(Boolean).join(" · ");
+  const cramped = useIsCramped();
+  const contact = [site.contactName, site.contactPhone && formatPhone(site.contactPhone)].filter(Boolean).join("\n");
   return (
     <Card onPress={() => router.push(`/org/sites/${site.id}`)}>
       <CardHeading
@@ -23,7 +25,7 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
         subtitle={site.address}
         aside={
           site.pointConfirmed ? (
-            <Icon icon={ChevronRight} tone="quiet" />
+            !cramped && <Icon icon={ChevronRight} tone="quiet" />
           ) : (
             <Badge tone="waiting" label={t("organisations.site.unconfirmed")} />
           )

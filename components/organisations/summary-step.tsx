@@ -33,7 +33,7 @@ export function SummaryStep({ progress, onEditIdentity, onAddSite, onFinish }: S
     >
       <Section
         title={t("organisations.onboarding.organisation")}
-        aside={<Button small variant="link" label={t("organisations.onboarding.edit")} onPress={onEditIdentity} />}
+        link={{ label: t("organisations.onboarding.edit"), onPress: onEditIdentity }}
       >
         <Card stripe="brand">
           <Rows

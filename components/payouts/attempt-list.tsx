@@ -1,23 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { attemptTones } from "@/components/payouts/attempt-tones";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Section } from "@/components/ui/section";
-import type { StatusTone } from "@/components/ui/status-tone";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/format";
 import type { PayoutDetail } from "@/shared/contracts/payouts";
-import type { AttemptStatus } from "@/shared/rules/payouts";
-
-const tones: Record<AttemptStatus, StatusTone> = {
-  live: "underway",
-  paid: "good",
-  rejected: "bad",
-  voided: "neutral",
-  unmatched: "bad",
-  reversed: "bad",
-};
 
 export function AttemptList({ payout }: { payout: PayoutDetail }): ReactElement | null {
   const { t } = useTranslation();
@@ -40,7 +30,7 @@ export function AttemptList({ payout }: { payout: PayoutDetail }): ReactElement 
             <Card key={id}>
               <CardHeading
                 title={t(`payments.rail.name.${rail}`)}
-                aside={<Badge tone={tones[status]} label={t(`payouts.attempts.status.${status}`)} />}
+                aside={<Badge tone={attemptTones[status]} label={t(`payouts.attempts.status.${status}`)} />}
               />
               <Text variant="detail" tone="quiet" selectable>
                 {facts.filter(Boolean).join("\n")}

@@ -9,7 +9,7 @@ import { RailSheet } from "@/components/payouts/rail-sheet";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chips";
 import { Note } from "@/components/ui/note";
-import { Segmented } from "@/components/ui/segmented";
+import { Section } from "@/components/ui/section";
 import { Tiles } from "@/components/ui/tiles";
 import { usePaymentTotals, useRailChoice } from "@/hooks/payouts";
 import { formatMoney } from "@/shared/locales/format";
@@ -31,14 +31,7 @@ export function PaymentsHeader({ status, onStatus }: Props): ReactElement {
           text={t("payments.overdueText", { cents: totals.overdue.cents })}
         />
       )}
-      <Tiles
-        tiles={payoutStatuses.map((each) => ({
-          label: each === "paid" ? t("payments.paidLately") : t(`payments.status.${each}`),
-          value: totals ? formatMoney(totals[each].cents) : "–",
-          solid: each === "pending",
-          onPress: () => onStatus(each),
-        }))}
-      />
+
       <ChipRow scroll label={t("payments.options")}>
         {choice && (
           <Chip
@@ -71,12 +64,16 @@ export function PaymentsHeader({ status, onStatus }: Props): ReactElement {
           onPress={() => router.push("/org/history")}
         />
       </ChipRow>
-      <Segmented
-        label={t("payments.show")}
-        options={payoutStatuses.map((value) => ({ value, label: t(`payments.status.${value}`) }))}
-        value={status}
-        onChange={onStatus}
+      <Tiles
+        tabsLabel={t("payments.show")}
+        tiles={payoutStatuses.map((each) => ({
+          label: each === "paid" ? t("payments.paidLately") : t(`payments.status.${each}`),
+          value: totals ? formatMoney(totals[each].cents) : "–",
+          solid: each === status,
+          onPress: () => onStatus(each),
+        }))}
       />
+      <Section title={t(`payments.status.${status}`)} />
       {choosing && choice && <RailSheet {...choice} onClose={() => setChoosing(false)} />}
     </>
   );

@@ -62,15 +62,13 @@ export function PayoutCard({ payout, onRecord = false }: { payout: Payout; onRec
     >
       <CardHeading
         title={isPayee ? shift.site.name : name}
-        subtitle={`${isPayee ? shift.organisation.legalName : shift.site.name} · ${day}`}
+        subtitle={`${isPayee ? shift.organisation.legalName : shift.site.name}\n${day}`}
         aside={
-          <>
-            <Text variant="lead" tone="accent">
-              {formatMoney(payout.amountCents)}
-            </Text>
-            {overdue ? <Badge tone="bad" label={t("payouts.overdue")} /> : <StatusBadge status={status} />}
-          </>
+          <Text variant="lead" tone="accent">
+            {formatMoney(payout.amountCents)}
+          </Text>
         }
+        subAside={overdue ? <Badge tone="bad" label={t("payouts.overdue")} /> : <StatusBadge status={status} />}
       />
       <Divider />
       <PayoutStanding payout={payout} />

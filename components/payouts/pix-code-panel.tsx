@@ -53,7 +53,7 @@ export function PixCodePanel({ payout, code }: { payout: PayoutDetail; code: Pix
       <Section title={t("payments.pay.stepPay")}>
         <Card>
           <QrCode rows={code.qrRows} label={t("payments.pay.qr", { amountCents: payout.amountCents })} />
-          <Text variant="detail" tone="quiet" selectable>
+          <Text variant="detail" tone="quiet" selectable className="web:break-all">
             {code.payload}
           </Text>
           <Button

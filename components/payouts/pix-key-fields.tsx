@@ -5,8 +5,7 @@ import type { TextInputProps } from "react-native";
 import { FormField, type FieldBinding } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { emailKeyboard, phoneKeyboard } from "@/components/forms/keyboards";
-import { Chips } from "@/components/ui/chips";
-import { Field } from "@/components/ui/field";
+import { ChipsField } from "@/components/ui/chips-field";
 import { formatPixKey, readPixKey } from "@/shared/rules/pix-key";
 import { pixKeyTypes, type PixKeyType } from "@/shared/rules/vocabulary";
 
@@ -35,11 +34,7 @@ export function PixKeyFields<Values extends KeyValues>(
   return (
     <>
       <FormField form={form} name="pixKeyType">
-        {({ error, ...field }) => (
-          <Field label={t("onboarding.pixKeyType")} error={error}>
-            <Chips {...field} label={t("onboarding.pixKeyType")} options={options} />
-          </Field>
-        )}
+        {(field) => <ChipsField {...field} label={t("onboarding.pixKeyType")} options={options} />}
       </FormField>
       <FormText
         form={form}

@@ -6,9 +6,8 @@ import { CaseFrame, type CaseProps } from "@/components/review/case-frame";
 import { PendingCase } from "@/components/review/pending-case";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
-import { Screen } from "@/components/ui/screen";
+import { PendingScreen } from "@/components/ui/pending-screen";
 import type { useReviewCase } from "@/hooks/credential-review";
 
 function OpenedCase(props: CaseProps): ReactElement {
@@ -35,9 +34,5 @@ type Props = Omit<CaseProps, "record"> & { query: ReturnType<typeof useReviewCas
 export function CredentialCase({ query, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   if (query.data) return <OpenedCase key={query.data.id} {...props} record={query.data} />;
-  return (
-    <Screen wide back={props.back || undefined} title={t("review.case")}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen wide back={props.back || undefined} title={t("review.case")} query={query} />;
 }

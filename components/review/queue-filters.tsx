@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { SearchField } from "@/components/review/search-field";
 import { Chips } from "@/components/ui/chips";
 import { Select } from "@/components/ui/select";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { useQueueCounts } from "@/hooks/credential-review";
 import type { QueueFilters } from "@/shared/contracts/credential-review";
 import { councilTypes, ufs } from "@/shared/rules/vocabulary";
@@ -17,15 +18,16 @@ interface Props {
 
 export function QueueFilterFields({ filters, onChange, typed, onType }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const counts = useQueueCounts(filters).data;
   const counted = (label: string, count = 0): string => (counts ? `${label} · ${count}` : label);
   return (
     <>
-      <View className="flex-row gap-2">
-        <View className="flex-1">
+      <View className={cramped ? "gap-2" : "flex-row gap-2"}>
+        <View className={cramped ? undefined : "flex-1"}>
           <SearchField placeholder={t("review.searchPeople")} value={typed} onChangeText={onType} />
         </View>
-        <View className="w-28">
+        <View className={cramped ? undefined : "w-28"}>
           <Select
             label={t("review.state")}
             options={[{ value: "all", label: t("review.allStates") }, ...ufs.map((uf) => ({ value: uf, label: uf }))]}

@@ -1,13 +1,12 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { RatingsLink } from "@/components/ratings/ratings-link";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
-import { Stars } from "@/components/ui/stars";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { useMe } from "@/hooks/accounts";
 import type { ProfessionalProfile } from "@/shared/contracts/accounts";
 
@@ -29,35 +28,28 @@ function Standing({ profile: { verification, credentialStatus } }: { profile: Pr
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation();
   const { user, professional, organisation } = useMe();
+  const cramped = useIsCramped();
   const rated = professional ?? organisation;
   return (
     <Card>
       <View className="flex-row items-center gap-4">
-        <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-brand">
-          <Text variant="figure" tone="white">
-            {initialsOf(user.name)}
-          </Text>
-        </View>
+        {!cramped && (
+          <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-brand">
+            <Text variant="figure" tone="white">
+              {initialsOf(user.name)}
+            </Text>
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{user.name}</Text>
           {organisation && <Text variant="strong">{organisation.legalName}</Text>}
-          <Text tone="quiet">{user.email}</Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text tone="quiet">{user.email}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         {professional ? <Standing profile={professional} /> : <Badge label={t(`settings.role.${user.role}`)} />}
         {organisation?.suspendedAt && <StatusBadge status="suspended" />}
-        {rated && (
-          <Touchable
-            className="min-h-12 flex-row items-center gap-2 rounded-field"
-            onPress={() => router.push(`/ratings/${professional ? "professional" : "organisation"}/${rated.id}`)}
-          >
-            <Stars value={rated.ratingAvg} count={rated.ratingCount} />
-            <Text variant="label" tone="accent">
-              {t("settings.seeRatings")}
-            </Text>
-          </Touchable>
-        )}
+        {rated && <RatingsLink {...rated} target={professional ? "professional" : "organisation"} />}
       </View>
     </Card>
   );

@@ -5,7 +5,7 @@ import { FormError } from "@/components/forms/form-error";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Screen } from "@/components/ui/screen";
-import { goBack } from "@/components/ui/screen-header";
+import { leaveScreen } from "@/components/ui/screen-header";
 import { showToast } from "@/components/ui/toast";
 import type { ContractForm } from "@/hooks/contract-form";
 
@@ -32,7 +32,7 @@ export function SettingsForm<Values extends FieldValues, Parsed>({
   const submit = form.submit(async (values) => {
     await save(values);
     showToast(t("settings.saved"), "success");
-    goBack();
+    leaveScreen();
   });
   return (
     <Screen
@@ -52,7 +52,7 @@ export function SettingsForm<Values extends FieldValues, Parsed>({
         confirmLabel={t("settings.discard.confirm")}
         cancelLabel={t("settings.discard.cancel")}
         destructive
-        onConfirm={goBack}
+        onConfirm={leaveScreen}
         onClose={() => setAsking(false)}
       />
     </Screen>

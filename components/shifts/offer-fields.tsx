@@ -6,6 +6,7 @@ import { FormText } from "@/components/forms/form-text";
 import { typedSchedule, type EditorForm, type EditorValues } from "@/components/shifts/editor-values";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { maxShiftTextLength } from "@/shared/contracts/shifts";
 import { readMoney } from "@/shared/rules/money";
 import { hourlyCents } from "@/shared/rules/pay";
@@ -20,14 +21,15 @@ interface Props {
 
 export function OfferFields({ form, values, timeZone, payFixed }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const schedule = timeZone ? typedSchedule(values, timeZone) : undefined;
   const payCents = readMoney(values.payCents).value;
   const hourly = schedule && payCents ? hourlyCents(payCents, scheduledMinutes(schedule)) : undefined;
   return (
     <>
       <Section title={t("shifts.editor.payAndSlots")}>
-        <View className="flex-row gap-3">
-          <View className="flex-[2]">
+        <View className={cramped ? "gap-3" : "flex-row gap-3"}>
+          <View className={cramped ? undefined : "flex-[2]"}>
             <FormText
               form={form}
               name="payCents"
@@ -38,7 +40,7 @@ export function OfferFields({ form, values, timeZone, payFixed }: Props): ReactE
               editable={!payFixed}
             />
           </View>
-          <View className="flex-1">
+          <View className={cramped ? undefined : "flex-1"}>
             <FormText form={form} name="slots" label={t("shifts.editor.slots")} inputMode="numeric" />
           </View>
         </View>

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormField } from "@/components/forms/form-field";
 import type { EditorForm } from "@/components/shifts/editor-values";
-import { Chips } from "@/components/ui/chips";
-import { Field } from "@/components/ui/field";
+import { ChipsField } from "@/components/ui/chips-field";
 import { Select } from "@/components/ui/select";
 import type { Site } from "@/shared/contracts/organisations";
 import { specialties } from "@/shared/rules/vocabulary";
@@ -23,17 +22,13 @@ export function PlaceFields({ form, sites }: { form: EditorForm; sites: Site[] }
           <Select
             {...field}
             label={t("shifts.editor.site")}
-            placeholder={t("shifts.editor.choose")}
+
             options={siteOptions}
           />
         )}
       </FormField>
       <FormField form={form} name="specialty">
-        {({ error, ...field }) => (
-          <Field label={t("shifts.editor.specialty")} error={error}>
-            <Chips {...field} label={t("shifts.editor.specialty")} options={specialtyOptions} />
-          </Field>
-        )}
+        {(field) => <ChipsField {...field} label={t("shifts.editor.specialty")} options={specialtyOptions} />}
       </FormField>
     </>
   );

@@ -5,9 +5,9 @@ import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { furtherDates, repeatChoices, type EditorForm, type EditorValues } from "@/components/shifts/editor-values";
 import { Button } from "@/components/ui/button";
-import { ChipRow, Chips } from "@/components/ui/chips";
+import { ChipRow } from "@/components/ui/chips";
+import { ChipsField } from "@/components/ui/chips-field";
 import { DateField } from "@/components/ui/date-field";
-import { Field } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/format";
 import { maxSeriesLength } from "@/shared/contracts/shifts";
@@ -63,11 +63,7 @@ export function RepeatFields({ form, values }: { form: EditorForm; values: Edito
   return (
     <>
       <FormField form={form} name="repeat">
-        {({ value, onChange }) => (
-          <Field label={t("shifts.editor.repeat")}>
-            <Chips label={t("shifts.editor.repeat")} options={options} value={value} onChange={onChange} />
-          </Field>
-        )}
+        {(field) => <ChipsField {...field} label={t("shifts.editor.repeat")} options={options} />}
       </FormField>
       {values.repeat === "chosen" && (
         <FormField form={form} name="alsoOn">

@@ -2,13 +2,13 @@ import { addHours } from "date-fns/addHours";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { FormField } from "@/components/forms/form-field";
 import { typedSchedule, type EditorForm, type EditorValues } from "@/components/shifts/editor-values";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chips";
 import { DateField } from "@/components/ui/date-field";
 import { Fact } from "@/components/ui/fact";
+import { Pair } from "@/components/ui/pair";
 import { Section } from "@/components/ui/section";
 import { TimeField } from "@/components/ui/time-field";
 import { useFormat } from "@/hooks/format";
@@ -67,24 +67,21 @@ export function ScheduleFields({ form, values, timeZone }: Props): ReactElement 
           <Chip role="button" label={t("shifts.editor.startNow")} chosen={false} onPress={() => startNow(timeZone)} />
         ) : null}
       </ChipRow>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormField form={form} name="startsAt">
-            {(field) => <TimeField {...field} label={t("shifts.editor.start")} />}
-          </FormField>
-        </View>
-        <View className="flex-1">
-          <FormField form={form} name="endsAt">
-            {(field) => (
-              <TimeField
-                {...field}
-                label={t("shifts.editor.end")}
-                hint={endsNextDay ? t("shifts.editor.nextDay") : undefined}
-              />
-            )}
-          </FormField>
-        </View>
-      </View>
+      <Pair>
+        <FormField form={form} name="startsAt">
+          {(field) => <TimeField {...field} label={t("shifts.editor.start")} />}
+        </FormField>
+
+        <FormField form={form} name="endsAt">
+          {(field) => (
+            <TimeField
+              {...field}
+              label={t("shifts.editor.end")}
+              hint={endsNextDay ? t("shifts.editor.nextDay") : undefined}
+            />
+          )}
+        </FormField>
+      </Pair>
       {schedule && timeZone ? (
         <Fact
           icon={CalendarClock}

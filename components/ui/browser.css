@@ -38,8 +38,8 @@ body :focus-visible {
   box-shadow: 0 0 0 2px var(--page);
 }
 
-/* A field shows focus by its own edge, and a dialog holds focus only to hand it on. */
-body :is(input:not([type="range"]), textarea, [role="dialog"]):focus-visible {
+/* A field shows focus by its own edge, and a dialog or a screen holds focus only to hand it on. */
+body :is(input:not([type="range"]), textarea, [role="dialog"], div[tabindex="-1"]:not([role]), main):focus-visible {
   outline: none;
   box-shadow: none;
 }
@@ -53,4 +53,14 @@ body :is(input, textarea)::placeholder {
 body input:autofill {
   background-clip: text;
   -webkit-text-fill-color: var(--ink);
+}
+
+/* The ring of a control at the edge of the window, or of a scrolling list, would be cut off. */
+body :is(nav, header) :focus-visible {
+  outline-offset: -2px;
+  box-shadow: none;
+}
+
+body :is(button, input, textarea, [tabindex="0"]) {
+  scroll-margin: 12px;
 }

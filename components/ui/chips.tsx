@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { Chip } from "./chip";
+import { ChoiceGroup } from "./choice-group";
 import type { Option } from "./field";
+import { useIsWide } from "./use-is-wide";
 
 type RowProps = {
   label: string;
@@ -14,12 +16,14 @@ export function ChipRow({
   role = "group",
   children,
 }: RowProps & { role?: "group" | "radiogroup"; children: ReactNode }): ReactElement {
+  // A mouse cannot slide a row sideways.
+  const slides = !useIsWide() && scroll;
   const row = (
-    <View role={role} aria-label={label} className={scroll ? "flex-row gap-2 px-4 py-1" : "flex-row flex-wrap gap-2"}>
+    <ChoiceGroup role={role} label={label} className={slides ? "flex-row gap-2 px-4 py-1" : "flex-row flex-wrap gap-2"}>
       {children}
-    </View>
+    </ChoiceGroup>
   );
-  if (!scroll) return row;
+  if (!slides) return row;
   return (
     <ScrollView
       horizontal

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { classes } from "./classes";
 import { Icon } from "./icon";
-import { Text } from "./text";
+import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
 
 type Props = {
@@ -42,14 +42,7 @@ export function ChoiceRow({ label, description, checked, onPress, role = "checkb
             <Icon icon={Check} size={16} tone="white" />
           ))}
       </View>
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">{label}</Text>
-        {description ? (
-          <Text variant="detail" tone="quiet">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} description={description} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ChoiceGroup } from "./choice-group";
 import { ChoiceRow } from "./choice-row";
 import { Field, type FieldProps, type Option } from "./field";
 
@@ -13,11 +13,11 @@ export function RadioRows<Value extends string | number>({
 }: Props<Value> & { value: Value | null | undefined; onChange: (value: Value) => void }): ReactElement {
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} className="gap-2">
+      <ChoiceGroup role="radiogroup" label={field.label} className="gap-2">
         {options.map(({ value: own, ...words }) => (
           <ChoiceRow key={own} {...words} role="radio" checked={own === value} onPress={() => onChange(own)} />
         ))}
-      </View>
+      </ChoiceGroup>
     </Field>
   );
 }
@@ -34,11 +34,11 @@ export function CheckboxRows<Value extends string | number>({
 
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} className="gap-2">
+      <ChoiceGroup role="group" label={field.label} className="gap-2">
         {options.map(({ value: own, ...words }) => (
           <ChoiceRow key={own} {...words} checked={value.includes(own)} onPress={() => toggle(own)} />
         ))}
-      </View>
+      </ChoiceGroup>
     </Field>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { barText } from "./bar-text";
+import { classes } from "./classes";
 import { Text } from "./text";
 
 const MOST_SHOWN = 99;
@@ -12,7 +14,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
       aria-hidden
       className="absolute -right-1.5 -top-1.5 min-w-5 items-center rounded-full border-2 border-page bg-bad px-1"
     >
-      <Text variant="badge" tone="inverse" maxFontSizeMultiplier={1.2} className="web:whitespace-nowrap">
+      <Text variant="badge" tone="inverse" {...barText} className={classes(barText.className, "web:whitespace-nowrap")}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

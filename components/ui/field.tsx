@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { classes } from "./classes";
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 
-export type FieldProps = { label: string; hint?: string; error?: string };
+export type FieldProps = {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Lets a form bring the focus to the field when it is wrong. */
+  focusRef?: (control: { focus: () => void } | null) => void;
+};
 export type Option<Value> = { value: Value; label: string; description?: string };
 
 type Props = Partial<FieldProps> & {
@@ -15,9 +22,12 @@ type Props = Partial<FieldProps> & {
 };
 
 /** The label above a control, and its hint or error below. */
-export function Field({ label, hint, error, aside, messageId, children }: Props): ReactElement {
+export function Field({ label, hint, error, aside, messageId, focusRef, children }: Props): ReactElement {
+  useAnnouncement(error && [label, error].filter(Boolean).join(". "));
+  // On a phone, only a text input can take the focus.
+  const focusable = Platform.OS === "web" && focusRef && ({ ref: focusRef, tabIndex: -1 } as const);
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5" {...focusable}>
       {label ? (
         <View className="flex-row items-end justify-between gap-3">
           <Text variant="label" className="shrink">

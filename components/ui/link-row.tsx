@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { classes } from "./classes";
 import { Divider } from "./divider";
 import { Icon, type Glyph } from "./icon";
-import { Text } from "./text";
+import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
+import { useIsCramped } from "./use-is-cramped";
 
 type Props = {
   label: string;
@@ -17,9 +18,10 @@ type Props = {
 };
 
 export function LinkRow({ label, description, icon, aside, destructive, onPress }: Props): ReactElement {
+  const cramped = useIsCramped();
   return (
     <Touchable onPress={onPress} className="min-h-14 flex-row items-center gap-3 rounded-card px-3.5 py-2.5">
-      {icon && (
+      {icon && !cramped && (
         <View
           className={classes(
             "h-9 w-9 items-center justify-center rounded-field",
@@ -29,17 +31,10 @@ export function LinkRow({ label, description, icon, aside, destructive, onPress 
           <Icon icon={icon} tone={destructive ? "bad" : "accent"} />
         </View>
       )}
-      <View className="flex-1">
-        <Text variant="strong" tone={destructive ? "bad" : "ink"}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="detail" tone="quiet">
-            {description}
-          </Text>
-        ) : null}
-      </View>
-      {aside}
+      <RowWords strong label={label} description={description} tone={destructive ? "bad" : "ink"}>
+        {cramped && aside ? <View className="items-start">{aside}</View> : null}
+      </RowWords>
+      {!cramped && aside}
       <Icon icon={ChevronRight} tone="quiet" />
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "./empty-state";
 import { Note } from "./note";
+import { useAnnouncement } from "./use-announcement";
 
 /** The part of a query that both lists and records have. An error's message is a sentence for the user. */
 export type Loadable = {
@@ -17,9 +18,10 @@ export type Loadable = {
 export function LoadFailure({ query, stale }: { query: Loadable; stale?: boolean }): ReactElement {
   const { t } = useTranslation();
   const retry = { label: t("ui.retry"), onPress: () => void query.refetch(), busy: query.isFetching };
+  useAnnouncement(!stale && t("ui.loadFailed"));
   if (stale) return <Note tone="waiting" text={t("ui.stale")} action={retry} />;
   return (
-    <View role="alert">
+    <View role="alert" aria-live="polite">
       <EmptyState icon={CloudOff} title={t("ui.loadFailed")} text={query.error?.message} action={retry} />
     </View>
   );

@@ -10,6 +10,8 @@ import { classes } from "./classes";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { OnGreen, type Tone } from "./tone";
+import { useAnnouncement } from "./use-announcement";
+import { useIsCramped } from "./use-is-cramped";
 
 const looks = {
   reassurance: { box: "border-l-4 border-l-brand bg-wash", icon: ShieldCheck, ink: "accent" },
@@ -21,17 +23,27 @@ const looks = {
 
 export type NoteTone = keyof typeof looks;
 
-type Props = { text: string; title?: string; tone?: NoteTone; icon?: Glyph; action?: Action };
+type Props = {
+  text: string;
+  title?: string;
+  tone?: NoteTone;
+  icon?: Glyph;
+  action?: Action;
+  /** The outcome of what the user just did. An error is always one. */
+  outcome?: boolean;
+};
 
-export function Note({ text, title, tone = "status", icon, action }: Props): ReactElement {
+export function Note({ text, title, tone = "status", icon, action, outcome }: Props): ReactElement {
+  const cramped = useIsCramped();
   const look = looks[tone];
+  useAnnouncement((outcome || tone === "error") && [title, text].filter(Boolean).join(". "));
   const announced =
     tone !== "reassurance" && ({ role: tone === "error" ? "alert" : "status", "aria-live": "polite" } as const);
   return (
-    <View {...announced} className={classes("flex-row gap-2.5 rounded-control p-3", look.box)}>
+    <View {...announced} className={classes("gap-2.5 rounded-control p-3", !cramped && "flex-row", look.box)}>
       <OnGreen value={false}>
         <Icon icon={icon ?? look.icon} tone={look.ink} />
-        <View className="flex-1 gap-0.5">
+        <View className={cramped ? "gap-0.5" : "flex-1 gap-0.5"}>
           {title ? <Text variant="strong">{title}</Text> : null}
           <Text tone={tone === "reassurance" || tone === "status" ? "quiet" : "ink"}>{text}</Text>
           {action && (

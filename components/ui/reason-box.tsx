@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "./button";
+import { Pair } from "./pair";
 import { TextField } from "./text-field";
 
 type Props = {
@@ -46,17 +47,10 @@ export function ReasonBox({
         onChangeText={setReason}
         error={tried && isBlank ? t("ui.reasonNeeded") : error}
       />
-      <View className="flex-row gap-2.5">
-        <Button
-          label={t("ui.cancel")}
-          variant="secondary"
-          small
-          className="flex-1"
-          disabled={busy}
-          onPress={onCancel}
-        />
-        <Button label={sendLabel} small className="flex-1" busy={busy} onPress={send} />
-      </View>
+      <Pair>
+        <Button label={t("ui.cancel")} variant="secondary" small className="grow" disabled={busy} onPress={onCancel} />
+        <Button label={sendLabel} small className="grow" busy={busy} onPress={send} />
+      </Pair>
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function Rows({ rows }: { rows: (Row | false | null | undefined)[] }): Re
               {typeof value === "object" ? (
                 value
               ) : (
-                <Text variant="label" tone={tone} selectable className="ml-auto max-w-full">
+                <Text variant="label" tone={tone} selectable className="max-w-full">
                   {value}
                 </Text>
               )}

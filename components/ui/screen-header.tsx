@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +6,8 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import { IconButton } from "./icon-button";
 import { SystemBack } from "./system-back";
 import { Text } from "./text";
+import { useIsCramped } from "./use-is-cramped";
+import { usePageTitle } from "./use-page-title";
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -17,23 +19,28 @@ export type ScreenHeaderProps = {
 };
 
 const ROOMY_WIDTH = 600;
+/** More letters than a small phone has room for between two buttons. */
+const LONG_WORD = /\S{11}/;
 
-export function goBack(): void {
+/** Returns to the screen before, or goes to `otherwise` when this one was opened from a link. */
+export function leaveScreen(otherwise: Href = "/"): void {
   if (router.canGoBack()) router.back();
-  else router.replace("/");
+  else router.replace(otherwise);
 }
 
 export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactElement | null {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const cramped = useIsCramped();
+  usePageTitle(title);
   if (!title && !back && !actions) return null;
-  // Between buttons on both sides, a phone has no room for a long Portuguese word.
-  const titleBelow = Boolean(back && actions) && width < ROOMY_WIDTH;
+  const squeezed = Boolean(actions) && width < ROOMY_WIDTH && LONG_WORD.test(title ?? "");
+  const titleBelow = Boolean(back) && (cramped || squeezed);
   const heading = title ? <Text variant="title">{title}</Text> : null;
   return (
     <View className="gap-1 pb-1">
       <View className="min-h-12 flex-row items-center gap-3">
-        {back && <IconButton icon={ChevronLeft} label={t("ui.back")} onPress={back === true ? goBack : back} />}
+        {back && <IconButton icon={ChevronLeft} label={t("ui.back")} onPress={back === true ? leaveScreen : back} />}
         {typeof back === "function" && Platform.OS === "android" && <SystemBack onPress={back} />}
         <View className="flex-1">{!titleBelow && heading}</View>
         {actions ? <View className="flex-row items-center gap-2">{actions}</View> : null}

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ChoiceGroup } from "./choice-group";
 import { classes } from "./classes";
 import type { Option } from "./field";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { useIsCramped } from "./use-is-cramped";
 
 type Props<Value> = {
   /** Spoken, not shown. */
@@ -15,10 +16,13 @@ type Props<Value> = {
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View
+    <ChoiceGroup
       role="tablist"
-      aria-label={label}
-      className="flex-row flex-wrap rounded-control border border-hairline bg-card p-[3px]"
+      label={label}
+      className={classes(
+        "rounded-control border border-hairline bg-card p-[3px]",
+        !useIsCramped() && "flex-row flex-wrap",
+      )}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -36,6 +40,6 @@ export function Segmented<Value extends string>({ label, options, value, onChang
           </Touchable>
         );
       })}
-    </View>
+    </ChoiceGroup>
   );
 }

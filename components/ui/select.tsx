@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Chips } from "./chips";
+import { ChoiceGroup } from "./choice-group";
 import { ChoiceRow } from "./choice-row";
 import type { FieldProps, Option } from "./field";
 import { PickerBox } from "./picker-box";
@@ -44,11 +45,11 @@ export function Select<Value extends string | number>({
         {areCodes ? (
           <Chips label={field.label} options={options} value={value} onChange={choose} />
         ) : (
-          <View role="radiogroup" aria-label={field.label} className="gap-2">
+          <ChoiceGroup role="radiogroup" label={field.label} className="gap-2">
             {options.map(({ value: own, ...words }) => (
               <ChoiceRow key={own} {...words} role="radio" checked={own === value} onPress={() => choose(own)} />
             ))}
-          </View>
+          </ChoiceGroup>
         )}
       </Sheet>
     </View>

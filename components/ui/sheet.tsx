@@ -8,6 +8,7 @@ import { IconButton } from "./icon-button";
 import { KeyboardRoom } from "./keyboard-room";
 import { Text } from "./text";
 import { OnGreen } from "./tone";
+import { useIsCramped } from "./use-is-cramped";
 import { useIsWide } from "./use-is-wide";
 
 type Props = { visible: boolean; title: string; onClose: () => void; children?: ReactNode; footer?: ReactNode };
@@ -17,6 +18,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const pinned = !useIsCramped();
   if (!visible) return null;
   return (
     <Modal
@@ -44,7 +46,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
                 style={{ paddingBottom: isWide ? 0 : insets.bottom }}
               >
                 <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
-                  <Text variant="heading" className="flex-1 text-banner">
+                  <Text variant="heading" className={classes("flex-1", pinned && "text-banner")}>
                     {title}
                   </Text>
                   <IconButton icon={X} label={t("ui.close")} onPress={onClose} />
@@ -55,8 +57,9 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
                   contentContainerClassName="gap-4 px-4 pb-4 pt-1"
                 >
                   {children}
+                  {!pinned && footer}
                 </ScrollView>
-                {footer ? <View className="gap-3 px-4 pb-4 pt-1">{footer}</View> : null}
+                {pinned && footer ? <View className="gap-2 border-t border-hairline px-4 py-3">{footer}</View> : null}
               </View>
               <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 web:cursor-default" />
             </View>

@@ -1,7 +1,7 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ChoiceGroup } from "./choice-group";
 import { Field, type FieldProps } from "./field";
 import { Text } from "./text";
 import { useColors } from "./theme";
@@ -27,9 +27,9 @@ export function StarInput({ value, onChange, ...field }: Props): ReactElement {
         )
       }
     >
-      <View
+      <ChoiceGroup
         role="radiogroup"
-        aria-label={field.label}
+        label={field.label}
         className="flex-row justify-center rounded-card border border-hairline bg-card py-2"
       >
         {[1, 2, 3, 4, 5].map((star) => (
@@ -49,7 +49,7 @@ export function StarInput({ value, onChange, ...field }: Props): ReactElement {
             />
           </Touchable>
         ))}
-      </View>
+      </ChoiceGroup>
     </Field>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { classes } from "./classes";
 import { Field, type FieldProps } from "./field";
-import { Text } from "./text";
+import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
 
 type Props = FieldProps & { value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
@@ -23,14 +23,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
           disabled && "opacity-40",
         )}
       >
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{label}</Text>
-          {hint ? (
-            <Text variant="detail" tone="quiet">
-              {hint}
-            </Text>
-          ) : null}
-        </View>
+        <RowWords label={label} description={hint} />
         <View className={classes("w-12 rounded-full p-[3px]", value ? "items-end bg-brand" : "items-start bg-edge")}>
           <View className="h-[22px] w-[22px] rounded-full bg-white" />
         </View>

@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { barText } from "./bar-text";
+import { ChoiceGroup } from "./choice-group";
 import { classes } from "./classes";
 import { CountBadge } from "./count-badge";
 import { Mark } from "./mark";
@@ -48,8 +50,8 @@ function Tab({ state, descriptors, navigation, route, inRail }: TabProps): React
         variant={inRail ? "label" : "detail"}
         tone={focused ? "accent" : "quiet"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        className={classes("max-w-full shrink", focused ? "font-bold" : "font-medium")}
+        {...barText}
+        className={classes("max-w-full shrink", !inRail && barText.className, focused ? "font-bold" : "font-medium")}
       >
         {title}
       </Text>
@@ -69,9 +71,9 @@ export function TabBar({ insets, ...tabs }: BottomTabBarProps): ReactElement {
         className="border-t border-hairline bg-page"
         style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <View role="tablist" className="flex-row">
+        <ChoiceGroup role="tablist" className="flex-row">
           {items}
-        </View>
+        </ChoiceGroup>
       </View>
     );
   }
@@ -88,9 +90,9 @@ export function TabBar({ insets, ...tabs }: BottomTabBarProps): ReactElement {
             {t("common.appName")}
           </Text>
         </View>
-        <View role="tablist" className="gap-1">
+        <ChoiceGroup role="tablist" className="gap-1">
           {items}
-        </View>
+        </ChoiceGroup>
       </View>
     </View>
   );

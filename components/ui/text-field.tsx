@@ -1,4 +1,4 @@
-import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useId, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { classes } from "./classes";
@@ -14,10 +14,18 @@ export type TextFieldProps = FieldProps &
     prefix?: string;
     /** A control inside the right edge. */
     accessory?: ReactNode;
-    ref?: Ref<TextInput>;
   };
 
-export function TextField({ label, hint, error, password, prefix, accessory, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  password,
+  prefix,
+  accessory,
+  focusRef,
+  ...input
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const messageId = useId();
@@ -37,6 +45,7 @@ export function TextField({ label, hint, error, password, prefix, accessory, ...
           </Text>
         ) : null}
         <TextInput
+          ref={focusRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.quiet}
@@ -54,8 +63,8 @@ export function TextField({ label, hint, error, password, prefix, accessory, ...
             input.onBlur?.(event);
           }}
           className={classes(
-            "min-w-0 flex-1 px-3 text-[16px] text-ink",
-            input.multiline ? "min-h-28 py-3" : "min-h-12",
+            "min-w-0 flex-1 px-3 text-[1rem] text-ink",
+            input.multiline ? "min-h-[7rem] py-3" : "min-h-12",
           )}
         />
         {password && (

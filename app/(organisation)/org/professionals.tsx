@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchResults } from "@/components/notifications/search-results";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
+import { PendingScreen } from "@/components/ui/pending-screen";
 import { Screen } from "@/components/ui/screen";
 import { Select } from "@/components/ui/select";
 import { useFormat } from "@/hooks/format";
@@ -13,27 +14,12 @@ import { useSites } from "@/hooks/organisations";
 import { useShift } from "@/hooks/shifts";
 import { specialties, type Specialty } from "@/shared/rules/vocabulary";
 
-function BeforeResults({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen back title={t("alerts.title")}>
-      {children}
-    </Screen>
-  );
-}
-
 function ForShift({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useShift(shiftId);
   const shift = query.data;
-  if (!shift) {
-    return (
-      <BeforeResults>
-        <Loaded query={query}>{() => null}</Loaded>
-      </BeforeResults>
-    );
-  }
+  if (!shift) return <PendingScreen back title={t("alerts.title")} query={query} />;
   const terms = [
     t(`common.specialty.${shift.specialty}`),
     shift.site.name,
@@ -55,13 +41,13 @@ function NearSite(): ReactElement {
   if (!site) {
     const addSite = { label: t("alerts.addSite"), onPress: () => router.push("/org/sites/new") };
     return (
-      <BeforeResults>
+      <Screen back title={t("alerts.title")}>
         <Loaded query={sites}>
           {() => (
             <EmptyState icon={MapPin} title={t("alerts.noSiteTitle")} text={t("alerts.noSiteText")} action={addSite} />
           )}
         </Loaded>
-      </BeforeResults>
+      </Screen>
     );
   }
   return (

@@ -2,8 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CredentialEditor } from "@/components/credentials/credential-editor";
-import { Loaded } from "@/components/ui/loaded";
-import { Screen } from "@/components/ui/screen";
+import { PendingScreen } from "@/components/ui/pending-screen";
 import { useCredentials } from "@/hooks/credentials";
 import type { Credential } from "@/shared/contracts/credentials";
 
@@ -18,9 +17,5 @@ export default function NewCredential(): ReactElement {
   const { from } = useLocalSearchParams<{ from?: string }>();
   const query = useCredentials();
   if (!from || query.data) return <Following found={query.data?.items.find(({ id }) => id === from)} />;
-  return (
-    <Screen back title={t("credentials.title")}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen back title={t("credentials.title")} query={query} />;
 }

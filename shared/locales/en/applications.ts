@@ -14,8 +14,6 @@ export default {
     completedShifts_zero: "No completed shifts yet",
     completedShifts_one: "{{count}} completed shift",
     completedShifts_other: "{{count}} completed shifts",
-    ratings: "Ratings",
-    ratingsOf: "Ratings of {{name}}",
     unavailable: "Unavailable",
     blocked: {
       not_verified: "This professional has no approved credential at present.",

@@ -35,7 +35,7 @@ export default {
     award: {
       title: "Decide the hours",
       minutes: "Time to pay",
-      range: "From {{least, duration}} to {{most, duration}}, such as 6 or 6h30.",
+      range: "From {{least, duration}} to {{most, duration}}, such as {{hours}} or {{hours}}h30.",
       outcome: "{{minutes, duration}} = {{amountCents, money}}, of which {{dueCents, money}} is new.",
       reason: "Reason, which both sides will read",
       send: "Decide and close the case",

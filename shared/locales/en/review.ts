@@ -6,7 +6,7 @@ export default {
     emptyText: "New credentials appear here as soon as they are sent.",
     noMatchTitle: "Nothing found",
     noMatchText: "Check the spelling, or clear the filters.",
-    chooseTitle: "No case open",
+    chooseTitle: "No credential open",
     chooseText: "The document and what was typed appear here, side by side.",
     start: "Open the oldest",
     search: "Search",

@@ -2,7 +2,6 @@ export default {
   texts: {
     save: "Save",
     saved: "Saved",
-    seeRatings: "See ratings",
     role: { professional: "Professional", org_manager: "Manager", reviewer: "Reviewer" },
     standing: {
       verified: "Verified",

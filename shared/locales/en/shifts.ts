@@ -65,7 +65,6 @@ export default {
     editor: {
       editTitle: "Edit shift",
       site: "Site",
-      choose: "Choose",
       unconfirmedSite: "Its point is not confirmed, so it takes drafts only",
       addSite: "Add a site",
       noSiteTitle: "No sites yet",

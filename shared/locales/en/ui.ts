@@ -1,6 +1,7 @@
 export default {
   texts: {
     back: "Back",
+    skipToTabs: "Skip to the menu",
     cancel: "Cancel",
     close: "Close",
     done: "Done",

@@ -17,8 +17,6 @@ export default {
     completedShifts_zero: "Nenhum plantão concluído",
     completedShifts_one: "{{count}} plantão concluído",
     completedShifts_other: "{{count}} plantões concluídos",
-    ratings: "Avaliações",
-    ratingsOf: "Avaliações de {{name}}",
     unavailable: "Indisponível",
     blocked: {
       not_verified: "Esta pessoa está sem registro aprovado no momento.",

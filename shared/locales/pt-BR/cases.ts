@@ -38,7 +38,7 @@ export default {
     award: {
       title: "Decidir as horas",
       minutes: "Tempo a pagar",
-      range: "De {{least, duration}} a {{most, duration}}, por exemplo 6 ou 6h30.",
+      range: "De {{least, duration}} a {{most, duration}}, por exemplo {{hours}} ou {{hours}}h30.",
       outcome: "{{minutes, duration}} = {{amountCents, money}}, dos quais {{dueCents, money}} são novos.",
       reason: "Motivo, que os dois lados vão ler",
       send: "Decidir e encerrar o caso",

@@ -9,7 +9,7 @@ export default {
     emptyText: "Novos registros aparecem aqui assim que são enviados.",
     noMatchTitle: "Nada encontrado",
     noMatchText: "Confira a grafia ou limpe os filtros.",
-    chooseTitle: "Nenhum caso aberto",
+    chooseTitle: "Nenhum registro aberto",
     chooseText: "O documento e os dados digitados aparecem aqui, lado a lado.",
     start: "Abrir o mais antigo",
     search: "Buscar",

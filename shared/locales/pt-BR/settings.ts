@@ -5,7 +5,6 @@ export default {
   texts: {
     save: "Salvar",
     saved: "Alterações salvas",
-    seeRatings: "Ver avaliações",
     role: { professional: "Profissional", org_manager: "Gestor", reviewer: "Revisor" },
     standing: {
       verified: "Verificado",

@@ -68,7 +68,6 @@ export default {
     editor: {
       editTitle: "Editar plantão",
       site: "Unidade",
-      choose: "Escolha",
       unconfirmedSite: "Sem ponto confirmado, aceita só rascunhos",
       addSite: "Adicionar unidade",
       noSiteTitle: "Nenhuma unidade ainda",

@@ -4,6 +4,7 @@ import type { Translation } from "@/shared/locales/translation";
 export default {
   texts: {
     back: "Voltar",
+    skipToTabs: "Pular para o menu",
     cancel: "Cancelar",
     close: "Fechar",
     done: "Pronto",

@@ -26,6 +26,7 @@ export default function Cases(): ReactElement {
       actions={<InboxButton />}
       header={
         <Chips
+          scroll
           label={t("cases.show")}
           options={views.map((value) => ({ value, label: t(`cases.filter.${value}`) }))}
           value={view}

@@ -3,9 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApplicantsPage } from "@/components/applications/applicants-page";
 import { DraftPage } from "@/components/shifts/draft-page";
-import { LoadFailure } from "@/components/ui/load-failure";
-import { Screen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
+import { PendingScreen } from "@/components/ui/pending-screen";
 import { useShift } from "@/hooks/shifts";
 
 export default function OwnShiftScreen(): ReactElement {
@@ -14,11 +12,7 @@ export default function OwnShiftScreen(): ReactElement {
   const query = useShift(id);
   const shift = query.data;
   if (!shift) {
-    return (
-      <Screen back title={t("shifts.page.title")}>
-        {query.error ? <LoadFailure query={query} /> : <Skeleton />}
-      </Screen>
-    );
+    return <PendingScreen back title={t("shifts.page.title")} query={query} />;
   }
   return shift.status === "draft" ? (
     <DraftPage shift={shift} />

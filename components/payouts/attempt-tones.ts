@@ -1,0 +1,11 @@
+import type { StatusTone } from "@/components/ui/status-tone";
+import type { AttemptStatus } from "@/shared/rules/payouts";
+
+export const attemptTones: Record<AttemptStatus, StatusTone> = {
+  live: "underway",
+  paid: "good",
+  rejected: "bad",
+  voided: "neutral",
+  unmatched: "bad",
+  reversed: "bad",
+};
