@@ -1,10 +1,15 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
-import AxeBuilder from "@axe-core/playwright";
-import { demoPassword } from "@/shared/contracts/demo";
-import { Client } from "@/tests/support/client";
-import { test as base, expect, expectAccessible } from "./support/fixtures";
+import { axeFindings } from "./support/axe";
+import { test as base, expect } from "./support/fixtures";
+import { misfits } from "./support/misfits";
 import { startFreshDemo } from "./support/server";
+import { tours } from "./support/tour";
+import { clientFor, Visitor } from "./support/visitor";
+
+// To look at the screens: SCREENSHOT_DIR saves each in both themes, and the other three choose how they are drawn.
+const { SCREENSHOT_DIR, SCREEN_WIDTH, SCREEN_LANGUAGE, TEXT_SCALE } = process.env;
+const language = SCREEN_LANGUAGE === "en" ? "en" : "pt-BR";
 
 // One demo serves every role, since seeding it is the slow part.
 const test = base.extend<object, { demoUrl: string }>({
@@ -21,79 +26,54 @@ const test = base.extend<object, { demoUrl: string }>({
 });
 test.describe.configure({ mode: "default", timeout: 400_000 });
 
-/** The addresses of a route group's screens, read from the files so that a new screen cannot be missed. */
-function screensOf(group) {
-  return readdirSync(join(__dirname, "../../app", `(${group})`), { recursive: true, encoding: "utf8" })
-    .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
-    .map((file) => `/${file}`.replace(/\/\(tabs\)|(\/index)?\.tsx$/g, ""));
+test("the tours reach every route", async () => {
+  const routes = readdirSync(join(__dirname, "../../app"), { recursive: true, encoding: "utf8" })
+    .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx") && file !== "index.tsx")
+    .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ""));
+  expect(new Set(tours.flatMap(({ stops }) => stops.map(({ route }) => route)))).toEqual(new Set(routes));
+});
+
+async function enlargeText(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * Number(TEXT_SCALE ?? 1) } });
 }
 
-/** For a screen with an `[id]`, the list whose first record it is opened on. */
-const recordLists = {
-  "/allocations": "/allocations?status=disputed",
-  "/check-in": "/allocations?phase=current",
-  "/org/pay": "/payouts",
-  "/org/shifts": "/organisation/shifts",
-  "/org/sites": "/sites",
-  "/rate": "/allocations?status=checked_out",
-  "/review/case": "/review/cases",
-  "/review/credentials": "/review/credentials",
-  "/review/professionals": "/review/professionals",
-  "/shifts": "/shifts",
-};
-
-async function addressOf(screen, client) {
-  if (screen.startsWith("/ratings")) return `/ratings/organisation/${(await client.get("/me")).organisation.id}`;
-  if (!screen.includes("[id]")) return screen;
-  if (screen.startsWith("/org/bank-files")) {
-    const [owed] = (await client.get("/payouts?status=pending")).items;
-    return screen.replace("[id]", (await client.post("/bank-files", { payoutIds: [owed.id] })).id);
-  }
-  return screen.replace("[id]", (await client.get(recordLists[screen.split("/[id]")[0]])).items[0].id);
+async function savePicture(page, name) {
+  const viewport = page.viewportSize();
+  // Screens scroll inside the window, which a full-page picture knows nothing of.
+  const below = await page.evaluate(() =>
+    Math.max(...[...document.querySelectorAll("main div")].map((box) => box.scrollHeight - box.clientHeight), 0),
+  );
+  await page.setViewportSize({ ...viewport, height: viewport.height + Math.min(below, 4000) });
+  await page.screenshot({ path: join(SCREENSHOT_DIR!, `${name.replace(/\W+/g, "-")}.png`) });
+  await page.setViewportSize(viewport);
 }
 
-const isBankScreen = (screen) => screen.startsWith("/org/bank");
-const walks = [
-  { who: "a visitor", width: 320, screens: screensOf("welcome") },
-  { who: "a professional", account: "ana.souza", width: 320, screens: screensOf("professional") },
-  {
-    who: "a manager",
-    account: "marcos.lima",
-    width: 320,
-    screens: [...screensOf("organisation").filter((screen) => !isBankScreen(screen)), ...screensOf("account")],
-  },
-  {
-    who: "a manager who pays by file",
-    account: "renato.queiroz",
-    width: 320,
-    screens: screensOf("organisation").filter(isBankScreen),
-  },
-  { who: "a reviewer", account: "rita.campos", width: 1280, screens: screensOf("reviewer") },
-];
+for (const tour of tours) {
+  test(`every screen of ${tour.who} is worded, fits and passes axe in both themes`, async ({ openAs, demoUrl }) => {
+    const client = await clientFor(demoUrl, tour);
+    const viewport = { width: Number(SCREEN_WIDTH ?? (tour.atDesk ? 1280 : 320)), height: 700 };
+    const opening = { path: "/api/v1/health", locale: language, viewport, prepare: enlargeText };
+    const page = await openAs(client.account, { ...opening, reducedMotion: "reduce" });
+    const visitor = new Visitor(page, client, language);
 
-for (const { who, account, width, screens } of walks) {
-  test(`every screen of ${who} loads, is worded, fits and passes axe in both themes`, async ({ openAs, demoUrl }) => {
-    const person = account && { email: `${account}@example.com`, password: demoPassword };
-    const client = new Client(`${demoUrl}/api/v1`, person);
-    const page = await openAs(person, { locale: "pt-BR", viewport: { width, height: 700 }, reducedMotion: "reduce" });
-    for (const screen of screens) {
-      await test.step(screen, async () => {
-        await page.emulateMedia({ colorScheme: "light" });
-        await page.goto(await addressOf(screen, client));
-        await expect(page.getByRole("heading").first()).toBeVisible();
-        await expect(page.getByRole("progressbar", { name: "Carregando" })).toHaveCount(0);
-        if (process.env.SCREENSHOT_DIR) {
-          await page.screenshot({
-            path: join(process.env.SCREENSHOT_DIR, `${screen.replace(/\W+/g, "-").slice(1)}.png`),
-          });
-        }
-        await expect.soft(page.locator("body")).not.toContainText(/Página não encontrada|\{\{|undefined|NaN/);
-        expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), screen).toBe(width);
-        await expectAccessible(page);
-        await page.emulateMedia({ colorScheme: "dark" });
-        const inTheDark = async () => (await new AxeBuilder({ page }).withRules("color-contrast").analyze()).violations;
-        await expect.poll(inTheDark).toEqual([]);
-      });
+    // Each view is met in the theme that the one before it left, which saves half of the changes.
+    let scheme: "light" | "dark" = "light";
+    async function look(view) {
+      const words = await page.locator("body").innerText();
+      expect.soft(words, view).not.toMatch(/\{\{|undefined|NaN/);
+      expect.soft(words.includes(visitor.t("welcome.notFound.title")), view).toBe(view.startsWith("/+not-found"));
+      expect.soft(words, view).not.toContain(visitor.t("ui.loadFailed"));
+      expect.soft(await misfits(page), view).toEqual([]);
+      expect.soft(await axeFindings(page), view).toEqual([]);
+      if (SCREENSHOT_DIR) await savePicture(page, `${tour.who} ${view} ${scheme}`);
+
+      scheme = scheme === "light" ? "dark" : "light";
+      await page.emulateMedia({ colorScheme: scheme });
+      await page.waitForFunction((wanted) => document.documentElement.style.colorScheme === wanted, scheme);
+      expect.soft(await axeFindings(page, "color-contrast"), `${view} ${scheme}`).toEqual([]);
+      if (SCREENSHOT_DIR) await savePicture(page, `${tour.who} ${view} ${scheme}`);
     }
+    for (const stop of tour.stops) await test.step(stop.route, () => visitor.visit(stop, look));
   });
 }

@@ -1,8 +1,8 @@
-import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
 import { refreshTransportHeader } from "@/shared/contracts/accounts";
 import type { Point } from "@/shared/rules/vocabulary";
 import { Cast, dayBefore } from "@/tests/support/cast";
+import { axeFindings } from "./axe";
 import { startServer } from "./server";
 
 export { expect };
@@ -115,10 +115,5 @@ export async function keptForOffline(page: Page) {
 }
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-    .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))),
-  ).toEqual([]);
+  expect(await axeFindings(page)).toEqual([]);
 }
