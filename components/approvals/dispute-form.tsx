@@ -38,7 +38,14 @@ export function DisputeForm({ allocation, onCancel }: { allocation: Allocation; 
   });
   return (
     <View className="gap-3">
-      <FormText form={form} name="reason" label={t("approvals.dispute.reason")} multiline maxLength={maxReasonLength} />
+      <FormText
+        form={form}
+        name="reason"
+        label={t("approvals.dispute.reason")}
+        multiline
+        autoFocus
+        maxLength={maxReasonLength}
+      />
       <FormText
         form={form}
         name="agreedMinutes"

@@ -33,7 +33,7 @@ export function LiveCard({ allocation, now }: { allocation: Allocation; now: Dat
     <Card stripe={stripes[presence]} onPress={() => router.push(`/allocations/${id}`)}>
       <CardHeading
         title={allocation.professional.name ?? t("common.deletedPerson")}
-        subtitle={`${t(`common.specialty.${shift.specialty}`)} · ${name}`}
+        subtitle={`${t(`common.specialty.${shift.specialty}`)}\n${name}`}
         aside={badge}
       />
       <Fact icon={CalendarClock} text={format.schedule(shift, timeZone)} />

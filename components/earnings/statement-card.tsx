@@ -63,7 +63,7 @@ export function StatementCard({ statement }: { statement: Statement }): ReactEle
           </Text>
         }
       />
-      <View className="pb-1">
+      <View className="py-1">
         <Split figures={statement} />
       </View>
       <HeroPanel>

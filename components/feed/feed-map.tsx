@@ -1,3 +1,4 @@
+import Zap from "lucide-react-native/icons/zap";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +12,7 @@ import type { FeedShift } from "@/shared/contracts/feed";
 import { formatMoney } from "@/shared/locales/format";
 
 const mostShiftsMapped = 120;
+const leastReachM = 1000;
 
 interface FeedMapProps {
   feed: Feed;
@@ -32,16 +34,20 @@ export function FeedMap({ feed, now, siteIds, onChoose }: FeedMapProps): ReactEl
 
   function pinOf(site: FeedShift["site"]): Pin {
     const here = items.filter((shift) => shift.siteId === site.id);
+    const urgent = here.some((shift) => shiftTerms(shift, now).urgent);
+    const label = t("feed.map.pin", { site: site.name, count: here.length });
     return {
       id: site.id,
       point: site.point,
-      label: t("feed.map.pin", { site: site.name, count: here.length }),
+      label: urgent ? `${label}. ${t("feed.card.urgent")}` : label,
       tag: formatMoney(Math.max(...here.map((shift) => shift.payCents))).replace(/,00$/, ""),
-      tone: here.some((shift) => shiftTerms(shift, now).urgent) ? "urgent" : "brand",
+      ...(urgent && { tone: "urgent", icon: Zap }),
     };
   }
 
   const sites = new Map(items.map(({ site }) => [site.id, site]));
+  // Framed by the whole radius, sites in one neighbourhood would all be one pin.
+  const reachM = items.length > 0 ? Math.max(leastReachM, ...items.map(({ distanceM }) => distanceM)) : undefined;
   const self: Pin = { id: "self", point: origin, label: t("feed.map.you"), tone: "self" };
   return (
     <View className="gap-2">
@@ -49,6 +55,7 @@ export function FeedMap({ feed, now, siteIds, onChoose }: FeedMapProps): ReactEl
         label={t("feed.map.label")}
         center={origin}
         ring={{ radiusM: feed.radiusKm * 1000 }}
+        reachM={reachM}
         pins={[self, ...Array.from(sites.values(), pinOf)]}
         selectedId={siteIds[0]}
         onPinPress={(_, idsHere) => onChoose(idsHere)}

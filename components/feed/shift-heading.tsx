@@ -15,13 +15,11 @@ export function ShiftHeading({ shift }: { shift: ShiftSummary }): ReactElement {
     <CardHeading
       title={shift.site.name}
       subtitle={t(`common.specialty.${shift.specialty}`)}
-      aside={
-        <>
-          <PayTag cents={shift.payCents} />
-          <Text variant="detail" tone="quiet">
-            {t("feed.card.hourly", { cents: hourlyCents(shift.payCents, minutes) })}
-          </Text>
-        </>
+      aside={<PayTag cents={shift.payCents} />}
+      subAside={
+        <Text variant="detail" tone="quiet">
+          {t("feed.card.hourly", { cents: hourlyCents(shift.payCents, minutes) })}
+        </Text>
       }
     />
   );

@@ -23,7 +23,7 @@ export function ShiftHero({ shift }: { shift: OfferedShift }): ReactElement {
     <>
       <Hero>
         <View className="gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
             <Text variant="caps" tone="quiet">
               {t(`common.specialty.${shift.specialty}`)}
             </Text>

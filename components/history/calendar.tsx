@@ -34,11 +34,12 @@ function Day({ date, counts, isToday, chosen, onPress }: DayProps): ReactElement
     <Touchable
       role="checkbox"
       aria-checked={chosen}
+      {...(isToday && { "aria-current": "date" })}
       aria-label={[format.date(date), ...spoken].join(", ")}
       onPress={onPress}
       className={classes(
         "min-h-12 items-center justify-center gap-0.5 rounded-field border-2",
-        chosen ? "border-accent bg-wash" : isToday ? "border-hairline" : "border-transparent",
+        chosen ? "border-accent bg-wash" : isToday ? "border-edge" : "border-transparent",
       )}
     >
       <Text variant={counts ? "strong" : "body"} tone={counts ? "ink" : "quiet"}>

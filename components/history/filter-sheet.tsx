@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { pastStatuses, type HistoryFilters } from "@/components/history/history-filters";
 import { Button } from "@/components/ui/button";
-import { Chips } from "@/components/ui/chips";
+import { ChipsField } from "@/components/ui/chips-field";
 import { RadioRows } from "@/components/ui/choice-rows";
 import { DateField } from "@/components/ui/date-field";
 import { Loaded } from "@/components/ui/loaded";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/accounts";
 import { useHistoryPlaces } from "@/hooks/history";
 import { specialties } from "@/shared/rules/vocabulary";
@@ -31,15 +30,12 @@ export function FilterSheet({ value, withPeriod, onChange, onClose }: Props): Re
     specialty: specialties.map((specialty) => ({ value: specialty, label: t(`common.specialty.${specialty}`) })),
   };
   const chips = (name: keyof typeof choices): ReactElement => (
-    <>
-      <Text variant="label">{t(`earnings.column.${name}`)}</Text>
-      <Chips
-        label={t(`earnings.column.${name}`)}
-        options={[any, ...choices[name]]}
-        value={value[name] ?? ""}
-        onChange={set(name)}
-      />
-    </>
+    <ChipsField
+      label={t(`earnings.column.${name}`)}
+      options={[any, ...choices[name]]}
+      value={value[name] ?? ""}
+      onChange={set(name)}
+    />
   );
   return (
     <Sheet

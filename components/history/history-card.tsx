@@ -27,6 +27,7 @@ export const HistoryCard = memo(function HistoryCard({
   const format = useFormat();
   const isOwn = useMe().user.role === "professional";
   const { id, shift, status, amountCents, awardedCents, professional } = allocation;
+  const badge = <StatusBadge status={status} />;
   return (
     <Card
       testID="history-entry"
@@ -36,17 +37,17 @@ export const HistoryCard = memo(function HistoryCard({
     >
       <CardHeading
         title={isOwn ? shift.site.name : (professional.name ?? t("common.deletedPerson"))}
-        subtitle={`${isOwn ? shift.organisation.legalName : shift.site.name} · ${t(`common.specialty.${shift.specialty}`)}`}
+        subtitle={`${isOwn ? shift.organisation.legalName : shift.site.name}\n${t(`common.specialty.${shift.specialty}`)}`}
         aside={
-          <>
-            {amountCents !== null && (
-              <Text variant="lead" tone="accent">
-                {formatMoney(amountCents)}
-              </Text>
-            )}
-            <StatusBadge status={status} />
-          </>
+          amountCents === null ? (
+            badge
+          ) : (
+            <Text variant="lead" tone="accent">
+              {formatMoney(amountCents)}
+            </Text>
+          )
         }
+        subAside={amountCents !== null && badge}
       />
       <Divider />
       <Text tone="quiet">{format.schedule(shift, shift.site.timeZone)}</Text>

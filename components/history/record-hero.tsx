@@ -16,7 +16,7 @@ export function RecordHero({ allocation }: { allocation: Allocation }): ReactEle
   const cents = amountCents ?? (isAhead ? shift.payCents : 0);
   return (
     <Hero pale={amountCents === null}>
-      <View className="items-center gap-1">
+      <View className="items-center gap-1.5">
         <Text variant="label" tone="quiet" center>
           {t(isAhead ? "earnings.record.expected" : cents > 0 ? "earnings.record.amount" : "earnings.record.nothing")}
         </Text>
@@ -25,7 +25,9 @@ export function RecordHero({ allocation }: { allocation: Allocation }): ReactEle
         </Text>
         <StatusBadge status={status} />
         {paidCents > 0 && paidCents < cents && (
-          <Text tone="quiet">{t("earnings.record.paidSoFar", { cents: paidCents })}</Text>
+          <Text tone="quiet" center>
+            {t("earnings.record.paidSoFar", { cents: paidCents })}
+          </Text>
         )}
       </View>
       <HeroPanel>

@@ -27,7 +27,7 @@ export function ProfessionalLinks({ profile }: { profile: ProfessionalProfile })
         <LinkRow
           icon={SlidersHorizontal}
           label={t("settings.work.title")}
-          description={`${specialtyNames(t, profile.specialties)} · ${profile.radiusKm} km`}
+          description={`${specialtyNames(t, profile.specialties)} · ${profile.radiusKm}\u00a0km`}
           onPress={() => router.push("/work-preferences")}
         />
         <LinkRow

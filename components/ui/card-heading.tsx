@@ -10,7 +10,7 @@ function Line({ aside, children }: { aside: ReactNode; children: ReactNode }): R
   return (
     <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1.5">
       <View className={classes("grow gap-0.5", cramped ? "basis-full" : "basis-32")}>{children}</View>
-      {aside ? <View className="max-w-full items-end gap-1">{aside}</View> : null}
+      {aside ? <View className="max-w-full">{aside}</View> : null}
     </View>
   );
 }

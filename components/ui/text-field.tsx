@@ -63,7 +63,7 @@ export function TextField({
             input.onBlur?.(event);
           }}
           className={classes(
-            "min-w-0 flex-1 px-3 text-[1rem] text-ink",
+            "min-w-0 flex-1 px-3 text-[1rem] text-ink web:text-ellipsis",
             input.multiline ? "min-h-[7rem] py-3" : "min-h-12",
           )}
         />

@@ -76,6 +76,8 @@ veteran.describe(() => {
 
   veteran("Five years of work can be browsed, filtered and exported, by both sides", async ({ people, openAs }) => {
     const page = await openAs(people.professional, { path: "/earnings" });
+    await button(page, "Previous month").click();
+    await expect(page.getByTestId("month-total")).toContainText("January 2027");
     await page.getByRole("radio", { name: /^December 2026: R\$\s8\.750,00$/ }).click();
     await expect(page.getByTestId("month-total")).toContainText("R$ 8.750,00");
     await page.getByRole("tab", { name: "2026", exact: true }).click();

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { getCalendars } from "expo-localization";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import sharp from "sharp";
 import { handWrittenPdf, phonePhoto } from "@/tests/support/documents";
 import { nativeViews, see, tap, type } from "./support/gestures";
@@ -152,4 +152,14 @@ test("a keystore that refuses a write costs nothing while the app is open", asyn
   await phone.launchAs(await phone.cast.professional());
   await see(/^Within 20\skm/);
   expect(keychain.size).toBe(0);
+});
+
+test("a field's error is said to VoiceOver, and left to TalkBack's live region", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions").mockClear();
+  await phone.launchAs(await phone.cast.newcomer("professional"));
+  await type("CPF", "529.982.247-26");
+  await tap("Continue");
+  await see(/This CPF is not valid/);
+  const said = announce.mock.calls.map(([text]) => text);
+  expect(said).toEqual(Platform.OS === "ios" ? [expect.stringMatching(/^CPF\. This CPF is not valid/)] : []);
 });

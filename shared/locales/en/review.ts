@@ -116,7 +116,7 @@ export default {
     organisationSuspended: "Suspended",
     nothingSent: "No credential sent",
     status: "Status",
-    openCase: "Open the case",
+    openCase: "Open the credential",
     measure: {
       suspendProfessional: {
         label: "Suspend",

@@ -119,7 +119,7 @@ export default {
     organisationSuspended: "Suspensa",
     nothingSent: "Nenhum registro enviado",
     status: "Situação",
-    openCase: "Abrir o caso",
+    openCase: "Abrir o registro",
     measure: {
       suspendProfessional: {
         label: "Suspender",

@@ -141,6 +141,7 @@ export const tours: Tour[] = [
       { route: "/check-in/[id]", from: "/allocations?status=checked_in", views: { early: tap("attendance.checkOut") } },
     ],
   },
+  { who: "a professional whose key was refused", account: "camila.duarte", stops: plain("/earnings") },
   {
     who: "a manager",
     account: "marcos.lima",

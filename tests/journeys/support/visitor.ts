@@ -36,9 +36,10 @@ export class Visitor {
     page.on("requestfailed", (request) => this.unanswered.delete(request));
   }
 
-  /** Presses the first control whose name has the text's words, up to its first blank. */
+  /** Presses the first control whose name starts with the text's words, up to its first blank. */
   tap(key) {
-    const name = this.t(key).split("{{")[0].trim();
+    const words = this.t(key).split("{{")[0].trim();
+    const name = new RegExp(`^${words.replace(/[()?.]/g, "\\$&")}(?![a-z])`);
     const [button, ...others] = (["button", "tab", "radio", "checkbox"] as const).map((role) =>
       this.page.getByRole(role, { name }),
     );
