@@ -69,7 +69,8 @@ export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): Rea
   const next = selectedAt >= 0 ? (pins[selectedAt + 1] ?? pins[0]) : shown;
   return (
     <Touchable
-      aria-label={label}
+      // Someone who steers by voice says the words that they see.
+      aria-label={caption ? `${caption}, ${label}` : label}
       onPress={() =>
         onPinPress(
           next.id,

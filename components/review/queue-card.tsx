@@ -21,17 +21,13 @@ export function QueueCard({ credential, now, chosen, onPress }: Props): ReactEle
   const days = Math.floor(hours / 24);
   const underADay = hours > 0 ? `${hours} h` : `${minutes} min`;
   const waited = days > 0 ? t("review.days", { count: days }) : underADay;
-  const title = credentialTitle(t, credential);
+
   return (
-    <Card
-      chosen={chosen}
-      onPress={onPress}
-      label={`${credential.professional.name}, ${title}, ${t("review.waited", { waited })}`}
-    >
+    <Card chosen={chosen} onPress={onPress}>
       <CardHeading
         title={credential.professional.name}
-        subtitle={title}
-        aside={<Badge icon={Clock} tone={days > 0 ? "waiting" : "neutral"} label={waited} />}
+        subtitle={credentialTitle(t, credential)}
+        aside={<Badge icon={Clock} tone={days > 0 ? "waiting" : "neutral"} label={t("review.waited", { waited })} />}
       />
     </Card>
   );

@@ -18,8 +18,6 @@ type Props = {
   stripe?: keyof typeof stripes;
   chosen?: boolean;
   onPress?: () => void;
-  /** The spoken name of a pressable card. Without it, all of its text is read. */
-  label?: string;
   /** Buttons of a pressable card go here, since one control may not hold another. */
   footer?: ReactNode;
   /** Placement only, such as `flex-1`. */
@@ -27,7 +25,7 @@ type Props = {
   testID?: string;
 };
 
-export function Card({ children, stripe, chosen, onPress, label, footer, className, testID }: Props): ReactElement {
+export function Card({ children, stripe, chosen, onPress, footer, className, testID }: Props): ReactElement {
   const resting = stripe ? ["border-l-4", stripes[stripe]] : "border border-hairline";
   // The padding gives back what the thicker edge takes, so choosing a card moves nothing.
   const body = classes("grow gap-2 rounded-card", chosen ? "p-[15px]" : "p-4");
@@ -37,7 +35,7 @@ export function Card({ children, stripe, chosen, onPress, label, footer, classNa
       className={classes("rounded-card", chosen ? "border-2 border-accent bg-wash" : ["bg-card", resting], className)}
     >
       {onPress ? (
-        <Touchable aria-label={label} onPress={onPress} className={body} {...(chosen && { "aria-current": true })}>
+        <Touchable onPress={onPress} className={body} {...(chosen && { "aria-current": true })}>
           {children}
         </Touchable>
       ) : (

@@ -10,7 +10,7 @@ export function SliderTrack({ label, valueText, onChange, ...range }: SliderTrac
       aria-label={label}
       aria-valuetext={valueText}
       onChange={(event) => onChange(event.target.valueAsNumber)}
-      className="h-12 w-full cursor-pointer rounded-field accent-accent"
+      className="h-12 w-full cursor-pointer rounded-field bg-transparent accent-accent"
     />
   );
 }

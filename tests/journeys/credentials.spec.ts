@@ -12,7 +12,7 @@ test("a credential is rejected, sent again and approved", async ({ cast, openAs 
   await expect(shown(phone, "Verification pending")).toBeVisible();
 
   const queue = await openAs(await cast.reviewer(), desk);
-  await button(queue, /^Ana Souza, COREN-SP 123456-ENF/).click();
+  await button(queue, /^Ana Souza COREN-SP 123456-ENF/).click();
   await button(queue, "Reject").click();
   await button(queue, "Reject credential").click();
   await expect(shown(queue, "Fill this in.")).toBeVisible();

@@ -18,7 +18,7 @@ export default {
     all: "All",
     days_one: "{{count}} day",
     days_other: "{{count}} days",
-    waited: "waiting for {{waited}}",
+    waited: "{{waited}} ago",
     shortcuts: "Keyboard shortcuts",
     useShortcuts: "Use the shortcuts",
     keys: {

@@ -21,7 +21,7 @@ export default {
     all: "Todos",
     days_one: "{{count}} dia",
     days_other: "{{count}} dias",
-    waited: "esperando há {{waited}}",
+    waited: "há {{waited}}",
     shortcuts: "Atalhos de teclado",
     useShortcuts: "Usar os atalhos",
     keys: {
