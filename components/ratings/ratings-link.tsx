@@ -13,7 +13,7 @@ export function RatingsLink({ target, id, ratingAvg, ratingCount }: Props): Reac
   const { t } = useTranslation();
   return (
     <Touchable
-      className="-mb-1 -mt-2 min-h-12 max-w-full flex-row flex-wrap content-center items-center gap-x-2 self-start rounded-field"
+      className="-my-1.5 min-h-12 max-w-full flex-row flex-wrap content-center items-center gap-x-2 self-start rounded-field"
       onPress={() => router.push(`/ratings/${target}/${id}`)}
     >
       <Stars value={ratingAvg} count={ratingCount} />

@@ -177,7 +177,7 @@ test("Live allocations lists late people first, and shows a check-in as it happe
   await cast.setClock(night("19:20"));
 
   const desk = await openAs(manager, { path: "/org/live" });
-  const cards = desk.getByRole("button", { name: /Nursing · Hospital Aurora/ });
+  const cards = desk.getByRole("button", { name: /Nursing Hospital Aurora/ });
   await expect(cards).toHaveText([/Bruno Reis.*20\smin late/, /Ana Souza.*Checked in at 18:00/, /Carla Dias/]);
   await expectAccessible(desk);
   await checkIn(late);

@@ -31,7 +31,7 @@ test("7. confirming one applicant fills a one-slot shift, and the others see it 
   await expect(desk.getByRole("radio", { name: "With applicants" })).toBeChecked();
   await expectAccessible(desk);
   await desk.getByRole("button", { name: /2 applicants waiting/ }).click();
-  await expect(desk.getByTestId("applicant").first()).toContainText(/Ana Souza.*COREN.*New.*No completed shifts yet/s);
+  await expect(desk.getByTestId("applicant").first()).toContainText(/Ana Souza.*No completed shifts yet.*COREN.*New/s);
   await button(desk, "Confirm Ana Souza").click();
   await expect(shown(desk, "Filled")).toBeVisible();
   await expect(button(desk, "Confirm Bia Nunes")).toBeDisabled();
@@ -57,7 +57,7 @@ test("a release reopens the slot, and a decline and a cancellation ask first", a
   await button(desk, "Decline").click();
   await expect(shown(desk, "No applicants waiting")).toBeVisible();
   await desk.getByRole("tab", { name: "Declined or withdrawn" }).click();
-  await expect(desk.getByTestId("applicant")).toHaveText([/Ana Souza\s*Cancelled/, /Bia Nunes\s*Declined/]);
+  await expect(desk.getByTestId("applicant")).toHaveText([/Ana Souza.*Cancelled/, /Bia Nunes.*Declined/]);
 
   await button(desk, "Cancel shift").click();
   await button(desk.getByRole("dialog"), "Cancel shift").click();

@@ -33,7 +33,7 @@ export default {
     releaseHint: "The professional reads this, and the slot reopens.",
     released: "The slot is free again",
     allocation: "See allocation",
-    allocationOf: "See the allocation of {{name}}",
+    allocationOf: "See allocation of {{name}}",
   },
   refusals: {
     overlap: "These hours overlap another shift that the professional is confirmed for.",

@@ -36,7 +36,7 @@ export default {
     releaseHint: "O profissional lê este texto, e a vaga reabre.",
     released: "A vaga está livre de novo",
     allocation: "Ver escala",
-    allocationOf: "Ver a escala de {{name}}",
+    allocationOf: "Ver escala de {{name}}",
   },
   refusals: {
     overlap: "Este horário coincide com outro plantão já confirmado para o profissional.",
