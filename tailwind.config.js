@@ -15,6 +15,8 @@ const fontSize = mapValues(typeSteps, (sizes, step) =>
   sizes.map((size) => {
     if (!onWeb) return size;
     const inRem = `${parseFloat(size) / 16}rem`;
+    // A browser cannot shrink an amount to fit, so it never grows faster than the window.
+    if (step === "amount") return `min(${inRem}, ${size} * ${mostScale.amount}, ${parseFloat(size) / 3}vw)`;
     return mostScale[step] ? `min(${inRem}, ${size} * ${mostScale[step]})` : inRem;
   }),
 );

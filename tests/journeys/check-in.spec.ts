@@ -178,7 +178,7 @@ test("Live allocations lists late people first, and shows a check-in as it happe
 
   const desk = await openAs(manager, { path: "/org/live" });
   const cards = desk.getByRole("button", { name: /Nursing Hospital Aurora/ });
-  await expect(cards).toHaveText([/Bruno Reis.*20\smin late/, /Ana Souza.*Checked in at 18:00/, /Carla Dias/]);
+  await expect(cards).toHaveText([/Bruno Reis.*20\smin late/s, /Ana Souza.*Checked in at 18:00/s, /Carla Dias/]);
   await expectAccessible(desk);
   await checkIn(late);
   await expect(desk.getByText("Checked in at 19:20, 50 m from the site")).toBeVisible();

@@ -8,8 +8,10 @@ import { tours } from "./support/tour";
 import { clientFor, Visitor } from "./support/visitor";
 
 // To look at the screens: SCREENSHOT_DIR saves each in both themes, and the other three choose how they are drawn.
-const { SCREENSHOT_DIR, SCREEN_WIDTH, SCREEN_LANGUAGE, TEXT_SCALE } = process.env;
-const language = SCREEN_LANGUAGE === "en" ? "en" : "pt-BR";
+const pictureFolder = process.env.SCREENSHOT_DIR;
+const chosenWidth = process.env.SCREEN_WIDTH;
+const textScale = Number(process.env.TEXT_SCALE ?? 1);
+const language = process.env.SCREEN_LANGUAGE === "en" ? "en" : "pt-BR";
 
 // One demo serves every role, since seeding it is the slow part.
 const test = base.extend<object, { demoUrl: string }>({
@@ -35,7 +37,7 @@ test("the tours reach every route", async () => {
 
 async function enlargeText(page) {
   const browser = await page.context().newCDPSession(page);
-  await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * Number(TEXT_SCALE ?? 1) } });
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
 }
 
 async function savePicture(page, name) {
@@ -45,14 +47,14 @@ async function savePicture(page, name) {
     Math.max(...[...document.querySelectorAll("main div")].map((box) => box.scrollHeight - box.clientHeight), 0),
   );
   await page.setViewportSize({ ...viewport, height: viewport.height + Math.min(below, 4000) });
-  await page.screenshot({ path: join(SCREENSHOT_DIR!, `${name.replace(/\W+/g, "-")}.png`) });
+  await page.screenshot({ path: join(pictureFolder!, `${name.replace(/\W+/g, "-")}.png`) });
   await page.setViewportSize(viewport);
 }
 
 for (const tour of tours) {
   test(`every screen of ${tour.who} is worded, fits and passes axe in both themes`, async ({ openAs, demoUrl }) => {
     const client = await clientFor(demoUrl, tour);
-    const viewport = { width: Number(SCREEN_WIDTH ?? (tour.atDesk ? 1280 : 320)), height: 700 };
+    const viewport = { width: Number(chosenWidth ?? (tour.atDesk ? 1280 : 320)), height: 700 };
     const opening = { path: "/api/v1/health", locale: language, viewport, prepare: enlargeText };
     const page = await openAs(client.account, { ...opening, reducedMotion: "reduce" });
     const visitor = new Visitor(page, client, language);
@@ -66,13 +68,13 @@ for (const tour of tours) {
       expect.soft(words, view).not.toContain(visitor.t("ui.loadFailed"));
       expect.soft(await misfits(page), view).toEqual([]);
       expect.soft(await axeFindings(page), view).toEqual([]);
-      if (SCREENSHOT_DIR) await savePicture(page, `${tour.who} ${view} ${scheme}`);
+      if (pictureFolder) await savePicture(page, `${tour.who} ${view} ${scheme}`);
 
       scheme = scheme === "light" ? "dark" : "light";
       await page.emulateMedia({ colorScheme: scheme });
       await page.waitForFunction((wanted) => document.documentElement.style.colorScheme === wanted, scheme);
       expect.soft(await axeFindings(page, "color-contrast"), `${view} ${scheme}`).toEqual([]);
-      if (SCREENSHOT_DIR) await savePicture(page, `${tour.who} ${view} ${scheme}`);
+      if (pictureFolder) await savePicture(page, `${tour.who} ${view} ${scheme}`);
     }
     for (const stop of tour.stops) await test.step(stop.route, () => visitor.visit(stop, look));
   });
