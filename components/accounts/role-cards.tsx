@@ -24,7 +24,7 @@ export function RoleCards({ value, onChange }: { value: Choice; onChange: (role:
               aria-checked={chosen}
               onPress={() => onChange(role)}
               className={clsx(
-                "min-h-[150px] grow gap-1.5 rounded-card border-2 p-3.5",
+                "min-h-[150px] grow gap-1.5 rounded-card border-2 px-2 py-3.5 min-[360px]:px-3.5",
                 chosen ? "border-accent bg-wash" : "border-hairline bg-card",
               )}
             >

@@ -14,6 +14,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
+import { useIsCramped } from "@/components/ui/use-is-cramped";
 import type { CredentialForm } from "@/hooks/credential-form";
 import { useDocumentPicker, usePreviewUri } from "@/hooks/picked-files";
 import type { PickedFile } from "@/lib/device/files/picked-file";
@@ -21,17 +22,20 @@ import { documentLimits } from "@/shared/contracts/credentials";
 
 function FileRow({ file, onRemove }: { file: PickedFile; onRemove: () => void }): ReactElement {
   const { t, i18n } = useTranslation();
+  const cramped = useIsCramped();
   const uri = usePreviewUri(file);
   const size = Math.max(file.bytes / 2 ** 20, 0.1).toLocaleString(i18n.language, { maximumFractionDigits: 1 });
   return (
     <View className="flex-row items-center gap-3 rounded-card border border-hairline bg-card p-3">
-      <View aria-hidden className="h-16 w-20 items-center justify-center overflow-hidden rounded-field bg-wash">
-        {uri ? (
-          <Image source={{ uri }} className="absolute inset-0" />
-        ) : (
-          <Icon icon={FileText} size={24} tone="accent" />
-        )}
-      </View>
+      {!cramped && (
+        <View aria-hidden className="h-16 w-20 items-center justify-center overflow-hidden rounded-field bg-wash">
+          {uri ? (
+            <Image source={{ uri }} className="absolute inset-0" />
+          ) : (
+            <Icon icon={FileText} size={24} tone="accent" />
+          )}
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="label" numberOfLines={2}>
           {file.name}

@@ -18,9 +18,7 @@ export type ScreenHeaderProps = {
   actions?: ReactNode;
 };
 
-const ROOMY_WIDTH = 600;
-/** More letters than a small phone has room for between two buttons. */
-const LONG_WORD = /\S{11}/;
+const SMALL_PHONE_WIDTH = 360;
 
 /** Returns to the screen before, or goes to `otherwise` when this one was opened from a link. */
 export function leaveScreen(otherwise: Href = "/"): void {
@@ -34,9 +32,14 @@ export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderPro
   const cramped = useIsCramped();
   usePageTitle(title);
   if (!title && !back && !actions) return null;
-  const squeezed = Boolean(actions) && width < ROOMY_WIDTH && LONG_WORD.test(title ?? "");
-  const titleBelow = Boolean(back) && (cramped || squeezed);
-  const heading = title ? <Text variant="title">{title}</Text> : null;
+  const titleBelow = Boolean(back) && cramped;
+  // Between buttons on both sides, a small phone has no room for a long Portuguese word at full size.
+  const squeezed = Boolean(back && actions) && !cramped && width < SMALL_PHONE_WIDTH;
+  const heading = title ? (
+    <Text variant="title" className={squeezed ? "text-banner" : undefined}>
+      {title}
+    </Text>
+  ) : null;
   return (
     <View className="gap-1 pb-1">
       <View className="min-h-12 flex-row items-center gap-3">
