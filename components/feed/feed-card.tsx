@@ -27,8 +27,8 @@ export const FeedCard = memo(function FeedCard({
       <ShiftHeading shift={shift} />
       <View className="gap-1">
         <Fact icon={Clock} tone="ink" text={`${format.hours(shift, site.timeZone)} · ${formatDuration(minutes)}`} />
-        <View className="flex-row items-start justify-between gap-3">
-          <View className="shrink">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-1">
+          <View className="max-w-full">
             <Fact icon={MapPin} text={`${format.distance(shift.distanceM)} · ${site.town}`} />
           </View>
           {organisation.ratingCount > 0 && <Stars value={organisation.ratingAvg} count={organisation.ratingCount} />}
