@@ -24,7 +24,8 @@ function fixFor(error: unknown): string {
   if (code.startsWith("28") || message.startsWith("SASL")) return "Correct the user and password in DATABASE_URL.";
   if (code === "3D000") return "Create it with `createdb`, or correct its name in DATABASE_URL.";
   if (code === "42501") return "Make the user in DATABASE_URL the owner of the database.";
-  if (code === "0A000" || code === "58P01") return "Install PostgreSQL's contrib modules, which hold btree_gist.";
+  if (code === "0A000" || code === "58P01")
+    return "Install PostgreSQL's contrib modules, which hold btree_gist and pg_trgm.";
   if (code === "42P07") return "It holds another program's tables: point DATABASE_URL at a new, empty database.";
   if (code === "25006") return "Point DATABASE_URL at the primary server, not a read-only copy.";
   return "Check DATABASE_URL, its `sslmode` included, and PostgreSQL's own log.";
