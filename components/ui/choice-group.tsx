@@ -8,7 +8,7 @@ function moveByArrow(event: KeyboardEvent<HTMLElement>): void {
   const step = steps[event.key];
   if (!step || event.altKey || event.metaKey) return;
   event.preventDefault();
-  const choices = [...event.currentTarget.querySelectorAll<HTMLElement>("[tabindex='0']")];
+  const choices = Array.from(event.currentTarget.querySelectorAll<HTMLElement>("[tabindex='0']"));
   choices.at((choices.indexOf(event.target as HTMLElement) + step) % choices.length)?.focus();
 }
 

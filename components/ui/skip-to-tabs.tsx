@@ -4,7 +4,8 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 function focusTabs(): void {
-  [...document.querySelectorAll<HTMLElement>("nav [aria-selected=true]")].find((tab) => tab.offsetParent)?.focus();
+  const selected = Array.from(document.querySelectorAll<HTMLElement>("nav [aria-selected=true]"));
+  selected.find((tab) => tab.offsetParent)?.focus();
 }
 
 /** In a narrow browser the tab bar comes after a list that may never end. This shows only under the keyboard's focus. */
