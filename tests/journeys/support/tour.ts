@@ -1,8 +1,9 @@
 // Every screen of the demo, with its other states and its sheets, and how each is reached in either language.
 import { generateCnpj } from "@brazilian-utils/brazilian-utils/generate-cnpj";
-import { documentPhoto } from "@/tests/support/cast";
+import { addHours } from "date-fns/addHours";
+import { documentPhoto, usualShift } from "@/tests/support/cast";
 import { chooseFile } from "./credentials";
-import type { Visitor } from "./visitor";
+import { demoClient, type Visitor } from "./visitor";
 
 export interface Stop {
   /** As its file in app/ names it. */
@@ -70,10 +71,33 @@ const organisationOnboarding: Stop["views"] = {
   summary: tap("organisations.site.confirmPoint"),
 };
 
-async function newBankFile({ client }: Visitor) {
+async function newDraft({ client }: Visitor) {
+  const [site] = (await client.get("/sites")).items;
+  const schedule = { startsAt: addHours(Date.now(), 72), endsAt: addHours(Date.now(), 84) };
+  return `/org/shifts/${(await client.post("/shifts", { ...usualShift, ...schedule, siteId: site.id })).id}`;
+}
+
+async function waitingBankFile({ client }: Visitor) {
   const [made] = (await client.get("/bank-files")).items.filter(({ status }) => status === "waiting");
   const [owed] = (await client.get("/payouts?status=pending")).items;
-  return `/org/bank-files/${(made ?? (await client.post("/bank-files", { payoutIds: [owed.id] }))).id}`;
+  return made ?? client.post("/bank-files", { payoutIds: [owed.id] });
+}
+
+async function previewReturn(visitor: Visitor) {
+  const answer = await visitor.client.get(
+    `/demo/bank-files/${(await waitingBankFile(visitor)).id}/return?answer=mixed`,
+  );
+  const file = { name: "PX000001.RET", mimeType: "text/plain", through: visitor.t("bank.return.choose") };
+  await chooseFile(visitor.page, answer, file);
+  await visitor.page.getByTestId("return-line").first().waitFor();
+}
+
+async function missingPaymentCase({ client }: Visitor) {
+  const payee = demoClient(client.base, "fatima.ribeiro");
+  const { items } = await payee.get("/payouts?status=paid");
+  const { id, allocationId } = items.find(({ reportable }) => reportable);
+  await payee.post(`/payouts/${id}/not-received`, { reason: "Não aparece no extrato do meu banco." });
+  return `/review/case/${(await client.get(`/allocations/${allocationId}/cases`)).items[0].id}`;
 }
 
 async function openPixCode({ client }: Visitor) {
@@ -173,6 +197,11 @@ export const tours: Tour[] = [
     ],
   },
   {
+    who: "a manager with a draft",
+    account: "marcos.lima",
+    stops: [{ route: "/org/shifts/[id]", from: newDraft, views: { delete: tap("shifts.page.delete") } }],
+  },
+  {
     who: "a manager who pays by code",
     account: "paula.andrade",
     stops: [
@@ -184,8 +213,13 @@ export const tours: Tour[] = [
     who: "a manager who pays by file",
     account: "renato.queiroz",
     stops: [
-      { route: "/org/bank-files/[id]", from: newBankFile },
-      ...plain("/org/bank-files", "/org/bank-files/new", "/org/bank-files/return", "/org/bank-details"),
+      {
+        route: "/org/bank-files/[id]",
+        from: async (visitor) => `/org/bank-files/${(await waitingBankFile(visitor)).id}`,
+        views: { void: tap("bank.void.action") },
+      },
+      { route: "/org/bank-files/return", views: { preview: previewReturn } },
+      ...plain("/org/bank-files", "/org/bank-files/new", "/org/bank-details"),
     ],
   },
   {
@@ -201,5 +235,10 @@ export const tours: Tour[] = [
       { route: "/review/professionals/[id]", from: "/review/professionals" },
       { route: "/review/profile" },
     ],
+  },
+  {
+    who: "a reviewer on a phone",
+    account: "rita.campos",
+    stops: [{ route: "/review/case/[id]", from: missingPaymentCase }, ...plain("/review/queue")],
   },
 ];

@@ -9,13 +9,15 @@ import type { Stop, Tour } from "./tour";
 
 const catalogues = { en: { translation: english }, "pt-BR": { translation: portuguese } };
 
+export const demoClient = (base: string, account: string) =>
+  new Client(base, { email: `${account}@example.com`, password: demoPassword });
+
 /** The client of the tour's person, who has just signed up if the tour is a newcomer's. */
 export async function clientFor(demoUrl: string, { account, newcomer }: Tour) {
   if (!account && !newcomer) return new Client(`${demoUrl}/api/v1`);
-  const person = { email: `${account ?? randomUUID()}@example.com`, password: demoPassword };
-  const client = new Client(`${demoUrl}/api/v1`, person);
+  const client = demoClient(`${demoUrl}/api/v1`, account ?? randomUUID());
   const details = { role: newcomer, name: "Maria da Conceição Albuquerque", phone: "(11) 98765-4321" };
-  if (newcomer) await client.post("/auth/sign-up", { ...person, ...details });
+  if (newcomer) await client.post("/auth/sign-up", { ...client.account, ...details });
   return client;
 }
 
