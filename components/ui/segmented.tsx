@@ -32,7 +32,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            className={classes("min-h-12 grow items-center justify-center rounded-field px-2", chosen && "bg-brand")}
+            className={classes("min-h-12 grow items-center justify-center rounded-field px-1", chosen && "bg-brand")}
           >
             <Text variant="strong" tone={chosen ? "white" : "quiet"} center>
               {option.label}
