@@ -83,7 +83,7 @@ export function TabBar({ insets, ...tabs }: BottomTabBarProps): ReactElement {
       className="border-r border-hairline bg-card"
       style={{ paddingTop: insets.top, paddingLeft: insets.left }}
     >
-      <View className="w-56 gap-6 px-3 pt-7">
+      <View className="min-w-56 gap-6 px-3 pt-7">
         <View className="h-12 flex-row items-center gap-2.5 px-2">
           <Mark size={36} />
           <Text variant="banner" tone="accent">

@@ -1,7 +1,7 @@
-import { useWindowDimensions } from "react-native";
+import { useWidthForText } from "./use-is-cramped";
 
 const DESK_WIDTH = 900;
 
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= DESK_WIDTH;
+  return useWidthForText() >= DESK_WIDTH;
 }
