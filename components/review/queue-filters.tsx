@@ -27,7 +27,7 @@ export function QueueFilterFields({ filters, onChange, typed, onType }: Props): 
         <View className={cramped ? undefined : "flex-1"}>
           <SearchField placeholder={t("review.searchPeople")} value={typed} onChangeText={onType} />
         </View>
-        <View className={cramped ? undefined : "w-28"}>
+        <View className={cramped ? undefined : "min-w-28"}>
           <Select
             label={t("review.state")}
             options={[{ value: "all", label: t("review.allStates") }, ...ufs.map((uf) => ({ value: uf, label: uf }))]}
