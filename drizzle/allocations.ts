@@ -3,9 +3,9 @@ import { check, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg
 import { professionals, users } from "@/drizzle/accounts";
 import { applications } from "@/drizzle/applications";
 import { geoPoint, instant, primaryId } from "@/drizzle/columns";
-import { organisations } from "@/drizzle/organisations";
+import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
-import type { AllocationFlag, AllocationStatus } from "@/shared/rules/vocabulary";
+import type { AllocationFlag, AllocationStatus, Specialty } from "@/shared/rules/vocabulary";
 
 /**
  * An allocation holds its slot and its hours until `cancelledAt` is set, whatever its status: a cancelled one can
@@ -24,13 +24,18 @@ export const allocations = pgTable(
     professionalId: uuid()
       .notNull()
       .references(() => professionals.userId),
-    // Copies of the shift's terms, which are frozen from the first confirmation on.
+    // The terms that were agreed. After a release the shift's own can change, while a reviewer can still award on these.
     orgId: uuid()
       .notNull()
       .references(() => organisations.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    specialty: text().$type<Specialty>().notNull(),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     siteDate: date().notNull(),
+    payCents: integer().notNull(),
 
     status: text().$type<AllocationStatus>().notNull().default("confirmed"),
     flags: text().array().$type<AllocationFlag[]>().notNull().default([]),
@@ -72,7 +77,7 @@ export const allocations = pgTable(
       t.awardedMinutes,
       t.minutesWorked,
     ),
-    index().on(t.orgId, t.startsAt, t.id),
+    index("allocations_of_organisation").on(t.orgId, t.startsAt, t.id, t.siteId, t.specialty),
     index().on(t.orgId, t.status, t.startsAt),
     index("allocations_unattended")
       .on(t.startsAt)

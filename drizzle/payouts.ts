@@ -21,6 +21,8 @@ export const payouts = pgTable(
     professionalId: uuid()
       .notNull()
       .references(() => professionals.userId),
+    /** The allocation's, by which lists are filtered. */
+    siteDate: date().notNull(),
     amountCents: integer().notNull(),
     // The payee is kept here because this record outlives the account.
     payeeName: text().notNull(),
@@ -68,8 +70,8 @@ export const payouts = pgTable(
     index("payouts_received")
       .on(t.professionalId, t.paidOn, t.orgId, t.amountCents)
       .where(sql`status = 'paid'`),
-    index().on(t.professionalId, t.createdAt, t.id),
-    index().on(t.orgId, t.createdAt, t.id),
+    index("payouts_of_professional").on(t.professionalId, t.createdAt, t.id, t.siteDate),
+    index("payouts_of_organisation").on(t.orgId, t.createdAt, t.id, t.siteDate),
   ],
 );
 export type PayoutRow = typeof payouts.$inferSelect;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -35,10 +36,10 @@ async function emptyPlace(): Promise<{ url?: string; folder?: string }> {
 }
 
 /** Loads the fixture, and answers each table's rows with the query that read them. */
-async function loadFixture({ url, folder }: { url?: string; folder?: string }) {
+async function loadFixture({ url, folder }: { url?: string; folder?: string }, changes = "") {
   const { db, close } = url ? connectToPostgres(url, log) : await openEmbedded(folder, log);
   const client = (db as unknown as { $client }).$client;
-  const dump = await readFile(firstSchemaFile, "utf8");
+  const dump = (await readFile(firstSchemaFile, "utf8")) + changes;
   await (url ? client.query(dump) : client.exec(dump));
   const queries = await rowsOf(
     db,
@@ -102,5 +103,30 @@ test(
       status: "pending",
       amountCents: 24_000,
     });
+  },
+);
+
+test(
+  "migrating gives a released allocation the terms from before its shift was edited",
+  { timeout: 180_000 },
+  async () => {
+    const place = await emptyPlace();
+    const waiting = "select shift_id from allocations where status = 'checked_out' order by id limit 1";
+    const edit = (id, at, payCents) => `insert into history (id, action, record_type, record_id, facts, at)
+    select '${id}', 'edited', 'shift', id, jsonb_build_object('from', jsonb_build_object('siteId', site_id,
+      'specialty', specialty, 'payCents', ${payCents})), '${at}' from shifts where id = (${waiting});`;
+    await loadFixture(
+      place,
+      `set search_path = public;
+     ${edit(randomUUID(), "2027-01-01", 20_000)} ${edit(randomUUID(), "2027-01-03", 24_000)}
+     ${edit(randomUUID(), "2027-01-04", 5000)}
+     update shifts set pay_cents = 100, specialty = 'other' where id = (${waiting});
+     update allocations set cancelled_at = '2027-01-02', status = 'cancelled' where shift_id = (${waiting});`,
+    );
+    const { db, close } = await connect({ ...place, use: "live" }, log);
+    onTestFinished(close);
+    expect(await rowsOf(db, "select specialty, pay_cents from allocations where status = 'cancelled'")).toEqual([
+      { specialty: "nursing", pay_cents: 24_000 },
+    ]);
   },
 );

@@ -90,6 +90,7 @@ describe("posting", () => {
       allocationId: allocation.id,
       orgId: manager.organisation.id,
       professionalId: professional.id,
+      siteDate: allocation.shift.siteDate,
       amountCents: 100,
       payeeName: professional.name,
       payeeCpf: professional.profile.cpf,

@@ -9,7 +9,6 @@ import { notifications, shiftInvitations } from "@/drizzle/notifications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
-import { shifts } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
 import { readMe } from "@/server/services/accounts/me";
 import type { Actor } from "@/server/services/actor";
@@ -38,8 +37,7 @@ async function workOf({ db }: Context, userId: string): Promise<object> {
       .select({ ...allocation, organisation: organisations.legalName, site: sites.name })
       .from(allocations)
       .innerJoin(organisations, eq(organisations.id, allocations.orgId))
-      .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-      .innerJoin(sites, eq(sites.id, shifts.siteId))
+      .innerJoin(sites, eq(sites.id, allocations.siteId))
       .where(theirs),
     attendanceEvents: await db
       .select(getTableColumns(attendanceEvents))

@@ -17,6 +17,7 @@ import type { Role } from "@/shared/rules/vocabulary";
 /** An allocation under its shift's lock. `changeAllocation` keeps `allocation` current. */
 export interface Locked {
   allocation: AllocationRow;
+  /** As it is offered now. Pay and hours follow the allocation's own terms. */
   shift: ShiftRow;
   site: typeof sites.$inferSelect;
 }
@@ -38,7 +39,7 @@ const allocationAtSite = prepared((db) =>
   db
     .select({ allocation: allocations, site: sites })
     .from(allocations)
-    .innerJoin(sites, eq(sites.id, given("siteId")))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .where(thisOne),
 );
 
@@ -46,7 +47,7 @@ const allocationAtSite = prepared((db) =>
 export async function lockAllocation(tx: Transaction, allocationId: string, actor?: Actor): Promise<Locked> {
   const shift = found((await lockItsShift(tx.db, actor?.role ?? "timed_rule").execute({ ...actor, allocationId }))[0]);
   // A statement of its own, so that it sees what the lock's last holder wrote.
-  return { ...onlyRow(await allocationAtSite(tx.db).execute({ allocationId, siteId: shift.siteId })), shift };
+  return { ...onlyRow(await allocationAtSite(tx.db).execute({ allocationId })), shift };
 }
 
 /** Adds a line to the timeline, and refreshes both sides' screens. */

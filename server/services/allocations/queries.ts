@@ -14,7 +14,7 @@ import type { Context } from "@/server/services/context";
 import { siteContact } from "@/server/services/organisations/site-contact";
 import { cutPage, keyset } from "@/server/services/paging";
 import { found } from "@/server/services/refused";
-import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
+import { agreedShiftColumns, toShiftSummary } from "@/server/services/shifts/summary";
 import type { allocation, listAllocations as listContract } from "@/shared/contracts/allocations";
 import type { Page } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
@@ -36,7 +36,7 @@ const allocationRows = prepared((db, role: Role) => {
   const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
   return db
     .select({
-      ...shiftSummaryColumns,
+      ...agreedShiftColumns,
       record: allocations,
       professionalName: users.name,
       contact: { name: sites.contactName, phone: siteContact.contactPhone },
@@ -46,7 +46,7 @@ const allocationRows = prepared((db, role: Role) => {
     })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
     .where(and(allocationsVisibleTo(givenViewer(role)), amongGivenIds(allocations.id)))
@@ -75,7 +75,6 @@ export function workedBetween({ from, to }: { from?: string; to?: string }): SQL
   );
 }
 
-/** The list's filters, for a query that joins `shifts`. */
 export function allocationsMatching(ctx: Context, query: Partial<Read<typeof listContract, "query">>): SQL | undefined {
   const notEnded = gte(allocations.endsAt, ctx.clock.now());
   const current = sql`(${allocations.status} in ('confirmed', 'checked_in', 'no_show')
@@ -86,8 +85,8 @@ export function allocationsMatching(ctx: Context, query: Partial<Read<typeof lis
     query.flagged !== undefined && sql`(cardinality(${allocations.flags}) > 0) = ${query.flagged}`,
     query.shiftId && eq(allocations.shiftId, query.shiftId),
     query.orgId && eq(allocations.orgId, query.orgId),
-    query.siteId && eq(shifts.siteId, query.siteId),
-    query.specialty && eq(shifts.specialty, query.specialty),
+    query.siteId && eq(allocations.siteId, query.siteId),
+    query.specialty && eq(allocations.specialty, query.specialty),
   ].map((filter) => filter || undefined);
   return and(...filters, workedBetween(query));
 }
@@ -101,8 +100,6 @@ export async function listAllocations(
   const onPage = await ctx.db
     .select({ id: allocations.id })
     .from(allocations)
-    // As a left join, it costs nothing unless a filter needs it.
-    .leftJoin(shifts, eq(shifts.id, allocations.shiftId))
     .where(and(allocationsVisibleTo(actor), page.after, allocationsMatching(ctx, query)))
     .orderBy(...page.order)
     .limit(page.limit);

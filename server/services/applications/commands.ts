@@ -113,8 +113,9 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
     const refusal = slotRefusal(shift, await credentialsHeldBy(tx, professionalId), tx.now);
     if (refusal) throw refuseSlot(refusal);
 
-    const { orgId, startsAt, endsAt, siteDate } = shift;
-    const values = { shiftId, applicationId, professionalId, orgId, startsAt, endsAt, siteDate, confirmedAt: tx.now };
+    const { orgId, siteId, specialty, startsAt, endsAt, siteDate, payCents } = shift;
+    const terms = { orgId, siteId, specialty, startsAt, endsAt, siteDate, payCents };
+    const values = { ...terms, shiftId, applicationId, professionalId, confirmedAt: tx.now };
     const { id } = onlyRow(await tx.db.insert(allocations).values(values).returning({ id: allocations.id }));
     await settleShiftStatus(tx, shiftId);
     const locked = await lockAllocation(tx, id);

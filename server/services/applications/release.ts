@@ -29,9 +29,9 @@ export async function cancelAllocation(
   const action = `allocation_${cause}` as const;
   const changes = { status: "cancelled", cancelledAt: tx.now, cancelledBy: actorId, cancelReason: reason } as const;
   await changeAllocation(tx, locked, changes, { actorId, action, note: reason });
-  const { applicationId } = locked.allocation;
+  const { applicationId, shiftId } = locked.allocation;
   await tx.db.update(applications).set({ status: "withdrawn" }).where(eq(applications.id, applicationId));
-  const payload = { shiftId: locked.shift.id };
+  const payload = { shiftId };
   await tellAbout(tx, locked, sideToTell[cause], { kind: "application_update", notice: action, payload });
   await announceShift(tx, locked.shift);
 }

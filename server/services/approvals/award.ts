@@ -15,7 +15,7 @@ export async function award(
   { minutes, final }: { minutes: number; final: boolean },
   act: AllocationAct,
 ): Promise<void> {
-  const awardedCents = amountCents(locked.shift.payCents, minutes, scheduledMinutes(locked.shift));
+  const awardedCents = amountCents(locked.allocation.payCents, minutes, scheduledMinutes(locked.allocation));
   const dueCents = awardedCents - locked.allocation.awardedCents;
   const standing = final
     ? ({ status: "approved", approvedAt: tx.now, amountCents: awardedCents } as const)

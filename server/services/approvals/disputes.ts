@@ -68,7 +68,7 @@ export function contestHours(
 ): Promise<AllocationView> {
   return onAllocation(ctx, actor, allocationId, async (tx, locked) => {
     const openCases = await openCaseKinds(tx, locked);
-    const refusal = contestRefusal({ ...locked.allocation, shift: locked.shift, openCases }, tx.now);
+    const refusal = contestRefusal({ ...locked.allocation, shift: locked.allocation, openCases }, tx.now);
     if (refusal) throw conflict(refusal.code, refusal.details);
     await openCase(tx, locked, { kind: "contest", openedBy: actor.userId, reason });
     await tellAbout(tx, locked, "organisation", { kind: "case", notice: "hours_contested" });

@@ -49,7 +49,7 @@ export function correctArrival(
   act: AllocationAct,
 ): Promise<void> {
   const { checkOutAt, flags: held } = locked.allocation;
-  const worked = checkOutAt && workedBetween(locked.shift, at, checkOutAt);
+  const worked = checkOutAt && workedBetween(locked.allocation, at, checkOutAt);
   const arrival = { checkInAt: at, checkInPoint: null, checkInDistanceM: null };
   return changeAllocation(tx, locked, { ...arrival, ...worked, flags: withFlags(held, flags) }, act);
 }
@@ -68,7 +68,7 @@ export async function recordLeaving(
     tx,
     locked,
     {
-      ...workedBetween(locked.shift, checkInAt, checkOutAt),
+      ...workedBetween(locked.allocation, checkInAt, checkOutAt),
       status: "checked_out",
       flags: withFlags(standing, flags),
       checkOutAt,

@@ -21,7 +21,7 @@ export function resolveHours(
 
     const { status, awardedMinutes, minutesWorked } = locked.allocation;
     const least = awardedMinutes ?? 0;
-    const most = Math.max(scheduledMinutes(locked.shift), minutesWorked ?? 0);
+    const most = Math.max(scheduledMinutes(locked.allocation), minutesWorked ?? 0);
     if (minutes < least) throw badValue({ code: "less_than_agreed", details: { minutes: least } }, "minutes");
     if (minutes > most) throw badValue({ code: "more_than_possible", details: { minutes: most } }, "minutes");
 

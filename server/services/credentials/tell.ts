@@ -1,7 +1,6 @@
 import { and, eq, gt, inArray } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
-import { shifts } from "@/drizzle/shifts";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
 import { standingOf } from "@/server/services/credentials/holder";
@@ -19,16 +18,15 @@ export function tellHolder(tx: Transaction, credential: CredentialRow, notice: M
 /** Call it after the change. Nothing is cancelled: whether to release the professional is the organisation's choice. */
 export async function tellOrganisations(tx: Transaction, userId: string, lost: Specialty[]): Promise<void> {
   const ahead = await tx.db
-    .select({ allocation: allocations, specialty: shifts.specialty, site: sites.name, timeZone: sites.timeZone })
+    .select({ allocation: allocations, specialty: allocations.specialty, site: sites.name, timeZone: sites.timeZone })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .where(
       and(
         eq(allocations.professionalId, userId),
         eq(allocations.status, "confirmed"),
         gt(allocations.endsAt, tx.now),
-        inArray(shifts.specialty, lost),
+        inArray(allocations.specialty, lost),
       ),
     );
   if (ahead.length === 0) return;

@@ -3,7 +3,6 @@ import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
-import { shifts } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
@@ -41,13 +40,11 @@ const isPaid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, 
 
 /** Oldest first. One query, so that a payment made meanwhile cannot leave a document at odds with itself. */
 export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined): Promise<Entry[]> {
-  const { id, status, siteDate, startsAt, endsAt, checkInAt, checkOutAt } = allocations;
+  const { id, status, specialty, siteDate, startsAt, endsAt, payCents, checkInAt, checkOutAt } = allocations;
   return ctx.db
     .select({
-      ...{ id, status, siteDate, startsAt, endsAt, checkInAt, checkOutAt },
+      ...{ id, status, specialty, siteDate, startsAt, endsAt, payCents, checkInAt, checkOutAt },
       ...allocationFigures,
-      specialty: shifts.specialty,
-      payCents: shifts.payCents,
       site: { id: sites.id, name: sites.name, address: sites.address, timeZone: sites.timeZone },
       organisation: { legalName: organisations.legalName, cnpj: organisations.cnpj },
       professional: { id: users.id, name: users.name },
@@ -56,8 +53,7 @@ export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined
         order by ${payouts.paidAt}, ${payouts.createdAt}), '[]') from ${payouts} where ${isPaid})`,
     })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
     .where(and(allocationsVisibleTo(actor), hasAmount, where))

@@ -2,7 +2,6 @@ import { and, eq, inArray, notInArray, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { ratings } from "@/drizzle/ratings";
-import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { allocationsMatching, allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
@@ -32,7 +31,6 @@ export function countDays(
       missed: countOf(inArray(allocations.status, missed)),
     })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .where(and(allocationsVisibleTo(actor), allocationsMatching(ctx, { ...filters, ...monthRange(month) })))
     .groupBy(allocations.siteDate)
     .orderBy(allocations.siteDate);

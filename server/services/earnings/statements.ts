@@ -1,7 +1,6 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
-import { shifts } from "@/drizzle/shifts";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
@@ -27,14 +26,13 @@ export async function listStatements(
   year: number,
 ): Promise<Written<typeof contracts.listStatements, "output">> {
   const worked = and(eq(allocations.orgId, orgIdOf(actor)), hasAmount);
-  const name = sql<string>`(select ${sites.name} from ${sites} where ${eq(sites.id, shifts.siteId)})`;
+  const name = sql<string>`(select ${sites.name} from ${sites} where ${eq(sites.id, allocations.siteId)})`;
   const cells = await ctx.db
-    .select({ month: monthName(monthOfWork), id: shifts.siteId, name, ...summedFigures })
+    .select({ month: monthName(monthOfWork), id: allocations.siteId, name, ...summedFigures })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .where(and(worked, workedBetween(yearRange(year))))
-    .groupBy(monthOfWork, shifts.siteId)
-    .orderBy(desc(monthOfWork), name, shifts.siteId);
+    .groupBy(monthOfWork, allocations.siteId)
+    .orderBy(desc(monthOfWork), name, allocations.siteId);
   const [first] = await ctx.db
     .select({ date: allocations.siteDate })
     .from(allocations)

@@ -2,7 +2,6 @@ import { and, desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
-import { shifts } from "@/drizzle/shifts";
 import { given, onlyRow, prepared } from "@/server/db/database";
 import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
@@ -99,17 +98,18 @@ const nextApprovals = prepared((db) =>
       timeZone: sites.timeZone,
     })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .where(and(ownAllocation, sql`${allocations.status} = 'checked_out'`))
     .orderBy(monthOfWork, allocations.autoApproveAt),
 );
 
 const expectedPay = prepared((db) =>
   db
-    .select({ cents: sql<number>`coalesce(sum(${shifts.payCents}), 0)::float8`, shifts: sql<number>`count(*)::int` })
+    .select({
+      cents: sql<number>`coalesce(sum(${allocations.payCents}), 0)::float8`,
+      shifts: sql<number>`count(*)::int`,
+    })
     .from(allocations)
-    .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .where(and(ownAllocation, sql`${allocations.status} in ('confirmed', 'checked_in')`)),
 );
 

@@ -6,9 +6,9 @@ import { currentPayee, noteOnPayout, startRound } from "@/server/services/payout
 
 /** Records a debt. The allocation's `awardedCents` must already include it. */
 export async function createPayout(tx: Transaction, locked: Locked, amountCents: number): Promise<void> {
-  const { id: allocationId, orgId, professionalId } = locked.allocation;
+  const { id: allocationId, orgId, professionalId, siteDate } = locked.allocation;
   const { key, name, cpf } = await currentPayee(tx, professionalId);
-  const debt = { allocationId, orgId, professionalId, amountCents, createdAt: tx.now };
+  const debt = { allocationId, orgId, professionalId, siteDate, amountCents, createdAt: tx.now };
   const payout = onlyRow(
     await tx.db
       .insert(payouts)

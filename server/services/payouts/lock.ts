@@ -35,7 +35,7 @@ const lockRows = prepared((db) =>
     .from(payouts)
     .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .where(amongGivenIds(payouts.id))
     .orderBy(payouts.id)
     .for("no key update", { of: payouts }),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
@@ -9,13 +9,13 @@ import { shifts } from "@/drizzle/shifts";
 import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
 import { given, prepared } from "@/server/db/database";
 import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
-import { allocationsVisibleTo, workedBetween } from "@/server/services/allocations/queries";
+import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { brCode } from "@/server/services/payouts/br-code";
 import { payBy } from "@/server/services/payouts/overdue";
 import { found } from "@/server/services/refused";
-import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
+import { agreedShiftColumns, toShiftSummary } from "@/server/services/shifts/summary";
 import type { Page } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/payouts";
 import type { Read, Written } from "@/shared/contracts/route";
@@ -51,7 +51,7 @@ const payoutsByIds = prepared((db, role: Role) => {
   );
   return db
     .select({
-      ...shiftSummaryColumns,
+      ...agreedShiftColumns,
       record: payouts,
       reportable,
       currentName: users.name,
@@ -61,7 +61,7 @@ const payoutsByIds = prepared((db, role: Role) => {
     .from(payouts)
     .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
-    .innerJoin(sites, eq(sites.id, shifts.siteId))
+    .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, payouts.orgId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
     .where(and(payoutsVisibleTo(givenViewer(role)), amongGivenIds(payouts.id)))
@@ -91,16 +91,6 @@ function toView(row: Row, actor: Actor, now: Date): PayoutView {
   };
 }
 
-/** The array has the allocations found first, so that the cost follows the period and not the whole history. */
-function forWorkBetween(ctx: Context, actor: Actor, dates: { from?: string; to?: string }): SQL | undefined {
-  const between = workedBetween(dates);
-  const worked = ctx.db
-    .select({ id: allocations.id })
-    .from(allocations)
-    .where(and(allocationsVisibleTo(actor), between));
-  return between && sql`${payouts.allocationId} = any(array(${worked.getSQL()}))`;
-}
-
 export async function listPayouts(
   ctx: Context,
   actor: Actor,
@@ -113,13 +103,15 @@ export async function listPayouts(
     query.status?.includes("paid") === false && sql`${payouts.status} <> 'paid'`,
     query.orgId && eq(payouts.orgId, query.orgId),
     query.allocationId && eq(payouts.allocationId, query.allocationId),
+    query.from && gte(payouts.siteDate, query.from),
+    query.to && lte(payouts.siteDate, query.to),
   ].map((filter) => filter || undefined);
   const picked = await ctx.db
     .select({ id: payouts.id })
     .from(payouts)
     // Only a reviewer's view reads it. For anyone else PostgreSQL drops the join.
     .leftJoin(allocations, eq(allocations.id, payouts.allocationId))
-    .where(and(payoutsVisibleTo(actor), page.after, ...filters, forWorkBetween(ctx, actor, query)))
+    .where(and(payoutsVisibleTo(actor), page.after, ...filters))
     .orderBy(...page.order)
     .limit(page.limit);
   const rows = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids: idsOf(picked) });

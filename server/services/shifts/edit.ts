@@ -1,4 +1,5 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
+import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
@@ -37,6 +38,8 @@ async function followPublishedEdit(tx: Transaction, actor: Actor, before: ShiftR
     // By the old site and start, which are the ones they know it by.
     await tellAboutShift(tx, before, { userIds }, "shift_changed");
   } else if (after.payCents > before.payCents) {
+    const held = and(eq(allocations.shiftId, after.id), isNull(allocations.cancelledAt));
+    await tx.db.update(allocations).set({ payCents: after.payCents }).where(held);
     await tellAboutShift(tx, after, { userIds }, "pay_raised");
   }
   if (isUrgent(after, tx.now) && (isNewOffer || (after.urgent && !before.urgent))) await callForAlerts(tx, after.id);

@@ -1,5 +1,6 @@
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { z } from "zod";
+import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { reputationOf } from "@/server/services/ratings/reputation";
@@ -32,6 +33,14 @@ export const shiftSummaryColumns = {
     geofenceM: sites.geofenceM,
   },
   organisation: { legalName: organisations.legalName, ...reputationOf(organisations) },
+};
+
+const { siteId, specialty, startsAt, endsAt, siteDate, payCents } = allocations;
+
+/** The same for a query on allocations, with the terms that were agreed. Join the allocation's site. */
+export const agreedShiftColumns = {
+  ...shiftSummaryColumns,
+  shift: { ...shiftSummaryColumns.shift, siteId, specialty, startsAt, endsAt, siteDate, payCents },
 };
 
 export function toShiftSummary(row: SelectResultFields<typeof shiftSummaryColumns>): z.input<typeof shiftSummary> {
