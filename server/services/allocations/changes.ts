@@ -3,6 +3,7 @@ import { allocations, type AllocationRow } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { given, onlyRow, prepared } from "@/server/db/database";
+import { rowUpdater } from "@/server/db/update-row";
 import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
@@ -57,6 +58,8 @@ export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, 
   announce(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
 }
 
+const updateRow = rowUpdater(allocations);
+
 /** The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow. */
 export async function changeAllocation(
   tx: Transaction,
@@ -64,8 +67,7 @@ export async function changeAllocation(
   changes: Partial<AllocationRow>,
   act: AllocationAct,
 ): Promise<void> {
-  const { id } = locked.allocation;
-  locked.allocation = onlyRow(await tx.db.update(allocations).set(changes).where(eq(allocations.id, id)).returning());
+  locked.allocation = await updateRow(tx.db, locked.allocation.id, changes);
   await settleShiftStatus(tx, locked.shift.id);
   await noteOnAllocation(tx, locked, act);
 }

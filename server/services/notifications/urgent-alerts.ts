@@ -1,4 +1,4 @@
-import { and, eq, lte, sql } from "drizzle-orm";
+import { and, lte, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { notifications, urgentAlertDays } from "@/drizzle/notifications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
@@ -8,7 +8,7 @@ import type { Context, Transaction } from "@/server/services/context";
 import { verifiedAround, worksAs } from "@/server/services/notifications/matching";
 import { notify } from "@/server/services/notifications/notify";
 import { aboutShift } from "@/server/services/shifts/changes";
-import { lockShift } from "@/server/services/shifts/status";
+import { lockShift, updateShiftRow } from "@/server/services/shifts/status";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
 
@@ -57,7 +57,7 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
 async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<boolean> {
   const shift = await lockShift(tx, id);
   if (!shift.alertsDueAt) return false;
-  await tx.db.update(shifts).set({ alertsDueAt: null }).where(eq(shifts.id, id));
+  await updateShiftRow(tx.db, id, { alertsDueAt: null });
   // After downtime the shift may be gone, and an alert would only spend someone's cap.
   if (closedRefusal(shift, tx.now) || fullRefusal(shift)) return true;
   const message = { kind: "urgent_shift", notice: "urgent_shift", ...(await aboutShift(tx, shift)) } as const;

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { and, eq, ne, sql } from "drizzle-orm";
 import { payoutAttempts, type AttemptRow } from "@/drizzle/payouts";
 import { given, onlyRow, prepared } from "@/server/db/database";
+import { rowUpdater } from "@/server/db/update-row";
 import type { Context, Transaction } from "@/server/services/context";
 import type { LockedPayout } from "@/server/services/payouts/lock";
 import { currentPayee, moveTo, noteOnPayout, queuePayout } from "@/server/services/payouts/state";
@@ -50,11 +51,10 @@ export async function attemptThatIs(
   return (await attemptByStatus(ctx.db).execute({ payoutId, status }))[0];
 }
 
+const updateRow = rowUpdater(payoutAttempts);
+
 export async function updateAttempt(tx: Transaction, attemptId: string, changes: Partial<AttemptRow>): Promise<void> {
-  await tx.db
-    .update(payoutAttempts)
-    .set({ endedAt: tx.now, ...changes })
-    .where(eq(payoutAttempts.id, attemptId));
+  await updateRow(tx.db, attemptId, { endedAt: tx.now, ...changes });
 }
 
 /** Starts the payout's one live attempt. Commit it before anything is sent or shown. */

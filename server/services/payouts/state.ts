@@ -6,6 +6,7 @@ import { professionals, users } from "@/drizzle/accounts";
 import { organisations } from "@/drizzle/organisations";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
 import { given, onlyRow, prepared } from "@/server/db/database";
+import { rowUpdater } from "@/server/db/update-row";
 import { noteOnAllocation, tellAbout, type AllocationAct } from "@/server/services/allocations/changes";
 import type { Context, Transaction } from "@/server/services/context";
 import type { Message } from "@/server/services/notifications/notify";
@@ -71,8 +72,10 @@ export async function railOf(ctx: Context, orgId: string): Promise<PayoutRail> {
   return (await railsOf(ctx, orgId)).rail;
 }
 
+const updateRow = rowUpdater(payouts);
+
 export async function updatePayout(tx: Transaction, locked: LockedPayout, changes: Partial<PayoutRow>): Promise<void> {
-  locked.payout = onlyRow(await tx.db.update(payouts).set(changes).where(eq(payouts.id, locked.payout.id)).returning());
+  locked.payout = await updateRow(tx.db, locked.payout.id, changes);
 }
 
 /** The organisation's 14 days run only while the next step is its own. */

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
-import { shifts, type ShiftRow } from "@/drizzle/shifts";
+import type { ShiftRow } from "@/drizzle/shifts";
+import { given, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { lockAllocation } from "@/server/services/allocations/changes";
 import { cancelAllocation } from "@/server/services/applications/release";
@@ -9,21 +10,26 @@ import { recordHistory } from "@/server/services/history/record";
 import { conflict } from "@/server/services/refused";
 import { announceShift, applicantIds, lockOwnShift, tellAboutShift } from "@/server/services/shifts/changes";
 import { readShift } from "@/server/services/shifts/queries";
+import { updateShiftRow } from "@/server/services/shifts/status";
 import type { ShiftView } from "@/shared/contracts/shifts";
 import { canRelease } from "@/shared/rules/vacancy";
+
+const holdersOf = prepared((db) =>
+  db
+    .select({ id: allocations.id, status: allocations.status })
+    .from(allocations)
+    .where(and(eq(allocations.shiftId, given("shiftId")), isNull(allocations.cancelledAt))),
+);
 
 /**
  * Cancels a locked shift with its allocations, and tells everyone confirmed or applying. Once someone has worked on
  * it, it changes nothing and answers false.
  */
 export async function cancelLockedShift(tx: Transaction, shift: ShiftRow, actorId: string): Promise<boolean> {
-  const holders = await tx.db
-    .select({ id: allocations.id, status: allocations.status })
-    .from(allocations)
-    .where(and(eq(allocations.shiftId, shift.id), isNull(allocations.cancelledAt)));
+  const holders = await holdersOf(tx.db).execute({ shiftId: shift.id });
   if (!holders.every(canRelease)) return false;
 
-  await tx.db.update(shifts).set({ status: "cancelled", alertsDueAt: null }).where(eq(shifts.id, shift.id));
+  await updateShiftRow(tx.db, shift.id, { status: "cancelled", alertsDueAt: null });
   await recordHistory(tx, "shift", shift.id, { actorId, action: "cancelled" });
   await tellAboutShift(tx, shift, { userIds: await applicantIds(tx, shift.id, ["applied"]) }, "shift_cancelled");
   for (const { id } of holders) {

@@ -2,7 +2,6 @@ import { and, eq, isNull } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
-import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
@@ -16,7 +15,7 @@ import {
 } from "@/server/services/shifts/changes";
 import { callForAlerts, checkPublishable, holdSite, openDrafts, placedAt } from "@/server/services/shifts/post";
 import { readShift } from "@/server/services/shifts/queries";
-import { settleShiftStatus } from "@/server/services/shifts/status";
+import { settleShiftStatus, updateShiftRow } from "@/server/services/shifts/status";
 import type { ShiftEdit, ShiftView } from "@/shared/contracts/shifts";
 import { isUrgent } from "@/shared/rules/schedule";
 import { editRefusal, withdrawsApplicants } from "@/shared/rules/shift-edit";
@@ -63,7 +62,7 @@ export function updateShift(ctx: Context, actor: Actor, shiftId: string, edit: S
     }
 
     const changes = { ...terms, ...placedAt(site, terms.startsAt), version: version + 1 };
-    const after = onlyRow(await tx.db.update(shifts).set(changes).where(eq(shifts.id, shiftId)).returning());
+    const after = await updateShiftRow(tx.db, shiftId, changes);
     if (isDraft) {
       if (publish) await openDrafts(tx, actor, site, [after]);
       await announceShift(tx, after, []);

@@ -10,6 +10,7 @@ import { refuseIfOverdue } from "@/server/services/payouts/overdue";
 import { badValue, conflict, found } from "@/server/services/refused";
 import { announceShift, holdActiveOrganisation, lockOwnShift } from "@/server/services/shifts/changes";
 import { readShift, readShifts } from "@/server/services/shifts/queries";
+import { updateShiftRow } from "@/server/services/shifts/status";
 import { wakeSweeps } from "@/server/services/signals";
 import type { Page } from "@/shared/contracts/fields";
 import type { ShiftSeries, ShiftTerms, ShiftView } from "@/shared/contracts/shifts";
@@ -41,7 +42,7 @@ function insertDrafts(tx: Transaction, site: SiteRow, each: ShiftTerms[]): Promi
 
 /** The alerts' sweep sends them once this commits, and skips whoever the shift has alerted before. */
 export async function callForAlerts(tx: Transaction, shiftId: string): Promise<void> {
-  await tx.db.update(shifts).set({ alertsDueAt: tx.now }).where(eq(shifts.id, shiftId));
+  await updateShiftRow(tx.db, shiftId, { alertsDueAt: tx.now });
   wakeSweeps(tx);
 }
 

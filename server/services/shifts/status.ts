@@ -3,6 +3,7 @@ import type { PgSelect } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { given, onlyRow, prepared } from "@/server/db/database";
+import { rowUpdater } from "@/server/db/update-row";
 import type { Transaction } from "@/server/services/context";
 import { found } from "@/server/services/refused";
 import { shiftStatus } from "@/shared/rules/shift-status";
@@ -17,6 +18,8 @@ const lockById = prepared((db) => lockingShift(db.select().from(shifts).$dynamic
 export async function lockShift(tx: Transaction, shiftId: string): Promise<ShiftRow> {
   return found((await lockById(tx.db).execute({ shiftId }))[0]);
 }
+
+export const updateShiftRow = rowUpdater(shifts);
 
 const shiftWithHolders = prepared((db) =>
   db
@@ -35,6 +38,6 @@ export async function settleShiftStatus(tx: Transaction, shiftId: string): Promi
   const { shift } = onlyRow(rows);
   const holders = rows.flatMap(({ holder }) => holder ?? []);
   const status = shiftStatus(shift, holders, tx.now);
-  if (status !== shift.status) await tx.db.update(shifts).set({ status }).where(eq(shifts.id, shiftId));
+  if (status !== shift.status) await updateShiftRow(tx.db, shiftId, { status });
   return status !== shift.status;
 }
