@@ -40,9 +40,8 @@ export const notifications = pgTable(
 export const urgentAlertDays = pgTable(
   "urgent_alert_days",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** No foreign key: its check would run once for each of thousands of alerts, and users' rows are never removed. */
+    userId: uuid().notNull(),
     day: date().notNull(),
     sent: integer().notNull(),
   },
