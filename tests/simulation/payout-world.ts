@@ -69,14 +69,15 @@ export async function seedWorkedShifts(ctx, count, random) {
       shiftId: v7(),
       applicationId: v7(),
       orgId,
+      siteId,
+      specialty: "nursing",
+      payCents: 10_000 + Math.floor(random() * 200_000),
       createdAt,
       professionalId: people[Math.floor(index / allocationsEach)].id,
     };
   });
   const terms = {
-    siteId,
     ...hospitalPoint,
-    specialty: "nursing",
     slots: 1,
     description: "",
     requirements: "",
@@ -85,7 +86,7 @@ export async function seedWorkedShifts(ctx, count, random) {
   };
   await insert(
     shifts,
-    jobs.map((job) => ({ ...job, ...terms, id: job.shiftId, payCents: 10_000 + Math.floor(random() * 200_000) })),
+    jobs.map((job) => ({ ...job, ...terms, id: job.shiftId })),
   );
   await insert(
     applications,
