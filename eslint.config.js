@@ -49,6 +49,29 @@ const serverCode = [
   never("^(@/server|\\.)/(demo|stand-in)(/|$)", "Live mode must not load this. Use import() where the mode is chosen."),
 ];
 
+const serviceCode = [
+  ...serverCode,
+  never(
+    `${folders("server/(http|routes|jobs)")}|${packages("express", "multer")}`,
+    "A service knows nothing of its caller.",
+  ),
+  onlyTypes(folders("server/gateways"), "A service is handed its gateways, and imports only their interfaces."),
+];
+
+/** A folder of server/services may import only those that come before it here. */
+// prettier-ignore
+const serviceOrder = [
+  "history", "visibility", "notifications", "files", "places", "credentials", "accounts", "organisations", "teams",
+  "shifts", "sites", "matching", "alerts", "invitations", "search", "feed",
+  "allocations", "applications", "cases", "payouts", "bank-files", "attendance", "approvals",
+  "cover", "posting", "rota", "dashboard", "ratings", "earnings", "directory", "deletion", "restore",
+];
+
+function serviceAfter(allowed) {
+  const others = `^@/server/services/(?!(${allowed.join("|")})/)[^/]+/`;
+  return [...serviceCode, never(others, "That folder comes later in serviceOrder, in eslint.config.js.")];
+}
+
 /** What each folder may not import. Where two rows match a file, the later one holds. */
 const importTable = {
   "app/**": [
@@ -85,14 +108,10 @@ const importTable = {
       "Tables and gateways belong to services.",
     ),
   ],
-  "server/services/**": [
-    ...serverCode,
-    never(
-      `${folders("server/(http|routes|jobs)")}|${packages("express", "multer")}`,
-      "A service knows nothing of its caller.",
-    ),
-    onlyTypes(folders("server/gateways"), "A service is handed its gateways, and imports only their interfaces."),
-  ],
+  "server/services/**": serviceAfter([]),
+  ...Object.fromEntries(
+    serviceOrder.map((name, index) => [`server/services/${name}/**`, serviceAfter(serviceOrder.slice(0, index + 1))]),
+  ),
 };
 
 const missingOnHermes = [

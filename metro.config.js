@@ -1,4 +1,4 @@
-const { join, relative } = require("node:path");
+const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 const { isUnused } = require("./metro.unused");
@@ -13,10 +13,8 @@ config.cacheVersion += Object.entries(process.env)
 
 /** Our own file for an import, on the web. Each file says why. */
 function webSubstitute({ dependency, originModulePath }, moduleName) {
-  if (moduleName === "react-native-svg") return "lib/web/svg.ts";
-  const inScreens = /^(app|components)[\\/]/.test(relative(__dirname, originModulePath));
-  if (inScreens && moduleName === "react-native-web/dist/exports/View") return "lib/web/view.tsx";
-  if (inScreens && moduleName === "react-native-web/dist/exports/Text") return "lib/web/text.tsx";
+  if (moduleName === "react-native-svg" && originModulePath.includes("lucide-react-native"))
+    return "components/ui/svg.web.ts";
   // web-routes.tsx lists the routes by importing them lazily, which must not make a script of each.
   const listed = dependency?.data.asyncType === "async" && originModulePath.includes("?ctx=");
   return listed ? "components/shell/web-screens.ts" : undefined;

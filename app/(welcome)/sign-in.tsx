@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { LanguageSwitch } from "@/components/accounts/language-switch";
 import { SignInForm } from "@/components/accounts/sign-in-form";
 import { SignUpForm } from "@/components/accounts/sign-up-form";
@@ -9,6 +8,7 @@ import { Mark } from "@/components/ui/mark";
 import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useServerMode } from "@/hooks/connection";
 import { useContractForm } from "@/hooks/contract-form";
 import { signIn, signUp } from "@/shared/contracts/accounts";

@@ -1,8 +1,8 @@
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { View } from "@/components/ui/view";
 import { setPreferences } from "@/lib/preferences";
 
 /** Offers the other language by its own name, which is what someone who cannot read this one looks for. */

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
 import { emailKeyboard } from "@/components/forms/keyboards";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
+import { View } from "@/components/ui/view";
 import { useSignIn } from "@/hooks/accounts";
 import type { ContractForm } from "@/hooks/contract-form";
 import { useSession } from "@/lib/session";

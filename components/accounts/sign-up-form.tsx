@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { RoleCards } from "@/components/accounts/role-cards";
 import { FormError } from "@/components/forms/form-error";
 import { FormField } from "@/components/forms/form-field";
@@ -9,6 +8,7 @@ import { FormText } from "@/components/forms/form-text";
 import { emailKeyboard, phoneKeyboard } from "@/components/forms/keyboards";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { View } from "@/components/ui/view";
 import { useSignUp } from "@/hooks/accounts";
 import type { ContractForm } from "@/hooks/contract-form";
 import type { signUp } from "@/shared/contracts/accounts";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { minutesOutsideSchedule } from "@/shared/rules/pay";
 import { scheduledMinutes, scheduleOf } from "@/shared/rules/schedule";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { classes } from "@/components/ui/classes";
 import { Loaded } from "@/components/ui/loaded";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useTimeline } from "@/hooks/allocations";
 import { useFormat } from "@/hooks/format";
 import type { Allocation } from "@/shared/contracts/allocations";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { z } from "zod";
 import { payForTyped } from "@/components/approvals/pay-for-typed";
 import { FormError } from "@/components/forms/form-error";
@@ -9,6 +8,7 @@ import { FormText } from "@/components/forms/form-text";
 import { Button } from "@/components/ui/button";
 import { Pair } from "@/components/ui/pair";
 import { showToast } from "@/components/ui/toast";
+import { View } from "@/components/ui/view";
 import { useDisputeHours } from "@/hooks/approvals";
 import { useContractForm } from "@/hooks/contract-form";
 import type { Allocation } from "@/shared/contracts/allocations";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { z } from "zod";
 import { FormError } from "@/components/forms/form-error";
 import { FormField } from "@/components/forms/form-field";
@@ -11,6 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TimeField } from "@/components/ui/time-field";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
+import { View } from "@/components/ui/view";
 import { dismissRefusals } from "@/hooks/check-in";
 import { useOnline } from "@/hooks/connection";
 import { useContractForm } from "@/hooks/contract-form";

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Hero } from "@/components/ui/hero";
 import { Rows } from "@/components/ui/rows";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { CurrentAllocation } from "@/hooks/attendance";
 import { useFormat } from "@/hooks/format";
 import { formatDuration, formatMoney } from "@/shared/locales/format";

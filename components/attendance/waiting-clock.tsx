@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Hero } from "@/components/ui/hero";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { termsOf } from "@/hooks/attendance";
 import type { Clocking } from "@/hooks/check-in";
 import { useFormat } from "@/hooks/format";

@@ -3,12 +3,12 @@ import Download from "lucide-react-native/icons/download";
 import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Divider } from "@/components/ui/divider";
 import { Note } from "@/components/ui/note";
+import { View } from "@/components/ui/view";
 import { useDownload } from "@/hooks/downloads";
 import { downloadRemittance, type BankFileDetail } from "@/shared/contracts/bank-files";
 

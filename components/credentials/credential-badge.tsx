@@ -2,10 +2,10 @@ import BadgeCheck from "lucide-react-native/icons/badge-check";
 import MapPinned from "lucide-react-native/icons/map-pinned";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { asHeading } from "@/components/earnings/period";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Badge as CredentialFacts } from "@/shared/contracts/credential-badge";
 import { formatRegistration } from "@/shared/rules/registration";
 

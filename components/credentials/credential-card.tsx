@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { CredentialHistory } from "@/components/credentials/credential-history";
 import { CredentialSummary } from "@/components/credentials/credential-summary";
 import { DocumentViewer } from "@/components/credentials/document-viewer";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { Sheet } from "@/components/ui/sheet";
+import { View } from "@/components/ui/view";
 import { useNow } from "@/hooks/now";
 import type { CredentialRecord } from "@/shared/contracts/credentials";
 import { daysLeft, reminderDays } from "@/shared/rules/credential-validity";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
 import type { CredentialAct } from "@/shared/contracts/credentials";
 import { credentialDate, credentialTimeZone } from "@/shared/rules/credential-validity";

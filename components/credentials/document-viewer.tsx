@@ -7,12 +7,13 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, useWindowDimensions, View } from "react-native";
+import { Modal, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ZoomablePage } from "@/components/credentials/zoomable-page";
 import { IconButton } from "@/components/ui/icon-button";
 import { Loaded } from "@/components/ui/loaded";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useDocumentPage } from "@/hooks/credentials";
 import type { CredentialRecord } from "@/shared/contracts/credentials";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 export function UploadProgress({ progress }: { progress?: number }): ReactElement | null {
   const { t } = useTranslation();

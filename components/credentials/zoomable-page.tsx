@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { Image, Platform, ScrollView, View } from "react-native";
+import { Image, Platform, ScrollView } from "react-native";
+import { View } from "@/components/ui/view";
 import type { DocumentPage } from "@/hooks/credentials";
 
 interface Props {

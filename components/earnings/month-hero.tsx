@@ -1,12 +1,12 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Divider } from "@/components/ui/divider";
 import { Fact } from "@/components/ui/fact";
 import { Hero } from "@/components/ui/hero";
 import { Rows } from "@/components/ui/rows";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
 import type { Earnings } from "@/shared/contracts/earnings";
 import { formatMoney } from "@/shared/locales/format";

@@ -4,9 +4,9 @@ import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 interface Props {
   label: string;

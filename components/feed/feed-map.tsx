@@ -1,12 +1,12 @@
 import Zap from "lucide-react-native/icons/zap";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { shiftTerms } from "@/components/feed/shift-terms";
 import type { Pin } from "@/components/map/map-types";
 import { MapView } from "@/components/map/map-view";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Feed } from "@/hooks/feed";
 import type { FeedShift } from "@/shared/contracts/feed";
 import { formatMoney } from "@/shared/locales/format";

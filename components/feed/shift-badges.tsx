@@ -1,9 +1,9 @@
 import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { StatusBadge } from "@/components/ui/status-badge";
+import { View } from "@/components/ui/view";
 import type { ApplicationStatus } from "@/shared/rules/vocabulary";
 
 interface ShiftBadgesProps {

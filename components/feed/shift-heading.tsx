@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { CardHeading } from "@/components/ui/card-heading";
 import { PayTag } from "@/components/ui/pay-tag";
 import { Text } from "@/components/ui/text";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
+import { View } from "@/components/ui/view";
 import type { ShiftSummary } from "@/shared/contracts/shift-summary";
 import { hourlyCents } from "@/shared/rules/pay";
 import { scheduledMinutes } from "@/shared/rules/schedule";

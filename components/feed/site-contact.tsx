@@ -1,9 +1,10 @@
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { Linking } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { formatPhone } from "@/shared/rules/phone";
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { asHeading } from "@/components/earnings/period";
 import { Stepper } from "@/components/earnings/stepper";
 import { Card } from "@/components/ui/card";
@@ -8,6 +7,7 @@ import { classes } from "@/components/ui/classes";
 import { LoadFailure } from "@/components/ui/load-failure";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useToday } from "@/hooks/earnings";
 import { useFormat } from "@/hooks/format";
 import { useCalendar, type CalendarQuery } from "@/hooks/history";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Hero, HeroPanel } from "@/components/ui/hero";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { formatMoney } from "@/shared/locales/format";

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import Svg, { Circle, G, Line, Path } from "react-native-svg";
 import { type Frame, frameFor, groupPins, pointOf, scaleBarM, spotOf } from "@/components/map/geometry";
 import type { Ring, SizedMapProps } from "@/components/map/map-types";
 import { PinMarker } from "@/components/map/pin-marker";
 import { barText } from "@/components/ui/bar-text";
 import { classes } from "@/components/ui/classes";
+import { Circle, G, Line, Path, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/components/ui/theme";
+import { View } from "@/components/ui/view";
 import { formatDistance } from "@/shared/locales/format";
 
 const scaleBarMaxWidth = 72;

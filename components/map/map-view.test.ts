@@ -18,7 +18,7 @@ vi.mock("@rnmapbox/maps", () => {
   return { ...mapbox, default: mapbox };
 });
 vi.mock("react-native", () => ({ ...hostElements("View", "Pressable"), Platform: { OS: "ios" } }));
-vi.mock("react-native-svg", () => ({ default: "Svg", ...hostElements("Circle", "G", "Line", "Path") }));
+vi.mock("react-native-svg", () => hostElements("Svg", "Circle", "G", "Line", "Path"));
 vi.mock("react-i18next", () => ({ useTranslation: () => ({ t: (key) => key, i18n: { language: "en" } }) }));
 vi.mock("@/components/ui/text", () => hostElements("Text"));
 vi.mock("@/components/ui/theme", () => ({ useColors: () => ({ accent: "green" }), useScheme: () => "dark" }));

@@ -1,10 +1,10 @@
 import { clsx } from "clsx";
 import { Component, lazy, type ReactElement, type ReactNode, Suspense, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { DrawnMap } from "@/components/map/drawn-map";
 import type { MapContent, Size } from "@/components/map/map-types";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 // The only import of the street map: a second one would move Mapbox into the web's first load.
 const StreetMap = lazy(() => import("@/components/map/street-map"));

@@ -1,13 +1,13 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { PinGroup } from "@/components/map/geometry";
 import type { MapContent } from "@/components/map/map-types";
 import { barText } from "@/components/ui/bar-text";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 
 const fills = { brand: "bg-brand", urgent: "bg-bad", underway: "bg-underway" };
 

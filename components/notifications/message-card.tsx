@@ -7,10 +7,10 @@ import Wallet from "lucide-react-native/icons/wallet";
 import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon, type Glyph } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Notification } from "@/shared/contracts/notifications";
 import type { NotificationKind } from "@/shared/rules/vocabulary";
 

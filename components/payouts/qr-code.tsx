@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import { Path, Rect, Svg } from "@/components/ui/svg";
+import { View } from "@/components/ui/view";
 import { palette } from "@/theme.config";
 
 const quietModules = 4;

@@ -2,9 +2,9 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Settings from "lucide-react-native/icons/settings";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
+import { View } from "@/components/ui/view";
 import { type LocationProblem, useLocationSettings } from "@/hooks/location";
 
 interface LocationHelpProps {

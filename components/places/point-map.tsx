@@ -2,9 +2,9 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { MapView } from "@/components/map/map-view";
 import { IconButton } from "@/components/ui/icon-button";
+import { View } from "@/components/ui/view";
 import { roundPoint, samePoint } from "@/shared/rules/coordinates";
 import type { Point } from "@/shared/rules/vocabulary";
 

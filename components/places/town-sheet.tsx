@@ -1,13 +1,13 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Loaded } from "@/components/ui/loaded";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useTowns } from "@/hooks/places";
 import { useAfterTypingPause } from "@/hooks/typing-pause";
 import type { Town } from "@/shared/contracts/places";

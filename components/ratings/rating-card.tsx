@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
 import type { PublicRating } from "@/shared/contracts/ratings";
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { DocumentViewer } from "@/components/credentials/document-viewer";
 import { specialtyNames } from "@/components/credentials/wording";
 import { CaseWarning } from "@/components/review/case-warning";
 import { Card } from "@/components/ui/card";
 import { Rows } from "@/components/ui/rows";
+import { View } from "@/components/ui/view";
 import type { ReviewCase } from "@/shared/contracts/credential-review";
 import { formatCpf } from "@/shared/rules/cpf";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { SearchField } from "@/components/review/search-field";
 import { Chips } from "@/components/ui/chips";
 import { Select } from "@/components/ui/select";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
+import { View } from "@/components/ui/view";
 import { useQueueCounts } from "@/hooks/credential-review";
 import type { QueueFilters } from "@/shared/contracts/credential-review";
 import { councilTypes, ufs } from "@/shared/rules/vocabulary";

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { RatingsLink } from "@/components/ratings/ratings-link";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
+import { View } from "@/components/ui/view";
 import { useMe } from "@/hooks/accounts";
 import type { ProfessionalProfile } from "@/shared/contracts/accounts";
 

@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationTheme } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { DemoStrip } from "@/components/demo/demo-strip";
 import { ConnectionBanner } from "@/components/shell/connection-banner";
 import { ScreenStack } from "@/components/shell/screen-stack";
 import { SignedInWork } from "@/components/shell/signed-in-work";
 import { useColors, useScheme } from "@/components/ui/theme";
 import { ToastHost } from "@/components/ui/toast";
+import { View } from "@/components/ui/view";
 import { useSession } from "@/lib/session";
 
 /** What surrounds every screen. */

@@ -2,9 +2,9 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Note } from "@/components/ui/note";
+import { View } from "@/components/ui/view";
 import { useOnline, useSlowRetry } from "@/hooks/connection";
 import { useSession } from "@/lib/session";
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { FormError } from "@/components/forms/form-error";
 import type { EditorForm } from "@/components/shifts/editor-values";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useOnline } from "@/hooks/connection";
 
 interface Props {

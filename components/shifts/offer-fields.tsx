@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { typedSchedule, type EditorForm, type EditorValues } from "@/components/shifts/editor-values";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
+import { View } from "@/components/ui/view";
 import { maxShiftTextLength } from "@/shared/contracts/shifts";
 import { readMoney } from "@/shared/rules/money";
 import { hourlyCents } from "@/shared/rules/pay";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Icon, type Glyph } from "./icon";
 import type { StatusTone } from "./status-tone";
 import { Text } from "./text";
 import { OnGreen, type Tone } from "./tone";
+import { View } from "./view";
 
 const looks: Record<StatusTone | "urgent", { fill: string; ink: Tone }> = {
   good: { fill: "bg-good-tint", ink: "good" },

@@ -1,8 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "./text";
 import { useColors } from "./theme";
+import { View } from "./view";
 
 /** The brand's welcome: green into deep green, over a gold edge. */
 export function Banner({ eyebrow, title, text }: { eyebrow?: string; title: string; text?: string }): ReactElement {

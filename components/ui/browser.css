@@ -3,7 +3,7 @@ html {
   scrollbar-color: var(--edge) transparent;
 }
 
-/* What react-native-web gives a View and a Text, for the bare elements of lib/web. Any class overrides it. */
+/* What react-native-web gives a View and a Text, for the bare elements of the .web siblings. Any class overrides it. */
 :where(.view) {
   position: relative;
   z-index: 0;

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Icon, type Glyph } from "./icon";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
 import type { Tone } from "./tone";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 const variants = {
   primary: { box: "border-brand bg-brand", tone: "white" },

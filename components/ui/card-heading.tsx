@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Text } from "./text";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 /** The aside drops under the words when both do not fit. */
 function Line({ aside, children }: { aside: ReactNode; children: ReactNode }): ReactElement {

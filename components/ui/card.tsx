@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import type { StatusTone } from "./status-tone";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 const stripes: Record<StatusTone | "brand", string> = {
   brand: "border-l-brand",

@@ -1,5 +1,6 @@
 import type { FocusEvent, KeyboardEvent, ReactElement, ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
+import { View } from "./view";
 
 const steps: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 

@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Icon } from "./icon";
 import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 type Props = {
   label: string;

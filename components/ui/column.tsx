@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
+import { View } from "./view";
 
 /** The page's gutter and readable width. */
 export function Column({

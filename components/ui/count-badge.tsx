@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { barText } from "./bar-text";
 import { classes } from "./classes";
 import { Text } from "./text";
+import { View } from "./view";
 
 const MOST_SHOWN = 99;
 

@@ -1,11 +1,11 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { DateFieldProps } from "./date-field";
 import { Icon } from "./icon";
 import { readDate, showDate } from "./typed-moment";
 import { TypedMomentField } from "./typed-moment-field";
+import { View } from "./view";
 
 export function DateField({ min, max, ...field }: DateFieldProps): ReactElement {
   const { t } = useTranslation();

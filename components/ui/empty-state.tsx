@@ -1,9 +1,9 @@
 import Inbox from "lucide-react-native/icons/inbox";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button, type Action } from "./button";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
+import { View } from "./view";
 
 export type EmptyStateProps = { title: string; text?: string; icon?: Glyph; action?: Action };
 

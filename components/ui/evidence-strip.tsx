@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Divider } from "./divider";
 import { Text } from "./text";
 import type { Tone } from "./tone";
+import { View } from "./view";
 
 export type Evidence = { label: string; value: string; tone?: Tone };
 

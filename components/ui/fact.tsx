@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import type { Tone } from "./tone";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 /** One detail line of a card: a small icon and a few words. */
 export function Fact({ icon, text, tone = "quiet" }: { icon: Glyph; text: string; tone?: Tone }): ReactElement {

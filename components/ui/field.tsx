@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { classes } from "./classes";
 import { Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
+import { View } from "./view";
 
 export type FieldProps = {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
+import { View } from "./view";
 
 export function HeroFill({ shown }: { shown: boolean }): ReactElement {
   return (

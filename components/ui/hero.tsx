@@ -1,8 +1,8 @@
 import { useContext, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { HeroFill } from "./hero-fill";
 import { OnGreen } from "./tone";
+import { View } from "./view";
 
 /** The screen's most important fact. Solid green unless `pale`; its text follows by itself. */
 export function Hero({ pale = false, children }: { pale?: boolean; children: ReactNode }): ReactElement {

@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { useColors } from "./theme";
 import { useTone, type Tone } from "./tone";
+import { View } from "./view";
 
 export type Glyph = LucideIcon;
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, Platform, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Platform } from "react-native";
+import { View } from "./view";
 
 /** Android reports a closed keyboard as standing one status bar above the bottom, which would leave a gap that high. */
 function useAvoiding(): boolean {

@@ -1,12 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Divider } from "./divider";
 import { Icon, type Glyph } from "./icon";
 import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 type Props = {
   label: string;

@@ -1,10 +1,10 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { EmptyState } from "./empty-state";
 import { Note } from "./note";
 import { useAnnouncement } from "./use-announcement";
+import { View } from "./view";
 
 /** The part of a query that both lists and records have. An error's message is a sentence for the user. */
 export type Loadable = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
 import mark from "@/assets/mark.json";
+import { Path, Rect, Svg } from "./svg";
 import { useColors } from "./theme";
+import { View } from "./view";
 
 /** Care, at a place: a map pin holding a gold cross. */
 export function Mark({ size = 96 }: { size?: number }): ReactElement {

@@ -4,7 +4,6 @@ import Clock from "lucide-react-native/icons/clock";
 import Info from "lucide-react-native/icons/info";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button, type Action } from "./button";
 import { classes } from "./classes";
 import { Icon, type Glyph } from "./icon";
@@ -12,6 +11,7 @@ import { Text } from "./text";
 import { OnGreen, type Tone } from "./tone";
 import { useAnnouncement } from "./use-announcement";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 const looks = {
   reassurance: { box: "border-l-4 border-l-brand bg-wash", icon: ShieldCheck, ink: "accent" },

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 /** Two equal halves, or one above the other under large text. */
 export function Pair({ children }: { children: ReactNode }): ReactElement {

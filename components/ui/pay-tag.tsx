@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { formatMoney } from "@/shared/locales/format";
 import { Text } from "./text";
+import { View } from "./view";
 
 export function PayTag({ cents }: { cents: number }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { useContext, type ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { ProgressFill } from "./progress-fill";
 import { useColors } from "./theme";
 import { OnGreen } from "./tone";
+import { View } from "./view";
 
 /** `value` runs from 0 to 1. The label is spoken, not shown. */
 export function ProgressBar({ value, label }: { value: number; label: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { ProgressFillProps } from "./progress-fill";
+import { View } from "./view";
 
 export function ProgressFill({ percent, color }: ProgressFillProps): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "./button";
 import { Pair } from "./pair";
 import { TextField } from "./text-field";
+import { View } from "./view";
 
 type Props = {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Text } from "./text";
 import type { Tone } from "./tone";
+import { View } from "./view";
 
 type Props = { label: string; description?: string; strong?: boolean; tone?: Tone; children?: ReactNode };
 

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "./column";
 import { KeyboardRoom } from "./keyboard-room";
@@ -8,6 +8,7 @@ import { SkipToTabs } from "./skip-to-tabs";
 import { InDetailPane } from "./split-view";
 import { useIsWide } from "./use-is-wide";
 import { useScreenFocus } from "./use-screen-focus";
+import { View } from "./view";
 
 export type ScreenFrameProps = { /** Pinned under the scrolling content. */ footer?: ReactNode; wide?: boolean };
 

@@ -2,12 +2,13 @@ import { router, type Href } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { IconButton } from "./icon-button";
 import { SystemBack } from "./system-back";
 import { Text } from "./text";
 import { useIsCramped } from "./use-is-cramped";
 import { usePageTitle } from "./use-page-title";
+import { View } from "./view";
 
 export type ScreenHeaderProps = {
   title?: string;

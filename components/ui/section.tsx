@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Button, type ButtonProps } from "./button";
 import { Text } from "./text";
+import { View } from "./view";
 
 type Props = {
   title: string;

@@ -1,12 +1,12 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { Chips } from "./chips";
 import { ChoiceGroup } from "./choice-group";
 import { ChoiceRow } from "./choice-row";
 import type { FieldProps, Option } from "./field";
 import { PickerBox } from "./picker-box";
 import { Sheet } from "./sheet";
+import { View } from "./view";
 
 type Props<Value> = FieldProps & {
   options: readonly Option<Value>[];

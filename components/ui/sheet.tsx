@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Modal, Platform, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classes } from "./classes";
 import { IconButton } from "./icon-button";
@@ -10,6 +10,7 @@ import { Text } from "./text";
 import { OnGreen } from "./tone";
 import { useIsCramped } from "./use-is-cramped";
 import { useIsWide } from "./use-is-wide";
+import { View } from "./view";
 
 type Props = { visible: boolean; title: string; onClose: () => void; children?: ReactNode; footer?: ReactNode };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View } from "./view";
 
 /** The outline of cards still on their way. */
 export function Skeleton({ count = 3 }: { count?: number }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Field, type FieldProps } from "./field";
 import { SliderTrack } from "./slider-track";
 import { Text } from "./text";
+import { View } from "./view";
 
 type Props = FieldProps & {
   value: number;

@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { useIsWide } from "./use-is-wide";
+import { View } from "./view";
 
 export const InDetailPane = createContext(false);
 

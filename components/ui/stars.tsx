@@ -1,10 +1,10 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { formatNumber } from "@/shared/locales/format";
 import { Icon } from "./icon";
 import { Text } from "./text";
+import { View } from "./view";
 
 /** An average with its `count` of ratings, or one rating's stars without it. Unrated reads "New", never zero. */
 export function Stars({ value, count }: { value: number | null | undefined; count?: number }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ProgressBar } from "./progress-bar";
 import { Text } from "./text";
+import { View } from "./view";
 
 /** `step` counts from 1. */
 export function StepProgress({ step, total }: { step: number; total: number }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classes } from "./classes";
 import { Field, type FieldProps } from "./field";
 import { RowWords } from "./row-words";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 type Props = FieldProps & { value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
 

@@ -3,12 +3,13 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { Button } from "./button";
 import type { FieldProps } from "./field";
 import { PickerBox } from "./picker-box";
 import { Sheet } from "./sheet";
 import { useColors, useScheme } from "./theme";
+import { View } from "./view";
 
 type Props = FieldProps & {
   mode: "date" | "time";

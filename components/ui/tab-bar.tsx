@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { barText } from "./bar-text";
 import { ChoiceGroup } from "./choice-group";
 import { classes } from "./classes";
@@ -11,6 +10,7 @@ import { Text } from "./text";
 import { useColors } from "./theme";
 import { Touchable } from "./touchable";
 import { useIsWide } from "./use-is-wide";
+import { View } from "./view";
 
 type TabProps = Omit<BottomTabBarProps, "insets"> & {
   route: BottomTabBarProps["state"]["routes"][number];

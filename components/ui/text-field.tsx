@@ -1,11 +1,12 @@
 import { useId, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { classes } from "./classes";
 import { Field, fieldBox, type FieldProps } from "./field";
 import { Text } from "./text";
 import { useColors } from "./theme";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, "style" | "className" | "secureTextEntry"> & {

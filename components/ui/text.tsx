@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+import type { TextProps as NativeTextProps, TextStyle } from "react-native";
+import { BareText } from "./bare-text";
 import { classes } from "./classes";
 import { useTone, type Tone } from "./tone";
 
@@ -32,7 +33,7 @@ export function Text({ variant = "body", tone = "ink", center, className, ...res
   const level = headingLevels[variant];
   const isFigure = figures.includes(variant);
   return (
-    <NativeText
+    <BareText
       {...(level && { role: "heading", "aria-level": level })}
       // The largest steps are legible already; at the full system scale one word would outgrow the screen.
       maxFontSizeMultiplier={isFigure || variant === "title" ? 1.3 : undefined}

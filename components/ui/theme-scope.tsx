@@ -1,7 +1,8 @@
 import { vars } from "nativewind";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Appearance, View } from "react-native";
+import { Appearance } from "react-native";
 import { schemes, type Scheme } from "./colors";
+import { View } from "./view";
 
 export type ThemeScopeProps = { scheme: Scheme; followsSystem: boolean; children: ReactNode };
 

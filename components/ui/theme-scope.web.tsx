@@ -1,8 +1,8 @@
 import { useLayoutEffect, type ReactElement } from "react";
-import { View } from "react-native";
 import { schemes } from "./colors";
 import type { ThemeScopeProps } from "./theme-scope";
 import "./browser.css";
+import { View } from "./view";
 
 /** A browser draws modals outside the app's root, so the variables go on the document. */
 export function ThemeScope({ scheme, children }: ThemeScopeProps): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { ChoiceGroup } from "./choice-group";
 import { classes } from "./classes";
 import { Text } from "./text";
 import { OnGreen } from "./tone";
 import { Touchable } from "./touchable";
 import { useIsCramped } from "./use-is-cramped";
+import { View } from "./view";
 
 export type Tile = {
   label: string;

@@ -3,13 +3,14 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import type { Action } from "./button";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { View } from "./view";
 
 type Toast = { text: string; tone: "success" | "error" | "news"; action?: Action };
 

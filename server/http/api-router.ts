@@ -49,11 +49,12 @@ export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Rout
     router[contract.method](contract.path, async (request, response, next) => {
       // Lets `/shifts/:id` and a fixed path beside it be declared in any order.
       if (!Object.values(request.params).every((param) => id.safeParse(param).success)) return next();
+      const receivedAt = ctx.clock.now();
       response.locals.route = contract.path;
       const actor = await admit(ctx, contract, request, (caller) => limit?.(request, response, caller));
       const input = await readInput(contract, request, response);
       const language = languageOf(request);
-      const call = { ...input, actor, params: request.params, language, mode, request, response };
+      const call = { ...input, actor, params: request.params, receivedAt, language, mode, request, response };
       const { output } = contract;
       if (output === "file") return sendDownload(response, (await handle({ ...call, ctx })) as Download);
 

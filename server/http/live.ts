@@ -97,7 +97,7 @@ export class Live {
   private async relay(signal: Signal): Promise<void> {
     switch (signal.type) {
       case "changed":
-        return this.tell(signal.audience, "changed", signal.topics);
+        return this.emitTo(signal.audience, "changed", signal.topics);
       case "notified":
         return this.push(signal.batchId);
       case "access_changed":
@@ -108,7 +108,7 @@ export class Live {
     }
   }
 
-  private tell<Event extends keyof LiveEvents>(
+  private emitTo<Event extends keyof LiveEvents>(
     audience: Audience,
     event: Event,
     ...news: Parameters<LiveEvents[Event]>
@@ -121,8 +121,8 @@ export class Live {
   private async push(batchId: string): Promise<void> {
     const batch = await readBatch(this.ctx, batchId);
     if (!batch) return;
-    this.tell({ userIds: batch.userIds.alerted }, "notified", batch.message);
-    this.tell({ userIds: batch.userIds.muted }, "changed", ["notifications"]);
+    this.emitTo({ userIds: batch.userIds.alerted }, "notified", batch.message);
+    this.emitTo({ userIds: batch.userIds.muted }, "changed", ["notifications"]);
   }
 
   private async readmitUser(userId: string): Promise<void> {

@@ -19,6 +19,8 @@ export interface Call<C extends Contract = Contract> {
   query: Read<C, "query">;
   body: Read<C, "body">;
   files: Buffer[];
+  /** When the request reached the server, before any wait for the database. */
+  receivedAt: Date;
   language: Language;
   mode: Mode;
   request: Request;

@@ -1,8 +1,8 @@
 import { handOver } from "@/server/http/refresh-cookie";
 import { serve } from "@/server/http/serve";
-import { deleteAccount } from "@/server/services/accounts/deletion/delete-account";
-import { previewDeletion } from "@/server/services/accounts/deletion/preview";
-import { gatherMyData } from "@/server/services/accounts/my-data";
+import { deleteAccount } from "@/server/services/deletion/delete-account";
+import { previewDeletion } from "@/server/services/deletion/preview";
+import { gatherMyData } from "@/server/services/deletion/my-data";
 import { askForResetCode, changePassword, resetPassword } from "@/server/services/accounts/password-reset";
 import * as contracts from "@/shared/contracts/accounts";
 

@@ -19,6 +19,10 @@ import { approvalRoutes } from "@/server/routes/approvals";
 import { caseRoutes } from "@/server/routes/cases";
 import { professionalSearchRoutes } from "@/server/routes/professional-search";
 import { signInRoutes } from "@/server/routes/sign-in";
+import { transferRoutes } from "@/server/routes/transfers";
+import { teamRoutes } from "@/server/routes/teams";
+import { coverRoutes } from "@/server/routes/cover";
+import { rotaRoutes } from "@/server/routes/rota";
 
 // prettier-ignore
 export const productRoutes: ServedRoute[] = [
@@ -42,4 +46,8 @@ export const productRoutes: ServedRoute[] = [
   ...applicationRoutes,
   ...payoutRoutes,
   ...bankFileRoutes,
+  ...transferRoutes,
+  ...teamRoutes,
+  ...coverRoutes,
+  ...rotaRoutes,
 ];

@@ -6,7 +6,7 @@ import {
   withdrawApplication,
 } from "@/server/services/applications/commands";
 import { listApplicants, listApplications } from "@/server/services/applications/queries";
-import { releaseAllocation } from "@/server/services/applications/release";
+import { releaseAllocation } from "@/server/services/allocations/release";
 import * as contracts from "@/shared/contracts/applications";
 
 export const applicationRoutes = [

@@ -1,6 +1,6 @@
 import { serve } from "@/server/http/serve";
 import { listAllocationCases, listCases, readCase } from "@/server/services/cases/queries";
-import { resolveHours } from "@/server/services/cases/resolve-hours";
+import { resolveHours } from "@/server/services/approvals/resolve-hours";
 import * as contracts from "@/shared/contracts/cases";
 
 export const caseRoutes = [

@@ -1,11 +1,11 @@
 import { serve } from "@/server/http/serve";
-import { findOrganisations, findProfessionals, readProfessional } from "@/server/services/credentials/directory";
-import { reinstateOrganisation, suspendOrganisation } from "@/server/services/credentials/suspend-organisation";
+import { findOrganisations, findProfessionals, readProfessional } from "@/server/services/directory/queries";
+import { reinstateOrganisation, suspendOrganisation } from "@/server/services/directory/suspend-organisation";
 import {
   recheckProfessional,
   reinstateProfessional,
   suspendProfessional,
-} from "@/server/services/credentials/suspend-professional";
+} from "@/server/services/directory/suspend-professional";
 import * as contracts from "@/shared/contracts/directory";
 
 export const directoryRoutes = [

@@ -1,5 +1,5 @@
 import { serve } from "@/server/http/serve";
-import { listTowns, locate, proposePoint } from "@/server/services/organisations/places";
+import { listTowns, locate, proposePoint } from "@/server/services/places/places";
 import * as contracts from "@/shared/contracts/places";
 
 export const placeRoutes = [

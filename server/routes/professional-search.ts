@@ -1,6 +1,6 @@
 import { serve } from "@/server/http/serve";
-import { findProfessionals } from "@/server/services/notifications/find-professionals";
-import { inviteProfessional } from "@/server/services/notifications/invitations";
+import { findProfessionals } from "@/server/services/search/find-professionals";
+import { inviteProfessional } from "@/server/services/invitations/invite";
 import * as contracts from "@/shared/contracts/professional-search";
 
 export const professionalSearchRoutes = [

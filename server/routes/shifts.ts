@@ -1,9 +1,9 @@
 import { serve } from "@/server/http/serve";
 import { readShiftDetail } from "@/server/services/applications/shift-detail";
-import { cancelShift } from "@/server/services/shifts/cancel";
-import { listOwnShifts, readDashboard } from "@/server/services/shifts/dashboard";
-import { deleteDraft, updateShift } from "@/server/services/shifts/edit";
-import { createSeries, createShift, publishShift } from "@/server/services/shifts/post";
+import { cancelShift } from "@/server/services/posting/cancel";
+import { listOwnShifts, readDashboard } from "@/server/services/dashboard/dashboard";
+import { deleteDraft, updateShift } from "@/server/services/posting/edit";
+import { createSeries, createShift, publishShift } from "@/server/services/posting/post";
 import * as contracts from "@/shared/contracts/shifts";
 
 export const shiftRoutes = [

@@ -26,7 +26,7 @@ export function signal(tx: Transaction, message: Signal): void {
 }
 
 /** Has the audience's open screens read these topics again. */
-export function announce(tx: Transaction, audience: Audience, topics: Topic[]): void {
+export function refreshScreens(tx: Transaction, audience: Audience, topics: Topic[]): void {
   signal(tx, { type: "changed", audience, topics });
 }
 

@@ -89,7 +89,16 @@ export const notificationKinds = [
 export type NotificationKind = (typeof notificationKinds)[number];
 
 /** What a notification or a line of history is about. */
-export const recordTypes = ["user", "organisation", "credential", "shift", "allocation", "payout", "case"] as const;
+export const recordTypes = [
+  "user",
+  "organisation",
+  "credential",
+  "shift",
+  "allocation",
+  "payout",
+  "transfer",
+  "case",
+] as const;
 export type RecordType = (typeof recordTypes)[number];
 
 /** The first part of every query key in the app. The live connection names these when their data changes. */
@@ -105,6 +114,7 @@ export const topics = [
   "ratings",
   "notifications",
   "cases",
+  "teams",
 ] as const;
 export type Topic = (typeof topics)[number];
 

@@ -2,7 +2,7 @@ import { generateCnpj } from "@brazilian-utils/brazilian-utils/generate-cnpj";
 import { sql } from "drizzle-orm";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { transact } from "@/server/services/context";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import { readSettings } from "@/server/settings";
 import { startStandIn } from "@/server/stand-in/start-stand-in";
 import { Cast, dayBefore, hospitalPoint } from "../support/cast";
@@ -13,7 +13,7 @@ import { createTestDatabase, postgresUrl } from "../support/test-database";
 const world = withStandIn();
 const patiently = { timeout: 20_000 };
 const listenAs = (person) => listen(world.url, person.accessToken);
-const tell = (audience, topics) => transact(world.ctx, async (tx) => announce(tx, audience, topics));
+const tell = (audience, topics) => transact(world.ctx, async (tx) => refreshScreens(tx, audience, topics));
 const ended = (heard) => expect.poll(() => heard.socket.connected, patiently).toBe(false);
 
 /** Signals arrive in order, so whatever was said before this one has been heard by the time that it is. */

@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { users } from "@/drizzle/accounts";
 import { shifts } from "@/drizzle/shifts";
 import { transact } from "@/server/services/context";
-import { notify } from "@/server/services/notifications/notify";
+import { sendNotice } from "@/server/services/notifications/send-notice";
 import { dayBefore, metresFromHospital } from "../support/cast";
 import { withStandIn } from "../support/stand-in";
 
@@ -30,7 +30,7 @@ function send(person, fields = {}) {
     recordId: randomUUID(),
     ...fields,
   };
-  return transact(world.ctx, (tx) => notify(tx, { userIds: [person.id] }, message as never));
+  return transact(world.ctx, (tx) => sendNotice(tx, { userIds: [person.id] }, message as never));
 }
 
 describe("urgent alerts", () => {

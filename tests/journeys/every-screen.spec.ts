@@ -4,8 +4,26 @@ import { axeFindings } from "./support/axe";
 import { test as base, expect } from "./support/fixtures";
 import { misfits } from "./support/misfits";
 import { startFreshDemo } from "./support/server";
-import { tours } from "./support/tour";
 import { clientFor, Visitor } from "./support/visitor";
+import { tours as accounts } from "./tours/accounts";
+import { tours as attendance } from "./tours/attendance";
+import { tours as discovery } from "./tours/discovery";
+import { tours as earnings } from "./tours/earnings";
+import { tours as organisations } from "./tours/organisations";
+import { tours as payouts } from "./tours/payouts";
+import { tours as rota } from "./tours/rota";
+import { tours as teams } from "./tours/teams";
+
+const tours = Object.entries({
+  accounts,
+  attendance,
+  discovery,
+  earnings,
+  organisations,
+  payouts,
+  rota,
+  teams,
+}).flatMap(([subject, ofSubject]) => ofSubject.map((tour) => ({ ...tour, subject })));
 
 // To look at the screens: SCREENSHOT_DIR saves each in both themes, and the other three choose how they are drawn.
 const pictureFolder = process.env.SCREENSHOT_DIR;
@@ -52,7 +70,10 @@ async function savePicture(page, name) {
 }
 
 for (const tour of tours) {
-  test(`every screen of ${tour.who} is worded, fits and passes axe in both themes`, async ({ openAs, demoUrl }) => {
+  test(`${tour.subject}: every screen of ${tour.who} is worded, fits and passes axe in both themes`, async ({
+    openAs,
+    demoUrl,
+  }) => {
     const client = await clientFor(demoUrl, tour);
     const viewport = { width: Number(chosenWidth ?? (tour.atDesk ? 1280 : 320)), height: 700 };
     const opening = { path: "/api/v1/health", locale: language, viewport, prepare: enlargeText };

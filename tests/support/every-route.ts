@@ -2,8 +2,9 @@ import { beforeEach } from "vitest";
 import { productRoutes } from "@/server/routes/all";
 import { withServiceRoutes } from "@/server/routes/service";
 import { formWith } from "./cast";
-import { routeTable, type Sample } from "./route-table";
-import { sceneTime, setScene, type Scene } from "./scene";
+import type { Sample } from "./route-samples";
+import { routeTable, setWholeScene } from "./route-table";
+import { sceneTime, type Scene } from "./scene";
 import { withStandIn } from "./stand-in";
 import { saveTables, tableHashes } from "./tables";
 
@@ -47,7 +48,7 @@ export function withScene() {
   };
   beforeEach(async () => {
     if (!restore) {
-      stage.scene = await setScene(world);
+      stage.scene = await setWholeScene(world);
       await world.cast.setClock(sceneTime);
       restore = await saveTables(world.ctx.db);
     }

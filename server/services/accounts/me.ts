@@ -6,7 +6,7 @@ import { organisations, sites } from "@/drizzle/organisations";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
-import { reputationOf } from "@/server/services/ratings/reputation";
+import { reputationOf } from "@/server/services/visibility/reputation";
 import type { organisation, professionalProfile, readMe as contract } from "@/shared/contracts/accounts";
 import type { Written } from "@/shared/contracts/route";
 

@@ -6,7 +6,7 @@ import { transact, type Context } from "@/server/services/context";
 import { lockHolder } from "@/server/services/credentials/holder";
 import { reviewAgain } from "@/server/services/credentials/review-again";
 import { conflict, signedOut } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/professional-profile";
 import type { Read, Written } from "@/shared/contracts/route";
 
@@ -25,7 +25,7 @@ export function updatePersonalDetails(
       await reviewAgain(tx, holder, { actorId: userId, action: "name_changed" });
     }
     await tx.db.update(users).set({ name, phone }).where(eq(users.id, userId));
-    announce(tx, { userIds: [userId] }, ["me"]);
+    refreshScreens(tx, { userIds: [userId] }, ["me"]);
     return { ...user, name, phone, email: user.authSubject };
   });
 }

@@ -5,9 +5,9 @@ import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { lockHolder } from "@/server/services/credentials/holder";
 import { reviewAgain } from "@/server/services/credentials/review-again";
-import { locate } from "@/server/services/organisations/places";
+import { locate } from "@/server/services/places/places";
 import { conflict, forbidden, found } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/professional-profile";
 import type { Read } from "@/shared/contracts/route";
 import { credentialTimeZone } from "@/shared/rules/credential-validity";
@@ -55,7 +55,7 @@ export async function updateProfile(
       .update(professionals)
       .set({ ...fields, ...home, cpf })
       .where(eq(professionals.userId, userId));
-    announce(tx, { userIds: [userId] }, ["me", "shifts"]);
+    refreshScreens(tx, { userIds: [userId] }, ["me", "shifts"]);
     return found(await readProfile(tx, userId));
   });
 }

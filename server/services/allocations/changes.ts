@@ -8,10 +8,10 @@ import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
 import { recordHistory, type Act } from "@/server/services/history/record";
-import { notify, type Message } from "@/server/services/notifications/notify";
+import { sendNotice, type Message } from "@/server/services/notifications/send-notice";
 import { found } from "@/server/services/refused";
 import { lockingShift, settleShiftStatus } from "@/server/services/shifts/status";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type english from "@/shared/locales/en";
 import type { Role } from "@/shared/rules/vocabulary";
 
@@ -55,7 +55,7 @@ export async function lockAllocation(tx: Transaction, allocationId: string, acto
 export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, act: AllocationAct): Promise<void> {
   await recordHistory(tx, "allocation", allocation.id, act);
   const bothSides = { userIds: [allocation.professionalId], orgId: allocation.orgId };
-  announce(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
+  refreshScreens(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
 }
 
 const updateRow = rowUpdater(allocations);
@@ -73,7 +73,7 @@ export async function changeAllocation(
 }
 
 /** Notifies one side, or both. Its notice can use `{{site}}` and `{{startsAt, moment}}` besides the payload given. */
-export function tellAbout(
+export function sendAllocationNotice(
   tx: Transaction,
   { allocation, site }: Locked,
   side: "professional" | "organisation" | "both",
@@ -84,5 +84,5 @@ export function tellAbout(
     orgId: side === "professional" ? undefined : allocation.orgId,
   };
   const payload = { site: site.name, startsAt: allocation.startsAt, timeZone: site.timeZone, ...message.payload };
-  return notify(tx, audience, { recordType: "allocation", recordId: allocation.id, ...message, payload });
+  return sendNotice(tx, audience, { recordType: "allocation", recordId: allocation.id, ...message, payload });
 }

@@ -6,13 +6,13 @@ import { credentials } from "@/drizzle/credentials";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { given, onlyRow, prepared } from "@/server/db/database";
 import { givenViewer, orgIdOf, type Actor } from "@/server/services/actor";
-import { lockAllocation, noteOnAllocation, tellAbout } from "@/server/services/allocations/changes";
+import { lockAllocation, noteOnAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { applicationsVisibleTo, readApplication } from "@/server/services/applications/queries";
-import { credentialsHeldBy, refuseSlot, slotRefusal } from "@/server/services/applications/standing";
+import { credentialsHeldBy, refuseSlot, slotRefusal } from "@/server/services/matching/standing";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { conflict, found, notFound } from "@/server/services/refused";
-import { announceShift, holdActiveOrganisation, tellAboutShift } from "@/server/services/shifts/changes";
+import { refreshShiftScreens, holdActiveOrganisation, sendShiftNotice } from "@/server/services/shifts/changes";
 import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
 import type { ApplicationView } from "@/shared/contracts/applications";
 import type { ApplicationStatus, Role } from "@/shared/rules/vocabulary";
@@ -97,8 +97,8 @@ export function applyToShift(ctx: Context, actor: Actor, shiftId: string): Promi
         .onConflictDoUpdate({ target: [applications.shiftId, applications.professionalId], set: fresh })
         .returning({ id: applications.id }),
     );
-    await tellAboutShift(tx, shift, { orgId: shift.orgId }, "application_received");
-    await announceShift(tx, shift, [professionalId]);
+    await sendShiftNotice(tx, shift, { orgId: shift.orgId }, "application_received");
+    await refreshShiftScreens(tx, shift, [professionalId]);
     return readApplication(tx, actor, id);
   });
 }
@@ -121,8 +121,8 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
     const locked = await lockAllocation(tx, id);
     await noteOnAllocation(tx, locked, { actorId: actor.userId, action: "allocation_confirmed" });
     const message = { kind: "application_update", notice: "application_confirmed", payload: { shiftId } } as const;
-    await tellAbout(tx, locked, "professional", message);
-    await announceShift(tx, shift);
+    await sendAllocationNotice(tx, locked, "professional", message);
+    await refreshShiftScreens(tx, shift);
     return readAllocation(tx, actor, id);
   };
   return transact(ctx, confirm, {
@@ -136,8 +136,8 @@ export function declineApplication(ctx: Context, actor: Actor, applicationId: st
     const application = await findApplication(tx, actor, applicationId);
     const shift = await decide(tx, actor, application, "declined");
     const userIds = [application.professionalId];
-    await tellAboutShift(tx, shift, { userIds }, "application_declined");
-    await announceShift(tx, shift, userIds);
+    await sendShiftNotice(tx, shift, { userIds }, "application_declined");
+    await refreshShiftScreens(tx, shift, userIds);
     return readApplication(tx, actor, applicationId);
   });
 }
@@ -145,7 +145,7 @@ export function declineApplication(ctx: Context, actor: Actor, applicationId: st
 export function withdrawApplication(ctx: Context, actor: Actor, applicationId: string): Promise<ApplicationView> {
   return transact(ctx, async (tx) => {
     const shift = await decide(tx, actor, await findApplication(tx, actor, applicationId), "withdrawn");
-    await announceShift(tx, shift, [actor.userId]);
+    await refreshShiftScreens(tx, shift, [actor.userId]);
     return readApplication(tx, actor, applicationId);
   });
 }

@@ -5,7 +5,7 @@ import { applications } from "@/drizzle/applications";
 import { shifts } from "@/drizzle/shifts";
 import { given, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
-import { credentialsHeldBy, isBusy, slotRefusal, workedUnder } from "@/server/services/applications/standing";
+import { credentialsHeldBy, isBusy, slotRefusal, workedUnder } from "@/server/services/matching/standing";
 import type { Context } from "@/server/services/context";
 import { found } from "@/server/services/refused";
 import { readShift } from "@/server/services/shifts/queries";

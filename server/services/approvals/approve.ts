@@ -4,7 +4,7 @@ import { cases } from "@/drizzle/cases";
 import { payouts } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
-import { lockAllocation, tellAbout, type Locked } from "@/server/services/allocations/changes";
+import { lockAllocation, sendAllocationNotice, type Locked } from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { award } from "@/server/services/approvals/award";
 import { closeCases, openCaseKinds } from "@/server/services/cases/open-case";
@@ -26,7 +26,11 @@ export async function approveRecorded(tx: Transaction, locked: Locked, actorId: 
   const action = actorId ? "hours_approved" : "hours_approved_automatically";
   await award(tx, locked, { minutes: locked.allocation.minutesWorked ?? 0, final }, { actorId, action });
   const payload = { amountCents: locked.allocation.awardedCents };
-  await tellAbout(tx, locked, actorId ? "professional" : "both", { kind: "attendance", notice: action, payload });
+  await sendAllocationNotice(tx, locked, actorId ? "professional" : "both", {
+    kind: "attendance",
+    notice: action,
+    payload,
+  });
 }
 
 export function approveHours(

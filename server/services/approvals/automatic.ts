@@ -2,7 +2,7 @@ import { addHours } from "date-fns/addHours";
 import { and, asc, eq, gt, lte, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { cases } from "@/drizzle/cases";
-import { lockAllocation, tellAbout, type Locked } from "@/server/services/allocations/changes";
+import { lockAllocation, sendAllocationNotice, type Locked } from "@/server/services/allocations/changes";
 import { approveRecorded, withoutOpenCase } from "@/server/services/approvals/approve";
 import type { Context, Transaction } from "@/server/services/context";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
@@ -46,7 +46,7 @@ export function warnOfAutomaticApproval(ctx: Context): Promise<number> {
     const { id, autoApproveAt, amountCents, flags } = locked.allocation;
     await tx.db.update(allocations).set({ warnedOfDeadline: autoApproveAt }).where(eq(allocations.id, id));
     const notice = flags.length > 0 ? "flagged_approval_near" : "approval_near";
-    await tellAbout(tx, locked, "organisation", {
+    await sendAllocationNotice(tx, locked, "organisation", {
       kind: "attendance",
       notice,
       payload: { autoApproveAt, amountCents },

@@ -1,11 +1,16 @@
 import type { Actor } from "@/server/services/actor";
-import { lockAllocation, noteOnAllocation, tellAbout, type Locked } from "@/server/services/allocations/changes";
+import {
+  lockAllocation,
+  noteOnAllocation,
+  sendAllocationNotice,
+  type Locked,
+} from "@/server/services/allocations/changes";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { award } from "@/server/services/approvals/award";
 import { closeCases, openCase, openCaseKinds } from "@/server/services/cases/open-case";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { badValue, conflict } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import { contestRefusal, isHoursCase } from "@/shared/rules/approval";
 import { hoursCaseKinds } from "@/shared/rules/vocabulary";
 
@@ -35,7 +40,7 @@ export function disputeHours(
     await award(tx, locked, { minutes: agreedMinutes, final: false }, { actorId, action: "hours_disputed" });
     await openCase(tx, locked, { kind: "dispute", openedBy: actorId, reason });
     const payload = { amountCents: locked.allocation.awardedCents };
-    await tellAbout(tx, locked, "professional", { kind: "case", notice: "hours_disputed", payload });
+    await sendAllocationNotice(tx, locked, "professional", { kind: "case", notice: "hours_disputed", payload });
   });
 }
 
@@ -46,7 +51,7 @@ export function acceptDispute(ctx: Context, actor: Actor, allocationId: string):
     const agreed = { minutes: locked.allocation.awardedMinutes ?? 0, final: true };
     await award(tx, locked, agreed, { actorId: actor.userId, action: "dispute_accepted" });
     const payload = { amountCents: locked.allocation.awardedCents };
-    await tellAbout(tx, locked, "organisation", { kind: "case", notice: "dispute_accepted", payload });
+    await sendAllocationNotice(tx, locked, "organisation", { kind: "case", notice: "dispute_accepted", payload });
   });
 }
 
@@ -55,8 +60,8 @@ export function answerCase(ctx: Context, actor: Actor, allocationId: string, ans
     if (!(await openCaseKinds(tx, locked)).some(isHoursCase)) throw conflict("no_open_dispute");
     await noteOnAllocation(tx, locked, { actorId: actor.userId, action: "case_answered", note: answer });
     const otherSide = actor.role === "professional" ? "organisation" : "professional";
-    await tellAbout(tx, locked, otherSide, { kind: "case", notice: "case_answered" });
-    announce(tx, { reviewers: true }, ["cases", "allocations"]);
+    await sendAllocationNotice(tx, locked, otherSide, { kind: "case", notice: "case_answered" });
+    refreshScreens(tx, { reviewers: true }, ["cases", "allocations"]);
   });
 }
 
@@ -71,6 +76,6 @@ export function contestHours(
     const refusal = contestRefusal({ ...locked.allocation, shift: locked.allocation, openCases }, tx.now);
     if (refusal) throw conflict(refusal.code, refusal.details);
     await openCase(tx, locked, { kind: "contest", openedBy: actor.userId, reason });
-    await tellAbout(tx, locked, "organisation", { kind: "case", notice: "hours_contested" });
+    await sendAllocationNotice(tx, locked, "organisation", { kind: "case", notice: "hours_contested" });
   });
 }

@@ -6,7 +6,7 @@ import {
   changeAllocation,
   lockAllocation,
   noteOnAllocation,
-  tellAbout,
+  sendAllocationNotice,
   type AllocationAct,
   type Locked,
 } from "@/server/services/allocations/changes";
@@ -61,7 +61,7 @@ async function keepForReview(tx: Transaction, locked: Locked, event: Received, a
   }
   await changeAllocation(tx, locked, { checkInAt: at, checkInPoint: point, checkInDistanceM: distanceM, flags }, act);
   await openCase(tx, locked, { kind: "cancelled_check_in", openedBy: professionalId });
-  await tellAbout(tx, locked, "both", { kind: "case", notice: "checked_in_after_cancellation" });
+  await sendAllocationNotice(tx, locked, "both", { kind: "case", notice: "checked_in_after_cancellation" });
 }
 
 async function passToManager(tx: Transaction, locked: Locked, event: Received, act: AllocationAct): Promise<void> {

@@ -1,4 +1,9 @@
-import { changeAllocation, tellAbout, type AllocationAct, type Locked } from "@/server/services/allocations/changes";
+import {
+  changeAllocation,
+  sendAllocationNotice,
+  type AllocationAct,
+  type Locked,
+} from "@/server/services/allocations/changes";
 import { closeCases } from "@/server/services/cases/open-case";
 import type { Transaction } from "@/server/services/context";
 import { autoApproveAt } from "@/shared/rules/approval";
@@ -18,11 +23,15 @@ export function withFlags(held: AllocationFlag[], added: AllocationFlag[]): Allo
 }
 
 /** One message for the gravest flag. A manager who confirmed a time needs none. */
-async function tellOfFlags(tx: Transaction, locked: Locked, flags: AllocationFlag[]): Promise<void> {
+async function sendFlagNotice(tx: Transaction, locked: Locked, flags: AllocationFlag[]): Promise<void> {
   const byGravity = ["clock_suspect", "off_site", "auto_closed", "offline"] as const;
   const flag = byGravity.find((candidate) => flags.includes(candidate));
   if (!flag) return;
-  await tellAbout(tx, locked, "organisation", { kind: "attendance", notice: `flagged_${flag}`, payload: { flags } });
+  await sendAllocationNotice(tx, locked, "organisation", {
+    kind: "attendance",
+    notice: `flagged_${flag}`,
+    payload: { flags },
+  });
 }
 
 export async function recordArrival(
@@ -35,10 +44,10 @@ export async function recordArrival(
   const arrival = { checkInAt: at, checkInPoint: point, checkInDistanceM: distanceM };
   const allFlags = withFlags(locked.allocation.flags, flags);
   await changeAllocation(tx, locked, { ...arrival, status: "checked_in", flags: allFlags }, act);
-  await tellOfFlags(tx, locked, flags);
+  await sendFlagNotice(tx, locked, flags);
   if (!wasNoShow) return;
   await closeCases(tx, locked, { kinds: ["contest"] });
-  await tellAbout(tx, locked, "both", { kind: "attendance", notice: "no_show_undone" });
+  await sendAllocationNotice(tx, locked, "both", { kind: "attendance", notice: "no_show_undone" });
 }
 
 /** Moves a check-in back to the earlier arrival that a manager has confirmed. */
@@ -78,5 +87,5 @@ export async function recordLeaving(
     },
     act,
   );
-  await tellOfFlags(tx, locked, flags);
+  await sendFlagNotice(tx, locked, flags);
 }

@@ -4,7 +4,12 @@ import { allocations } from "@/drizzle/allocations";
 import { timeRequests, type TimeRequestRow } from "@/drizzle/attendance";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
-import { lockAllocation, noteOnAllocation, tellAbout, type Locked } from "@/server/services/allocations/changes";
+import {
+  lockAllocation,
+  noteOnAllocation,
+  sendAllocationNotice,
+  type Locked,
+} from "@/server/services/allocations/changes";
 import {
   allocationsVisibleTo,
   readAllocation,
@@ -66,7 +71,11 @@ export function askForTime(
     );
     const action = `${asked.kind}_asked` as const;
     await noteOnAllocation(tx, locked, { actorId: actor.userId, action, facts: { at: asked.at }, note: asked.reason });
-    await tellAbout(tx, locked, "organisation", { kind: "attendance", notice: action, payload: { at: asked.at } });
+    await sendAllocationNotice(tx, locked, "organisation", {
+      kind: "attendance",
+      notice: action,
+      payload: { at: asked.at },
+    });
     return { ...request, allocation: await readAllocation(tx, actor, allocationId) };
   });
 }
@@ -117,7 +126,11 @@ export function confirmTimeRequest(ctx: Context, actor: Actor, requestId: string
     await endRequests(tx, locked, [kind], "confirmed");
     const arrive = locked.allocation.checkInAt ? correctArrival : recordArrival;
     await (kind === "check_in" ? arrive : recordLeaving)(tx, locked, time, act);
-    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "time_confirmed", payload: { at } });
+    await sendAllocationNotice(tx, locked, "professional", {
+      kind: "attendance",
+      notice: "time_confirmed",
+      payload: { at },
+    });
   });
 }
 
@@ -136,6 +149,10 @@ export function declineTimeRequest(
     }
     const act = { actorId: actor.userId, action: `${kind}_declined`, facts: { at }, note: reason } as const;
     await noteOnAllocation(tx, locked, act);
-    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "time_declined", payload: { at } });
+    await sendAllocationNotice(tx, locked, "professional", {
+      kind: "attendance",
+      notice: "time_declined",
+      payload: { at },
+    });
   });
 }

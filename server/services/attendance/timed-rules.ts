@@ -3,7 +3,7 @@ import { subMilliseconds } from "date-fns/subMilliseconds";
 import { and, eq, lte, notExists, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { timeRequests } from "@/drizzle/attendance";
-import { changeAllocation, lockAllocation, tellAbout } from "@/server/services/allocations/changes";
+import { changeAllocation, lockAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
 import { pendingRequests } from "@/server/services/attendance/pending-requests";
 import { recordLeaving } from "@/server/services/attendance/record-times";
 import { openCase } from "@/server/services/cases/open-case";
@@ -31,8 +31,8 @@ export async function markNoShows(ctx: Context): Promise<number> {
     const arrival = (await pendingRequests(tx, locked)).check_in;
     if (locked.allocation.status !== "confirmed" || (arrival && !arrival.escalatedAt)) return false;
     await changeAllocation(tx, locked, { status: "no_show" }, { actorId: null, action: "marked_no_show" });
-    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "you_no_show" });
-    await tellAbout(tx, locked, "organisation", { kind: "attendance", notice: "no_show" });
+    await sendAllocationNotice(tx, locked, "professional", { kind: "attendance", notice: "you_no_show" });
+    await sendAllocationNotice(tx, locked, "organisation", { kind: "attendance", notice: "no_show" });
     return true;
   });
 }
@@ -50,7 +50,7 @@ export async function closeForgottenCheckOuts(ctx: Context): Promise<number> {
     if (status !== "checked_in") return false;
     const act = { actorId: null, action: "closed_automatically", facts: { at: endsAt } } as const;
     await recordLeaving(tx, locked, { at: endsAt, flags: ["auto_closed"] }, act);
-    await tellAbout(tx, locked, "professional", { kind: "attendance", notice: "you_forgot_check_out" });
+    await sendAllocationNotice(tx, locked, "professional", { kind: "attendance", notice: "you_forgot_check_out" });
     return true;
   });
 }
@@ -68,7 +68,11 @@ export async function escalateUnansweredRequests(ctx: Context): Promise<number> 
     if (request?.id !== id || request.escalatedAt) return false;
     await tx.db.update(timeRequests).set({ escalatedAt: tx.now }).where(eq(timeRequests.id, id));
     await openCase(tx, locked, { kind: "unanswered_request" });
-    await tellAbout(tx, locked, "both", { kind: "case", notice: "time_unanswered", payload: { at: request.at } });
+    await sendAllocationNotice(tx, locked, "both", {
+      kind: "case",
+      notice: "time_unanswered",
+      payload: { at: request.at },
+    });
     return true;
   });
 }

@@ -5,7 +5,7 @@ import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type { BankDetails } from "@/shared/contracts/bank-files";
 import type { BankAccount } from "@/shared/rules/bank-account";
 
@@ -47,7 +47,7 @@ export function saveBankDetails(
       .onConflictDoUpdate({ target: bankDetails.orgId, set: { account, nextFileNumber } })
       .returning();
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "bank_details_saved" });
-    announce(tx, { orgId }, ["payouts"]);
+    refreshScreens(tx, { orgId }, ["payouts"]);
     return shown(onlyRow(saved));
   });
 }

@@ -10,7 +10,7 @@ import { recordHistory } from "@/server/services/history/record";
 import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
 import { lockPayouts } from "@/server/services/payouts/lock";
 import { conflict, found } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import { maxFileNumber } from "@/shared/contracts/bank-files";
 
 export function createBankFile(ctx: Context, actor: Actor, payoutIds: string[]): Promise<FileDetail> {
@@ -36,7 +36,7 @@ export function createBankFile(ctx: Context, actor: Actor, payoutIds: string[]):
       lines.push({ attemptId: attempt.id, fileId, position });
     }
     await tx.db.insert(bankFileLines).values(lines);
-    announce(tx, { orgId }, ["payouts"]);
+    refreshScreens(tx, { orgId }, ["payouts"]);
     return readBankFile(tx, actor, fileId);
   });
 }
@@ -57,7 +57,7 @@ export function voidBankFile(ctx: Context, actor: Actor, fileId: string): Promis
     await tx.db.update(bankFiles).set({ voidedAt: tx.now }).where(eq(bankFiles.id, fileId));
     const act = { actorId: actor.userId, action: "bank_file_voided", facts: { fileId } };
     await recordHistory(tx, "organisation", orgId, act);
-    announce(tx, { orgId }, ["payouts"]);
+    refreshScreens(tx, { orgId }, ["payouts"]);
     return readBankFile(tx, actor, fileId);
   });
 }

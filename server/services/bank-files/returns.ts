@@ -9,7 +9,7 @@ import { readReturn, type BankAnswer } from "@/server/services/bank-files/read-r
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { lockPayout } from "@/server/services/payouts/lock";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type { ReturnLine } from "@/shared/contracts/bank-files";
 
 interface Report {
@@ -59,7 +59,7 @@ async function applyFile(tx: Transaction, actor: Actor, file: Buffer): Promise<R
     .update(bankFiles)
     .set({ answeredAt: tx.now })
     .where(and(inArray(bankFiles.id, fileIds), isNull(bankFiles.answeredAt)));
-  announce(tx, { orgId }, ["payouts"]);
+  refreshScreens(tx, { orgId }, ["payouts"]);
   return { lines };
 }
 

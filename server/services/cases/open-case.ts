@@ -3,8 +3,8 @@ import { cases } from "@/drizzle/cases";
 import { given, prepared } from "@/server/db/database";
 import { noteOnAllocation, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
-import { notify } from "@/server/services/notifications/notify";
-import { announce } from "@/server/services/signals";
+import { sendNotice } from "@/server/services/notifications/send-notice";
+import { refreshScreens } from "@/server/services/signals";
 import type { CaseKind } from "@/shared/rules/vocabulary";
 
 interface NewCase {
@@ -30,12 +30,12 @@ export async function openCase(tx: Transaction, locked: Locked, matter: NewCase)
     note: reason,
   });
   const payload = { site: locked.site.name, kind };
-  await notify(
+  await sendNotice(
     tx,
     { reviewers: true },
     { kind: "case", notice: "case_opened", recordType: "case", recordId: opened.id, payload },
   );
-  announce(tx, { reviewers: true }, ["cases"]);
+  refreshScreens(tx, { reviewers: true }, ["cases"]);
 }
 
 interface Closing {
@@ -61,7 +61,7 @@ export async function closeCases(tx: Transaction, locked: Locked, closing: Closi
       ),
     )
     .returning({ id: cases.id });
-  if (closed.length > 0) announce(tx, { reviewers: true }, ["cases"]);
+  if (closed.length > 0) refreshScreens(tx, { reviewers: true }, ["cases"]);
   return closed.length;
 }
 

@@ -10,7 +10,7 @@ import {
   settleVerification,
   type Holder,
 } from "@/server/services/credentials/holder";
-import { tellHolder, tellOrganisations } from "@/server/services/credentials/tell";
+import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
 import { badValue, conflict, found, type Refused } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";
 import type { Read } from "@/shared/contracts/route";
@@ -82,9 +82,9 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
       { actorId: actor.userId, action: "approved", facts: terms },
     );
     await settleVerification(tx, holder.userId);
-    await tellHolder(tx, approved, "credential_approved");
+    await sendCredentialNotice(tx, approved, "credential_approved");
     const dropped = replaced.flatMap((each) => each.specialties).filter((each) => !terms.specialties.includes(each));
-    if (dropped.length > 0) await tellOrganisations(tx, holder.userId, dropped);
+    if (dropped.length > 0) await sendUncoveredNotices(tx, holder.userId, dropped);
     return present(approved);
   };
   return transact(ctx, approve, approvedElsewhere);
@@ -105,7 +105,7 @@ export function rejectCredential(
       { actorId: actor.userId, action: "rejected", note: rejection.reason },
     );
     await settleVerification(tx, holder.userId);
-    await tellHolder(tx, rejected, "credential_rejected");
+    await sendCredentialNotice(tx, rejected, "credential_rejected");
     return present(rejected);
   });
 }

@@ -3,7 +3,7 @@ import { credentials } from "@/drizzle/credentials";
 import type { Context, Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
 import { changeCredential, lockHolder, settleVerification, type Holder } from "@/server/services/credentials/holder";
-import { tellHolder, tellOrganisations } from "@/server/services/credentials/tell";
+import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import { credentialDate, daysAfter, reminderDays } from "@/shared/rules/credential-validity";
 
@@ -35,8 +35,8 @@ export function expireCredentials(ctx: Context): Promise<number> {
   return sweepApproved(ctx, past, async (tx, { id, userId, specialties }) => {
     const expired = await changeCredential(tx, id, { status: "expired" }, { actorId: null, action: "expired" });
     await settleVerification(tx, userId);
-    await tellHolder(tx, expired, "credential_expired");
-    await tellOrganisations(tx, userId, specialties);
+    await sendCredentialNotice(tx, expired, "credential_expired");
+    await sendUncoveredNotices(tx, userId, specialties);
   });
 }
 
@@ -54,7 +54,7 @@ export async function remindOfExpiry(ctx: Context): Promise<number> {
       const renewing = holder.credentials.some(
         ({ lineageId, status }) => lineageId === credential.lineageId && status === "pending",
       );
-      if (!renewing) await tellHolder(tx, credential, "credential_expiring");
+      if (!renewing) await sendCredentialNotice(tx, credential, "credential_expiring");
     });
     if (reminded > 0) return reminded;
   }

@@ -5,7 +5,7 @@ import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
 import { recordHistory, type Act } from "@/server/services/history/record";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type { Verification } from "@/shared/rules/vocabulary";
 
 export interface Holder {
@@ -72,6 +72,6 @@ export async function settleVerification(tx: Transaction, userId: string): Promi
   const standing = await standingOf(tx, userId);
   const verification = standing.suspended ? "rejected" : verificationOf(standing.credentials);
   await tx.db.update(professionals).set({ verification }).where(eq(professionals.userId, userId));
-  announce(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
-  announce(tx, { reviewers: true }, ["credentials"]);
+  refreshScreens(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
+  refreshScreens(tx, { reviewers: true }, ["credentials"]);
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from "@/server/services/context";
 import { changeCredential, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
-import { tellOrganisations } from "@/server/services/credentials/tell";
+import { sendUncoveredNotices } from "@/server/services/credentials/notices";
 import type { Act } from "@/server/services/history/record";
 
 const undecided = { reviewedBy: null, reviewedAt: null, councilCheck: null, specialties: [], validUntil: null };
@@ -23,7 +23,7 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
       );
   }
   await settleVerification(tx, holder.userId);
-  await tellOrganisations(
+  await sendUncoveredNotices(
     tx,
     holder.userId,
     approved.flatMap(({ specialties }) => specialties),

@@ -3,7 +3,7 @@ import { users } from "@/drizzle/accounts";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type { NotificationKind } from "@/shared/rules/vocabulary";
 
 interface Choices {
@@ -18,7 +18,7 @@ export function saveChoices(ctx: Context, { userId }: Actor, choices: Choices): 
   const mutedKinds = [...new Set(choices.mutedKinds)];
   return transact(ctx, async (tx) => {
     await tx.db.update(users).set({ mutedKinds }).where(eq(users.id, userId));
-    announce(tx, { userIds: [userId] }, ["me"]);
+    refreshScreens(tx, { userIds: [userId] }, ["me"]);
     return { mutedKinds };
   });
 }

@@ -6,7 +6,7 @@ import { given, onlyRow, prepared } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import { textsIn } from "@/server/translator";
 import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type { LiveMessage, Wording } from "@/shared/contracts/live";
@@ -67,7 +67,7 @@ export function markRead(ctx: Context, { userId }: Actor, batchId?: string): Pro
       .update(notifications)
       .set({ readAt: tx.now })
       .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), chosen));
-    announce(tx, { userIds: [userId] }, ["notifications"]);
+    refreshScreens(tx, { userIds: [userId] }, ["notifications"]);
   });
 }
 

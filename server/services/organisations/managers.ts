@@ -11,7 +11,7 @@ import { recordHistory } from "@/server/services/history/record";
 import { enrol, type Organisation } from "@/server/services/organisations/register";
 import { cutPage, keyset } from "@/server/services/paging";
 import { badValue, conflict, notFound } from "@/server/services/refused";
-import { announce, signal } from "@/server/services/signals";
+import { refreshScreens, signal } from "@/server/services/signals";
 import type { PageQuery } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/organisations";
 import type { Written } from "@/shared/contracts/route";
@@ -60,7 +60,7 @@ export async function acceptInvite(ctx: Context, actor: Actor, code: string): Pr
       if (!orgId) return undefined;
       await enrol(tx, actor.userId, orgId);
       await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "manager_joined" });
-      announce(tx, { orgId }, ["organisations"]);
+      refreshScreens(tx, { orgId }, ["organisations"]);
       return readOrganisation(tx, orgId);
     }),
   );
@@ -108,7 +108,7 @@ export function removeManager(ctx: Context, actor: Actor, userId: string): Promi
       action: "manager_removed",
       facts: { userId },
     });
-    announce(tx, { orgId, userIds: [userId] }, ["me", "organisations"]);
+    refreshScreens(tx, { orgId, userIds: [userId] }, ["me", "organisations"]);
     signal(tx, { type: "access_changed", userId });
   });
 }

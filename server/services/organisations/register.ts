@@ -6,7 +6,7 @@ import { type Actor, orgIdOf } from "@/server/services/actor";
 import { type Context, transact, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
 import { badValue, conflict, notFound } from "@/server/services/refused";
-import { announce, signal } from "@/server/services/signals";
+import { refreshScreens, signal } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/organisations";
 import type { Read, Written } from "@/shared/contracts/route";
 
@@ -58,7 +58,7 @@ export async function renameOrganisation(
     await tx.db.update(organisations).set({ legalName }).where(eq(organisations.id, orgId));
     const facts = { from: before.legalName, to: legalName };
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "renamed", facts });
-    announce(tx, { orgId }, ["me"]);
+    refreshScreens(tx, { orgId }, ["me"]);
     return { ...before, legalName };
   });
 }

@@ -16,7 +16,7 @@ import {
   moveTo,
   noteOnPayout,
   startRound,
-  tellOfPayout,
+  sendPayoutNotice,
   updatePayout,
 } from "@/server/services/payouts/state";
 import { badValue, conflict, found } from "@/server/services/refused";
@@ -84,7 +84,7 @@ export function decidePayoutCase(
     const kinds = sendsAgain ? ([kind, "payout_failed"] as const) : [kind];
     await closeCases(tx, locked, { kinds, payoutId, closedBy: actor.userId, decision: reason });
     await noteOnPayout(tx, locked, { actorId: actor.userId, action: `payout_decided_${decision}`, note: reason });
-    await tellOfPayout(tx, locked, "both", "payout_decided");
+    await sendPayoutNotice(tx, locked, "both", "payout_decided");
 
     if (decision === "set_key") {
       if (!key) throw badValue({ code: "required" }, "key");

@@ -12,7 +12,7 @@ import {
   noteOnPayout,
   queuePayout,
   startRound,
-  tellOfPayout,
+  sendPayoutNotice,
   updatePayout,
 } from "@/server/services/payouts/state";
 import { found } from "@/server/services/refused";
@@ -32,14 +32,14 @@ export async function settle(
   const overtaken = await attemptThatIs(tx, "live", locked.payout.id);
   if (overtaken && overtaken.rail !== "automatic") {
     await updateAttempt(tx, overtaken.id, { status: "voided" });
-    await tellOfPayout(tx, locked, "organisation", "payout_do_not_pay");
+    await sendPayoutNotice(tx, locked, "organisation", "payout_do_not_pay");
   }
   const dueAt = overtaken?.rail === "automatic" ? locked.payout.dueAt : null;
   const dated = { paidAt: tx.now, paidOn: siteDate(tx.now, locked.site.timeZone) };
   await moveTo(tx, locked, null, { ...dated, rail, providerRef, pixKeyType, pixKey, failureReason: null, dueAt });
   await noteOnPayout(tx, locked, { actorId, action: rail === "pix_code" ? "payout_recorded" : "payout_paid" });
   await closeCases(tx, locked, { kinds: ["payout_failed"], payoutId: locked.payout.id });
-  await tellOfPayout(tx, locked, "professional", "payout_paid");
+  await sendPayoutNotice(tx, locked, "professional", "payout_paid");
   await settlePaidStatus(tx, locked);
 }
 
@@ -51,7 +51,7 @@ export async function referToReviewers(
 ): Promise<void> {
   await moveTo(tx, locked, "review", changes);
   await openCase(tx, locked, { kind: "payout_failed", payoutId: locked.payout.id });
-  await tellOfPayout(tx, locked, "both", "payout_failed");
+  await sendPayoutNotice(tx, locked, "both", "payout_failed");
 }
 
 async function followRejection(
@@ -66,7 +66,7 @@ async function followRejection(
 
   if (reason === "no_funds") {
     await moveTo(tx, locked, "pay", changes);
-    return tellOfPayout(tx, locked, "organisation", "payout_no_funds");
+    return sendPayoutNotice(tx, locked, "organisation", "payout_no_funds");
   }
   if (reason === "passing_fault" && waitMinutes) {
     return queuePayout(tx, locked, { ...changes, faults: locked.payout.faults + 1 }, addMinutes(tx.now, waitMinutes));
@@ -75,7 +75,7 @@ async function followRejection(
   if (reason === "refused_key" && key.pixKey !== attempt.pixKey) return startRound(tx, locked, key);
   if (reason === "refused_key" && !deletedAt) {
     await moveTo(tx, locked, "correct_key", changes);
-    return tellOfPayout(tx, locked, "professional", "payout_key_refused");
+    return sendPayoutNotice(tx, locked, "professional", "payout_key_refused");
   }
   return referToReviewers(tx, locked, changes);
 }
@@ -97,7 +97,7 @@ async function raiseMismatch(
   const action = status === "paid" ? "payout_paid_twice" : "payout_amount_differs";
   await noteOnPayout(tx, locked, { actorId, action, facts: { paidCents } });
   await openCase(tx, locked, { kind: "payout_mismatch", payoutId });
-  await tellOfPayout(tx, locked, "both", "payout_mismatch");
+  await sendPayoutNotice(tx, locked, "both", "payout_mismatch");
 }
 
 /** Every rail reports here. A message is safe to apply late, twice or out of order. */

@@ -3,7 +3,7 @@ import { and, eq, lt, lte, ne, type SQL } from "drizzle-orm";
 import { payouts } from "@/drizzle/payouts";
 import type { Context } from "@/server/services/context";
 import { lockPayout } from "@/server/services/payouts/lock";
-import { noteOnPayout, tellOfPayout, updatePayout } from "@/server/services/payouts/state";
+import { noteOnPayout, sendPayoutNotice, updatePayout } from "@/server/services/payouts/state";
 import { conflict } from "@/server/services/refused";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import { overdueAfterDays, overdueAfterMs } from "@/shared/rules/payouts";
@@ -42,7 +42,7 @@ export async function remindOfDebts(ctx: Context): Promise<number> {
     const overdueAt = new Date(payBy(waitingSince).getTime() + 1);
     const overdue = tx.now >= overdueAt;
     await updatePayout(tx, locked, { remindAt: overdue ? addDays(tx.now, remindEveryDays) : overdueAt });
-    await tellOfPayout(tx, locked, "organisation", overdue ? "payout_overdue" : "payout_reminder");
+    await sendPayoutNotice(tx, locked, "organisation", overdue ? "payout_overdue" : "payout_reminder");
     if (overdue && remindAt <= overdueAt) await noteOnPayout(tx, locked, { actorId: null, action: "payout_overdue" });
     return true;
   });

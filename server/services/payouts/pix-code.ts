@@ -7,7 +7,7 @@ import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { readPayout } from "@/server/services/payouts/queries";
 import { lockPayout, type LockedPayout } from "@/server/services/payouts/lock";
-import { tellOfPayout } from "@/server/services/payouts/state";
+import { sendPayoutNotice } from "@/server/services/payouts/state";
 import { badValue, conflict, found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/payments";
 import type { Read } from "@/shared/contracts/route";
@@ -72,6 +72,6 @@ export function reportNotReceived(ctx: Context, actor: Actor, payoutId: string, 
       openedBy: actor.userId,
       reason: reason || undefined,
     });
-    await tellOfPayout(tx, locked, "organisation", "payout_not_received");
+    await sendPayoutNotice(tx, locked, "organisation", "payout_not_received");
   });
 }

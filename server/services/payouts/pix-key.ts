@@ -7,12 +7,12 @@ import { confirmPassword } from "@/server/services/accounts/passwords";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
-import { notify } from "@/server/services/notifications/notify";
+import { sendNotice } from "@/server/services/notifications/send-notice";
 import { referToReviewers } from "@/server/services/payouts/outcomes";
 import { lockPayouts, type LockedPayout } from "@/server/services/payouts/lock";
 import { noteOnPayout, startRound, type PixKey } from "@/server/services/payouts/state";
 import { forbidden, found } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 
 async function lockAwaitingKey(tx: Transaction, professionalId: string): Promise<LockedPayout[]> {
   const waiting = await tx.db
@@ -53,8 +53,8 @@ export async function changePixKey(
       await noteOnPayout(tx, locked, { actorId: userId, action: "payout_key_corrected" });
     }
     const owner = { userIds: [userId] };
-    await notify(tx, owner, { kind: "payout", notice: "pix_key_changed", recordType: "user", recordId: userId });
-    announce(tx, owner, ["me", "payouts"]);
+    await sendNotice(tx, owner, { kind: "payout", notice: "pix_key_changed", recordType: "user", recordId: userId });
+    refreshScreens(tx, owner, ["me", "payouts"]);
     return found(await readProfile(tx, userId));
   });
 }

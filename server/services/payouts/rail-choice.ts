@@ -7,7 +7,7 @@ import { recordHistory } from "@/server/services/history/record";
 import { lockPayout, lockPayouts } from "@/server/services/payouts/lock";
 import { noteOnPayout, queuePayout, railOf, railsOf } from "@/server/services/payouts/state";
 import { badValue, conflict } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import { payoutRails, type PayoutRail } from "@/shared/rules/vocabulary";
 
 interface RailChoice {
@@ -39,7 +39,7 @@ export function chooseRail(ctx: Context, actor: Actor, rail: PayoutRail): Promis
       if (locked.payout.step === leftBehind) await queuePayout(tx, locked);
     }
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "rail_chosen", facts: { rail } });
-    announce(tx, { orgId }, ["payouts"]);
+    refreshScreens(tx, { orgId }, ["payouts"]);
     return readRailChoice(tx, actor);
   });
 }

@@ -7,9 +7,9 @@ import { organisations } from "@/drizzle/organisations";
 import { payouts, railChoices, type PayoutRow } from "@/drizzle/payouts";
 import { given, onlyRow, prepared } from "@/server/db/database";
 import { rowUpdater } from "@/server/db/update-row";
-import { noteOnAllocation, tellAbout, type AllocationAct } from "@/server/services/allocations/changes";
+import { noteOnAllocation, sendAllocationNotice, type AllocationAct } from "@/server/services/allocations/changes";
 import type { Context, Transaction } from "@/server/services/context";
-import type { Message } from "@/server/services/notifications/notify";
+import type { Message } from "@/server/services/notifications/send-notice";
 import type { LockedPayout } from "@/server/services/payouts/lock";
 import { wakeSweeps } from "@/server/services/signals";
 import { overdueAfterMs, payoutSteps, type PayoutStep } from "@/shared/rules/payouts";
@@ -131,7 +131,7 @@ export function noteOnPayout(tx: Transaction, locked: LockedPayout, act: Allocat
   return noteOnAllocation(tx, locked, { ...act, facts: { payoutId, amountCents, ...act.facts } });
 }
 
-export function tellOfPayout(
+export function sendPayoutNotice(
   tx: Transaction,
   locked: LockedPayout,
   side: "professional" | "organisation" | "both",
@@ -139,7 +139,13 @@ export function tellOfPayout(
 ): Promise<void> {
   const { id, allocationId, amountCents } = locked.payout;
   const payload = { payoutId: id, allocationId, amountCents };
-  return tellAbout(tx, locked, side, { kind: "payout", notice, recordType: "payout", recordId: id, payload });
+  return sendAllocationNotice(tx, locked, side, {
+    kind: "payout",
+    notice,
+    recordType: "payout",
+    recordId: id,
+    payload,
+  });
 }
 
 /** Queues it again with all its retries, and tells the organisation if it has to pay by hand. */
@@ -149,5 +155,5 @@ export async function startRound(
   changes: Partial<PayoutRow> = {},
 ): Promise<void> {
   await queuePayout(tx, locked, { faults: 0, failureReason: null, ...changes });
-  if (locked.payout.step === "pay") await tellOfPayout(tx, locked, "organisation", "payout_to_pay");
+  if (locked.payout.step === "pay") await sendPayoutNotice(tx, locked, "organisation", "payout_to_pay");
 }

@@ -5,7 +5,7 @@ import { ratings } from "@/drizzle/ratings";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
-import { reputationOf } from "@/server/services/ratings/reputation";
+import { reputationOf } from "@/server/services/visibility/reputation";
 import { found } from "@/server/services/refused";
 import type { PageQuery } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/ratings";

@@ -7,7 +7,7 @@ import type { Actor } from "@/server/services/actor";
 import { readAllocation } from "@/server/services/allocations/queries";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { conflict } from "@/server/services/refused";
-import { announce } from "@/server/services/signals";
+import { refreshScreens } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/ratings";
 import type { Read } from "@/shared/contracts/route";
 import { ratingRefusal } from "@/shared/rules/rating";
@@ -56,7 +56,7 @@ export function rateAllocation(
           .returning(),
       );
       await addToTotals(tx, rating);
-      announce(tx, { userIds: [professionalId], orgId: shift.orgId }, ["ratings", "allocations", "me"]);
+      refreshScreens(tx, { userIds: [professionalId], orgId: shift.orgId }, ["ratings", "allocations", "me"]);
       return rating;
     },
     { ratings_one_a_side: () => conflict("already_rated") },

@@ -6,10 +6,10 @@ import { idsOf } from "@/server/db/by-ids";
 import { given, onlyRow, prepared } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Transaction } from "@/server/services/context";
-import { notify, type Message } from "@/server/services/notifications/notify";
+import { sendNotice, type Message } from "@/server/services/notifications/send-notice";
 import { forbidden, notFound } from "@/server/services/refused";
 import { lockShift } from "@/server/services/shifts/status";
-import { announce, type Audience } from "@/server/services/signals";
+import { refreshScreens, type Audience } from "@/server/services/signals";
 import type { ApplicationStatus } from "@/shared/rules/vocabulary";
 
 const usersInOneSignal = 100;
@@ -46,11 +46,11 @@ export async function applicantIds(tx: Transaction, shiftId: string, statuses: A
 }
 
 /** Refreshes the screens of the shift's managers and of these professionals: by default, all who have a stake in it. */
-export async function announceShift(tx: Transaction, shift: ShiftRow, professionalIds?: string[]): Promise<void> {
+export async function refreshShiftScreens(tx: Transaction, shift: ShiftRow, professionalIds?: string[]): Promise<void> {
   const userIds = professionalIds ?? (await applicantIds(tx, shift.id, ["applied", "confirmed"]));
   for (let from = 0; from === 0 || from < userIds.length; from += usersInOneSignal) {
     const audience = { orgId: shift.orgId, userIds: userIds.slice(from, from + usersInOneSignal) };
-    announce(tx, audience, ["shifts", "applications", "allocations"]);
+    refreshScreens(tx, audience, ["shifts", "applications", "allocations"]);
   }
 }
 
@@ -69,11 +69,11 @@ export async function aboutShift(tx: Transaction, shift: ShiftRow): Promise<Omit
   return { recordType: "shift", recordId: shiftId, payload };
 }
 
-export async function tellAboutShift(
+export async function sendShiftNotice(
   tx: Transaction,
   shift: ShiftRow,
   audience: Audience,
   notice: Message["notice"],
 ): Promise<void> {
-  await notify(tx, audience, { kind: "application_update", notice, ...(await aboutShift(tx, shift)) });
+  await sendNotice(tx, audience, { kind: "application_update", notice, ...(await aboutShift(tx, shift)) });
 }

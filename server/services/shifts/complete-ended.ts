@@ -2,7 +2,7 @@ import { and, eq, inArray, lte, notExists, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { shifts } from "@/drizzle/shifts";
 import type { Context } from "@/server/services/context";
-import { announceShift } from "@/server/services/shifts/changes";
+import { refreshShiftScreens } from "@/server/services/shifts/changes";
 import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 
@@ -23,7 +23,7 @@ export async function completeEndedShifts(ctx: Context): Promise<number> {
   return sweepEach(ctx, due, async (tx, { id }) => {
     const shift = await lockShift(tx, id);
     const changed = await settleShiftStatus(tx, id);
-    if (changed) await announceShift(tx, shift);
+    if (changed) await refreshShiftScreens(tx, shift);
     return changed;
   });
 }

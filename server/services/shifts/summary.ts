@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
-import { reputationOf } from "@/server/services/ratings/reputation";
+import { reputationOf } from "@/server/services/visibility/reputation";
 import type { shiftSummary } from "@/shared/contracts/shift-summary";
 
 /** Spread into a select that joins shifts, sites and organisations; `toShiftSummary` shapes each row. */

@@ -1,0 +1,5 @@
+import type { Sweep } from "@/server/jobs/sweeper";
+import { forgetExpired } from "@/server/services/accounts/forget-expired";
+import { eraseSettledPayees } from "@/server/services/deletion/payee";
+
+export const accountSweeps: Sweep[] = [forgetExpired, eraseSettledPayees];

@@ -1,0 +1,3 @@
+import type { ServedRoute } from "@/server/http/serve";
+
+export const coverRoutes: ServedRoute[] = [];

@@ -1,0 +1,5 @@
+export default {
+  texts: {},
+  refusals: {},
+  notices: {},
+};

@@ -1,0 +1,8 @@
+import type english from "@/shared/locales/en/hours";
+import type { Translation } from "@/shared/locales/translation";
+
+export default {
+  texts: {},
+  refusals: {},
+  notices: {},
+} satisfies Translation<typeof english>;
