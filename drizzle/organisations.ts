@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm";
-import { boolean, doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { instant, plainCopyOf, primaryId, ratingTotals } from "@/drizzle/columns";
+import type { PayTerms } from "@/shared/rules/pay-terms";
+import type { FormerFence, SiteKind } from "@/shared/rules/sites";
 import type { Uf } from "@/shared/rules/vocabulary";
 
 export const organisations = pgTable(
@@ -14,6 +16,8 @@ export const organisations = pgTable(
     ...ratingTotals(),
     createdAt: instant().notNull(),
     suspendedAt: instant(),
+    suspensionReason: text(),
+    payTerms: jsonb().$type<PayTerms>().notNull().default({ every: "approval" }),
   },
   (t) => [
     uniqueIndex("organisations_cnpj")
@@ -56,17 +60,26 @@ export const sites = pgTable(
       .notNull()
       .references(() => organisations.id),
     name: text().notNull(),
+    kind: text().$type<SiteKind>().notNull().default("facility"),
+    /** True for a site from before there were kinds, until a manager says which it is. */
+    kindUnanswered: boolean().notNull().default(false),
     address: text().notNull(),
+    neighbourhood: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     pointConfirmed: boolean().notNull(),
     geofenceM: integer().notNull().default(200),
+    /** Oldest first. A check-in that was queued offline is judged by the fence of its own time. */
+    formerFences: jsonb().$type<FormerFence[]>().notNull().default([]),
     town: text().notNull(),
     uf: text().$type<Uf>().notNull(),
     timeZone: text().notNull(),
     contactName: text(),
     contactPhone: text(),
+    /** Rises with every edit, so that a stale save can be refused. */
+    version: integer().notNull().default(1),
     createdAt: instant().notNull(),
+    archivedAt: instant(),
   },
   (t) => [index().on(t.orgId)],
 );

@@ -1,1 +1,13 @@
-SELECT 1;
+ALTER TABLE "organisations" ADD COLUMN "suspension_reason" text;--> statement-breakpoint
+ALTER TABLE "organisations" ADD COLUMN "pay_terms" jsonb DEFAULT '{"every":"approval"}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "kind" text DEFAULT 'facility' NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "kind_unanswered" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "neighbourhood" text;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "former_fences" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sites" ADD COLUMN "archived_at" timestamp (3) with time zone;--> statement-breakpoint
+UPDATE "sites" SET "kind_unanswered" = true;--> statement-breakpoint
+UPDATE "organisations" SET "suspension_reason" = (
+  SELECT "note" FROM "history" WHERE "record_id" = "organisations"."id" AND "action" = 'suspended'
+  ORDER BY "at" DESC, "id" DESC LIMIT 1
+) WHERE "suspended_at" IS NOT NULL;

@@ -5,6 +5,7 @@ import { address } from "@/shared/contracts/places";
 import { route } from "@/shared/contracts/route";
 import { readCnpj } from "@/shared/rules/cnpj";
 import { readPhone } from "@/shared/rules/phone";
+import { siteKinds } from "@/shared/rules/sites";
 import { ufs } from "@/shared/rules/vocabulary";
 
 export const geofenceLimitsM = { min: 50, max: 1000, usual: 200 };
@@ -33,7 +34,11 @@ export const site = z.object({
   id,
   orgId: id,
   name: z.string(),
+  kind: z.enum(siteKinds),
+  /** True for a site from before there were kinds, until a change gives its `kind`. */
+  kindUnanswered: z.boolean(),
   address: z.string(),
+  neighbourhood: z.string().nullable(),
   point,
   /** False while the point is only the server's proposal. Such a site publishes nothing. */
   pointConfirmed: z.boolean(),
@@ -45,6 +50,8 @@ export const site = z.object({
   /** The site's own number, or else that of the organisation's longest-serving manager. */
   contactPhone: z.string().nullable(),
   hasOwnPhone: z.boolean(),
+  version: z.int(),
+  archivedAt: instant.nullable(),
 });
 export type Site = z.output<typeof site>;
 
@@ -59,7 +66,10 @@ function clearable(schema: z.ZodType<string, string>): z.ZodType<string | null, 
 
 const siteFields = z.object({
   name: requiredText(120),
+  /** A new site is a `facility` unless this says otherwise. */
+  kind: z.enum(siteKinds).optional(),
   address,
+  neighbourhood: clearable(text(80)).optional(),
   point: point.optional(),
   geofenceM: z.int().min(geofenceLimitsM.min).max(geofenceLimitsM.max).optional(),
   /** Corrects the state of a point near a border. */

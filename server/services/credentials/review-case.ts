@@ -1,7 +1,7 @@
 import { and, asc, eq, ne, sql } from "drizzle-orm";
 import { credentials } from "@/drizzle/credentials";
 import type { Context } from "@/server/services/context";
-import { readPerson } from "@/server/services/directory/queries";
+import { readPerson } from "@/server/services/credentials/people";
 import { recordsOf } from "@/server/services/credentials/records";
 import { warningsAbout } from "@/server/services/credentials/warnings";
 import { found } from "@/server/services/refused";

@@ -3,7 +3,7 @@ import { professionals, users } from "@/drizzle/accounts";
 import { credentialDocuments, credentials, suspensions } from "@/drizzle/credentials";
 import type { Context } from "@/server/services/context";
 import type { HeldCredential } from "@/server/services/credentials/held";
-import { suspendedCpfHash } from "@/server/services/directory/suspend-professional";
+import { suspendedCpfHash } from "@/server/services/credentials/people";
 import type { ReviewWarning } from "@/shared/contracts/credential-review";
 import { grantableSpecialties } from "@/shared/rules/coverage";
 import type { Specialty } from "@/shared/rules/vocabulary";

@@ -3,10 +3,10 @@ import { professionals, users } from "@/drizzle/accounts";
 import { suspensions } from "@/drizzle/credentials";
 import { history } from "@/drizzle/history";
 import { organisations } from "@/drizzle/organisations";
-import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
-import { prepared } from "@/server/db/database";
+import { idsOf } from "@/server/db/by-ids";
 import type { Context } from "@/server/services/context";
 import { credentialsOf } from "@/server/services/credentials/held";
+import { peopleByIds, readPerson } from "@/server/services/credentials/people";
 import { actsOn, recordsOf } from "@/server/services/credentials/records";
 import { hasWords, matchesPerson } from "@/server/services/credentials/search";
 import { cutPage, keyset } from "@/server/services/paging";
@@ -17,31 +17,6 @@ import { readCnpj } from "@/shared/rules/cnpj";
 
 type Query = Read<typeof contracts.findProfessionals, "query">;
 type Dossier = Written<typeof contracts.readProfessional, "output">;
-type Person = Omit<Dossier, "credentials" | "history">;
-
-const peopleByIds = prepared((db) =>
-  db
-    .select({
-      id: users.id,
-      name: users.name,
-      email: users.authSubject,
-      phone: users.phone,
-      createdAt: users.createdAt,
-      cpf: professionals.cpf,
-      specialties: professionals.specialties,
-      verification: professionals.verification,
-      suspendedAt: suspensions.suspendedAt,
-    })
-    .from(users)
-    .innerJoin(professionals, eq(professionals.userId, users.id))
-    .leftJoin(suspensions, eq(suspensions.userId, users.id))
-    .where(and(isNull(users.deletedAt), amongGivenIds(users.id)))
-    .orderBy(inGivenOrder(users.id)),
-);
-
-export async function readPerson(ctx: Context, userId: string): Promise<Person> {
-  return found((await peopleByIds(ctx.db).execute({ ids: [userId] }))[0]);
-}
 
 export async function findProfessionals(
   ctx: Context,
@@ -56,7 +31,7 @@ export async function findProfessionals(
     .where(and(isNull(users.deletedAt), matchesPerson(ctx, query.search), after))
     .orderBy(...order)
     .limit(limit);
-  const people = await peopleByIds(ctx.db).execute({ ids: idsOf(page) });
+  const people = await peopleByIds(ctx.db, { ids: idsOf(page) });
   const held = await credentialsOf(ctx, idsOf(people));
   const items = people.map((person) => ({ ...person, credentials: held.get(person.id) ?? [] }));
   return cutPage(items, query.limit, (person) => person.createdAt);

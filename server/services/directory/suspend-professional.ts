@@ -1,19 +1,16 @@
 import { eq } from "drizzle-orm";
 import { suspensions } from "@/drizzle/credentials";
 import type { Actor } from "@/server/services/actor";
-import { keyedHash, transact, type Context, type Transaction } from "@/server/services/context";
+import { transact, type Context, type Transaction } from "@/server/services/context";
 import { approvedElsewhere } from "@/server/services/credentials/decide";
 import { changeCredential, lockHolder, settleVerification } from "@/server/services/credentials/holder";
+import { suspendedCpfHash } from "@/server/services/credentials/people";
 import { reviewAgain } from "@/server/services/credentials/review-again";
 import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
 import { recordHistory } from "@/server/services/history/record";
 import { sendNotice } from "@/server/services/notifications/send-notice";
 import { conflict, found } from "@/server/services/refused";
 import { daysLeft } from "@/shared/rules/credential-validity";
-
-export function suspendedCpfHash(ctx: Context, cpf: string): string {
-  return keyedHash(ctx, "suspended-cpf", cpf);
-}
 
 function sendStandingNotice(
   tx: Transaction,

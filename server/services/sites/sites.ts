@@ -15,6 +15,7 @@ import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type * as contracts from "@/shared/contracts/organisations";
 import type { Read } from "@/shared/contracts/route";
 import { samePoint } from "@/shared/rules/coordinates";
+import type { FormerFence } from "@/shared/rules/sites";
 import type { Point, Uf } from "@/shared/rules/vocabulary";
 
 type SiteRow = typeof sites.$inferSelect;
@@ -94,6 +95,14 @@ async function moveShifts(tx: Transaction, site: SiteRow, { lat, lng, timeZone }
   await tx.db.update(shifts).set({ lat, lng, siteDate }).where(unfinishedAt(site.id));
 }
 
+/** A queued check-in may be 7 days old when it arrives. */
+const fencesKeptMs = 8 * 86_400_000;
+
+function fencesUntil({ lat, lng, geofenceM, formerFences }: SiteRow, now: Date): FormerFence[] {
+  const recent = formerFences.filter(({ until }) => now.getTime() - Date.parse(until) <= fencesKeptMs);
+  return [...recent, { point: { lat, lng }, geofenceM, until: now.toISOString() }];
+}
+
 export function updateSite(
   ctx: Context,
   actor: Actor,
@@ -131,7 +140,14 @@ export function updateSite(
     const pointConfirmed = site.pointConfirmed || point !== undefined;
     await tx.db
       .update(sites)
-      .set({ ...details, ...placement, pointConfirmed })
+      .set({
+        ...details,
+        ...placement,
+        pointConfirmed,
+        kindUnanswered: site.kindUnanswered && !details.kind,
+        formerFences: moves || geofenceM !== site.geofenceM ? fencesUntil(site, tx.now) : site.formerFences,
+        version: site.version + 1,
+      })
       .where(eq(sites.id, id));
     refreshScreens(tx, { orgId }, ["organisations", "shifts"]);
     return readSite(tx, actor, id);
