@@ -1,21 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { classes } from "./classes";
-import type { StatusTone } from "./status-tone";
+import { stripes, type Stripe } from "./stripes";
 import { Touchable } from "./touchable";
 import { View } from "./view";
 
-const stripes: Record<StatusTone | "brand", string> = {
-  brand: "border-l-brand",
-  good: "border-l-good",
-  waiting: "border-l-waiting",
-  underway: "border-l-underway",
-  bad: "border-l-bad",
-  neutral: "border-l-edge",
-};
-
 type Props = {
   children: ReactNode;
-  stripe?: keyof typeof stripes;
+  stripe?: Stripe;
   chosen?: boolean;
   onPress?: () => void;
   /** Buttons of a pressable card go here, since one control may not hold another. */
