@@ -104,6 +104,8 @@ export const professionals = pgTable(
     homeLng: doublePrecision(),
     /** Decides where the day of the urgent-alert cap begins. */
     homeTimeZone: text().notNull(),
+    /** In their own words, for those who choose among applicants. */
+    experience: text(),
     findable: boolean().notNull().default(true),
     ...ratingTotals(),
   },

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, pgTable, text } from "drizzle-orm/pg-core";
+import { instant } from "@/drizzle/columns";
 
 export type DatabaseUse = "demo" | "live";
 
@@ -9,6 +10,10 @@ export const installation = pgTable(
   {
     onlyRow: boolean().primaryKey().default(true),
     use: text().$type<DatabaseUse>().notNull(),
+    /** PostgreSQL's own numbers for this database and table. A restored copy is given others, which gives it away. */
+    fingerprint: text(),
+    /** When a restore was noticed. Payments are held until the operator clears it. */
+    restoredAt: instant(),
   },
   () => [check("installation_one_row", sql`only_row`)],
 );

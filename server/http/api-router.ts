@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { Router, type Request, type Response } from "express";
 import { z } from "zod";
 import { languageOf, refusalAnswer, type Answer } from "@/server/http/answer";
+import { sendDownload } from "@/server/http/download";
 import { answerOnce } from "@/server/http/idempotency";
 import { rateLimiter } from "@/server/http/limits";
 import { readInput } from "@/server/http/read-input";
@@ -30,11 +31,6 @@ async function admit(
   await count(actor);
   if (role !== "signed_in" && ![role].flat().includes(actor.role)) throw forbidden();
   return actor;
-}
-
-/** Sandboxed and marked as an attachment, so that a file can never run as a page of ours. */
-function sendDownload(response: Response, { content, contentType, fileName }: Download): void {
-  response.attachment(fileName).type(contentType).set("Content-Security-Policy", "sandbox").send(content);
 }
 
 /** Binds each contract to its handler: role check, limits, validation, idempotency and the shape of the answer. */

@@ -6,7 +6,8 @@ import type { Mode } from "@/shared/contracts/service";
 import type { Language } from "@/shared/locales/translator";
 
 export interface Download {
-  content: Buffer | string;
+  /** A stream or async generator is sent as it is made, at the reader's pace. It can refuse until its first chunk. */
+  content: Buffer | string | AsyncIterable<Buffer | string>;
   contentType: string;
   fileName: string;
 }

@@ -64,6 +64,10 @@ export default {
       "You are the only manager, and the organisation still owes {{owedCents, money}}. Approve and pay it first, or invite another manager.",
     organisation_unsettled:
       "You are the only manager, and someone is on a shift or waits for a decision. Settle that first, or invite another manager.",
+    payments_held:
+      "Payments are paused while the records are checked against the bank, after a backup was restored. Nothing owed is lost.",
+    server_busy: "Many files are being handled right now. Try again in a moment.",
+    upload_stalled: "The file stopped arriving. Check your connection and send it again.",
     too_many_attempts: "Too many wrong attempts. Try again in {{minutes, duration}}.",
   },
   notices: {},

@@ -69,6 +69,10 @@ export default {
       "Não há outro gestor, e a instituição ainda deve {{owedCents, money}}. Aprove e pague primeiro, ou convide outro gestor.",
     organisation_unsettled:
       "Não há outro gestor, e alguém está em plantão ou aguarda uma decisão. Resolva isso primeiro, ou convide outro gestor.",
+    payments_held:
+      "Os pagamentos estão pausados enquanto os registros são conferidos com o banco, após a restauração de um backup. Nenhum valor devido se perde.",
+    server_busy: "Há muitos arquivos sendo processados agora. Tente de novo em instantes.",
+    upload_stalled: "O arquivo parou de chegar. Confira sua conexão e envie de novo.",
     too_many_attempts: "Muitas tentativas erradas. Tente de novo em {{minutes, duration}}.",
   },
   notices: {},
