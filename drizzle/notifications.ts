@@ -1,8 +1,9 @@
 import { sql } from "drizzle-orm";
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { instant, primaryId } from "@/drizzle/columns";
 import { shifts } from "@/drizzle/shifts";
+import type { Language } from "@/shared/locales/translator";
 import type { NotificationKind, RecordType } from "@/shared/rules/vocabulary";
 
 export const notifications = pgTable(
@@ -23,6 +24,14 @@ export const notifications = pgTable(
     batchId: uuid().notNull(),
     sentAt: instant().notNull(),
     readAt: instant(),
+    /** Whom the message is about. Their name is looked up when it is read, as its reader may see it then. */
+    personId: uuid(),
+    /** True from sending until the inbox finds that what the message asks has been dealt with. */
+    needsAnswer: boolean().notNull().default(false),
+    /** When the reader opened the shift that an alert is about. */
+    openedAt: instant(),
+    /** Set while the message waits to be sent by e-mail as well. */
+    mailDueAt: instant(),
   },
   (t) => [
     index().on(t.userId, t.sentAt, t.id),
@@ -30,10 +39,35 @@ export const notifications = pgTable(
     index("notifications_unread")
       .on(t.userId)
       .where(sql`read_at is null`),
-    uniqueIndex("notifications_one_urgent_alert")
-      .on(t.recordId, t.userId)
-      .where(sql`kind = 'urgent_shift'`),
+    index("notifications_needing_answer")
+      .on(t.userId)
+      .where(sql`needs_answer`),
+    index("notifications_mail_due")
+      .on(t.mailDueAt)
+      .where(sql`mail_due_at is not null`),
+    index().on(t.sentAt),
   ],
+);
+
+/** Those who asked to be alerted by e-mail too, and the language that they asked in. */
+export const mailRequests = pgTable("mail_requests", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  language: text().$type<Language>().notNull(),
+});
+
+/** The sendings of a shift's current round. Whoever got one of them is not alerted again in that round. */
+export const roundBatches = pgTable(
+  "round_batches",
+  {
+    shiftId: uuid()
+      .notNull()
+      .references(() => shifts.id),
+    batchId: uuid().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.shiftId, t.batchId] }), index().on(t.sentAt)],
 );
 
 /** Urgent alerts sent to a person on one calendar day at their home. Racing publishes queue on this row. */
@@ -58,6 +92,10 @@ export const shiftInvitations = pgTable(
       .notNull()
       .references(() => shifts.id),
     sentAt: instant().notNull(),
+    /** The manager who agreed in advance, so that applying confirms at once. */
+    preConfirmedBy: uuid().references(() => users.id),
+    openedAt: instant(),
+    declinedAt: instant(),
   },
-  (t) => [primaryKey({ columns: [t.professionalId, t.shiftId] })],
+  (t) => [primaryKey({ columns: [t.professionalId, t.shiftId] }), index().on(t.shiftId)],
 );

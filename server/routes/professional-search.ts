@@ -8,6 +8,6 @@ export const professionalSearchRoutes = [
     findProfessionals(ctx, actor, params.id, query),
   ),
   serve(contracts.inviteProfessional, ({ ctx, actor, params, body }) =>
-    inviteProfessional(ctx, actor, params.id, body.professionalId),
+    inviteProfessional(ctx, actor, params.id, body),
   ),
 ];

@@ -1,15 +1,18 @@
 import { and, lte, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
-import { notifications, urgentAlertDays } from "@/drizzle/notifications";
+import { applications } from "@/drizzle/applications";
+import { shiftInvitations, urgentAlertDays } from "@/drizzle/notifications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
 import { metresBetween } from "@/server/db/distance";
+import { tellInRound, toldInRound } from "@/server/services/alerts/rounds";
 import type { Context, Transaction } from "@/server/services/context";
+import { isFreeFor } from "@/server/services/matching/free";
 import { verifiedAround, worksAs } from "@/server/services/matching/nearby";
-import { sendNotice } from "@/server/services/notifications/send-notice";
 import { aboutShift } from "@/server/services/shifts/changes";
 import { lockShift, updateShiftRow } from "@/server/services/shifts/status";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
+import { blockedIds } from "@/server/services/teams/standing";
 import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
 
 const alertsADay = 10;
@@ -22,6 +25,8 @@ const home = { lat: professionals.homeLat, lng: professionals.homeLng };
  */
 async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> {
   const { cells, inCell } = verifiedAround(shift, widestRadiusM);
+  const answered = sql`select professional_id from ${applications} where shift_id = ${shift.id} and status <> 'withdrawn'
+    union all select professional_id from ${shiftInvitations} where shift_id = ${shift.id} and declined_at is not null`;
   const matches = tx.db
     .select({
       userId: professionals.userId,
@@ -34,8 +39,8 @@ async function spendAlerts(tx: Transaction, shift: ShiftRow): Promise<string[]> 
       and(
         sql`${metresBetween(shift, home)} <= ${professionals.radiusKm} * 1000`,
         worksAs(shift.specialty, shift.siteDate),
-        sql`${professionals.userId} not in (select ${notifications.userId} from ${notifications}
-          where ${notifications.kind} = 'urgent_shift' and ${notifications.recordId} = ${shift.id})`,
+        sql`${professionals.userId} not in (${toldInRound(shift.id)} union all ${answered} union all ${blockedIds(shift.orgId)})`,
+        isFreeFor(professionals.userId, shift),
       ),
     )
     .orderBy(professionals.userId);
@@ -61,7 +66,7 @@ async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<bo
   // After downtime the shift may be gone, and an alert would only spend someone's cap.
   if (closedRefusal(shift, tx.now) || fullRefusal(shift)) return true;
   const message = { kind: "urgent_shift", notice: "urgent_shift", ...(await aboutShift(tx, shift)) } as const;
-  await sendNotice(tx, { userIds: await spendAlerts(tx, shift) }, message);
+  await tellInRound(tx, [id], await spendAlerts(tx, shift), message);
   return true;
 }
 

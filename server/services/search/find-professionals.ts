@@ -6,7 +6,7 @@ import { metresBetween } from "@/server/db/distance";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
-import { standingWith } from "@/server/services/invitations/invite";
+import { readProspects, standingOf } from "@/server/services/invitations/prospects";
 import { verifiedAround, worksAs } from "@/server/services/matching/nearby";
 import { readSite } from "@/server/services/sites/sites";
 import { reputationOf } from "@/server/services/visibility/reputation";
@@ -115,14 +115,16 @@ export async function findProfessionals(
   const page = rows.slice(0, query.limit);
   const ids = page.map((row) => row.id);
   const held = await credentialsOf(ctx, ids);
-  const standings = shift && (await standingWith(ctx, shift.id, ids));
+  const pairs = shift && ids.map((professionalId) => ({ shiftId: shift.id, professionalId }));
+  const prospects = pairs ? await readProspects(ctx, pairs) : [];
+  const standings = new Map(prospects.map((one) => [one.professionalId, standingOf(one)]));
   const last = rows.length > page.length ? page.at(-1) : undefined;
   return {
     items: page.map(({ chosen, awayM, ...row }) => ({
       ...row,
       ...qualifications(chosen, held.get(row.id) ?? [], date),
       withinKm: Math.max(1, Math.ceil(awayM / 1000 / distanceStepKm)) * distanceStepKm,
-      standing: standings?.get(row.id) ?? null,
+      standing: standings.get(row.id) ?? null,
     })),
     nextCursor: last ? `${last.score}_${last.id}` : null,
   };

@@ -21,11 +21,21 @@ export default {
     widen: "Widen the search",
     invite: "Invite to apply",
     inviteNamed: "Invite to apply: {{name}}",
-    standing: { invited: "Invited", applied: "Has applied" },
+    standing: {
+      invited: "Invited",
+      applied: "Has applied",
+      confirmed: "Confirmed",
+      declined: "Said no",
+      turned_down: "Application declined",
+      not_free: "Not free",
+    },
     outcome: {
       sent: "Invitation sent to {{name}}.",
       invited: "{{name}} was already invited to this shift.",
       applied: "{{name}} has already applied for this shift.",
+      confirmed: "{{name}} is already confirmed for this shift.",
+      declined: "{{name}} said no to this shift.",
+      turned_down: "You declined {{name}}'s application for this shift.",
     },
     chooseShift: "Invite {{name}}",
     noShiftTitle: "No open shift fits",
@@ -34,11 +44,34 @@ export default {
   },
   refusals: {
     invitation_needs_publishing: "Publish this shift before inviting anyone to it.",
+    not_free: "This professional is not free for these hours.",
+    invitee_blocked: "You blocked this professional. Unblock them under Team first.",
+    invitee_confirmed: "Already confirmed for this shift.",
+    invitee_turned_down: "You declined this professional's application for this shift.",
+    invitee_applied: "Has already applied for this shift.",
+    invitee_declined: "Said no to this shift.",
+    invitee_invited: "Already invited to this shift.",
   },
   notices: {
     urgent_shift: {
       title: "Urgent shift: $t(common.specialty.{{specialty}})",
       body: "{{site}} needs someone on {{startsAt, moment}}, for {{payCents, money}}.",
+    },
+    shift_offered: {
+      title: "A shift is yours if you take it",
+      body: "{{site}} offers you {{startsAt, moment}}, for {{payCents, money}}. The first to take it is confirmed.",
+    },
+    shifts_offered: {
+      title: "{{shifts}} shifts are offered to you",
+      body: "From {{organisation}}, starting {{startsAt, moment}}. Take all of them or some.",
+    },
+    invitation_ended: {
+      title: "An invitation has ended",
+      body: "{{site}} changed or cancelled the shift of {{startsAt, moment}}, so your invitation no longer holds.",
+    },
+    slot_reopened: {
+      title: "A slot has reopened",
+      body: "{{site}} needs someone again for {{startsAt, moment}}. Your application still stands: withdraw it if you can no longer go.",
     },
     invited_to_apply: {
       title: "You are invited to apply",

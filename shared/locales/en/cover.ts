@@ -1,5 +1,10 @@
 export default {
   texts: {},
   refusals: {},
-  notices: {},
+  notices: {
+    absence_reported: {
+      title: "{{person}} can't come",
+      body: "{{site}}, {{startsAt, moment}}. Open it to find cover.",
+    },
+  },
 };

@@ -25,11 +25,21 @@ export default {
     widen: "Ampliar a busca",
     invite: "Convidar",
     inviteNamed: "Convidar {{name}}",
-    standing: { invited: "Convite enviado", applied: "Já se candidatou" },
+    standing: {
+      invited: "Convite enviado",
+      applied: "Já se candidatou",
+      confirmed: "Na escala",
+      declined: "Recusou",
+      turned_down: "Candidatura recusada",
+      not_free: "Sem horário livre",
+    },
     outcome: {
       sent: "Convite enviado para {{name}}.",
       invited: "{{name}} já recebeu um convite para este plantão.",
       applied: "{{name}} já se candidatou a este plantão.",
+      confirmed: "{{name}} já está na escala deste plantão.",
+      declined: "{{name}} recusou este plantão.",
+      turned_down: "Você recusou a candidatura de {{name}} a este plantão.",
     },
     chooseShift: "Convidar {{name}}",
     noShiftTitle: "Nenhum plantão aberto compatível",
@@ -38,11 +48,34 @@ export default {
   },
   refusals: {
     invitation_needs_publishing: "Publique este plantão antes de convidar alguém.",
+    not_free: "Esta pessoa não está livre nesse horário.",
+    invitee_blocked: "Você bloqueou esta pessoa. Desbloqueie em Equipe antes de convidar.",
+    invitee_confirmed: "Já está na escala deste plantão.",
+    invitee_turned_down: "Você recusou a candidatura desta pessoa a este plantão.",
+    invitee_applied: "Já se candidatou a este plantão.",
+    invitee_declined: "Recusou este plantão.",
+    invitee_invited: "Já recebeu o convite para este plantão.",
   },
   notices: {
     urgent_shift: {
       title: "Plantão urgente: $t(common.specialty.{{specialty}})",
       body: "{{site}} precisa de alguém para {{startsAt, moment}}, por {{payCents, money}}.",
+    },
+    shift_offered: {
+      title: "Um plantão é seu, se você pegar",
+      body: "{{site}} oferece a você {{startsAt, moment}}, por {{payCents, money}}. Quem pegar primeiro fica com a vaga.",
+    },
+    shifts_offered: {
+      title: "{{shifts}} plantões oferecidos a você",
+      body: "De {{organisation}}, a partir de {{startsAt, moment}}. Pegue todos ou só alguns.",
+    },
+    invitation_ended: {
+      title: "Um convite deixou de valer",
+      body: "{{site}} alterou ou cancelou o plantão de {{startsAt, moment}}, e o seu convite não vale mais.",
+    },
+    slot_reopened: {
+      title: "Uma vaga reabriu",
+      body: "{{site}} voltou a precisar de alguém para {{startsAt, moment}}. Sua candidatura continua valendo: retire-a se não puder mais ir.",
     },
     invited_to_apply: {
       title: "Convite para um plantão",

@@ -4,5 +4,10 @@ import type { Translation } from "@/shared/locales/translation";
 export default {
   texts: {},
   refusals: {},
-  notices: {},
+  notices: {
+    absence_reported: {
+      title: "{{person}} não poderá ir",
+      body: "{{site}}, {{startsAt, moment}}. Abra para buscar cobertura.",
+    },
+  },
 } satisfies Translation<typeof english>;
