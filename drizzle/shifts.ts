@@ -18,7 +18,10 @@ export const shifts = pgTable(
     siteId: uuid()
       .notNull()
       .references(() => sites.id),
-    /** The site's point, copied so that the feed filters without a join. */
+    /**
+     * The point that anyone may know: a facility's own, or the middle of a home's square. The `shifts_placed` trigger
+     * keeps it and `night` in line with the site, whatever is written here, so no search can measure to a home.
+     */
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     specialty: text().$type<Specialty>().notNull(),
@@ -26,6 +29,8 @@ export const shifts = pgTable(
     endsAt: instant().notNull(),
     /** The site's calendar date at the start. */
     siteDate: date().notNull(),
+    /** Whether it starts from 18:00 to 04:59 at the site. */
+    night: boolean().notNull().default(false),
     payCents: integer().notNull(),
     slots: integer().notNull(),
     /** Allocations that are not cancelled. Written only by the `allocations_take_slots` trigger. */

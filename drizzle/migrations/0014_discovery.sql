@@ -1,1 +1,33 @@
-SELECT 1;
+ALTER TABLE "applications" ADD COLUMN "org_id" uuid;--> statement-breakpoint
+UPDATE "applications" SET "org_id" = "shifts"."org_id" FROM "shifts" WHERE "shifts"."id" = "applications"."shift_id";--> statement-breakpoint
+ALTER TABLE "applications" ALTER COLUMN "org_id" SET NOT NULL;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "applications_org_id_professional_id_index" ON "applications" USING btree ("org_id","professional_id");--> statement-breakpoint
+ALTER TABLE "applications" ADD COLUMN "told_filled" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "shifts" ADD COLUMN "night" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+-- A home is shown at the middle of a fixed square, a hundredth of a degree (about 1 km) wide.
+CREATE FUNCTION public_degrees(kind text, degrees float8) RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN CASE WHEN kind = 'facility' THEN degrees ELSE (floor(degrees * 100) + 0.5) / 100 END;
+--> statement-breakpoint
+CREATE FUNCTION place_shift() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT public_degrees(kind, lat), public_degrees(kind, lng),
+    extract(hour FROM NEW.starts_at AT TIME ZONE time_zone) NOT BETWEEN 5 AND 17
+  INTO NEW.lat, NEW.lng, NEW.night FROM sites WHERE id = NEW.site_id;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER shifts_placed BEFORE INSERT OR UPDATE OF site_id, lat, lng, starts_at ON shifts
+  FOR EACH ROW EXECUTE FUNCTION place_shift();
+--> statement-breakpoint
+CREATE FUNCTION place_shifts_again() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE shifts SET site_id = site_id WHERE site_id = NEW.id AND status NOT IN ('completed', 'cancelled');
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER sites_place_shifts AFTER UPDATE ON sites FOR EACH ROW
+  WHEN ((OLD.kind, OLD.lat, OLD.lng, OLD.time_zone) IS DISTINCT FROM (NEW.kind, NEW.lat, NEW.lng, NEW.time_zone))
+  EXECUTE FUNCTION place_shifts_again();
+--> statement-breakpoint
+UPDATE "shifts" SET "site_id" = "site_id" WHERE "status" NOT IN ('completed', 'cancelled');

@@ -23,11 +23,11 @@ const applicationRecord = z.object({
   otherStateUf,
 });
 
-const application = applicationRecord.extend({ shift: shiftSummary });
+export const application = applicationRecord.extend({ shift: shiftSummary });
 export type Application = z.output<typeof application>;
 export type ApplicationView = z.input<typeof application>;
 
-const applicant = applicationRecord.extend({
+export const applicant = applicationRecord.extend({
   /** Null once the account is deleted. */
   name: z.string().nullable(),
   verification: z.enum(verifications),

@@ -8,7 +8,7 @@ import { maxCommentLength, ratingTargets } from "@/shared/rules/rating";
 const publicRating = z.object({ id, stars: z.int(), comment: z.string().nullable(), createdAt: instant });
 export type PublicRating = z.output<typeof publicRating>;
 
-/** A professional's name is null for other professionals. */
+/** A professional's name is whole, short or null, as the caller may know it. */
 const publicRatings = pageOf(publicRating).extend({ name: z.string().nullable(), ...reputation });
 
 export const rateAllocation = route({

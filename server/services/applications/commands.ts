@@ -13,6 +13,7 @@ import { credentialsHeldBy, refuseSlot, slotRefusal } from "@/server/services/ma
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { conflict, found, notFound } from "@/server/services/refused";
 import { refreshShiftScreens, holdActiveOrganisation, sendShiftNotice } from "@/server/services/shifts/changes";
+import { readShift } from "@/server/services/shifts/queries";
 import { lockShift, settleShiftStatus } from "@/server/services/shifts/status";
 import type { ApplicationView } from "@/shared/contracts/applications";
 import type { ApplicationStatus, Role } from "@/shared/rules/vocabulary";
@@ -93,7 +94,7 @@ export function applyToShift(ctx: Context, actor: Actor, shiftId: string): Promi
     const { id } = onlyRow(
       await tx.db
         .insert(applications)
-        .values({ shiftId, professionalId, ...fresh })
+        .values({ shiftId, orgId: shift.orgId, professionalId, ...fresh })
         .onConflictDoUpdate({ target: [applications.shiftId, applications.professionalId], set: fresh })
         .returning({ id: applications.id }),
     );
@@ -115,7 +116,8 @@ export function confirmApplication(ctx: Context, actor: Actor, applicationId: st
 
     const { orgId, siteId, specialty, startsAt, endsAt, siteDate, payCents } = shift;
     const terms = { orgId, siteId, specialty, startsAt, endsAt, siteDate, payCents };
-    const values = { ...terms, shiftId, applicationId, professionalId, confirmedAt: tx.now };
+    const { payDate } = await readShift(tx, actor, shiftId);
+    const values = { ...terms, payDate, shiftId, applicationId, professionalId, confirmedAt: tx.now };
     const { id } = onlyRow(await tx.db.insert(allocations).values(values).returning({ id: allocations.id }));
     await settleShiftStatus(tx, shiftId);
     const locked = await lockAllocation(tx, id);

@@ -60,11 +60,11 @@ const applicationRows = prepared((db, role: Role) =>
 );
 
 /** Those of these applications that the actor may see, in the same order. */
-async function readApplications(ctx: Context, actor: Actor, ids: string[]): Promise<FullView[]> {
+export async function readApplications(ctx: Context, actor: Actor, ids: string[]): Promise<FullView[]> {
   const rows = await applicationRows(ctx.db, actor.role).execute({ ...actor, ids });
   const credentials = await credentialsOf(ctx, [...new Set(rows.map((row) => row.record.professionalId))]);
   return rows.map(({ record, ...row }) => {
-    const shift = toShiftSummary(row);
+    const shift = toShiftSummary(row, actor);
     const held = credentials.get(record.professionalId) ?? [];
     const waiting = record.status === "applied";
     const refusal = waiting ? slotRefusal(shift, held, ctx.clock.now(), row.busy) : undefined;

@@ -40,11 +40,11 @@ export async function listFeed(
   const search = { ...query, userId, origin, radiusM, specialties };
   const rows = await feedPage(ctx.db).execute(feedValues(search, ctx.clock.now()));
   const items = rows.map((row) =>
-    Object.assign(toShiftSummary(row), {
+    Object.assign(toShiftSummary(row, { userId, role: "professional" }), {
       description: row.description,
       requirements: row.requirements,
       application: row.application,
-      distanceM: Math.round(distanceM(origin, row.site)),
+      distanceM: Math.round(distanceM(origin, row.site.veil ?? row.site)),
     }),
   );
   return { ...cutPage(items, query.limit, (shift) => shift.startsAt), origin };

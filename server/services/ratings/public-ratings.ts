@@ -5,6 +5,7 @@ import { ratings } from "@/drizzle/ratings";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
+import { nameSeenBy } from "@/server/services/visibility/person";
 import { reputationOf } from "@/server/services/visibility/reputation";
 import { found } from "@/server/services/refused";
 import type { PageQuery } from "@/shared/contracts/fields";
@@ -43,11 +44,9 @@ export async function listProfessionalRatings(
   page: PageQuery,
 ): Promise<PublicRatings> {
   const [row] = await ctx.db
-    .select({ name: users.name, ...reputationOf(professionals) })
+    .select({ name: nameSeenBy(actor), ...reputationOf(professionals) })
     .from(professionals)
     .innerJoin(users, eq(users.id, professionals.userId))
     .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-  const { name, ...reputation } = found(row);
-  const isPeer = actor.role === "professional" && actor.userId !== userId;
-  return { name: isPeer ? null : name, ...reputation, ...(await ratingsOf(ctx, userId, page)) };
+  return { ...found(row), ...(await ratingsOf(ctx, userId, page)) };
 }
