@@ -17,6 +17,8 @@ export const organisations = pgTable(
     createdAt: instant().notNull(),
     suspendedAt: instant(),
     suspensionReason: text(),
+    /** When its managers last asked for the suspension to be reviewed. Their words are in the history. */
+    appealedAt: instant(),
     payTerms: jsonb().$type<PayTerms>().notNull().default({ every: "approval" }),
   },
   (t) => [

@@ -10,9 +10,9 @@ export function useRenameOrganisation(): Write<typeof contracts.renameOrganisati
   return useWrite(contracts.renameOrganisation, { refreshes: ["me"] });
 }
 
-/** In the largest pages, so that a picker of sites has them all at once. */
-export function useSites(): Pages<typeof contracts.listSites> {
-  return usePages(contracts.listSites, "organisations", { query: { limit: 100 } }, { offline: true });
+/** In the largest pages, so that a picker of sites has them all at once. `archived` adds those that have closed. */
+export function useSites(query: { archived?: boolean } = {}): Pages<typeof contracts.listSites> {
+  return usePages(contracts.listSites, "organisations", { query: { ...query, limit: 100 } }, { offline: true });
 }
 
 export function useSite(id: string): UseQueryResult<contracts.Site> {

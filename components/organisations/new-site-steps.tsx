@@ -1,20 +1,16 @@
-import MapPin from "lucide-react-native/icons/map-pin";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
-import { SiteDetailFields, SitePointFields } from "@/components/organisations/site-fields";
+import { ProposalNote, SiteDetailFields, siteForm, SitePointFields } from "@/components/organisations/site-fields";
 import { Button } from "@/components/ui/button";
-import { Note } from "@/components/ui/note";
 import { Screen } from "@/components/ui/screen";
 import { StepProgress } from "@/components/ui/step-progress";
 import { useContractForm } from "@/hooks/contract-form";
 import { useDraft } from "@/hooks/draft";
 import { useCreateSite } from "@/hooks/organisations";
 import { type Proposal, useProposePoint } from "@/hooks/places";
-import { createSite, geofenceLimitsM } from "@/shared/contracts/organisations";
-import { samePoint } from "@/shared/rules/coordinates";
-import type { Point } from "@/shared/rules/vocabulary";
+import { geofenceLimitsM } from "@/shared/contracts/organisations";
 
 interface NewSiteStepsProps {
   title: string;
@@ -32,29 +28,29 @@ interface Progress {
   proposal?: Proposal;
 }
 
-/** What is left to say about the server's proposal: nothing, once the manager has moved the point. */
-function proposalNote(
-  point: Point | undefined,
-  proposal?: Proposal,
-): "notProposed" | "proposedTown" | "proposedAddress" | undefined {
-  if (!point) return "notProposed";
-  if (!proposal || !samePoint(point, proposal.point)) return undefined;
-  return proposal.precision === "town" ? "proposedTown" : "proposedAddress";
-}
-
 /** A site's details, then the point that the server proposes from them, for the manager to confirm or move. */
 export function NewSiteSteps({ title, firstStep, totalSteps, onBack, onSaved }: NewSiteStepsProps): ReactElement {
   const { t } = useTranslation();
   const [progress, setProgress, discardProgress] = useDraft<Progress>("new-site-progress", { onPoint: false });
-  const form = useContractForm(createSite.body, {
-    defaultValues: { name: "", address: "", contactName: "", contactPhone: "", geofenceM: geofenceLimitsM.usual },
+  const form = useContractForm(siteForm, {
+    defaultValues: {
+      name: "",
+      address: "",
+      neighbourhood: "",
+      contactName: "",
+      contactPhone: "",
+      geofenceM: geofenceLimitsM.usual,
+    },
     draft: "new-site",
   });
-  const point = useWatch({ control: form.control, name: "point" });
+  const [point, kind] = useWatch({ control: form.control, name: ["point", "kind"] });
+  // A restored draft may have reached the point without being asked for its kind.
+  const [needsKind, setNeedsKind] = useState(!kind);
   const propose = useProposePoint();
   const create = useCreateSite();
 
   const toPoint = form.handleSubmit(async ({ address }) => {
+    setNeedsKind(false);
     if (address === progress.address) return setProgress({ ...progress, onPoint: true });
     try {
       const proposal = await propose.mutateAsync(address);
@@ -71,7 +67,7 @@ export function NewSiteSteps({ title, firstStep, totalSteps, onBack, onSaved }: 
     onSaved();
   });
 
-  if (!progress.onPoint) {
+  if (!progress.onPoint || needsKind) {
     return (
       <Screen
         key="details"
@@ -87,7 +83,6 @@ export function NewSiteSteps({ title, firstStep, totalSteps, onBack, onSaved }: 
     );
   }
 
-  const note = proposalNote(point, progress.proposal);
   return (
     <Screen
       key="point"
@@ -107,7 +102,7 @@ export function NewSiteSteps({ title, firstStep, totalSteps, onBack, onSaved }: 
         </>
       }
     >
-      {note && <Note tone="waiting" icon={MapPin} text={t(`organisations.site.${note}`)} />}
+      <ProposalNote point={point} proposal={progress.proposal} />
       <SitePointFields form={form} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 ALTER TABLE "organisations" ADD COLUMN "suspension_reason" text;--> statement-breakpoint
+ALTER TABLE "organisations" ADD COLUMN "appealed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "organisations" ADD COLUMN "pay_terms" jsonb DEFAULT '{"every":"approval"}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "kind" text DEFAULT 'facility' NOT NULL;--> statement-breakpoint
 ALTER TABLE "sites" ADD COLUMN "kind_unanswered" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -1,7 +1,8 @@
 import { serve } from "@/server/http/serve";
 import { acceptInvite, createInvite, listManagers, removeManager } from "@/server/services/organisations/managers";
 import { createOrganisation, renameOrganisation } from "@/server/services/organisations/register";
-import { createSite, listSites, readSite, updateSite } from "@/server/services/sites/sites";
+import { updateSite } from "@/server/services/sites/change-site";
+import { createSite, listSites, readSite } from "@/server/services/sites/sites";
 import * as contracts from "@/shared/contracts/organisations";
 
 export const organisationRoutes = [

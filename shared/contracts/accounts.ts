@@ -47,6 +47,7 @@ export const professionalProfile = z.object({
   radiusKm: z.int(),
   homePoint: point.nullable(),
   findable: z.boolean(),
+  experience: z.string().nullable(),
   ...reputation,
 });
 export type ProfessionalProfile = z.output<typeof professionalProfile>;
@@ -56,6 +57,9 @@ export const organisation = z.object({
   legalName: z.string(),
   cnpj: z.string(),
   suspendedAt: instant.nullable(),
+  suspensionReason: z.string().nullable(),
+  /** When its managers last asked for the suspension to be reviewed. */
+  appealedAt: instant.nullable(),
   /** False until onboarding has added the first. */
   hasSite: z.boolean(),
   ...reputation,

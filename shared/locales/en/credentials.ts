@@ -78,6 +78,14 @@ export default {
       checking: "Checking the files…",
       sent: "Sent for review",
     },
+    uncovered: {
+      title: "No valid credential",
+      own: "None of your credentials covers this shift any more. The organisation has been told, and may release you.",
+      open: "See my credentials",
+      other: "{{name}} no longer has a credential that covers this shift.",
+      person: "This professional",
+      release: "Release",
+    },
     badge: {
       checkedOn: "checked on {{checkedOn, date}}",
       identity: "Identity checked",

@@ -3,7 +3,7 @@ export default {
     help: {
       denied: {
         title: "Location is not allowed",
-        text: "Your location shows that you are at the site. It is read only while the app is open, and nobody is tracked.",
+        text: "We need your location to confirm that you are at the site. It is read only while the app is open, and nobody is tracked.",
         steps:
           "1. Tap the icon to the left of this page's address.\n2. Under permissions, allow Location.\n3. Come back and try again.",
       },

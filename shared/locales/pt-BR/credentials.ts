@@ -88,6 +88,14 @@ export default {
       checking: "Verificando os arquivos…",
       sent: "Enviado para análise",
     },
+    uncovered: {
+      title: "Sem registro válido",
+      own: "Nenhum registro seu cobre mais este plantão. A instituição foi avisada e pode tirar você da escala.",
+      open: "Ver meus registros",
+      other: "{{name}} não tem mais um registro que cubra este plantão.",
+      person: "Esta pessoa",
+      release: "Tirar da escala",
+    },
     badge: {
       checkedOn: "conferido em {{checkedOn, date}}",
       identity: "Identidade conferida",
@@ -116,7 +124,7 @@ export default {
     category_other_council: "Esta categoria é de outro conselho. Corrija um dos dois.",
     document_needed: "Adicione uma foto ou um PDF do seu documento.",
     camera_denied:
-      "A câmera está bloqueada para este aplicativo. Libere nas configurações do celular ou escolha um arquivo.",
+      "A câmera está bloqueada para este aplicativo. Permita o acesso nas configurações do celular ou escolha um arquivo.",
     file_gone: "{{name}} não está mais neste aparelho. Remova e adicione de novo.",
     file_empty: "Este arquivo está vazio. Salve-o ou baixe-o de novo.",
     file_type: "Apesar do nome, este arquivo não é PDF nem foto. Envie um PDF, JPEG ou PNG.",

@@ -6,7 +6,7 @@ export default {
     help: {
       denied: {
         title: "Localização não permitida",
-        text: "Sua localização comprova que você está na unidade. Ela só é lida com o app aberto, e ninguém é rastreado.",
+        text: "Precisamos da sua localização para confirmar que você está na unidade. Ela só é lida com o app aberto, e ninguém é rastreado.",
         steps:
           "1. Toque no ícone à esquerda do endereço desta página.\n2. Em permissões, permita a Localização.\n3. Volte e tente de novo.",
       },
@@ -49,8 +49,8 @@ export default {
       zoomIn: "Aproximar",
       zoomOut: "Afastar",
       near: "{{town}}, {{uf}}",
-      chosen: "Ponto escolhido",
-      map: "Mapa do ponto escolhido",
+      chosen: "Local escolhido",
+      map: "Mapa do local escolhido",
       tapToMove: "Toque no mapa para mover o pino.",
       imprecise: "Seu aparelho tem margem de erro de {{accuracyM, distance}}. Confira o pino.",
       noPosition: "Você também pode escolher uma cidade ou colar coordenadas.",
@@ -62,11 +62,11 @@ export default {
       credit: "Localidades do GeoNames (CC BY 4.0).",
       coordinates: "Coordenadas ou link de mapa",
       coordinatesHint: "Em um app de mapas, toque e segure o local e copie os números, como -23.5575, -46.6700.",
-      usePoint: "Usar este ponto",
+      usePoint: "Usar este local",
     },
   },
   refusals: {
-    outside_brazil: "Este ponto fica fora do Brasil. Escolha uma cidade ou confira os sinais de menos das coordenadas.",
+    outside_brazil: "Este local fica fora do Brasil. Escolha uma cidade ou confira os sinais de menos das coordenadas.",
     point_swapped: "Latitude e longitude estão invertidas. A latitude vem primeiro, como em -23.5575, -46.6700.",
     coordinates_unreadable: "Informe latitude e longitude, como -23.5575, -46.6700, ou um link de mapa.",
     coordinates_out_of_range: "A latitude vai até 90°, a longitude até 180°, e minutos e segundos até 59.",
