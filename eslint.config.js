@@ -63,7 +63,7 @@ const serviceCode = [
 const serviceOrder = [
   "history", "visibility", "notifications", "files", "places", "credentials", "accounts", "organisations", "teams",
   "shifts", "sites", "matching", "alerts", "invitations", "search", "feed",
-  "allocations", "applications", "cases", "payouts", "bank-files", "attendance", "approvals",
+  "allocations", "applications", "cases", "payouts", "bank-files", "awards", "attendance", "approvals",
   "cover", "posting", "rota", "dashboard", "ratings", "earnings", "directory", "deletion", "restore",
 ];
 

@@ -36,6 +36,8 @@ export const allocations = pgTable(
     endsAt: instant().notNull(),
     siteDate: date().notNull(),
     payCents: integer().notNull(),
+    /** Null when the organisation pays on approval. */
+    payDate: date(),
 
     status: text().$type<AllocationStatus>().notNull().default("confirmed"),
     flags: text().array().$type<AllocationFlag[]>().notNull().default([]),
@@ -49,13 +51,23 @@ export const allocations = pgTable(
     minutesWorked: integer(),
     /** What the allocation is worth: the recorded minutes' pay, until a final decision replaces it. */
     amountCents: integer(),
-    /** What has been approved or agreed so far. Its payouts add up to exactly this. */
+    /** What has been approved or agreed so far. */
     awardedMinutes: integer(),
+    /** The sum of its award lines. Its payouts add up to this, plus what was overpaid or returned. */
     awardedCents: integer().notNull().default(0),
+    /** The part of `awardedCents` that is not for the hours. */
+    extraCents: integer().notNull().default(0),
+    overpaidCents: integer().notNull().default(0),
+    returnedCents: integer().notNull().default(0),
     autoApproveAt: instant(),
     /** The `autoApproveAt` that managers were last warned of, so that a deadline that moves is announced again. */
     warnedOfDeadline: instant(),
     approvedAt: instant(),
+    /** When a reviewer last decided `awardedMinutes`. */
+    decidedAt: instant(),
+    /** When she said that she cannot come. */
+    absenceAt: instant(),
+    absenceReason: text(),
     cancelledAt: instant(),
     cancelledBy: uuid().references(() => users.id),
     cancelReason: text(),

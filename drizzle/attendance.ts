@@ -2,7 +2,8 @@ import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
 import { geoPoint, instant, primaryId } from "@/drizzle/columns";
-import type { EventKind, Verdict } from "@/shared/rules/attendance";
+import type { Verdict } from "@/shared/rules/attendance";
+import type { EventKind, RequestStatus } from "@/shared/rules/hours";
 import type { Refusal } from "@/shared/rules/refusal";
 import type { AllocationFlag } from "@/shared/rules/vocabulary";
 
@@ -31,6 +32,7 @@ export const attendanceEvents = pgTable(
   },
   (t) => [uniqueIndex("attendance_events_once").on(t.allocationId, t.kind, t.eventId)],
 );
+export type AttendanceEventRow = typeof attendanceEvents.$inferSelect;
 
 /** An arrival or leaving time that a professional with no usable fix asks the manager to confirm. */
 export const timeRequests = pgTable(
@@ -42,16 +44,17 @@ export const timeRequests = pgTable(
       .references(() => allocations.id),
     kind: text().$type<EventKind>().notNull(),
     at: instant().notNull(),
-    /** Null once erased, and for a check-out by GPS that waits only for its arrival to be confirmed. */
+    /** Chosen by the phone for one that it queued. */
+    eventId: uuid(),
+    /** Null once erased. */
     reason: text(),
     askedAt: instant().notNull(),
-    /** `lapsed` when something else settled the time first. */
-    status: text().$type<"pending" | "confirmed" | "declined" | "lapsed">().notNull().default("pending"),
+    status: text().$type<RequestStatus>().notNull().default("pending"),
     /** When it went to the reviewers. The manager can still answer it. */
     escalatedAt: instant(),
   },
   (t) => [
-    index().on(t.allocationId),
+    uniqueIndex("time_requests_once").on(t.allocationId, t.eventId),
     uniqueIndex("time_requests_one_pending")
       .on(t.allocationId, t.kind)
       .where(sql`status = 'pending'`),

@@ -62,3 +62,12 @@ export function checkOutRefusal(schedule: Schedule, fence: Fence, fix: Fix, at: 
 export function isOffSite(schedule: Schedule, fence: Fence, fix: Fix, at: Date): boolean {
   return at > schedule.endsAt && notShownOnSite(fence, fix) !== undefined;
 }
+
+/**
+ * The fence by which an event is judged: today's, unless the event is inside only the one that stood at its time.
+ * `former` is oldest first.
+ */
+export function fenceFor(current: Fence, former: readonly (Fence & { until: string })[], fix: Fix, at: Date): Fence {
+  const then = former.find(({ until }) => new Date(until) >= at);
+  return then && notShownOnSite(current, fix) && !notShownOnSite(then, fix) ? then : current;
+}

@@ -14,14 +14,19 @@ export function minutesBetween(checkIn: Date, checkOut: Date): number {
   return divideHalfUp(spanMs(checkIn.getTime(), checkOut.getTime()), millisecondsInMinute);
 }
 
+/** What these minutes come to at the shift's rate. */
+export function proRataCents(payCents: number, minutes: number, scheduledMinutes: number): number {
+  return divideHalfUp(payCents * minutes, scheduledMinutes);
+}
+
 /** The share of the pay for the minutes worked, and never more than all of it. */
 export function amountCents(payCents: number, minutesWorked: number, scheduledMinutes: number): number {
-  return divideHalfUp(payCents * Math.min(minutesWorked, scheduledMinutes), scheduledMinutes);
+  return proRataCents(payCents, Math.min(minutesWorked, scheduledMinutes), scheduledMinutes);
 }
 
 /** For comparing shifts of different lengths. No payment is computed from it. */
 export function hourlyCents(payCents: number, scheduledMinutes: number): number {
-  return divideHalfUp(payCents * minutesInHour, scheduledMinutes);
+  return proRataCents(payCents, minutesInHour, scheduledMinutes);
 }
 
 /** How many of the minutes worked fell before the start or after the end. */

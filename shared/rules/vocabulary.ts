@@ -68,14 +68,24 @@ export const caseKinds = [
   "contest",
   "unanswered_request",
   "cancelled_check_in",
+  "late_evidence",
+  "unanswered_extra",
   "payout_failed",
   "payout_not_received",
   "payout_mismatch",
+  "payout_unconfirmed",
+  "withholding_challenged",
 ] as const;
 export type CaseKind = (typeof caseKinds)[number];
 
-/** The cases that a reviewer closes by awarding minutes. The others concern one payout. */
-export const hoursCaseKinds = ["dispute", "contest", "unanswered_request", "cancelled_check_in"] as const;
+/** The cases that a reviewer closes by awarding minutes. */
+export const hoursCaseKinds = [
+  "dispute",
+  "contest",
+  "unanswered_request",
+  "cancelled_check_in",
+  "late_evidence",
+] as const;
 
 export const notificationKinds = [
   "urgent_shift",

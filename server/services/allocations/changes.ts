@@ -1,10 +1,11 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import { allocations, type AllocationRow } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { rowUpdater } from "@/server/db/update-row";
-import { givenViewer, type Actor } from "@/server/services/actor";
+import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
 import { recordHistory, type Act } from "@/server/services/history/record";
@@ -12,7 +13,10 @@ import { sendNotice, type Message } from "@/server/services/notifications/send-n
 import { found } from "@/server/services/refused";
 import { lockingShift, settleShiftStatus } from "@/server/services/shifts/status";
 import { refreshScreens } from "@/server/services/signals";
+import { siteLabel } from "@/server/services/visibility/site";
 import type english from "@/shared/locales/en";
+import { allocationMoves, type AllocationMove } from "@/shared/rules/allocation-status";
+import { afterMove } from "@/shared/rules/moves";
 import type { Role } from "@/shared/rules/vocabulary";
 
 /** An allocation under its shift's lock. `changeAllocation` keeps `allocation` current. */
@@ -28,27 +32,37 @@ export interface AllocationAct extends Act {
   action: keyof typeof english.lines;
 }
 
-const thisOne = eq(allocations.id, given("allocationId"));
+const lockItsShift = statement(
+  (db, given: Given<Partial<Actor> & { allocationId: string }>, role: Role | "timed_rule") => {
+    const visible =
+      role === "timed_rule"
+        ? undefined
+        : allocationsVisibleTo({ role, userId: given("userId"), orgId: given("orgId") });
+    const thisOne = and(eq(allocations.id, given("allocationId")), visible);
+    return lockingShift(
+      db.select().from(shifts).$dynamic(),
+      db.select({ id: allocations.shiftId }).from(allocations).where(thisOne),
+    );
+  },
+);
 
-const lockItsShift = prepared((db, role: Role | "timed_rule") => {
-  const visible = role === "timed_rule" ? undefined : allocationsVisibleTo(givenViewer(role));
-  const shiftId = db.select({ id: allocations.shiftId }).from(allocations).where(and(thisOne, visible));
-  return lockingShift(db.select().from(shifts).$dynamic(), shiftId);
-});
+/** Refuses an allocation that the actor may not see. A timed rule passes no actor. */
+export async function lockShiftOf(tx: Transaction, allocationId: string, actor?: Actor): Promise<ShiftRow> {
+  return found((await lockItsShift(tx.db, { ...actor, allocationId }, actor?.role ?? "timed_rule"))[0]);
+}
 
-const allocationAtSite = prepared((db) =>
+const allocationAtSite = statement((db, given: Given<{ allocationId: string }>) =>
   db
     .select({ allocation: allocations, site: sites })
     .from(allocations)
     .innerJoin(sites, eq(sites.id, allocations.siteId))
-    .where(thisOne),
+    .where(eq(allocations.id, given("allocationId"))),
 );
 
-/** Refuses an allocation that the actor may not see. A timed rule passes no actor. */
 export async function lockAllocation(tx: Transaction, allocationId: string, actor?: Actor): Promise<Locked> {
-  const shift = found((await lockItsShift(tx.db, actor?.role ?? "timed_rule").execute({ ...actor, allocationId }))[0]);
+  const shift = await lockShiftOf(tx, allocationId, actor);
   // A statement of its own, so that it sees what the lock's last holder wrote.
-  return { ...onlyRow(await allocationAtSite(tx.db).execute({ allocationId })), shift };
+  return { ...onlyRow(await allocationAtSite(tx.db, { allocationId })), shift };
 }
 
 /** Adds a line to the timeline, and refreshes both sides' screens. */
@@ -60,16 +74,39 @@ export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, 
 
 const updateRow = rowUpdater(allocations);
 
-/** The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow. */
+/** A status is never set: it follows from a move in `allocationMoves`. */
+export type AllocationChanges = Partial<Omit<AllocationRow, "id" | "status">> & { move?: AllocationMove };
+
+/**
+ * The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow.
+ * Bookkeeping that nobody sees has no `act`.
+ */
 export async function changeAllocation(
   tx: Transaction,
   locked: Locked,
-  changes: Partial<AllocationRow>,
-  act: AllocationAct,
+  { move, ...changes }: AllocationChanges,
+  act?: AllocationAct,
 ): Promise<void> {
-  locked.allocation = await updateRow(tx.db, locked.allocation.id, changes);
-  await settleShiftStatus(tx, locked.shift.id);
-  await noteOnAllocation(tx, locked, act);
+  const { id, status: from } = locked.allocation;
+  locked.allocation = await updateRow(tx.db, id, {
+    ...changes,
+    status: move && afterMove(allocationMoves, from, move),
+  });
+  const shapesItsShift = from === "confirmed" || from === "no_show" || from === "checked_in";
+  if (move && shapesItsShift) await settleShiftStatus(tx, locked.shift.id);
+  if (act) await noteOnAllocation(tx, locked, act);
+}
+
+/** For account deletion, which empties points and words on many allocations and changes nothing else. */
+export async function eraseFromAllocations(
+  tx: Transaction,
+  columns: ("checkInPoint" | "checkOutPoint" | "cancelReason" | "absenceReason")[],
+  which: SQL | undefined,
+): Promise<void> {
+  await tx.db
+    .update(allocations)
+    .set(Object.fromEntries(columns.map((name) => [name, null])))
+    .where(which ?? sql`false`);
 }
 
 /** Notifies one side, or both. Its notice can use `{{site}}` and `{{startsAt, moment}}` besides the payload given. */
@@ -83,6 +120,11 @@ export function sendAllocationNotice(
     userIds: side === "organisation" ? [] : [allocation.professionalId],
     orgId: side === "professional" ? undefined : allocation.orgId,
   };
-  const payload = { site: site.name, startsAt: allocation.startsAt, timeZone: site.timeZone, ...message.payload };
+  const payload = {
+    site: siteLabel(site, audience),
+    startsAt: allocation.startsAt,
+    timeZone: site.timeZone,
+    ...message.payload,
+  };
   return sendNotice(tx, audience, { recordType: "allocation", recordId: allocation.id, ...message, payload });
 }

@@ -1,20 +1,26 @@
-import { and, eq, gte, inArray, isNull, lte, not, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, inArray, lte, not, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
+import { timeRequests } from "@/drizzle/attendance";
+import { awardLines, extras } from "@/drizzle/awards";
 import { cases } from "@/drizzle/cases";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
 import { shifts } from "@/drizzle/shifts";
 import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
-import { prepared } from "@/server/db/database";
-import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
+import { nestedRows } from "@/server/db/nested-rows";
+import { statement, type Given } from "@/server/db/statement";
+import type { Actor, Viewer } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
+import { isCovered } from "@/server/services/credentials/covered";
 import { siteContact } from "@/server/services/organisations/site-contact";
 import { cutPage, keyset } from "@/server/services/paging";
 import { found } from "@/server/services/refused";
 import { agreedShiftColumns, toShiftSummary } from "@/server/services/shifts/summary";
+import { phoneSeenBy } from "@/server/services/visibility/person";
+import { contactSeenAt } from "@/server/services/visibility/site";
 import type { allocation, listAllocations as listContract } from "@/shared/contracts/allocations";
 import type { Page } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
@@ -29,38 +35,74 @@ export function allocationsVisibleTo({ role, userId, orgId }: Viewer): SQL {
   return sql`exists (select from ${cases} where ${cases.allocationId} = ${allocations.id})`;
 }
 
-const allocationRows = prepared((db, role: Role) => {
+export const itsRequests = nestedRows(
+  getTableColumns(timeRequests),
+  sql`${timeRequests} where ${timeRequests.allocationId} = ${allocations.id}`,
+);
+
+export const itsOpenCases = sql<CaseKind[]>`array(select ${cases.kind} from ${cases}
+  where ${cases.allocationId} = ${allocations.id} and ${cases.closedAt} is null)`;
+
+const itsExtras = nestedRows(getTableColumns(extras), sql`${extras} where ${extras.allocationId} = ${allocations.id}`);
+
+const itsAwardLines = nestedRows(
+  { ...getTableColumns(awardLines), awardedByRole: users.role },
+  sql`${awardLines} left join ${users} on ${users.id} = ${awardLines.awardedBy}
+    where ${awardLines.allocationId} = ${allocations.id}`,
+);
+
+const allocationRows = statement((db, given: Given<Actor & { ids: string[]; now: string }>, role: Role) => {
+  const viewer = { role, userId: given("userId"), orgId: given("orgId") };
   const ratedSide = role === "professional" ? "organisation" : "professional";
   const paid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
-  const open = and(eq(cases.allocationId, allocations.id), isNull(cases.closedAt));
   const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
   return db
     .select({
       ...agreedShiftColumns,
       record: allocations,
-      professionalName: users.name,
+      professional: {
+        id: users.id,
+        name: sql<string | null>`nullif(${users.name}, '')`,
+        phone: phoneSeenBy(viewer, given("now")),
+      },
       contact: { name: sites.contactName, phone: siteContact.contactPhone },
       paidCents: sql<number>`(select coalesce(sum(${payouts.amountCents}), 0)::int from ${payouts} where ${paid})`,
-      openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
       rated: sql<boolean>`(select true from ${ratings} where ${rating}) is not null`,
+      covered: isCovered,
+      openCases: itsOpenCases,
+      timeRequests: itsRequests,
+      extras: itsExtras,
+      awardLines: itsAwardLines,
     })
     .from(allocations)
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .where(and(allocationsVisibleTo(givenViewer(role)), amongGivenIds(allocations.id)))
+    .where(and(allocationsVisibleTo(viewer), amongGivenIds(allocations.id)))
     .orderBy(inGivenOrder(allocations.id));
 });
 
 /** Those of these allocations that the actor may see, in the same order. */
 export async function readAllocations(ctx: Context, actor: Actor, ids: string[]): Promise<AllocationView[]> {
-  const rows = await allocationRows(ctx.db, actor.role).execute({ ...actor, ids });
+  const rows = await allocationRows(ctx.db, { ...actor, ids, now: ctx.clock.now().toISOString() }, actor.role);
   return rows.map((row) => {
-    const { record, contact, paidCents, openCases, rated } = row;
-    const professional = { id: record.professionalId, name: row.professionalName || null };
-    return Object.assign(record, { contact, paidCents, openCases, rated, professional, shift: toShiftSummary(row) });
+    const { record, shift: terms, site, organisation, contact, ...parts } = row;
+    const shift = toShiftSummary(row, actor);
+    const absence = record.absenceAt && { at: record.absenceAt, reason: record.absenceReason };
+    return Object.assign(record, parts, { shift, absence, contact: contactSeenAt(shift.site, contact) });
   });
+}
+
+/** Gives each of these records its allocation. */
+export async function withAllocations<Row extends { allocationId: string }>(
+  ctx: Context,
+  actor: Actor,
+  rows: Row[],
+): Promise<(Row & { allocation: AllocationView })[]> {
+  const ids = rows.map((row) => row.allocationId);
+  const views = await readAllocations(ctx, actor, ids);
+  return rows.map((row) => ({ ...row, allocation: found(views.find(({ id }) => id === row.allocationId)) }));
 }
 
 export async function readAllocation(ctx: Context, actor: Actor, allocationId: string): Promise<AllocationView> {
@@ -83,6 +125,8 @@ export function allocationsMatching(ctx: Context, query: Partial<Read<typeof lis
     query.status && inArray(allocations.status, query.status),
     query.phase && (query.phase === "current" ? current : not(current)),
     query.flagged !== undefined && sql`(cardinality(${allocations.flags}) > 0) = ${query.flagged}`,
+    query.overpaid !== undefined && sql`(${allocations.overpaidCents} > 0) = ${query.overpaid}`,
+    query.withOpenCase !== undefined && sql`(cardinality(${itsOpenCases}) > 0) = ${query.withOpenCase}`,
     query.shiftId && eq(allocations.shiftId, query.shiftId),
     query.orgId && eq(allocations.orgId, query.orgId),
     query.siteId && eq(allocations.siteId, query.siteId),

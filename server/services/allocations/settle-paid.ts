@@ -1,10 +1,10 @@
 import { and, eq, ne } from "drizzle-orm";
 import { payouts } from "@/drizzle/payouts";
-import { given, prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { changeAllocation, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 
-const unpaidPayouts = prepared((db) =>
+const unpaidPayouts = statement((db, given: Given<{ id: string }>) =>
   db
     .select({ id: payouts.id })
     .from(payouts)
@@ -16,16 +16,14 @@ const unpaidPayouts = prepared((db) =>
  * nothing to pay it stays `approved`. Call it whenever a payout becomes paid or stops being so.
  */
 export async function settlePaidStatus(tx: Transaction, locked: Locked): Promise<void> {
-  const { id, status, awardedCents } = locked.allocation;
+  const { id, status, awardedCents, overpaidCents, returnedCents } = locked.allocation;
   if (status !== "approved" && status !== "paid") return;
-  const owed = await unpaidPayouts(tx.db).execute({ id });
-  const settled = owed.length === 0 && awardedCents > 0 ? "paid" : "approved";
-  if (settled === status) return;
-  const action = settled === "paid" ? "paid_in_full" : "owed_again";
-  await changeAllocation(
-    tx,
-    locked,
-    { status: settled },
-    { actorId: null, action, facts: { amountCents: awardedCents } },
-  );
+  const isPaid = awardedCents + overpaidCents + returnedCents > 0 && (await unpaidPayouts(tx.db, { id })).length === 0;
+  if (isPaid === (status === "paid")) return;
+  const act = {
+    actorId: null,
+    action: isPaid ? "paid_in_full" : "owed_again",
+    facts: { amountCents: awardedCents },
+  } as const;
+  await changeAllocation(tx, locked, { move: isPaid ? "settle" : "owe_again" }, act);
 }

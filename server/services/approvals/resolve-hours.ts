@@ -1,11 +1,15 @@
 import type { Actor } from "@/server/services/actor";
-import { changeAllocation, lockAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
+import { changeAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
+import { changeRequests, lockWithFacts, timesOf, waitingRequests } from "@/server/services/allocations/facts";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
-import { award } from "@/server/services/approvals/award";
+import { awardHours } from "@/server/services/awards/award";
 import { closeCases } from "@/server/services/cases/open-case";
 import { transact, type Context } from "@/server/services/context";
+import { releasePayouts } from "@/server/services/awards/unsent-payouts";
 import { badValue, conflict } from "@/server/services/refused";
-import { scheduledMinutes } from "@/shared/rules/schedule";
+import { decidableMinutes, isHoursCase } from "@/shared/rules/approval";
+import { awaitsArrival } from "@/shared/rules/attendance";
+import { hoursFor } from "@/shared/rules/hours";
 import { hoursCaseKinds } from "@/shared/rules/vocabulary";
 
 export function resolveHours(
@@ -15,24 +19,36 @@ export function resolveHours(
   { minutes, reason }: { minutes: number; reason: string },
 ): Promise<AllocationView> {
   return transact(ctx, async (tx) => {
-    const locked = await lockAllocation(tx, allocationId);
-    const closing = { kinds: hoursCaseKinds, closedBy: actor.userId, decision: reason };
-    if ((await closeCases(tx, locked, closing)) === 0) throw conflict("no_open_dispute");
-
-    const { status, awardedMinutes, minutesWorked } = locked.allocation;
-    const least = awardedMinutes ?? 0;
-    const most = Math.max(scheduledMinutes(locked.allocation), minutesWorked ?? 0);
+    const locked = await lockWithFacts(tx, allocationId);
+    const before = locked.allocation;
+    if (!locked.openCases.some(isHoursCase)) throw conflict("no_open_dispute");
+    const { least, most } = decidableMinutes(before, timesOf(locked), before.awardedMinutes);
     if (minutes < least) throw badValue({ code: "less_than_agreed", details: { minutes: least } }, "minutes");
     if (minutes > most) throw badValue({ code: "more_than_possible", details: { minutes: most } }, "minutes");
 
+    const wasHeld = locked.openCases.includes("late_evidence");
+    await closeCases(tx, locked, { kinds: hoursCaseKinds, closedBy: actor.userId, decision: reason });
+    await changeRequests(tx, waitingRequests(locked), { status: "lapsed" });
     const act = { actorId: actor.userId, note: reason };
-    if (minutes === 0 && (status === "no_show" || status === "cancelled")) {
-      await changeAllocation(tx, locked, { awardedMinutes: 0 }, { ...act, action: "nothing_awarded" });
+    if (minutes === 0 && (awaitsArrival(before) || before.status === "cancelled")) {
+      await changeAllocation(
+        tx,
+        locked,
+        { awardedMinutes: 0, decidedAt: tx.now },
+        { ...act, action: "nothing_awarded" },
+      );
     } else {
-      await award(tx, locked, { minutes, final: true }, { ...act, action: "hours_decided" });
+      await awardHours(tx, locked, { minutes, final: true }, { ...act, action: "hours_decided" });
     }
-    const payload = { minutes, amountCents: locked.allocation.awardedCents };
-    await sendAllocationNotice(tx, locked, "both", { kind: "case", notice: "hours_decided", payload });
+    if (wasHeld) await releasePayouts(tx, locked);
+
+    const { overpaidCents } = locked.allocation;
+    const notice = overpaidCents > before.overpaidCents ? "hours_overpaid" : "hours_decided";
+    await sendAllocationNotice(tx, locked, "both", {
+      kind: "case",
+      notice,
+      payload: { ...hoursFor(before, minutes), overpaidCents },
+    });
     return readAllocation(tx, actor, allocationId);
   });
 }

@@ -1,109 +1,83 @@
-import { and, eq } from "drizzle-orm";
-import { attendanceEvents, timeRequests } from "@/drizzle/attendance";
-import { given, prepared } from "@/server/db/database";
+import { v7 } from "uuid";
+import { attendanceEvents, type AttendanceEventRow } from "@/drizzle/attendance";
+import { rowInserter } from "@/server/db/insert-row";
 import type { Actor } from "@/server/services/actor";
-import {
-  changeAllocation,
-  lockAllocation,
-  noteOnAllocation,
-  sendAllocationNotice,
-  type AllocationAct,
-  type Locked,
-} from "@/server/services/allocations/changes";
+import { noteOnAllocation, type AllocationAct } from "@/server/services/allocations/changes";
+import { lockWithFacts, type LockedWithFacts } from "@/server/services/allocations/facts";
 import { readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { lastKnownContact } from "@/server/services/attendance/last-contact";
-import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
-import { recordArrival, recordLeaving, withFlags, type CountedTime } from "@/server/services/attendance/record-times";
-import { openCase } from "@/server/services/cases/open-case";
+import { reworkHours } from "@/server/services/attendance/rework";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { badValue, conflict, type Refused } from "@/server/services/refused";
 import type { SentEvent } from "@/shared/contracts/attendance";
-import { judgeEvent, type EventKind, type Verdict } from "@/shared/rules/attendance";
-import { distanceToSiteM, isOffSite, type Fence } from "@/shared/rules/check-in";
+import { judgeEvent } from "@/shared/rules/attendance";
+import { distanceToSiteM, fenceFor, isOffSite } from "@/shared/rules/check-in";
 import { happenedAt, timeFlags } from "@/shared/rules/event-time";
-import { minutesBetween } from "@/shared/rules/pay";
+import type { EventKind } from "@/shared/rules/hours";
 import type { Refusal } from "@/shared/rules/refusal";
 
-interface Received extends CountedTime {
+interface Arrived extends SentEvent {
   kind: EventKind;
-  verdict: Verdict;
+  receivedAt: Date;
 }
 
-async function examine(
+const insertEvent = rowInserter(attendanceEvents);
+
+async function judgeAndStore(
   tx: Transaction,
   actor: Actor,
-  locked: Locked,
-  kind: EventKind,
-  sent: SentEvent,
-): Promise<Received> {
-  const { allocation, site } = locked;
-  const fence: Fence = { point: { lat: site.lat, lng: site.lng }, geofenceM: site.geofenceM };
-  const at = happenedAt(sent, tx.now);
-  const lastContactAt = sent.lastContactAt ?? (at < tx.now ? await lastKnownContact(tx, actor) : undefined);
+  locked: LockedWithFacts,
+  sent: Arrived,
+): Promise<AttendanceEventRow> {
+  const { allocation, site, requests } = locked;
+  const { kind, receivedAt } = sent;
+  const at = happenedAt(sent, receivedAt);
+  const current = { point: { lat: site.lat, lng: site.lng }, geofenceM: site.geofenceM };
+  const fence = fenceFor(current, site.formerFences, sent, at);
+
+  const lastContactAt = sent.lastContactAt ?? (at < receivedAt ? await lastKnownContact(tx, actor) : undefined);
   const checkInAt = kind === "check_out" ? allocation.checkInAt : null;
-  const flags = timeFlags(sent, tx.now, [lastContactAt, allocation.confirmedAt, checkInAt]);
+  const flags = timeFlags(sent, receivedAt, [lastContactAt, allocation.confirmedAt, checkInAt]);
   if (kind === "check_out" && isOffSite(allocation, fence, sent, at)) flags.push("off_site");
 
-  const arrivalAsked = "check_in" in (await pendingRequests(tx, locked));
+  const arrivalAsked = requests.some((request) => request.kind === "check_in");
   const event = { kind, fix: sent, at, queued: flags.includes("offline") };
-  const verdict = judgeEvent({ ...allocation, arrivalAsked }, fence, event, tx.now);
-  return { kind, at, flags, verdict, point: sent.point, distanceM: sent.point && distanceToSiteM(fence, sent.point) };
-}
-
-/** The times are recorded as evidence, but no amount: only a reviewer can award one on a cancelled allocation. */
-async function keepForReview(tx: Transaction, locked: Locked, event: Received, act: AllocationAct): Promise<void> {
-  const { at, point = null, distanceM = null } = event;
-  const { checkInAt, professionalId } = locked.allocation;
-  const flags = withFlags(locked.allocation.flags, event.flags);
-  if (checkInAt) {
-    const leaving = { checkOutAt: at, checkOutPoint: point, checkOutDistanceM: distanceM };
-    return changeAllocation(tx, locked, { ...leaving, flags, minutesWorked: minutesBetween(checkInAt, at) }, act);
-  }
-  await changeAllocation(tx, locked, { checkInAt: at, checkInPoint: point, checkInDistanceM: distanceM, flags }, act);
-  await openCase(tx, locked, { kind: "cancelled_check_in", openedBy: professionalId });
-  await sendAllocationNotice(tx, locked, "both", { kind: "case", notice: "checked_in_after_cancellation" });
-}
-
-async function passToManager(tx: Transaction, locked: Locked, event: Received, act: AllocationAct): Promise<void> {
-  const { id, flags } = locked.allocation;
-  const request = { allocationId: id, kind: event.kind, at: event.at, askedAt: tx.now };
-  await tx.db.insert(timeRequests).values(request).onConflictDoNothing();
-  await changeAllocation(tx, locked, { flags: withFlags(flags, event.flags) }, act);
-}
-
-async function apply(tx: Transaction, locked: Locked, event: Received, sent: SentEvent): Promise<void> {
-  const { kind, at, distanceM, flags, verdict } = event;
-  const facts = {
-    happenedAt: at.toISOString(),
-    distanceM,
-    accuracyM: sent.accuracyM,
+  return insertEvent(tx.db, {
+    ...sent,
+    ...judgeEvent({ ...allocation, arrivalAsked }, fence, event, receivedAt),
+    id: v7(),
+    allocationId: allocation.id,
+    happenedAt: at,
+    distanceM: sent.point && distanceToSiteM(fence, sent.point),
     flags,
-    refusal: verdict.refusal?.code,
-    refusalDetails: verdict.refusal?.details,
-  };
-  const act = (action: AllocationAct["action"]): AllocationAct => ({
-    actorId: locked.allocation.professionalId,
-    action,
-    facts,
   });
-  switch (verdict.outcome) {
-    case "refused":
-    case "surplus":
-      return noteOnAllocation(tx, locked, act(`${kind}_${verdict.outcome}`));
-    case "for_review":
-      return keepForReview(tx, locked, event, act(`${kind}_for_review`));
-    case "for_manager":
-      return passToManager(tx, locked, event, act("check_out_for_manager"));
-    case "counted": {
-      const { status } = locked.allocation;
-      // Someone whose GPS starts working hours into the shift must not lose the arrival that they asked for.
-      const asked = (await pendingRequests(tx, locked))[kind];
-      if (asked && (kind === "check_out" || asked.at >= at)) await endRequests(tx, locked, [kind], "lapsed");
-      return kind === "check_in"
-        ? recordArrival(tx, locked, event, act(status === "no_show" ? "checked_in_after_no_show" : "checked_in"))
-        : recordLeaving(tx, locked, event, act(status === "checked_out" ? "check_out_replaced" : "checked_out"));
-    }
-  }
+}
+
+function timelineAction(
+  { allocation }: LockedWithFacts,
+  { kind, outcome }: AttendanceEventRow,
+  isFirst: boolean,
+): AllocationAct["action"] {
+  if (outcome !== "counted") return `${kind}_${outcome}`;
+  if (!isFirst) return `${kind}_further`;
+  if (allocation.awardedMinutes !== null) return `${kind}_late`;
+  if (allocation.status === "cancelled") return `${kind}_for_review`;
+  if (kind === "check_in") return allocation.status === "no_show" ? "checked_in_after_no_show" : "checked_in";
+  return allocation.flags.includes("auto_closed") ? "check_out_replaced" : "checked_out";
+}
+
+function apply(tx: Transaction, locked: LockedWithFacts, event: AttendanceEventRow): Promise<void> {
+  const { happenedAt, distanceM, accuracyM, flags, refusal } = event;
+  const isFirst = !locked.events.some(({ kind, outcome }) => kind === event.kind && outcome === "counted");
+  const act: AllocationAct = {
+    actorId: locked.allocation.professionalId,
+    action: timelineAction(locked, event, isFirst),
+    facts: { happenedAt, distanceM, accuracyM, flags, refusal: refusal?.code, refusalDetails: refusal?.details },
+  };
+  locked.events.push(event);
+  return event.outcome === "counted"
+    ? reworkHours(tx, locked, act, { isNews: isFirst })
+    : noteOnAllocation(tx, locked, act);
 }
 
 function asRefused(refusal: Refusal): Refused {
@@ -111,38 +85,23 @@ function asRefused(refusal: Refusal): Refused {
   return byState ? conflict(refusal.code) : badValue(refusal);
 }
 
-const firstVerdict = prepared((db) =>
-  db
-    .select({ refusal: attendanceEvents.refusal })
-    .from(attendanceEvents)
-    .where(
-      and(
-        eq(attendanceEvents.allocationId, given("allocationId")),
-        eq(attendanceEvents.kind, given("kind")),
-        eq(attendanceEvents.eventId, given("eventId")),
-      ),
-    ),
-);
-
 /** A refused event is committed before it is answered. The shift's lock puts racing repeats in line. */
 export async function receiveEvent(
   ctx: Context,
   actor: Actor,
   allocationId: string,
-  kind: EventKind,
-  sent: SentEvent,
+  sent: Arrived,
 ): Promise<AllocationView> {
   const refusal = await transact(ctx, async (tx) => {
-    const locked = await lockAllocation(tx, allocationId, actor);
-    const [first] = await firstVerdict(tx.db).execute({ allocationId, kind, eventId: sent.eventId });
+    const locked = await lockWithFacts(tx, allocationId, actor);
+    const first = locked.events.find(
+      ({ kind, eventId }) => kind === sent.kind && eventId === sent.eventId.toLowerCase(),
+    );
     if (first) return first.refusal;
 
-    const event = await examine(tx, actor, locked, kind, sent);
-    await tx.db
-      .insert(attendanceEvents)
-      .values({ ...sent, ...event, ...event.verdict, allocationId, happenedAt: event.at, receivedAt: tx.now });
-    await apply(tx, locked, event, sent);
-    return event.verdict.refusal;
+    const event = await judgeAndStore(tx, actor, locked, sent);
+    await apply(tx, locked, event);
+    return event.refusal;
   });
   if (refusal) throw asRefused(refusal);
   return readAllocation(ctx, actor, allocationId);

@@ -4,25 +4,21 @@ import { allocations } from "@/drizzle/allocations";
 import { timeRequests, type TimeRequestRow } from "@/drizzle/attendance";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
+import { noteOnAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
 import {
-  lockAllocation,
-  noteOnAllocation,
-  sendAllocationNotice,
-  type Locked,
-} from "@/server/services/allocations/changes";
+  changeRequests,
+  lockWithFacts,
+  onAllocation,
+  waitingRequests,
+  type LockedWithFacts,
+} from "@/server/services/allocations/facts";
 import {
   allocationsVisibleTo,
   readAllocation,
-  readAllocations,
+  withAllocations,
   type AllocationView,
 } from "@/server/services/allocations/queries";
-import { endRequests, pendingRequests } from "@/server/services/attendance/pending-requests";
-import {
-  correctArrival,
-  recordArrival,
-  recordLeaving,
-  type CountedTime,
-} from "@/server/services/attendance/record-times";
+import { reworkHours } from "@/server/services/attendance/rework";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { badValue, conflict, found } from "@/server/services/refused";
@@ -30,52 +26,50 @@ import { wakeSweeps } from "@/server/services/signals";
 import type { askForTime as askContract, timeRequest } from "@/shared/contracts/attendance";
 import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
-import { askedTimeRefusal, awaitsArrival, awaitsLeaving, type EventKind } from "@/shared/rules/attendance";
+import { askedTimeRefusal } from "@/shared/rules/attendance";
+import { happenedAt, timeFlags, tooOldRefusal } from "@/shared/rules/event-time";
 
 type TimeRequestView = z.input<typeof timeRequest>;
+type Asked = Read<typeof askContract, "body">;
 
-/** The hours are undecided, and no real check-out has made a leaving time pointless. */
-const answerable = sql`(${timeRequests.status} = 'pending' and (
-  ${allocations.status} in ('confirmed', 'no_show', 'checked_in') or (${allocations.status} = 'checked_out'
-    and (${timeRequests.kind} = 'check_in' or 'auto_closed' = any(${allocations.flags})))))`;
+/** A queued request is judged by when it was made, so that days without signal do not use up her week. */
+function refuseImpossible(locked: LockedWithFacts, asked: Asked, now: Date): void {
+  const { allocation, requests } = locked;
+  const queued = timeFlags(asked, now, []).includes("offline");
+  const arrivalAt = waitingRequests(locked).find(({ kind }) => kind === "check_in")?.at ?? allocation.checkInAt;
+  if (!arrivalAt && !queued && allocation.status === "cancelled") throw conflict("attendance_cancelled");
+  if (!arrivalAt && !queued && asked.kind === "check_out") throw conflict("not_checked_in");
 
-function requireOpenTime({ allocation }: Locked, kind: EventKind, arrivalAsked: boolean): void {
-  if (allocation.status === "cancelled") throw conflict("attendance_cancelled");
-  if (kind === "check_out" && awaitsArrival(allocation)) {
-    if (!arrivalAsked) throw conflict("not_checked_in");
-  } else if (!(kind === "check_in" ? awaitsArrival : awaitsLeaving)(allocation)) {
-    throw conflict("time_already_recorded");
-  }
+  const earlier = requests.filter(({ kind }) => kind === asked.kind).map(({ status }) => status);
+  if (earlier.includes("confirmed") || earlier.includes("accepted")) throw conflict("time_already_recorded");
+  if (earlier.includes("pending")) throw conflict("time_already_asked");
+
+  const madeAt = happenedAt(asked, now);
+  const refusal = tooOldRefusal(madeAt, now) ?? askedTimeRefusal(allocation, { ...asked, arrivalAt, madeAt }, now);
+  if (refusal) throw badValue(refusal, "at");
 }
 
-export function askForTime(
-  ctx: Context,
-  actor: Actor,
-  allocationId: string,
-  asked: Read<typeof askContract, "body">,
-): Promise<TimeRequestView> {
-  return transact(ctx, async (tx) => {
-    const locked = await lockAllocation(tx, allocationId, actor);
-    const pending = await pendingRequests(tx, locked);
-    requireOpenTime(locked, asked.kind, "check_in" in pending);
-    if (pending[asked.kind]) throw conflict("time_already_asked");
-    const arrivalAt = locked.allocation.checkInAt ?? pending.check_in?.at;
-    const refusal = askedTimeRefusal(locked.allocation, { ...asked, arrivalAt }, tx.now);
-    if (refusal) throw badValue(refusal, "at");
+async function storeRequest(tx: Transaction, locked: LockedWithFacts, asked: Asked): Promise<TimeRequestRow> {
+  refuseImpossible(locked, asked, tx.now);
+  const { id: allocationId, professionalId, decidedAt } = locked.allocation;
+  const values = { ...asked, allocationId, askedAt: tx.now, status: decidedAt ? "lapsed" : "pending" } as const;
+  const request = onlyRow(await tx.db.insert(timeRequests).values(values).returning());
+  const action = decidedAt ? "time_asked_after_decision" : (`${asked.kind}_asked` as const);
+  const facts = { at: asked.at };
+  await noteOnAllocation(tx, locked, { actorId: professionalId, action, facts, note: asked.reason });
+  await sendAllocationNotice(tx, locked, decidedAt ? "both" : "organisation", {
+    kind: "attendance",
+    notice: action,
+    payload: facts,
+  });
+  return request;
+}
 
-    const request = onlyRow(
-      await tx.db
-        .insert(timeRequests)
-        .values({ ...asked, allocationId, askedAt: tx.now })
-        .returning(),
-    );
-    const action = `${asked.kind}_asked` as const;
-    await noteOnAllocation(tx, locked, { actorId: actor.userId, action, facts: { at: asked.at }, note: asked.reason });
-    await sendAllocationNotice(tx, locked, "organisation", {
-      kind: "attendance",
-      notice: action,
-      payload: { at: asked.at },
-    });
+export function askForTime(ctx: Context, actor: Actor, allocationId: string, asked: Asked): Promise<TimeRequestView> {
+  return transact(ctx, async (tx) => {
+    const locked = await lockWithFacts(tx, allocationId, actor);
+    const repeated = locked.requests.find(({ eventId }) => eventId === asked.eventId?.toLowerCase());
+    const request = repeated ?? (await storeRequest(tx, locked, asked));
     return { ...request, allocation: await readAllocation(tx, actor, allocationId) };
   });
 }
@@ -86,73 +80,36 @@ export async function listTimeRequests(ctx: Context, actor: Actor, query: PageQu
     .select({ request: timeRequests })
     .from(timeRequests)
     .innerJoin(allocations, eq(allocations.id, timeRequests.allocationId))
-    .where(and(answerable, allocationsVisibleTo(actor), page.after))
+    .where(and(sql`${timeRequests.status} = 'pending'`, allocationsVisibleTo(actor), page.after))
     .orderBy(...page.order)
     .limit(page.limit);
-  const ids = rows.map(({ request }) => request.allocationId);
-  const about = await readAllocations(ctx, actor, ids);
-  const requests = rows.map(({ request }) => ({
-    ...request,
-    allocation: found(about.find(({ id }) => id === request.allocationId)),
-  }));
-  return cutPage(requests, query.limit, (request) => request.askedAt);
+  const requests = rows.map(({ request }) => request);
+  return cutPage(await withAllocations(ctx, actor, requests), query.limit, (request) => request.askedAt);
 }
 
-function answer(
+export async function endTimeRequest(
   ctx: Context,
   actor: Actor,
   requestId: string,
-  decide: (tx: Transaction, locked: Locked, request: TimeRequestRow) => Promise<void>,
+  status: "confirmed" | "declined" | "withdrawn",
+  reason?: string,
 ): Promise<AllocationView> {
-  return transact(ctx, async (tx) => {
-    const request = found((await tx.db.select().from(timeRequests).where(eq(timeRequests.id, requestId)))[0]);
-    const locked = await lockAllocation(tx, request.allocationId, actor);
-    const [open] = await tx.db
-      .select({ id: timeRequests.id })
-      .from(timeRequests)
-      .innerJoin(allocations, eq(allocations.id, timeRequests.allocationId))
-      .where(and(eq(timeRequests.id, requestId), answerable));
-    if (!open) throw conflict("time_request_closed");
-    await decide(tx, locked, request);
-    return readAllocation(tx, actor, request.allocationId);
-  });
-}
-
-export function confirmTimeRequest(ctx: Context, actor: Actor, requestId: string): Promise<AllocationView> {
-  return answer(ctx, actor, requestId, async (tx, locked, { kind, at }) => {
-    if (kind === "check_out" && awaitsArrival(locked.allocation)) throw conflict("arrival_first");
-    const time: CountedTime = { at, flags: ["manager_confirmed"] };
-    const act = { actorId: actor.userId, action: `${kind}_confirmed`, facts: { at } } as const;
-    await endRequests(tx, locked, [kind], "confirmed");
-    const arrive = locked.allocation.checkInAt ? correctArrival : recordArrival;
-    await (kind === "check_in" ? arrive : recordLeaving)(tx, locked, time, act);
-    await sendAllocationNotice(tx, locked, "professional", {
-      kind: "attendance",
-      notice: "time_confirmed",
-      payload: { at },
-    });
-  });
-}
-
-export function declineTimeRequest(
-  ctx: Context,
-  actor: Actor,
-  requestId: string,
-  reason: string,
-): Promise<AllocationView> {
-  return answer(ctx, actor, requestId, async (tx, locked, { kind, at }) => {
-    await endRequests(tx, locked, [kind], "declined");
-    // With no arrival there is nothing to leave, and the no-show rule stops waiting.
-    if (kind === "check_in" && awaitsArrival(locked.allocation)) {
-      await endRequests(tx, locked, ["check_out"], "lapsed");
-      wakeSweeps(tx);
+  const { id, allocationId, kind, at } = found(
+    (await ctx.db.select().from(timeRequests).where(eq(timeRequests.id, requestId)))[0],
+  );
+  return onAllocation(ctx, actor, allocationId, async (tx, locked) => {
+    const request = waitingRequests(locked).find((waiting) => waiting.id === id);
+    if (!request) throw conflict("time_request_closed");
+    await changeRequests(tx, [request], { status });
+    if (status !== "withdrawn") {
+      await sendAllocationNotice(tx, locked, "professional", {
+        kind: "attendance",
+        notice: `time_${status}`,
+        payload: { at },
+      });
     }
-    const act = { actorId: actor.userId, action: `${kind}_declined`, facts: { at }, note: reason } as const;
-    await noteOnAllocation(tx, locked, act);
-    await sendAllocationNotice(tx, locked, "professional", {
-      kind: "attendance",
-      notice: "time_declined",
-      payload: { at },
-    });
+    await reworkHours(tx, locked, { actorId: actor.userId, action: `${kind}_${status}`, facts: { at }, note: reason });
+    // The no-show rule has been waiting for this answer.
+    if (locked.allocation.status === "confirmed") wakeSweeps(tx);
   });
 }

@@ -2,12 +2,17 @@ import { subHours } from "date-fns/subHours";
 import { subMilliseconds } from "date-fns/subMilliseconds";
 import { and, eq, lte, notExists, sql } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
-import { timeRequests } from "@/drizzle/attendance";
-import { changeAllocation, lockAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
-import { pendingRequests } from "@/server/services/attendance/pending-requests";
-import { recordLeaving } from "@/server/services/attendance/record-times";
+import { timeRequests, type TimeRequestRow } from "@/drizzle/attendance";
+import { changeAllocation, sendAllocationNotice } from "@/server/services/allocations/changes";
+import {
+  changeRequests,
+  lockWithFacts,
+  waitingRequests,
+  type LockedWithFacts,
+} from "@/server/services/allocations/facts";
+import { reworkHours } from "@/server/services/attendance/rework";
 import { openCase } from "@/server/services/cases/open-case";
-import type { Context } from "@/server/services/context";
+import type { Context, Transaction } from "@/server/services/context";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import { autoCloseAfterMs, noShowAfterMs, requestAnswerHours } from "@/shared/rules/attendance";
 
@@ -27,10 +32,10 @@ export async function markNoShows(ctx: Context): Promise<number> {
     .where(and(sql`${allocations.status} = 'confirmed'`, late, notExists(asked)))
     .limit(sweepBatch);
   return sweepEach(ctx, due, async (tx, { id }) => {
-    const locked = await lockAllocation(tx, id);
-    const arrival = (await pendingRequests(tx, locked)).check_in;
+    const locked = await lockWithFacts(tx, id);
+    const arrival = waitingRequests(locked).find(({ kind }) => kind === "check_in");
     if (locked.allocation.status !== "confirmed" || (arrival && !arrival.escalatedAt)) return false;
-    await changeAllocation(tx, locked, { status: "no_show" }, { actorId: null, action: "marked_no_show" });
+    await changeAllocation(tx, locked, { move: "miss" }, { actorId: null, action: "marked_no_show" });
     await sendAllocationNotice(tx, locked, "professional", { kind: "attendance", notice: "you_no_show" });
     await sendAllocationNotice(tx, locked, "organisation", { kind: "attendance", notice: "no_show" });
     return true;
@@ -45,34 +50,43 @@ export async function closeForgottenCheckOuts(ctx: Context): Promise<number> {
     .where(and(sql`${allocations.status} = 'checked_in'`, lte(allocations.endsAt, dueBy)))
     .limit(sweepBatch);
   return sweepEach(ctx, due, async (tx, { id }) => {
-    const locked = await lockAllocation(tx, id);
+    const locked = await lockWithFacts(tx, id);
     const { status, endsAt } = locked.allocation;
     if (status !== "checked_in") return false;
     const act = { actorId: null, action: "closed_automatically", facts: { at: endsAt } } as const;
-    await recordLeaving(tx, locked, { at: endsAt, flags: ["auto_closed"] }, act);
+    await reworkHours(tx, locked, act, { unstored: [{ type: "auto_close" }] });
     await sendAllocationNotice(tx, locked, "professional", { kind: "attendance", notice: "you_forgot_check_out" });
     return true;
   });
 }
 
-/** Releasing the slot or approving other hours is not an answer, so such a request goes to the reviewers too. */
+export async function escalateRequests(
+  tx: Transaction,
+  locked: LockedWithFacts,
+  requests: TimeRequestRow[],
+): Promise<void> {
+  const fresh = requests.filter(({ escalatedAt }) => !escalatedAt);
+  if (!fresh[0]) return;
+  await changeRequests(tx, fresh, { escalatedAt: tx.now });
+  await openCase(tx, locked, { kind: "unanswered_request" });
+  await sendAllocationNotice(tx, locked, "both", {
+    kind: "case",
+    notice: "time_unanswered",
+    payload: { at: fresh[0].at },
+  });
+}
+
+/** Releasing the slot is not an answer, so such a request goes to the reviewers too. */
 export async function escalateUnansweredRequests(ctx: Context): Promise<number> {
   const due = await ctx.db
     .select()
     .from(timeRequests)
     .where(and(unanswered, lte(timeRequests.askedAt, subHours(ctx.clock.now(), requestAnswerHours))))
     .limit(sweepBatch);
-  return sweepEach(ctx, due, async (tx, { id, allocationId, kind }) => {
-    const locked = await lockAllocation(tx, allocationId);
-    const request = (await pendingRequests(tx, locked))[kind];
-    if (request?.id !== id || request.escalatedAt) return false;
-    await tx.db.update(timeRequests).set({ escalatedAt: tx.now }).where(eq(timeRequests.id, id));
-    await openCase(tx, locked, { kind: "unanswered_request" });
-    await sendAllocationNotice(tx, locked, "both", {
-      kind: "case",
-      notice: "time_unanswered",
-      payload: { at: request.at },
-    });
-    return true;
+  return sweepEach(ctx, due, async (tx, { id, allocationId }) => {
+    const locked = await lockWithFacts(tx, allocationId);
+    const stillDue = waitingRequests(locked).filter((request) => request.id === id && !request.escalatedAt);
+    await escalateRequests(tx, locked, stillDue);
+    return stillDue.length > 0;
   });
 }

@@ -1,21 +1,25 @@
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { cases } from "@/drizzle/cases";
-import { given, prepared } from "@/server/db/database";
 import { noteOnAllocation, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 import { sendNotice } from "@/server/services/notifications/send-notice";
 import { refreshScreens } from "@/server/services/signals";
+import { siteLabel } from "@/server/services/visibility/site";
 import type { CaseKind } from "@/shared/rules/vocabulary";
+
+/** Where the open cases were read with the lock, they are kept current. */
+type WithCases = Locked & { openCases?: CaseKind[] };
 
 interface NewCase {
   kind: CaseKind;
   payoutId?: string;
+  transferId?: string;
   openedBy?: string;
   reason?: string;
 }
 
 /** Puts a matter in the reviewers' queue, unless the same one is already open there. */
-export async function openCase(tx: Transaction, locked: Locked, matter: NewCase): Promise<void> {
+export async function openCase(tx: Transaction, locked: WithCases, matter: NewCase): Promise<void> {
   const [opened] = await tx.db
     .insert(cases)
     .values({ ...matter, allocationId: locked.allocation.id, openedAt: tx.now })
@@ -23,13 +27,14 @@ export async function openCase(tx: Transaction, locked: Locked, matter: NewCase)
     .returning();
   if (!opened) return;
   const { kind, reason } = matter;
+  locked.openCases?.push(kind);
   await noteOnAllocation(tx, locked, {
     actorId: opened.openedBy,
     action: "case_opened",
     facts: { kind },
     note: reason,
   });
-  const payload = { site: locked.site.name, kind };
+  const payload = { site: siteLabel(locked.site), kind };
   await sendNotice(
     tx,
     { reviewers: true },
@@ -41,13 +46,14 @@ export async function openCase(tx: Transaction, locked: Locked, matter: NewCase)
 interface Closing {
   kinds: readonly CaseKind[];
   payoutId?: string;
+  transferId?: string;
   /** Absent when events made the case moot. */
   closedBy?: string;
   decision?: string;
 }
 
 /** Closes the allocation's open cases of these kinds, and answers how many there were. */
-export async function closeCases(tx: Transaction, locked: Locked, closing: Closing): Promise<number> {
+export async function closeCases(tx: Transaction, locked: WithCases, closing: Closing): Promise<number> {
   const { kinds, payoutId, closedBy, decision } = closing;
   const closed = await tx.db
     .update(cases)
@@ -60,18 +66,8 @@ export async function closeCases(tx: Transaction, locked: Locked, closing: Closi
         isNull(cases.closedAt),
       ),
     )
-    .returning({ id: cases.id });
+    .returning({ kind: cases.kind });
+  locked.openCases &&= locked.openCases.filter((open) => !closed.some(({ kind }) => kind === open));
   if (closed.length > 0) refreshScreens(tx, { reviewers: true }, ["cases"]);
   return closed.length;
-}
-
-const openKinds = prepared((db) =>
-  db
-    .select({ kind: cases.kind })
-    .from(cases)
-    .where(and(eq(cases.allocationId, given("allocationId")), isNull(cases.closedAt))),
-);
-
-export async function openCaseKinds(tx: Transaction, { allocation }: Locked): Promise<CaseKind[]> {
-  return (await openKinds(tx.db).execute({ allocationId: allocation.id })).map((row) => row.kind);
 }

@@ -1,7 +1,7 @@
 import { and, asc, eq, inArray, isNotNull, isNull, notInArray } from "drizzle-orm";
 import { cases } from "@/drizzle/cases";
 import type { Actor } from "@/server/services/actor";
-import { readAllocation, readAllocations, type AllocationView } from "@/server/services/allocations/queries";
+import { readAllocation, withAllocations, type AllocationView } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
 import { found } from "@/server/services/refused";
@@ -20,17 +20,16 @@ export async function listCases(
 ): Promise<Page<CaseView>> {
   const open = query.status === "open";
   const page = keyset(query, open ? "asc" : "desc", cases.openedAt, cases.id);
-  const ofKind = query.about && (query.about === "hours" ? inArray : notInArray)(cases.kind, [...hoursCaseKinds]);
+  const ofKind =
+    query.about &&
+    (query.about === "hours" ? inArray : notInArray)(cases.kind, [...hoursCaseKinds, "unanswered_extra"]);
   const rows = await ctx.db
     .select()
     .from(cases)
     .where(and((open ? isNull : isNotNull)(cases.closedAt), ofKind, page.after))
     .orderBy(...page.order)
     .limit(page.limit);
-  const ids = rows.map((row) => row.allocationId);
-  const records = await readAllocations(ctx, actor, ids);
-  const views = rows.map((row) => ({ ...row, allocation: found(records.find(({ id }) => id === row.allocationId)) }));
-  return cutPage(views, query.limit, (view) => view.openedAt);
+  return cutPage(await withAllocations(ctx, actor, rows), query.limit, (view) => view.openedAt);
 }
 
 export async function readCase(ctx: Context, actor: Actor, caseId: string): Promise<CaseView> {

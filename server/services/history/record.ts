@@ -1,6 +1,6 @@
 import { v7 } from "uuid";
 import { history } from "@/drizzle/history";
-import { given, prepared } from "@/server/db/database";
+import { rowInserter } from "@/server/db/insert-row";
 import type { Transaction } from "@/server/services/context";
 import type { RecordType } from "@/shared/rules/vocabulary";
 
@@ -12,18 +12,7 @@ export interface Act {
   note?: string;
 }
 
-const insertLine = prepared((db) =>
-  db.insert(history).values({
-    id: given("id"),
-    actorId: given("actorId"),
-    action: given("action"),
-    recordType: given("recordType"),
-    recordId: given("recordId"),
-    facts: given("facts"),
-    note: given("note"),
-    at: given("at"),
-  }),
-);
+const insertLine = rowInserter(history);
 
 export async function recordHistory(
   tx: Transaction,
@@ -31,5 +20,5 @@ export async function recordHistory(
   recordId: string,
   { actorId, action, facts = {}, note }: Act,
 ): Promise<void> {
-  await insertLine(tx.db).execute({ id: v7(), actorId, action, recordType, recordId, facts, note, at: tx.now });
+  await insertLine(tx.db, { id: v7(), actorId, action, recordType, recordId, facts, note, at: tx.now });
 }
