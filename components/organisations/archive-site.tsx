@@ -7,7 +7,6 @@ import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Note } from "@/components/ui/note";
 import { useUpdateSite } from "@/hooks/organisations";
-import { errorMessage } from "@/lib/api/errors";
 import type { Site } from "@/shared/contracts/organisations";
 
 export function ArchiveSiteButton({ site }: { site: Site }): ReactElement {
@@ -34,7 +33,7 @@ export function ArchiveSiteButton({ site }: { site: Site }): ReactElement {
         text={t("organisations.archive.text")}
         confirmLabel={t("organisations.archive.confirm")}
         busy={update.isPending}
-        error={update.error ? errorMessage(update.error) : undefined}
+        error={update.error?.message}
         onConfirm={() => update.mutate({ params: { id: site.id }, body: { archived: true } })}
         onClose={close}
       />
@@ -51,7 +50,7 @@ export function ArchivedSite({ site }: { site: Site }): ReactElement {
       <Card>
         <SiteFacts site={site} />
       </Card>
-      {update.error && <Note tone="error" text={errorMessage(update.error)} />}
+      {update.error && <Note tone="error" text={update.error.message} />}
       <Button
         label={t("organisations.archive.reopen")}
         busy={update.isPending}

@@ -71,7 +71,11 @@ export type Me = z.output<typeof me>;
 /** With this header set to `cookie`, the refresh token travels only in an HttpOnly cookie, out of scripts' reach. */
 export const refreshTransportHeader = "x-refresh-transport";
 
-const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+const tokens = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  deviceToken: z.string().optional(),
+});
 export const signedIn = tokens.extend({ user });
 const heldRefreshToken = z.object({ refreshToken: z.string().max(200).optional() });
 
@@ -95,7 +99,12 @@ export const signIn = route({
   path: "/auth/sign-in",
   summary: "Sign in with e-mail and password",
   role: "anyone",
-  body: z.object({ email, password: givenPassword }),
+  body: z.object({
+    email,
+    password: givenPassword,
+    /** From an earlier sign-in on this device: strangers' wrong guesses then do not count against it. */
+    deviceToken: z.string().max(200).optional(),
+  }),
   output: signedIn,
 });
 
@@ -167,7 +176,8 @@ export const previewDeletion = route({
   summary: "What deleting my account would do, and what prevents it",
   role: "signed_in",
   output: z.object({
-    blocker: z.enum(["checked_in_now", "organisation_owes", "organisation_unsettled"]).nullable(),
+    blocker: z.enum(["checked_in_now", "organisation_owes", "organisation_unsettled", "no_show_open"]).nullable(),
+    blockedUntil: instant.nullish(),
     /** Owed to a professional, or by a last manager's organisation. It counts hours not yet approved. */
     owedCents: z.int(),
     allocationsCancelled: z.int(),

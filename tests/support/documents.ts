@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import { crc32, deflateSync } from "node:zlib";
+import { constants, crc32, deflateRawSync, deflateSync } from "node:zlib";
 import PDFDocument from "pdfkit";
 import sharp from "sharp";
 
@@ -50,4 +50,19 @@ export function absurdPng(side = 25_000) {
   const rows = deflateSync(Buffer.alloc((side / 8 + 1) * side), { level: 1 });
   const signature = Buffer.from("89504e470d0a1a0a", "hex");
   return Buffer.concat([signature, chunk("IHDR", header), chunk("IDAT", rows), chunk("IEND", Buffer.alloc(0))]);
+}
+
+/** Under 1 MB, with a page whose drawing inflates to 900 MB. `after` puts ordinary pages before it. */
+export function inflatingPdf({ after = 0 } = {}) {
+  const block = deflateRawSync(Buffer.alloc(2 ** 20, " "), { finishFlush: constants.Z_FULL_FLUSH });
+  const stream = Buffer.concat([Buffer.from([0x78, 0x9c]), ...Array(900).fill(block), deflateRawSync("")]);
+  const page = "/Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]";
+  const head = `%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[${"5 0 R ".repeat(after)}3 0 R]/Count ${after + 1}>>endobj
+3 0 obj<<${page}/Contents 4 0 R>>endobj
+5 0 obj<<${page}>>endobj
+4 0 obj<</Filter/FlateDecode/Length ${stream.length}>>stream
+`;
+  return Buffer.concat([Buffer.from(head), stream, Buffer.from("\nendstream endobj\ntrailer<</Root 1 0 R>>\n%%EOF")]);
 }

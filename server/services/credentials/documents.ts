@@ -1,9 +1,9 @@
 import { and, asc, eq } from "drizzle-orm";
-import sharp, { type Sharp } from "sharp";
 import { credentialDocuments, credentials } from "@/drizzle/credentials";
+import { inTurn } from "@/server/cluster/shared-limits";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
-import { drawPdfPage } from "@/server/services/credentials/pdf";
+import { decodeDocument, pageSidePx, type Decoders } from "@/server/services/credentials/decode-document";
 import { recordHistory } from "@/server/services/history/record";
 import { conflict, found, notFound } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credentials";
@@ -11,7 +11,8 @@ import type { Params, Written } from "@/shared/contracts/route";
 
 type DocumentRow = typeof credentialDocuments.$inferSelect;
 
-const pageSidePx = 2400;
+/** A document is read from the database only when its turn comes, so those that wait hold no memory. */
+const viewers = { name: "document-pages", atOnce: 2, mostWaiting: 50 };
 
 /** The one way to a document's bytes: for its owner, or for a reviewer, whose view is logged first. */
 async function openDocument(ctx: Context, actor: Actor, id: string, documentId?: string): Promise<DocumentRow> {
@@ -47,34 +48,33 @@ export async function readDocument(
   return { content, contentType, fileName: `document.${contentType.split("/")[1]}` };
 }
 
-async function pictureOf({ content, contentType }: DocumentRow, page: number): Promise<Sharp> {
-  if (contentType !== "application/pdf") return sharp(content);
-  const { pixels, width, height } = await drawPdfPage(content, page, pageSidePx).catch(() => {
-    throw conflict("page_unreadable");
-  });
-  return sharp(pixels, { raw: { width, height, channels: 4 } });
+async function pictureOf(
+  { content, contentType }: DocumentRow,
+  page: number,
+): Promise<ReturnType<Decoders["drawPage"]>> {
+  // A photo was drawn afresh when it was stored, so only its header is read.
+  if (contentType === "image/jpeg") {
+    const { default: sharp } = await import("sharp");
+    const { width, height } = await sharp(content).metadata();
+    return { jpeg: content, width, height };
+  }
+  const isPdf = contentType === "application/pdf";
+  const drawn = await decodeDocument("drawPage", content, { isPdf, page, sidePx: pageSidePx });
+  if (drawn.tooHeavy || drawn.error !== undefined) throw conflict("page_unreadable");
+  return drawn.value;
 }
 
 /** A picture, so that phone and browser show a PDF in place and nothing in it can run. */
-export async function readDocumentPage(
+export function readDocumentPage(
   ctx: Context,
   actor: Actor,
   { id, documentId }: Params<typeof contracts.readDocumentPage>,
   page: number,
 ): Promise<Written<typeof contracts.readDocumentPage, "output">> {
-  const document = await openDocument(ctx, actor, id, documentId);
-  if (page > document.pages) throw notFound();
-  const dataUriOf = (jpeg: Buffer): string => `data:image/jpeg;base64,${jpeg.toString("base64")}`;
-  // A photo was drawn afresh when it was stored, so it needs no second drawing.
-  if (document.contentType === "image/jpeg") {
-    const { width, height } = await sharp(document.content).metadata();
-    return { dataUri: dataUriOf(document.content), width, height };
-  }
-  const { data, info } = await (
-    await pictureOf(document, page)
-  )
-    .resize(pageSidePx, pageSidePx, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 85 })
-    .toBuffer({ resolveWithObject: true });
-  return { dataUri: dataUriOf(data), width: info.width, height: info.height };
+  return inTurn(viewers, async () => {
+    const document = await openDocument(ctx, actor, id, documentId);
+    if (page > document.pages) throw notFound();
+    const { jpeg, width, height } = await pictureOf(document, page);
+    return { dataUri: `data:image/jpeg;base64,${Buffer.from(jpeg).toString("base64")}`, width, height };
+  });
 }

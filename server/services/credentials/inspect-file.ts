@@ -1,8 +1,7 @@
-import { createHash } from "node:crypto";
+import { subtle } from "node:crypto";
 import { fileTypeFromBuffer } from "file-type";
-import sharp from "sharp";
-import { drawPdfPage } from "@/server/services/credentials/pdf";
-import { badValue, type Refused } from "@/server/services/refused";
+import { decodeDocument, pageSidePx, type Decoders } from "@/server/services/credentials/decode-document";
+import { badValue } from "@/server/services/refused";
 import { documentLimits } from "@/shared/contracts/credentials";
 import { fileSizeRefusal, pictureSizeRefusal } from "@/shared/rules/document-file";
 import type { Refusal } from "@/shared/rules/refusal";
@@ -14,52 +13,70 @@ export interface StoredFile {
   sha256: string;
 }
 
+type Content = Omit<StoredFile, "sha256">;
+
 const pictureTypes = ["image/jpeg", "image/png", "image/webp", "image/avif", "image/tiff"];
 const storedSidePx = 3000;
-const trialSidePx = 400;
 const mostPages = 50;
+/** Viewers look this far for a PDF's first and last marks. */
+const pdfStartBytes = 1024;
 const pdfEndBytes = 4096;
 
-function badFile(refusal: Refusal): Refused {
-  return badValue(refusal, documentLimits.field);
+function refuse(refusal: Refusal): never {
+  throw badValue(refusal, documentLimits.field);
 }
 
-function damaged(): never {
-  throw badFile({ code: "file_damaged" });
+async function read<Name extends keyof Decoders>(
+  name: Name,
+  file: Buffer,
+  input: Parameters<Decoders[Name]>[0],
+): Promise<ReturnType<Decoders[Name]>> {
+  const decoded = await decodeDocument(name, file, input);
+  if (decoded.tooHeavy) refuse({ code: "file_too_heavy" });
+  if (decoded.error !== undefined) refuse({ code: /password/i.test(decoded.error) ? "file_locked" : "file_damaged" });
+  return decoded.value;
 }
 
-/** Drawing the picture afresh turns it upright, and leaves behind its location data and anything appended to it. */
-async function redraw(file: Buffer, contentType: string): Promise<Omit<StoredFile, "sha256">> {
-  const absurd = pictureSizeRefusal(await sharp(file, { limitInputPixels: false }).metadata().catch(damaged));
-  if (absurd) throw badFile(absurd);
-  const format = contentType === "image/png" ? "png" : "jpeg";
-  const content = await sharp(file, { failOn: "truncated" })
-    .autoOrient()
-    .resize(storedSidePx, storedSidePx, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .toFormat(format)
-    .toBuffer()
-    .catch(damaged);
-  return { content, contentType: `image/${format}`, pages: 1 };
+function checkPages(pages: number): void {
+  if (pages < 1) refuse({ code: "file_damaged" });
+  if (pages > mostPages) refuse({ code: "file_too_many_pages", details: { pages, maximum: mostPages } });
 }
 
-async function countPages(file: Buffer): Promise<number> {
-  // PDFium repairs what it can, so it opens many a download that was cut short. The end mark gives those away.
-  if (!file.subarray(-pdfEndBytes).includes("%%EOF")) damaged();
-  const { pages } = await drawPdfPage(file, 1, trialSidePx).catch((error: Error) => {
-    throw badFile({ code: /password/i.test(error.message) ? "file_locked" : "file_damaged" });
-  });
-  if (pages > mostPages) throw badFile({ code: "file_too_many_pages", details: { pages, maximum: mostPages } });
-  return pages;
+async function readPicture(file: Buffer, mime: string): Promise<Content> {
+  const { pages, ...size } = await read("measurePicture", file, {});
+  const absurd = pictureSizeRefusal(size);
+  if (absurd) refuse(absurd);
+  checkPages(pages);
+  if (pages > 1) {
+    const pdf = await read("bindPages", file, { pages, sidePx: pageSidePx });
+    if (fileSizeRefusal(pdf.length)) refuse({ code: "file_too_heavy" });
+    return { content: Buffer.from(pdf), contentType: "application/pdf", pages };
+  }
+  const format = mime === "image/png" ? "png" : "jpeg";
+  const picture = await read("redrawPicture", file, { format, sidePx: storedSidePx });
+  return { content: Buffer.from(picture), contentType: `image/${format}`, pages };
+}
+
+async function readPdf(file: Buffer): Promise<Content> {
+  // PDFium repairs what it can, and would open a download that was cut short. Those have no end mark.
+  if (!file.subarray(-pdfEndBytes).includes("%%EOF")) refuse({ code: "file_damaged" });
+  const { pages, scripted } = await read("tryPdf", file, { mostPages, sidePx: pageSidePx });
+  if (scripted) refuse({ code: "file_scripted" });
+  checkPages(pages);
+  return { content: file, contentType: "application/pdf", pages };
+}
+
+async function readContent(file: Buffer): Promise<Content> {
+  const type = await fileTypeFromBuffer(file).catch(() => refuse({ code: "file_damaged" }));
+  if (type && pictureTypes.includes(type.mime)) return readPicture(file, type.mime);
+  if (type ? type.ext === "pdf" : file.subarray(0, pdfStartBytes).includes("%PDF-")) return readPdf(file);
+  return refuse({ code: type?.mime.startsWith("image/hei") ? "file_heic" : "file_type" });
 }
 
 /** Judges a file by its content, whatever its name and declared type, and gives the form in which it is kept. */
 export async function inspectFile(file: Buffer): Promise<StoredFile> {
   const wrongSize = fileSizeRefusal(file.length);
-  if (wrongSize) throw badFile(wrongSize);
-  const sha256 = createHash("sha256").update(file).digest("hex");
-  const mime = (await fileTypeFromBuffer(file).catch(damaged))?.mime ?? "";
-  if (pictureTypes.includes(mime)) return { ...(await redraw(file, mime)), sha256 };
-  if (mime !== "application/pdf") throw badFile({ code: mime.startsWith("image/hei") ? "file_heic" : "file_type" });
-  return { content: file, contentType: mime, pages: await countPages(file), sha256 };
+  if (wrongSize) refuse(wrongSize);
+  const content = await readContent(file);
+  return { ...content, sha256: Buffer.from(await subtle.digest("SHA-256", file)).toString("hex") };
 }

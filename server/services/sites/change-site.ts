@@ -11,6 +11,7 @@ import { badValue, conflict, found } from "@/server/services/refused";
 import { refreshShiftScreens, sendShiftNotice } from "@/server/services/shifts/changes";
 import { refreshScreens } from "@/server/services/signals";
 import { placementAt, readSite, type SiteRow, type SiteView } from "@/server/services/sites/sites";
+import { relabelPastNotices } from "@/server/services/visibility/past-notices";
 import type * as contracts from "@/shared/contracts/organisations";
 import type { Read } from "@/shared/contracts/route";
 import { samePoint } from "@/shared/rules/coordinates";
@@ -79,14 +80,14 @@ async function checkFence(tx: Transaction, before: SiteRow, after: SiteRow): Pro
   }
 }
 
-async function moveShifts(tx: Transaction, before: SiteRow, { id, lat, lng, timeZone }: SiteRow): Promise<void> {
+async function moveShifts(tx: Transaction, before: SiteRow, { id, timeZone }: SiteRow): Promise<void> {
   // Past shifts were worked at the old place, and another clock would show them with the wrong hours.
   const changesClock = clockOf(timeZone) !== clockOf(before.timeZone);
   if (changesClock && (await tx.db.$count(shifts, and(eq(shifts.siteId, id), isPublished))) > 0) {
     throw badValue({ code: "site_zone_fixed" }, "point", 409);
   }
   const siteDate = sql`(${shifts.startsAt} at time zone ${timeZone})::date`;
-  await tx.db.update(shifts).set({ lat, lng, siteDate }).where(unfinishedAt(id));
+  await tx.db.update(shifts).set({ siteDate }).where(unfinishedAt(id));
 }
 
 /** Drafts keep the hours that were typed for them. Published hours are what people agreed to, so they cannot move. */
@@ -158,6 +159,7 @@ export function updateSite(ctx: Context, actor: Actor, id: string, change: Chang
       const facts = { siteId: id, from: fenceOf(before), to: fenceOf(after) };
       await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "fence_changed", facts });
     }
+    if (after.kind === "home" && before.kind !== "home") await relabelPastNotices(tx, after);
     await tellPeople(tx, id, noticesOf(before, after));
     refreshScreens(tx, { orgId }, ["organisations", "shifts"]);
     return readSite(tx, actor, id);

@@ -120,6 +120,9 @@ export default {
     file_heic: "This photo is in HEIC format. Send it from the phone app, or save it as a JPEG.",
     file_damaged: "This file is damaged or incomplete. Download it again, or take a new photo.",
     file_locked: "This PDF asks for a password. Save a copy without one, or send a photo.",
+    file_too_heavy:
+      "This file takes too much memory or time to open. Send a smaller photo, or scan it at a lower resolution.",
+    file_scripted: "This PDF is a form that only some programs can show. Print it to a new PDF, or send a photo.",
     file_too_many_pages: "This PDF has {{pages}} pages. Send only the document, in at most {{maximum}}.",
     picture_too_big: "This picture measures {{width}} × {{height}} pixels, which is too large. Send a smaller one.",
     page_unreadable: "This page could not be drawn. The file may be damaged.",

@@ -131,6 +131,10 @@ export default {
     file_heic: "Esta foto está no formato HEIC. Envie pelo aplicativo do celular ou salve como JPEG.",
     file_damaged: "Este arquivo está danificado ou incompleto. Baixe-o de novo ou tire outra foto.",
     file_locked: "Este PDF pede senha. Salve uma cópia sem senha ou envie uma foto.",
+    file_too_heavy:
+      "Este arquivo exige memória ou tempo demais para abrir. Envie uma foto menor ou digitalize em resolução mais baixa.",
+    file_scripted:
+      "Este PDF é um formulário que só alguns programas exibem. Imprima-o como um novo PDF ou envie uma foto.",
     file_too_many_pages: "Este PDF tem {{pages}} páginas. Envie só o documento, em até {{maximum}}.",
     picture_too_big: "Esta imagem mede {{width}} × {{height}} pixels, o que é grande demais. Envie uma menor.",
     page_unreadable: "Não foi possível exibir esta página. O arquivo pode estar danificado.",
