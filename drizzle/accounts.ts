@@ -63,6 +63,21 @@ export const refreshTokens = pgTable(
   (t) => [index().on(t.signInId), index().on(t.replacedAt)],
 );
 
+/** The hashes of a deleted account's refresh tokens, tied to nobody. They let its devices be told that it is gone. */
+export const deletedAccountTokens = pgTable(
+  "deleted_account_tokens",
+  { hash: text().primaryKey(), expiresAt: instant().notNull() },
+  (t) => [index().on(t.expiresAt)],
+);
+
+/** Deleted accounts of which something may be left: words in an open case, or a notice that was sent at that moment. */
+export const unfinishedDeletions = pgTable("unfinished_deletions", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  deletedAt: instant().notNull(),
+});
+
 export const resetCodes = pgTable(
   "reset_codes",
   {

@@ -1,15 +1,17 @@
 #!/usr/bin/env node
 import { createRequire } from "node:module";
 import { program } from "commander";
+import type { Logger } from "pino";
+import { startWorkers } from "@/server/cluster/primary";
+import { workerNumber } from "@/server/cluster/shared-limits";
 import { checkPixRail } from "@/server/gateways/pix/check-command";
-import { describeError } from "@/server/log";
-import { readSettings, settingsHelp, StartupError } from "@/server/settings";
-import type { RunningServer } from "@/server/start";
+import { createLog, describeError } from "@/server/log";
+import { readSettings, requireSettings, settingsHelp, StartupError } from "@/server/settings";
 
 const { version } = createRequire(import.meta.url)("plantonista/package.json") as { version: string };
 const giveUpStoppingAfterMs = 25_000;
 
-function runUntilStopped({ ctx: { log }, close }: RunningServer): void {
+function runUntilStopped(log: Logger, close: () => Promise<void>): void {
   const fail = (error: unknown): never => {
     // Node's own report would print the values of a failed query.
     log.fatal({ error: describeError(error) }, "the process failed");
@@ -28,6 +30,22 @@ function runUntilStopped({ ctx: { log }, close }: RunningServer): void {
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
 }
 
+/** The primary starts each worker with this same command. */
+async function serve(): Promise<void> {
+  const settings = readSettings("live", process.env);
+  requireSettings(settings, "databaseUrl", "secret");
+  const { workers, logLevel } = settings;
+  const log = createLog(logLevel);
+  const isWorker = workerNumber !== undefined;
+  const { url, close } =
+    isWorker || workers === 1
+      ? await (await import("@/server/live/start-live")).startLive(settings)
+      : await startWorkers(settings, log);
+  runUntilStopped(log, close);
+  if (isWorker) log.info({ worker: workerNumber }, "a worker is serving");
+  else log.info({ url, version, workers }, `Plantonista is ready at ${url}`);
+}
+
 program
   .name("plantonista")
   .description("The Plantonista server and web app. Settings come from the environment.")
@@ -41,19 +59,11 @@ program
   .action(async () => {
     const { startDemo } = await import("@/server/demo/start-demo");
     const server = await startDemo(readSettings("demo", process.env));
-    runUntilStopped(server);
+    runUntilStopped(server.ctx.log, server.close);
     console.log(`The Plantonista demo is ready at ${server.url}`);
   });
 
-program
-  .command("serve")
-  .description("run for real people and money; needs DATABASE_URL and SECRET")
-  .action(async () => {
-    const { startLive } = await import("@/server/live/start-live");
-    const server = await startLive(readSettings("live", process.env));
-    runUntilStopped(server);
-    server.ctx.log.info({ url: server.url, version }, `Plantonista is ready at ${server.url}`);
-  });
+program.command("serve").description("run for real people and money; needs DATABASE_URL and SECRET").action(serve);
 
 program
   .command("migrate")
@@ -88,7 +98,7 @@ program
   .action(async () => {
     const { startStandIn } = await import("@/server/stand-in/start-stand-in");
     const server = await startStandIn(readSettings("stand-in", process.env));
-    runUntilStopped(server);
+    runUntilStopped(server.ctx.log, server.close);
     console.log(`The Plantonista stand-in is ready at ${server.url}`);
   });
 

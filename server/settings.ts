@@ -1,3 +1,4 @@
+import { availableParallelism, totalmem } from "node:os";
 import { z } from "zod";
 import type { Mode } from "@/shared/contracts/service";
 
@@ -22,6 +23,17 @@ const environment = z.object({
     .describe("32 or more random characters, the same for every process; make one with `openssl rand -base64 32`"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe("a port number, or 0 for any free one"),
   HOST: z.string().optional().describe("the address to listen on"),
+  WORKERS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(16)
+    .optional()
+    .describe("the number of processes that serve requests, from 1 to 16"),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe("the address at which people open the app, for links in e-mail"),
   TRUSTED_PROXIES: z.coerce
     .number()
     .int()
@@ -62,6 +74,8 @@ export interface Settings {
   mode: Mode;
   port: number;
   host: string;
+  workers: number;
+  publicUrl?: string;
   databaseUrl?: string;
   dataDir: string;
   secret?: string;
@@ -72,6 +86,17 @@ export interface Settings {
   mailFrom?: string;
   pixRailModule?: string;
   logLevel: string;
+}
+
+const mostWorkersByDefault = 8;
+const uploadsMb = 500;
+const workerMb = 300;
+
+/** One for each core, as far as the memory of the machine or container allows. */
+function workersThatFit(): number {
+  const memoryMb = Math.min(totalmem(), process.constrainedMemory() || Infinity) / 2 ** 20;
+  const byMemory = Math.max(1, Math.floor((memoryMb - uploadsMb) / workerMb));
+  return Math.min(availableParallelism(), byMemory, mostWorkersByDefault);
 }
 
 /** Reads and checks the environment once, at start. An empty variable counts as unset. */
@@ -86,6 +111,8 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv): Settings
     mode,
     port: env.PORT,
     host: env.HOST ?? (mode === "live" ? "0.0.0.0" : "127.0.0.1"),
+    workers: env.WORKERS ?? workersThatFit(),
+    publicUrl: env.PUBLIC_URL,
     databaseUrl: env.DATABASE_URL,
     dataDir: env.DATA_DIR,
     secret: env.SECRET,

@@ -2,6 +2,7 @@ import { EventEmitter, once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
+import { workerNumber } from "@/server/cluster/shared-limits";
 import type { Connection } from "@/server/db/database";
 import { createApp } from "@/server/http/app";
 import { Live } from "@/server/http/live";
@@ -54,7 +55,8 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
   }
   const live = new Live(ctx, http);
   signals.on("signal", (signal) => live.hear(signal));
-  sweeper.start();
+  // Every worker could run them safely, but they would only compete for the same rows.
+  if ((workerNumber ?? 0) === 0) sweeper.start();
 
   return {
     url: `http://${settings.host}:${(http.address() as AddressInfo).port}`,

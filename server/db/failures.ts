@@ -1,10 +1,10 @@
 import { driverError } from "@/server/db/database";
 
 const unreachable =
-  /^(E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08...|57P0[123]|53300)$/;
+  /^(E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08...|57P0[123]|57014|53300)$/;
 // The driver gives these no code.
 const cutOff =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout expired|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 function reasonOf(error: unknown): { code: string; message: string } {
   const own = error as { code?: string; message?: string } | undefined;
@@ -12,7 +12,7 @@ function reasonOf(error: unknown): { code: string; message: string } {
   return { code, message };
 }
 
-/** The database is down, restarting or full: nothing is wrong with the request, and a retry may succeed. */
+/** The database is down, restarting, full or too slow: nothing is wrong with the request, and a retry may succeed. */
 export function isOutage(error: unknown): boolean {
   const { code, message } = reasonOf(error);
   return unreachable.test(code) || cutOff.test(message);

@@ -10,7 +10,11 @@ const relistenAfterMs = 1000;
 /** A new connection must plan each prepared statement again. */
 const keepIdleMs = 10 * 60_000;
 
+const heartbeatEveryMs = 10_000;
+
 const connectionOptions = {
+  // Only in this mode does the driver drop a connection whose query timed out. Otherwise the pool would reuse it.
+  pipeline: true,
   application_name: "plantonista",
   connectionTimeoutMillis: 10_000,
   // Notices a database that vanished without closing its connections.
@@ -21,6 +25,19 @@ const connectionOptions = {
   // Compiling a short query, or starting workers for it, costs more than running it.
   options: "-c jit=off -c max_parallel_workers_per_gather=0",
 };
+
+/** For a server, whose callers are better off with a quick 503. Migrations and commands take as long as they need. */
+const timeLimits = {
+  connectionTimeoutMillis: 5000,
+  statement_timeout: 5000,
+  // For a database that has stopped answering, and so cannot apply its own limit.
+  query_timeout: 6000,
+};
+
+export interface Serving {
+  /** Besides the one that listens for signals. */
+  poolSize: number;
+}
 
 const handleOn = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: "snake_case" }) as unknown as Database;
@@ -38,9 +55,10 @@ function pooledDatabase(pool: pg.Pool): Database {
   return db;
 }
 
-export function connectToPostgres(url: string, log: Logger): Connection {
-  const options = { ...connectionOptions, connectionString: url };
-  const pool = new pg.Pool({ ...options, idleTimeoutMillis: keepIdleMs });
+export function connectToPostgres(url: string, log: Logger, serving?: Serving): Connection {
+  const unhurried = { ...connectionOptions, connectionString: url };
+  const options = { ...unhurried, ...(serving && timeLimits) };
+  const pool = new pg.Pool({ ...options, max: serving?.poolSize, idleTimeoutMillis: keepIdleMs });
   const onLost = (error: Error): void => log.warn({ reason: error.message }, "database connection lost");
   // Without a listener on both, a database restart would end the process. Queries in flight reject by themselves.
   pool.on("error", () => undefined).on("connect", (client) => client.on("error", onLost));
@@ -58,7 +76,10 @@ export function connectToPostgres(url: string, log: Logger): Connection {
     await client.query(`listen ${client.escapeIdentifier(channel)}`);
     if (closed) return client.end();
     listeners.add(client);
+    // A listener only waits, so it would never notice a database that has gone silent.
+    const heartbeat = setInterval(() => client.query("select").catch(() => undefined), heartbeatEveryMs).unref();
     client.once("end", () => {
+      clearInterval(heartbeat);
       listeners.delete(client);
       relisten();
     });
@@ -68,13 +89,14 @@ export function connectToPostgres(url: string, log: Logger): Connection {
     db: pooledDatabase(pool),
     listen,
     async migrate() {
-      const client = await pool.connect();
+      const client = new pg.Client(unhurried).on("error", onLost);
+      await client.connect();
       try {
         await client.query("select pg_advisory_lock($1)", [migrationLock]);
         await migrate(drizzle(client), { migrationsFolder });
       } finally {
         // Ending the session releases the lock.
-        client.release(true);
+        await client.end();
       }
     },
     async close() {

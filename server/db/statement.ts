@@ -1,5 +1,6 @@
 import { sql, type Placeholder } from "drizzle-orm";
 import type { Database } from "@/server/db/database";
+import { withCompiledRows } from "@/server/db/row-mapper";
 
 /** Names one of the values that a statement is given when it runs. */
 export type Given<Values> = ((name: keyof Values & string) => Placeholder) & { readonly values?: Values };
@@ -23,7 +24,8 @@ export function statement<Values extends object, Result, Variant extends string 
   const built = new WeakMap<object, Map<Variant, Prepared>>();
   return (db, values, variant) => {
     const variants = built.get(db._.session) ?? new Map<Variant, Prepared>();
-    const query = variants.get(variant) ?? build(db, sql.placeholder, variant).prepare(`q${++statementCount}`);
+    const query =
+      variants.get(variant) ?? withCompiledRows(build(db, sql.placeholder, variant).prepare(`q${++statementCount}`));
     built.set(db._.session, variants.set(variant, query));
     return query.execute(values as Record<string, unknown>);
   };

@@ -1,13 +1,14 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
-import { given, onlyRow, prepared, type Database } from "@/server/db/database";
+import { onlyRow, type Database } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 
 /** Makes the table's "change this row, and answer it". A statement is prepared for each set of columns that changes. */
 export function rowUpdater<Row extends object>(
   table: PgTable & { id: PgColumn; $inferSelect: Row },
 ): (db: Database, id: string, changes: Partial<Row>) => Promise<Row> {
   const columns = getTableColumns<PgTable>(table);
-  const statement = prepared((db, names: string) =>
+  const update = statement((db, given: Given<Record<string, unknown>>, names: string) =>
     db
       .update<PgTable>(table)
       .set(Object.fromEntries(names.split(",").map((name) => [name, sql`${given(name)}`])))
@@ -20,6 +21,6 @@ export function rowUpdater<Row extends object>(
         .filter(([, value]) => value !== undefined)
         .map(([name, value]) => [name, value === null ? null : columns[name]?.mapToDriverValue(value)]),
     );
-    return onlyRow(await statement(db, Object.keys(values).join()).execute({ ...values, id })) as Row;
+    return onlyRow(await update(db, { ...values, id }, Object.keys(values).join())) as Row;
   };
 }

@@ -3,6 +3,7 @@ import compression from "compression";
 import cors from "cors";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
+import { referee } from "@/server/cluster/shared-limits";
 import { apiRouter } from "@/server/http/api-router";
 import { errorStep } from "@/server/http/errors";
 import type { ServedRoute } from "@/server/http/serve";
@@ -51,7 +52,10 @@ function warnOfUncountedProxy({ log }: Context): RequestHandler {
   return (request, _response, next) => {
     if (!warned && request.get("x-forwarded-for")) {
       warned = true;
-      log.warn("A request came with X-Forwarded-For. If a proxy is in front, set TRUSTED_PROXIES.");
+      // Only one worker gets this turn, and it never gives it back.
+      void referee.takeTurn({ name: "proxy warning", atOnce: 1, mostWaiting: 0 }).then((first) => {
+        if (first) log.warn("A request came with X-Forwarded-For. If a proxy is in front, set TRUSTED_PROXIES.");
+      });
     }
     next();
   };

@@ -14,10 +14,10 @@ function asRefused(error: unknown): Refused | undefined {
 }
 
 export function errorStep(log: Logger): ErrorRequestHandler {
-  return (error, request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error, request, response, _next) => {
     const refused = asRefused(error);
     if (!refused) log.error({ requestId: response.get("x-request-id"), error: describeError(error) }, "request failed");
+    if (response.headersSent) return void response.destroy();
     const reason = refused ?? new Refused(isOutage(error) ? 503 : 500, { code: "server_error" });
     const answer = refusalAnswer(reason, languageOf(request));
     response.status(answer.status).json(answer.body);

@@ -20,6 +20,8 @@ export interface Call<C extends Contract = Contract> {
   query: Read<C, "query">;
   body: Read<C, "body">;
   files: Buffer[];
+  /** As the sender named them. A refusal with one in `details.file` begins with it. */
+  fileNames: string[];
   /** When the request reached the server, before any wait for the database. */
   receivedAt: Date;
   language: Language;
@@ -37,11 +39,14 @@ type Outcome<C extends Contract> = C["output"] extends "file"
 export interface ServedRoute {
   contract: Contract;
   handle: (call: Record<keyof Call, unknown>) => unknown;
+  /** Set on a write that ends sign-ins, so that it first waits for its user's other writes. */
+  endsSignIns: boolean;
 }
 
 export function serve<C extends Contract>(
   contract: C,
   handle: (call: Call<C>) => NoInfer<Outcome<C> | Promise<Outcome<C>>>,
+  { endsSignIns = false } = {},
 ): ServedRoute {
-  return { contract, handle: handle as ServedRoute["handle"] };
+  return { contract, handle: handle as ServedRoute["handle"], endsSignIns };
 }

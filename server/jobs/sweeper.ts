@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
+import { setImmediate as yieldToRequests, setTimeout as delay } from "node:timers/promises";
 import { describeError } from "@/server/log";
 import type { Context } from "@/server/services/context";
 
@@ -6,11 +6,21 @@ import type { Context } from "@/server/services/context";
 export type Sweep = (ctx: Context) => Promise<number>;
 
 const everyMs = 10_000;
+const patienceMs = 250;
 
-/** Runs the sweeps on a timer and when woken, one pass at a time. Due work lives in rows, so downtime loses none. */
+/**
+ * Runs the sweeps on a timer and when woken. Due work lives in rows, so downtime loses none. They go one after another,
+ * which leaves the pool to requests, but a slow one is left to finish by itself while the rest go on.
+ */
 export class Sweeper {
-  private running: Promise<unknown> = Promise.resolve();
-  private waiting?: Promise<void>;
+  private readonly running = new Map<Sweep, Promise<void>>();
+  /** Those that were still running when their turn came again. */
+  private readonly passedOver = new Set<Sweep>();
+  /** A sweep that failed sits out until the next waking. */
+  private readonly failures = new Map<Sweep, unknown>();
+  private passes?: Promise<void>;
+  private passWanted = false;
+  private waitingForAll = 0;
   private timer?: NodeJS.Timeout;
   private stopped = false;
 
@@ -24,43 +34,66 @@ export class Sweeper {
     this.wake();
   }
 
-  /** Failures are already logged, and the next turn tries again. */
   wake(): void {
-    if (this.timer) this.runDueWork().catch(() => undefined);
+    if (!this.timer) return;
+    this.failures.clear();
+    this.passAgain();
   }
 
-  /** Resolves when all that is due has been done, and rejects if a sweep failed. */
-  runDueWork(): Promise<void> {
-    this.waiting ??= this.running.then(() => {
-      this.waiting = undefined;
-      return this.sweepUntilIdle();
-    });
-    this.running = this.waiting.catch(() => undefined);
-    return this.waiting;
+  /** Resolves when all that is due has been done, strictly in order, and rejects if a sweep failed. */
+  async runDueWork(): Promise<void> {
+    this.waitingForAll++;
+    this.failures.clear();
+    this.passAgain();
+    await this.idle();
+    this.waitingForAll--;
+    if (this.failures.size > 0) throw new AggregateError(this.failures.values(), "A sweep failed");
   }
 
   async stop(): Promise<void> {
     this.stopped = true;
     clearInterval(this.timer);
-    await this.running;
+    await this.idle();
   }
 
-  /** One rule's work can make another's due, so passes repeat. A failing rule does not hold up the rest. */
-  private async sweepUntilIdle(): Promise<void> {
-    const failures = new Map<Sweep, unknown>();
-    for (let handled = 1; handled > 0;) {
-      handled = 0;
-      for (const sweep of this.sweeps) {
-        if (this.stopped || failures.has(sweep)) continue;
-        try {
-          handled += await sweep(this.ctx);
-        } catch (error) {
-          failures.set(sweep, error);
-          this.ctx.log.error({ sweep: sweep.name, error: describeError(error) }, "sweep failed");
-        }
-        await yieldToRequests();
-      }
+  private async idle(): Promise<void> {
+    while (this.passes || this.running.size > 0) await Promise.all([this.passes, ...this.running.values()]);
+  }
+
+  private passAgain(): void {
+    this.passWanted = true;
+    this.passes ??= this.passUntilIdle();
+  }
+
+  private async passUntilIdle(): Promise<void> {
+    await yieldToRequests();
+    while (this.passWanted) {
+      this.passWanted = false;
+      for (const sweep of this.sweeps) if (!this.stopped && !this.failures.has(sweep)) await this.visit(sweep);
     }
-    if (failures.size > 0) throw new AggregateError(failures.values(), "A sweep failed");
+    this.passes = undefined;
+  }
+
+  private async visit(sweep: Sweep): Promise<void> {
+    if (this.running.has(sweep)) return void this.passedOver.add(sweep);
+    const ended = this.run(sweep).then((handled) => {
+      this.running.delete(sweep);
+      // One rule's work can make another's due.
+      if (this.passedOver.delete(sweep) || handled > 0) this.passAgain();
+    });
+    this.running.set(sweep, ended);
+    await Promise.race([ended, delay(patienceMs, undefined, { ref: false })]);
+    if (this.waitingForAll > 0) await ended;
+    await yieldToRequests();
+  }
+
+  private async run(sweep: Sweep): Promise<number> {
+    try {
+      return await sweep(this.ctx);
+    } catch (error) {
+      this.failures.set(sweep, error);
+      this.ctx.log.error({ sweep: sweep.name, error: describeError(error) }, "sweep failed");
+      return 0;
+    }
   }
 }

@@ -1,5 +1,4 @@
 import { createHmac } from "node:crypto";
-import { PgTransaction } from "drizzle-orm/pg-core";
 import type { Logger } from "pino";
 import type { Clock } from "@/server/clock";
 import { driverError, type Database } from "@/server/db/database";
@@ -14,6 +13,8 @@ export interface Context {
   gateways: Gateways;
   secret: string;
   log: Logger;
+  /** Present when an enclosing transaction or request will send the signals, as it commits. */
+  signals?: Signal[];
 }
 
 /** A function that takes this, not `Context`, is one step of its caller's transaction. Make no network call in one. */
@@ -26,6 +27,17 @@ export interface Transaction extends Context {
 const deadlock = "40P01";
 const triesOnDeadlock = 3;
 
+/** Only the outermost transaction can let go of the locks that caused a deadlock, so only that is run again. */
+export async function againAfterDeadlock<Result>(transaction: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await transaction();
+    } catch (error) {
+      if (driverError(error).code !== deadlock || tries === triesOnDeadlock) throw error;
+    }
+  }
+}
+
 /**
  * Runs `work` all or nothing; inside another transaction it is a savepoint. `violations` says how to refuse when the
  * database rejects a write, by the constraint's name.
@@ -35,20 +47,19 @@ export async function transact<Result>(
   work: (tx: Transaction) => Promise<Result>,
   violations: Record<string, () => Refused> = {},
 ): Promise<Result> {
-  for (let tries = 1; ; tries++) {
-    try {
-      return await ctx.db.transaction(async (db) => {
-        const tx: Transaction = { ...ctx, db, now: ctx.clock.now(), signals: [] };
-        const result = await work(tx);
-        await sendSignals(tx);
-        return result;
-      });
-    } catch (error) {
-      const { code, constraint = "" } = driverError(error);
-      // Only the outermost transaction can let go of the locks that caused the deadlock.
-      if (code === deadlock && tries < triesOnDeadlock && !(ctx.db instanceof PgTransaction)) continue;
-      throw violations[constraint]?.() ?? error;
-    }
+  const enclosing = ctx.signals;
+  const run = (): Promise<Result> =>
+    ctx.db.transaction(async (db) => {
+      const tx: Transaction = { ...ctx, db, now: ctx.clock.now(), signals: [] };
+      const result = await work(tx);
+      if (enclosing) enclosing.push(...tx.signals);
+      else await sendSignals(db, tx.signals);
+      return result;
+    });
+  try {
+    return await (enclosing ? run() : againAfterDeadlock(run));
+  } catch (error) {
+    throw violations[driverError(error).constraint ?? ""]?.() ?? error;
   }
 }
 

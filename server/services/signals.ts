@@ -1,5 +1,6 @@
-import { sql } from "drizzle-orm";
-import { given, prepared } from "@/server/db/database";
+import { sql, type Placeholder, type SQL } from "drizzle-orm";
+import type { Database } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Transaction } from "@/server/services/context";
 import type { Topic } from "@/shared/rules/vocabulary";
 
@@ -35,12 +36,16 @@ export function wakeSweeps(tx: Transaction): void {
   signal(tx, { type: "work_due" });
 }
 
-const notifyOfEach = prepared((db) =>
-  db
-    .select({ sent: sql`count(pg_notify(${signalChannel}, message))` })
-    .from(sql`unnest(${given("messages")}::text[]) as message`),
+export const encodeSignals = (signals: Signal[]): string[] => [...new Set(signals.map((one) => JSON.stringify(one)))];
+
+/** A table of one row, whose column `sent` sends the encoded signals when it is selected. */
+export const sendingSignals = (encoded: Placeholder): SQL =>
+  sql`(select count(pg_notify(${signalChannel}, message)) as sent from unnest(${encoded}::text[]) as message) as signals`;
+
+const sendEncoded = statement((db, given: Given<{ encoded: string[] }>) =>
+  db.select({ sent: sql`sent` }).from(sendingSignals(given("encoded"))),
 );
 
-export async function sendSignals({ db, signals }: Transaction): Promise<void> {
-  if (signals.length > 0) await notifyOfEach(db).execute({ messages: signals.map((one) => JSON.stringify(one)) });
+export async function sendSignals(db: Database, signals: Signal[]): Promise<void> {
+  if (signals.length > 0) await sendEncoded(db, { encoded: encodeSignals(signals) });
 }

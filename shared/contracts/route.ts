@@ -12,6 +12,8 @@ export interface Contract {
   role: Role | readonly Role[] | "signed_in" | "anyone";
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The most JSON that it takes, where 100 kB is too little. */
+  maxBodyBytes?: number;
   /** Makes the body multipart, with files in this field. */
   upload?: { field: string; maxFiles: number; maxBytes: number };
   /** A schema for JSON, `"file"` for a download, or nothing for 204. Fields that it does not name are never sent. */

@@ -50,17 +50,18 @@ describe("tokens", () => {
     expect((await readMe(accessToken)).status).toBe(401);
   });
 
-  test("a replaced refresh token works for 60 s more; reuse after that ends the sign-in", async () => {
+  test("a replaced refresh token works until its successor is used; reuse after that ends the sign-in", async () => {
     const first = await world.cast.nobody.post("/auth/sign-up", ana);
     const [second, twin] = await Promise.all([refresh(first.refreshToken), refresh(first.refreshToken)]);
     expect(second.body.refreshToken).not.toBe(first.refreshToken);
     expect(twin.body.refreshToken).toBe(second.body.refreshToken);
-    await later(60);
-    expect((await refresh(first.refreshToken)).status).toBe(200);
-    await later(61);
+    await later(12 * 3600);
+    expect((await refresh(first.refreshToken)).body.refreshToken).toBe(second.body.refreshToken);
+    const third = await refresh(second.body.refreshToken);
+    expect((await readMe(third.body.accessToken)).status).toBe(200);
     expect((await refresh(first.refreshToken)).status).toBe(401);
-    expect((await refresh(second.body.refreshToken)).status).toBe(401);
-    expect((await readMe(second.body.accessToken)).status).toBe(401);
+    expect((await refresh(third.body.refreshToken)).status).toBe(401);
+    expect((await readMe(third.body.accessToken)).status).toBe(401);
   });
 
   test("the web's refresh token stays in an HttpOnly cookie, and signing out ends it", async () => {

@@ -2,9 +2,10 @@ import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, isNull } from "drizzle-orm";
 import { resetCodes, users } from "@/drizzle/accounts";
 import { hashCode, newCode } from "@/server/services/accounts/one-use-code";
-import { confirmPassword, hashPassword } from "@/server/services/accounts/passwords";
-import { signInAs, userByEmail, type SignedIn } from "@/server/services/accounts/sign-in";
-import { throttled } from "@/server/services/accounts/throttle";
+import { confirmPassword, hashPassword, passwordTarget } from "@/server/services/accounts/passwords";
+import { signInAs, signInTarget, userByEmail, type SignedIn } from "@/server/services/accounts/sign-in";
+import { lockSignIns } from "@/server/services/accounts/sign-in-locks";
+import { clearAttempts, throttled } from "@/server/services/accounts/throttle";
 import { endSignIns } from "@/server/services/accounts/tokens";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context, type Transaction } from "@/server/services/context";
@@ -80,6 +81,7 @@ export async function resetPassword(
     return transact(ctx, async (tx) => {
       const user = await userByEmail(tx, email);
       if (!user) return undefined;
+      await lockSignIns(tx.db, { userId: user.id });
       const given = and(eq(resetCodes.codeHash, hashCode(tx, "reset", code)), eq(resetCodes.userId, user.id));
       const spent = await tx.db
         .delete(resetCodes)
@@ -87,10 +89,12 @@ export async function resetPassword(
         .returning();
       if (spent.length === 0) return undefined;
       await replacePassword(tx, user.id, passwordHash);
-      return signInAs(tx, user);
+      await clearAttempts(tx, signInTarget(email));
+      await clearAttempts(tx, passwordTarget(user.id));
+      return signInAs(tx, { ...user, passwordHash });
     });
   };
-  const signedIn = await throttled(ctx, `reset ${email} ${address}`, spendCode);
+  const signedIn = await throttled(ctx, `reset ${email}`, spendCode, { from: address });
   if (!signedIn) throw badValue({ code: "reset_code_invalid" }, "code");
   return signedIn;
 }

@@ -1,3 +1,4 @@
+import { subtle, type webcrypto } from "node:crypto";
 import { arrayOverlaps } from "drizzle-orm";
 import { compactDecrypt, CompactEncrypt } from "jose";
 import { answeredWrites } from "@/drizzle/requests";
@@ -6,7 +7,15 @@ import { keyedHash, type Context, type Transaction } from "@/server/services/con
 /** The fields of an answer that can tell whom it is about. */
 const tellingField = /^id$|Id$|[nN]ame$|[pP]hone$|^email$/;
 
-const sealingKey = (ctx: Context): Buffer => Buffer.from(keyedHash(ctx, "answers", ""), "base64url");
+const sealingKeys = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+function sealingKey(ctx: Context): Promise<webcrypto.CryptoKey> {
+  const bytes = (): Buffer => Buffer.from(keyedHash(ctx, "answers", ""), "base64url");
+  const key = sealingKeys.get(ctx.secret) ?? subtle.importKey("raw", bytes(), "AES-GCM", false, ["encrypt", "decrypt"]);
+  sealingKeys.set(ctx.secret, key);
+  return key;
+}
+
 const mentionOf = (ctx: Context, value: string): string => keyedHash(ctx, "mention", value).slice(0, 10);
 
 /** An answer can hold an invite code or other people's data, so it is never stored in clear. */
@@ -22,13 +31,13 @@ export async function sealBody(
   });
   const sealedBody = await new CompactEncrypt(Buffer.from(json))
     .setProtectedHeader({ alg: "dir", enc: "A256GCM" })
-    .encrypt(sealingKey(ctx));
+    .encrypt(await sealingKey(ctx));
   return { sealedBody, mentions: [...telling].map((value) => mentionOf(ctx, value)) };
 }
 
 export async function unsealBody(ctx: Context, sealedBody: string | null): Promise<unknown> {
   if (!sealedBody) return undefined;
-  const { plaintext } = await compactDecrypt(sealedBody, sealingKey(ctx));
+  const { plaintext } = await compactDecrypt(sealedBody, await sealingKey(ctx));
   return JSON.parse(Buffer.from(plaintext).toString());
 }
 

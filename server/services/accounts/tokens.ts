@@ -1,51 +1,37 @@
-import { createHash, randomBytes, subtle, type webcrypto } from "node:crypto";
+import { createHash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns/addDays";
-import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, gt, inArray, isNull, ne } from "drizzle-orm";
-import { errors, jwtVerify, SignJWT } from "jose";
-import { refreshTokens, signIns, users } from "@/drizzle/accounts";
+import { and, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
+import { deletedAccountTokens, refreshTokens, signIns, users } from "@/drizzle/accounts";
 import { orgMembers } from "@/drizzle/organisations";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
+import { accessTokenFor, signInIdOf } from "@/server/services/accounts/access-tokens";
+import { deviceTokenFor } from "@/server/services/accounts/known-device";
 import type { Actor } from "@/server/services/actor";
 import { keyedHash, transact, type Context, type Transaction } from "@/server/services/context";
-import { signedOut } from "@/server/services/refused";
+import { Refused, signedOut } from "@/server/services/refused";
 import { signal } from "@/server/services/signals";
 
-const accessMinutes = 15;
 export const signInIdleDays = 90;
-const replacedTokenGraceMs = 60_000;
 
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
-}
-
-const signingKeys = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-function signingKey({ secret }: Context): Promise<webcrypto.CryptoKey> {
-  const key =
-    signingKeys.get(secret) ??
-    subtle.importKey("raw", Buffer.from(secret), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
-  signingKeys.set(secret, key);
-  return key;
-}
-
-async function accessTokenFor(tx: Transaction, signIn: { id: string; userId: string }): Promise<string> {
-  return new SignJWT({ sid: signIn.id })
-    .setProtectedHeader({ alg: "HS256" })
-    .setSubject(signIn.userId)
-    .setExpirationTime(addMinutes(tx.now, accessMinutes))
-    .sign(await signingKey(tx));
+  deviceToken: string;
 }
 
 const hashOf = (token: string): string => createHash("sha256").update(token).digest("base64url");
+
+async function tokensOf(tx: Transaction, signIn: typeof signIns.$inferSelect, refreshToken: string): Promise<Tokens> {
+  return { accessToken: await accessTokenFor(tx, signIn), refreshToken, deviceToken: deviceTokenFor(tx, signIn) };
+}
 
 export async function startSignIn(tx: Transaction, userId: string): Promise<Tokens> {
   const values = { userId, createdAt: tx.now, expiresAt: addDays(tx.now, signInIdleDays) };
   const signIn = onlyRow(await tx.db.insert(signIns).values(values).returning());
   const refreshToken = randomBytes(32).toString("base64url");
   await tx.db.insert(refreshTokens).values({ hash: hashOf(refreshToken), signInId: signIn.id });
-  return { accessToken: await accessTokenFor(tx, signIn), refreshToken };
+  return tokensOf(tx, signIn, refreshToken);
 }
 
 function signInHolding(tx: Transaction, refreshToken: string): ReturnType<typeof inArray> {
@@ -61,8 +47,12 @@ async function endSignInHolding(tx: Transaction, refreshToken: string): Promise<
   if (ended) signal(tx, { type: "access_changed", userId: ended.userId });
 }
 
-/** A token's successor is derived from it, so a repeat after a lost reply is handed the same one. */
+/**
+ * A token's successor is derived from it, so a repeat after a lost reply is handed the same one, however much later.
+ * Once the successor has been used, only a copy of the old token can come again, and that ends the sign-in.
+ */
 export async function refresh(ctx: Context, refreshToken = ""): Promise<Tokens> {
+  const hash = hashOf(refreshToken);
   const tokens = await transact(ctx, async (tx) => {
     const [signIn] = await tx.db
       .update(signIns)
@@ -71,20 +61,24 @@ export async function refresh(ctx: Context, refreshToken = ""): Promise<Tokens> 
       .returning();
     if (!signIn) return undefined;
 
-    const held = eq(refreshTokens.hash, hashOf(refreshToken));
-    const { replacedAt } = onlyRow(await tx.db.select().from(refreshTokens).where(held));
     const successor = keyedHash(tx, "refresh", refreshToken);
-    if (!replacedAt) {
-      await tx.db.update(refreshTokens).set({ replacedAt: tx.now }).where(held);
+    const unused = isNull(refreshTokens.replacedAt);
+    const firstUse = await tx.db
+      .update(refreshTokens)
+      .set({ replacedAt: tx.now })
+      .where(and(eq(refreshTokens.hash, hash), unused))
+      .returning();
+    if (firstUse.length > 0) {
       await tx.db.insert(refreshTokens).values({ hash: hashOf(successor), signInId: signIn.id });
-    } else if (tx.now.getTime() - replacedAt.getTime() > replacedTokenGraceMs) {
+    } else if ((await tx.db.$count(refreshTokens, and(eq(refreshTokens.hash, hashOf(successor)), unused))) === 0) {
       await endSignInHolding(tx, refreshToken);
       return undefined;
     }
-    return { accessToken: await accessTokenFor(tx, signIn), refreshToken: successor };
+    return tokensOf(tx, signIn, successor);
   });
-  if (!tokens) throw signedOut();
-  return tokens;
+  if (tokens) return tokens;
+  const accountDeleted = (await ctx.db.$count(deletedAccountTokens, eq(deletedAccountTokens.hash, hash))) > 0;
+  throw accountDeleted ? new Refused(401, { code: "signed_out", details: { accountDeleted } }) : signedOut();
 }
 
 export function signOut(ctx: Context, refreshToken = ""): Promise<void> {
@@ -97,26 +91,45 @@ export async function endSignIns(tx: Transaction, userId: string, exceptSignInId
   signal(tx, { type: "access_changed", userId });
 }
 
-const actorBySignIn = prepared((db) =>
-  db
-    .select({ userId: users.id, role: users.role, signInId: signIns.id, orgId: orgMembers.orgId })
+/** Each of the account's devices then learns of the deletion at its next refresh, and erases what it holds. */
+export async function endSignInsOfDeleted(tx: Transaction, userId: string): Promise<void> {
+  await tx.db
+    .insert(deletedAccountTokens)
+    .select(
+      tx.db
+        .select({ hash: refreshTokens.hash, expiresAt: signIns.expiresAt })
+        .from(refreshTokens)
+        .innerJoin(signIns, eq(signIns.id, refreshTokens.signInId))
+        .where(eq(signIns.userId, userId)),
+    );
+  await endSignIns(tx, userId);
+}
+
+export interface Caller extends Actor {
+  /** Whether the request's Idempotency-Key already has an answer. Asking here saves every write a statement. */
+  answered: boolean;
+}
+
+const callerBySignIn = statement((db, given: Given<{ signInId: string; key?: string }>, kind: "keyed" | "plain") => {
+  const answered =
+    kind === "keyed"
+      ? sql<boolean>`exists (select from answered_writes where answered_writes.user_id = users.id and key = ${given("key")})`
+      : sql<boolean>`false`;
+  return db
+    .select({ userId: users.id, role: users.role, signInId: signIns.id, orgId: orgMembers.orgId, answered })
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .leftJoin(orgMembers, eq(orgMembers.userId, users.id))
-    .where(eq(signIns.id, given("signInId"))),
-);
+    .where(eq(signIns.id, given("signInId")));
+});
 
-export async function actorOfSignIn(ctx: Context, signInId: string): Promise<Actor | undefined> {
-  return (await actorBySignIn(ctx.db).execute({ signInId }))[0];
+export async function actorOfSignIn(ctx: Context, signInId: string, key?: string): Promise<Caller | undefined> {
+  return (await callerBySignIn(ctx.db, { signInId, key }, key ? "keyed" : "plain"))[0];
 }
 
 /** The sign-in is looked up on every call, so that deletion, a reset or a removal takes effect at once. */
-export async function authenticate(ctx: Context, accessToken: string): Promise<Actor> {
-  const options = { algorithms: ["HS256"], currentDate: ctx.clock.now() };
-  const { payload } = await jwtVerify<{ sid: string }>(accessToken, await signingKey(ctx), options).catch((error) => {
-    throw error instanceof errors.JOSEError ? signedOut() : error;
-  });
-  const actor = await actorOfSignIn(ctx, payload.sid);
-  if (!actor) throw signedOut();
-  return actor;
+export async function authenticate(ctx: Context, accessToken: string, idempotencyKey?: string): Promise<Caller> {
+  const caller = await actorOfSignIn(ctx, await signInIdOf(ctx, accessToken), idempotencyKey);
+  if (!caller) throw signedOut();
+  return caller;
 }
