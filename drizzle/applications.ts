@@ -34,3 +34,4 @@ export const applications = pgTable(
       .where(sql`status = 'applied'`),
   ],
 );
+export type ApplicationRow = typeof applications.$inferSelect;

@@ -8,6 +8,18 @@ import type { ShiftStatus, Specialty } from "@/shared/rules/vocabulary";
 /** A partial index serves only queries that repeat this condition to the letter. */
 export const isListed = sql`shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots`;
 
+/** Rises as the pay falls, so that one comparison of rows pages through "best pay, then soonest". */
+export const payRank = sql`(-shifts.pay_cents)`;
+
+// prettier-ignore
+const feedKeys = [
+  "startsAt", "id", "siteDate", "night", "payCents", "lat", "lng", "specialty", "urgent", "endsAt", "orgId",
+] as const;
+
+/** The feed's order and all that it filters by, so that only the page itself is read from the table. */
+const feedColumns = <Column>(table: Record<(typeof feedKeys)[number], Column>): Column[] =>
+  feedKeys.map((key) => table[key]);
+
 export const shifts = pgTable(
   "shifts",
   {
@@ -49,9 +61,15 @@ export const shifts = pgTable(
   (t) => [
     check("shifts_not_oversold", sql`taken <= slots`),
     check("shifts_end_after_start", sql`ends_at > starts_at`),
-    // Holds all that the feed filters by, so that only the page itself is read from the table.
+    // One for each of the feed's sorts.
     index("shifts_listed")
-      .on(shiftCell, t.startsAt, t.id, t.lat, t.lng, t.specialty, t.urgent, t.endsAt, t.siteDate)
+      .on(shiftCell, ...feedColumns(t))
+      .where(isListed),
+    index("shifts_listed_by_pay")
+      .on(shiftCell, payRank, ...feedColumns(t))
+      .where(isListed),
+    index("shifts_listed_by_site")
+      .on(t.siteId, ...feedColumns(t))
       .where(isListed),
     index("shifts_hiring").on(t.orgId, t.startsAt, t.id, t.endsAt).where(isListed),
     index().on(t.orgId, t.status, t.startsAt, t.id),

@@ -31,3 +31,21 @@ CREATE TRIGGER sites_place_shifts AFTER UPDATE ON sites FOR EACH ROW
   EXECUTE FUNCTION place_shifts_again();
 --> statement-breakpoint
 UPDATE "shifts" SET "site_id" = "site_id" WHERE "status" NOT IN ('completed', 'cancelled');
+--> statement-breakpoint
+-- The `listed` signal of server/services/signals.ts. PostgreSQL sends equal messages of one transaction only once.
+CREATE FUNCTION signal_listing() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('plantonista', json_build_object('type', 'listed', 'lat', lat, 'lng', lng, 'specialty', specialty)::text)
+  FROM (VALUES (OLD.lat, OLD.lng, OLD.specialty), (NEW.lat, NEW.lng, NEW.specialty)) AS listed (lat, lng, specialty);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER shifts_signal_listing AFTER UPDATE ON shifts FOR EACH ROW
+  WHEN (CASE WHEN OLD.status IN ('open', 'in_progress') AND OLD.taken < OLD.slots THEN OLD.version END
+    IS DISTINCT FROM CASE WHEN NEW.status IN ('open', 'in_progress') AND NEW.taken < NEW.slots THEN NEW.version END)
+  EXECUTE FUNCTION signal_listing();
+--> statement-breakpoint
+DROP INDEX "shifts_listed";--> statement-breakpoint
+CREATE INDEX "shifts_listed" ON "shifts" USING btree ((floor(shifts.lat * 5)::int * 2000 + floor(shifts.lng * 5)::int),"starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
+CREATE INDEX "shifts_listed_by_pay" ON "shifts" USING btree ((floor(shifts.lat * 5)::int * 2000 + floor(shifts.lng * 5)::int),(-shifts.pay_cents),"starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
+CREATE INDEX "shifts_listed_by_site" ON "shifts" USING btree ("site_id","starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;

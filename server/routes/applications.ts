@@ -1,16 +1,12 @@
 import { serve } from "@/server/http/serve";
-import {
-  applyToShift,
-  confirmApplication,
-  declineApplication,
-  withdrawApplication,
-} from "@/server/services/applications/commands";
+import { applyToShift } from "@/server/services/applications/apply";
+import { confirmApplication, declineApplication, withdrawApplication } from "@/server/services/applications/commands";
 import { listApplicants, listApplications } from "@/server/services/applications/queries";
 import { releaseAllocation } from "@/server/services/allocations/release";
 import * as contracts from "@/shared/contracts/applications";
 
 export const applicationRoutes = [
-  serve(contracts.applyToShift, ({ ctx, actor, params }) => applyToShift(ctx, actor, params.id)),
+  serve(contracts.applyToShift, ({ ctx, actor, params, body }) => applyToShift(ctx, actor, params.id, body)),
   serve(contracts.listApplicants, ({ ctx, actor, params, query }) => listApplicants(ctx, actor, params.id, query)),
   serve(contracts.listApplications, ({ ctx, actor, query }) => listApplications(ctx, actor, query)),
   serve(contracts.confirmApplication, ({ ctx, actor, params }) => confirmApplication(ctx, actor, params.id)),

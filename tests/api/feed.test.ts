@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { cellsAround, shiftCell } from "@/drizzle/grid";
 import { pointAt } from "@/shared/rules/distance";
+import { arrangeFeed, feedSorts } from "@/shared/rules/feed";
 import { dayBefore, hospitalPoint, metresFromHospital, usualShift } from "../support/cast";
 import { withStandIn } from "../support/stand-in";
 
@@ -153,6 +154,31 @@ describe("filters", () => {
     expect(await feedIds(professional, "urgent=false")).toEqual([soon.id, later.id, flagged.id]);
   });
 
+  test("a night starts from 18:00 to 04:59 on the site's clock, and follows an edit", async () => {
+    const point = { lat: -3.1, lng: -60.02 };
+    const manager = await world.cast.manager({ site: { point, address: "Av. Djalma Batista, 100, Manaus - AM" } });
+    const from = (time) => ({ startsAt: `2027-02-10T${time}:00-04:00`, endsAt: "2027-02-10T23:00:00-04:00" });
+    const made = [];
+    for (const time of ["04:59", "05:00", "17:59", "18:00"])
+      made.push(await world.cast.publishedShift(manager, from(time)));
+    const professional = await world.cast.professional({ homePoint: point });
+    expect(await feedIds(professional, "period=night")).toEqual([made[0].id, made[3].id]);
+    expect(await feedIds(professional, "period=day")).toEqual([made[1].id, made[2].id]);
+    await manager.put(`/shifts/${made[3].id}`, { ...made[3], ...from("12:00") });
+    expect(await feedIds(professional, "period=night")).toEqual([made[0].id]);
+  });
+
+  test("a cursor serves only the search that made it", async () => {
+    const manager = await world.cast.manager();
+    for (const hours of [20, 30]) await world.cast.publishedShift(manager, startingIn(hours));
+    const professional = await world.cast.professional();
+    const { nextCursor } = await professional.get("/shifts?sort=pay&limit=1");
+    for (const other of ["sort=start", "sort=distance", "sort=pay&period=day", "sort=pay&lat=-23.5&lng=-46.6"]) {
+      const refusal = await professional.refusal("get", `/shifts?${other}&cursor=${nextCursor}`);
+      expect(refusal, other).toMatchObject({ status: 422, fields: { cursor: expect.stringContaining("another") } });
+    }
+  });
+
   test("a bad value is refused beside its field", async () => {
     const professional = await world.cast.professional({ verified: false });
     const bad = {
@@ -166,10 +192,98 @@ describe("filters", () => {
       "date=2027-02-30": "date",
       "urgent=maybe": "urgent",
       "cursor=nonsense": "cursor",
+      "sort=rating": "sort",
+      "period=evening": "period",
+      "minPayCents=-1": "minPayCents",
+      "minPayCents=99.5": "minPayCents",
+      "free=sometimes": "free",
     };
     for (const [query, field] of Object.entries(bad)) {
       const refusal = await professional.refusal("get", `/shifts?${query}`);
       expect(refusal, query).toMatchObject({ status: 422, fields: { [field]: expect.any(String) } });
+    }
+  });
+});
+
+describe("her own hours", () => {
+  test("clashes and long runs are marked, and only-when-free leaves the clashes out", async () => {
+    const { cast } = world;
+    const { manager, professional } = await cast.confirmed(startingIn(22, 24));
+    const busy = { repeat: "12x36", date: "2027-02-14", startTime: "07:00", endTime: "19:00" };
+    await professional.post("/me/busy-hours", busy);
+    const posted = async (hours, length) => (await cast.publishedShift(manager, startingIn(hours, length))).id;
+    // The last two lie beyond the days for which a pattern is spelt out.
+    const [overlapping, following, onDuty, offDuty, farOnDuty, farOffDuty] = [
+      await posted(40, 12),
+      await posted(46, 12),
+      await posted(7 * 24, 6),
+      await posted(8 * 24, 6),
+      await posted(107 * 24, 6),
+      await posted(108 * 24, 6),
+    ];
+    expect((await professional.get("/shifts")).items).toMatchObject([
+      { id: overlapping, clash: "confirmed", longRunMinutes: null },
+      { id: following, clash: null, longRunMinutes: 36 * 60 },
+      { id: onDuty, clash: "busy" },
+      { id: offDuty, clash: null, longRunMinutes: null },
+      { id: farOnDuty, clash: "busy" },
+      { id: farOffDuty, clash: null },
+    ]);
+    for (const sort of feedSorts) {
+      expect(await feedIds(professional, `free=true&sort=${sort}`)).toEqual([following, offDuty, farOffDuty]);
+    }
+    expect(await professional.post(`/shifts/${onDuty}/applications`)).toMatchObject({ available: true });
+  });
+});
+
+describe("sorts", () => {
+  test("each sort and filter pages without a gap or a repeat, and a saved feed is arranged alike", async () => {
+    const { cast } = world;
+    const manager = await cast.manager();
+    const places = [
+      [300, 90],
+      [25_000, 0],
+      [25_000, 0],
+      [9000, 200],
+      [9100, 200, "home"],
+      [41_000, 300],
+    ];
+    for (const [index, [metres, bearing, kind]] of places.entries()) {
+      const point = pointAt(hospitalPoint, +metres, +bearing);
+      const site = await manager.post("/sites", {
+        name: `Site ${index}`,
+        address: "Rua A, 1",
+        neighbourhood: "Centro",
+        point,
+        kind,
+      });
+      for (const turn of [0, 1, 2]) {
+        const payCents = 20_000 + 10_000 * ((index * 2 + turn) % 3);
+        await cast.publishedShift(manager, {
+          siteId: site.id,
+          payCents,
+          ...startingIn(10 + 12 * ((index + turn) % 4)),
+        });
+      }
+    }
+    const professional = await cast.professional({ radiusKm: 50, homePoint: hospitalPoint });
+    const { items: whole } = await professional.get("/shifts");
+    expect(whole).toHaveLength(18);
+    expect((await professional.get("/shifts?sort=pay")).items.map(({ payCents }) => payCents / 10_000).join("")).toBe(
+      "444444333333222222",
+    );
+    expect((await professional.get("/shifts?sort=distance")).items[0].distanceM).toBe(300);
+
+    const filters = [{}, { period: "night" }, { minPayCents: 30_000 }, { date: "2027-02-10" }, { urgent: true }];
+    for (const choices of feedSorts.flatMap((sort) => filters.map((filter): any => ({ sort, ...filter })))) {
+      const paged = [];
+      for (let cursor = ""; cursor !== null;) {
+        const page = await professional.get(`/shifts?limit=4&cursor=${cursor}&${new URLSearchParams(choices)}`);
+        paged.push(...page.items);
+        cursor = page.nextCursor;
+      }
+      expect(paged.length).toBeGreaterThan(0);
+      expect(paged, JSON.stringify(choices)).toEqual(arrangeFeed(whole, choices, new Date(dayBefore)));
     }
   });
 });

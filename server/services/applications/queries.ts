@@ -1,53 +1,64 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, inArray, ne, or, sql, type SQL } from "drizzle-orm";
 import { professionals, users } from "@/drizzle/accounts";
-import { applications } from "@/drizzle/applications";
+import { applications, type ApplicationRow } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
-import { prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { givenViewer, orgIdOf, type Actor, type Viewer } from "@/server/services/actor";
-import { isBusy, slotRefusal, workedUnder } from "@/server/services/matching/standing";
+import { candidacyColumns, candidacyRefusal, type CandidacyRow } from "@/server/services/applications/candidacy";
 import type { Context } from "@/server/services/context";
-import { credentialsOf } from "@/server/services/credentials/held";
+import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
+import { fitOf } from "@/server/services/matching/own-hours";
+import { workedUnder } from "@/server/services/matching/standing";
 import { cutPage, keyset } from "@/server/services/paging";
-import { reputationOf } from "@/server/services/visibility/reputation";
 import { found } from "@/server/services/refused";
 import { readShift } from "@/server/services/shifts/queries";
-import { shiftSummaryColumns, toShiftSummary } from "@/server/services/shifts/summary";
-import type { ApplicantView, ApplicationsQuery, ApplicationView } from "@/shared/contracts/applications";
+import { toShiftSummary } from "@/server/services/shifts/summary";
+import { notBlockedBy } from "@/server/services/teams/standing";
+import { nameSeenBy } from "@/server/services/visibility/person";
+import { reputationOf } from "@/server/services/visibility/reputation";
+import type {
+  ApplicantView,
+  ApplicationsQuery,
+  ApplicationView,
+  OwnApplicationsQuery,
+} from "@/shared/contracts/applications";
 import type { Page } from "@/shared/contracts/fields";
 import type { Role } from "@/shared/rules/vocabulary";
 
 /** Each route's contract keeps the part that its caller is to see. */
 type FullView = ApplicationView & ApplicantView;
 
-const latestAllocation = sql<FullView["allocation"]>`(
-  select json_build_object('id', own.id, 'status', own.status) from allocations own
-  where own.shift_id = ${applications.shiftId} and own.application_id = ${applications.id}
-  order by own.cancelled_at desc nulls first limit 1)`;
+/** A no-show counts also once the manager has released the slot, so it is read from the timeline. */
+const trackRecord = sql<Pick<ApplicantView, "completedShifts" | "workedHere" | "noShows">>`(
+  select json_build_object('completedShifts', count(*) filter (where worked),
+    'workedHere', count(*) filter (where worked and past.org_id = ${applications.orgId}),
+    'noShows', count(*) filter (where past.status = 'no_show' or past.status = 'cancelled'
+      and exists (select from history line where line.record_id = past.id and line.action = 'marked_no_show')))
+  from allocations past, lateral (select past.status in ('checked_out', 'approved', 'disputed', 'paid') as worked) outcome
+  where past.professional_id = ${applications.professionalId})`;
 
-const completedShifts = sql<number>`(select count(*)::int from allocations worked
-  where worked.professional_id = ${applications.professionalId}
-  and worked.status in ('checked_out', 'approved', 'disputed', 'paid'))`;
+const noTrackRecord: typeof trackRecord = sql`'{"completedShifts": 0, "workedHere": 0, "noShows": 0}'::json`;
 
-/** For a query that joins applications to their shifts. */
 export function applicationsVisibleTo(viewer: Viewer): SQL {
   return viewer.role === "professional"
     ? eq(applications.professionalId, viewer.userId)
-    : eq(shifts.orgId, orgIdOf(viewer));
+    : eq(applications.orgId, orgIdOf(viewer));
 }
 
-const applicationRows = prepared((db, role: Role) =>
+const applicationRows = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
-      ...shiftSummaryColumns,
-      record: applications,
-      name: users.name,
-      verification: professionals.verification,
-      ...reputationOf(professionals),
-      completedShifts: role === "org_manager" ? completedShifts : sql<number>`0`,
-      allocation: latestAllocation,
-      busy: isBusy(applications.professionalId),
+      ...candidacyColumns(applications.professionalId),
+      application: applications,
+      person: {
+        name: nameSeenBy(givenViewer(role)),
+        verification: professionals.verification,
+        experience: professionals.experience,
+        ...reputationOf(professionals),
+      },
+      trackRecord: role === "org_manager" ? trackRecord : noTrackRecord,
     })
     .from(applications)
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
@@ -59,25 +70,32 @@ const applicationRows = prepared((db, role: Role) =>
     .orderBy(inGivenOrder(applications.id)),
 );
 
+export function toApplication(
+  row: CandidacyRow & { application: ApplicationRow },
+  held: HeldCredential[],
+  actor: Actor,
+  now: Date,
+): ApplicationView & Pick<ApplicantView, "credential" | "team"> {
+  const { application, allocation, team } = row;
+  const shift = toShiftSummary(row, actor);
+  if (allocation && application.status === "confirmed") shift.payDate = allocation.payDate;
+  const waiting = application.status === "applied";
+  const refusal = waiting ? candidacyRefusal(row, held, actor.role, now) : undefined;
+  const available = waiting ? !refusal : application.status === "confirmed";
+  const longRun = available && now < shift.endsAt && fitOf(shift, row.hours).longRunMinutes !== null;
+  const standing = { allocation, team, available, longRun, refusal: refusal ?? null };
+  return { ...application, ...standing, shift, ...workedUnder(shift, held) };
+}
+
 /** Those of these applications that the actor may see, in the same order. */
 export async function readApplications(ctx: Context, actor: Actor, ids: string[]): Promise<FullView[]> {
-  const rows = await applicationRows(ctx.db, actor.role).execute({ ...actor, ids });
-  const credentials = await credentialsOf(ctx, [...new Set(rows.map((row) => row.record.professionalId))]);
-  return rows.map(({ record, ...row }) => {
-    const shift = toShiftSummary(row, actor);
-    const held = credentials.get(record.professionalId) ?? [];
-    const waiting = record.status === "applied";
-    const refusal = waiting ? slotRefusal(shift, held, ctx.clock.now(), row.busy) : undefined;
-    return {
-      ...row,
-      ...record,
-      shift,
-      name: row.name || null,
-      available: waiting ? !refusal : record.status === "confirmed",
-      refusal: refusal ?? null,
-      ...workedUnder(shift, held),
-    };
-  });
+  const rows = await applicationRows(ctx.db, { ...actor, ids }, actor.role);
+  const credentials = await credentialsOf(ctx, [...new Set(rows.map((row) => row.application.professionalId))]);
+  return rows.map((row) => ({
+    ...toApplication(row, credentials.get(row.application.professionalId) ?? [], actor, ctx.clock.now()),
+    ...row.person,
+    ...row.trackRecord,
+  }));
 }
 
 export async function readApplication(ctx: Context, actor: Actor, applicationId: string): Promise<FullView> {
@@ -89,7 +107,7 @@ async function pageOfApplications(
   actor: Actor,
   query: ApplicationsQuery,
   direction: "asc" | "desc",
-  where: SQL,
+  where: SQL | undefined,
 ): Promise<Page<FullView>> {
   const page = keyset(query, direction, applications.createdAt, applications.id);
   const ofStatus = query.status && inArray(applications.status, query.status);
@@ -102,8 +120,19 @@ async function pageOfApplications(
   return cutPage(await readApplications(ctx, actor, idsOf(onPage)), query.limit, (row) => row.createdAt);
 }
 
-export function listApplications(ctx: Context, actor: Actor, query: ApplicationsQuery): Promise<Page<ApplicationView>> {
-  return pageOfApplications(ctx, actor, query, "desc", eq(applications.professionalId, actor.userId));
+export function listApplications(
+  ctx: Context,
+  actor: Actor,
+  query: OwnApplicationsQuery,
+): Promise<Page<ApplicationView>> {
+  const ahead = and(eq(shifts.id, applications.shiftId), gt(shifts.endsAt, ctx.clock.now()));
+  const notClosed = and(ahead, ne(shifts.status, "cancelled"), ne(shifts.status, "completed"));
+  const where = and(
+    eq(applications.professionalId, actor.userId),
+    or(eq(applications.status, "confirmed"), notBlockedBy(applications.orgId, actor.userId)),
+    query.current ? sql`(select true from ${shifts} where ${notClosed})` : undefined,
+  );
+  return pageOfApplications(ctx, actor, query, "desc", where);
 }
 
 export async function listApplicants(

@@ -1,51 +1,68 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
-import { given, prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
-import { feedPage, feedValues } from "@/server/services/feed/feed-query";
-import { cutPage } from "@/server/services/paging";
+import { feedPage } from "@/server/services/feed/feed-query";
+import { cursorAfter, feedValues, type Search } from "@/server/services/feed/search";
+import { fitOf, ownHours } from "@/server/services/matching/own-hours";
 import { badValue, forbidden } from "@/server/services/refused";
 import { toShiftSummary } from "@/server/services/shifts/summary";
 import type * as contracts from "@/shared/contracts/feed";
 import type { Written } from "@/shared/contracts/route";
 import { distanceM } from "@/shared/rules/distance";
+import { rankOf } from "@/shared/rules/feed";
 
-const searchDefaults = prepared((db) =>
+const seeker = statement((db, given: Given<{ userId: string; now: string }>) =>
   db
     .select({
       lat: professionals.homeLat,
       lng: professionals.homeLng,
       radiusKm: professionals.radiusKm,
       specialties: professionals.specialties,
+      // A listed shift may have started a day ago.
+      hours: ownHours(given("userId"), sql`(${given("now")}::timestamptz - interval '1 day')`),
     })
     .from(professionals)
     .where(eq(professionals.userId, given("userId"))),
 );
 
-export async function listFeed(
-  ctx: Context,
-  { userId }: Actor,
-  query: contracts.FeedQuery,
-): Promise<Written<typeof contracts.listFeed, "output">> {
-  const [profile] = await searchDefaults(ctx.db).execute({ userId });
+async function searchOf(ctx: Context, { userId }: Actor, query: contracts.FeedQuery, now: Date): Promise<Search> {
+  const [profile] = await seeker(ctx.db, { userId, now: now.toISOString() });
   if (!profile) throw forbidden("onboarding_needed");
   const lat = query.lat ?? profile.lat;
   const lng = query.lng ?? profile.lng;
   if (lat === null || lng === null) throw badValue({ code: "no_position" }, "lat");
+  return {
+    ...query,
+    userId,
+    origin: { lat, lng },
+    radiusM: (query.radiusKm ?? profile.radiusKm) * 1000,
+    specialties: query.specialty ? [query.specialty] : profile.specialties,
+    hours: profile.hours,
+  };
+}
 
-  const origin = { lat, lng };
-  const radiusM = (query.radiusKm ?? profile.radiusKm) * 1000;
-  const specialties = query.specialty ? [query.specialty] : profile.specialties;
-  const search = { ...query, userId, origin, radiusM, specialties };
-  const rows = await feedPage(ctx.db).execute(feedValues(search, ctx.clock.now()));
-  const items = rows.map((row) =>
-    Object.assign(toShiftSummary(row, { userId, role: "professional" }), {
+export async function listFeed(
+  ctx: Context,
+  actor: Actor,
+  query: contracts.FeedQuery,
+): Promise<Written<typeof contracts.listFeed, "output">> {
+  const now = ctx.clock.now();
+  const search = await searchOf(ctx, actor, query, now);
+  const { origin, sort, limit } = search;
+  const rows = await feedPage(ctx.db, feedValues(search, now), search.free ? `${sort} free` : sort);
+  const items = rows.slice(0, limit).map((row) =>
+    Object.assign(toShiftSummary(row, actor), fitOf(row.shift, search.hours), {
       description: row.description,
       requirements: row.requirements,
+      version: row.version,
+      night: row.night,
       application: row.application,
+      // To the rough point also for someone who may know the home, since the list is in that order.
       distanceM: Math.round(distanceM(origin, row.site.veil ?? row.site)),
     }),
   );
-  return { ...cutPage(items, query.limit, (shift) => shift.startsAt), origin };
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, origin, nextCursor: last ? cursorAfter(search, [rankOf(last, sort), last.startsAt, last.id]) : null };
 }

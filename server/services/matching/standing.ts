@@ -1,11 +1,9 @@
-import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { shifts } from "@/drizzle/shifts";
 import type { Context } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
 import { conflict, forbidden, type Refused } from "@/server/services/refused";
 import type { ShiftView } from "@/shared/contracts/shifts";
-import { coverageRefusal, coveringCredential } from "@/shared/rules/coverage";
-import type { Refusal } from "@/shared/rules/refusal";
+import { coverageRefusal, coveringCredential, grantableSpecialties, requiredCouncil } from "@/shared/rules/coverage";
+import type { Refusal, RefusalDetails } from "@/shared/rules/refusal";
 import { closedRefusal, fullRefusal } from "@/shared/rules/vacancy";
 import type { Uf } from "@/shared/rules/vocabulary";
 
@@ -15,21 +13,22 @@ export async function credentialsHeldBy(ctx: Context, userId: string): Promise<H
   return (await credentialsOf(ctx, [userId])).get(userId) ?? [];
 }
 
-/** In a query over shifts: whether the professional holds another shift at those hours, in any organisation. */
-export function isBusy(professionalId: SQLWrapper): SQL<boolean> {
-  return sql`exists (select from allocations held
-    where held.professional_id = ${professionalId} and held.cancelled_at is null and held.shift_id <> ${shifts}.id
-    and tstzrange(held.starts_at, held.ends_at) && tstzrange(${shifts}.starts_at, ${shifts}.ends_at))`;
+/** Why approved credentials miss a shift, when that can be said more exactly than "not covered". */
+function causeOfMismatch({ specialty, siteDate }: Vacancy, held: HeldCredential[]): RefusalDetails | undefined {
+  const approved = held.filter(({ status }) => status === "approved");
+  const lapsing = approved.find((one) => !coverageRefusal([{ ...one, validUntil: null }], specialty, siteDate));
+  if (lapsing) return { context: "date", validUntil: lapsing.validUntil };
+  const ofCouncil = approved.filter(({ councilType }) => councilType === requiredCouncil[specialty]);
+  const category = ofCouncil[0]?.category;
+  const anyQualifies = ofCouncil.some((one) => grantableSpecialties(one).includes(specialty));
+  return category && !anyQualifies ? { context: "category", category, specialty } : undefined;
 }
 
 /** What stands between the holder of these credentials and a slot on the shift. */
-export function slotRefusal(shift: Vacancy, held: HeldCredential[], now: Date, busy = false): Refusal | undefined {
-  return (
-    closedRefusal(shift, now) ??
-    coverageRefusal(held, shift.specialty, shift.siteDate) ??
-    fullRefusal(shift) ??
-    (busy ? { code: "overlap" } : undefined)
-  );
+export function slotRefusal(shift: Vacancy, held: HeldCredential[], now: Date): Refusal | undefined {
+  const refusal =
+    closedRefusal(shift, now) ?? coverageRefusal(held, shift.specialty, shift.siteDate) ?? fullRefusal(shift);
+  return refusal?.code === "credential_mismatch" ? { ...refusal, details: causeOfMismatch(shift, held) } : refusal;
 }
 
 export function refuseSlot({ code, details }: Refusal): Refused {

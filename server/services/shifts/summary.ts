@@ -32,12 +32,12 @@ export const shiftSummaryColumns = {
   },
 };
 
-const { specialty, startsAt, endsAt, siteDate, payCents } = allocations;
+const { specialty, startsAt, endsAt, siteDate, payCents, payDate } = allocations;
 
 /** The same for a query on allocations, with the terms that were agreed. Join the allocation's site. */
 export const agreedShiftColumns = {
   ...shiftSummaryColumns,
-  shift: { ...shiftSummaryColumns.shift, specialty, startsAt, endsAt, siteDate, payCents },
+  shift: { ...shiftSummaryColumns.shift, specialty, startsAt, endsAt, siteDate, payCents, payDate },
   site: siteOfAllocation,
 };
 

@@ -36,7 +36,22 @@ export default {
     allocationOf: "See allocation of {{name}}",
   },
   refusals: {
-    overlap: "These hours overlap another shift that the professional is confirmed for.",
+    overlap: "You are already confirmed for another shift at these hours.",
+    overlap_applicant: "This professional is already confirmed for another shift at these hours.",
+    not_verified_applicant: "This professional has no approved credential at present.",
+    credential_mismatch_applicant: "This professional's credential does not cover this specialty on the shift's date.",
+    credential_mismatch_category:
+      "Your category, $t(credentials.category.{{category}}), does not cover this shift, which is for: $t(common.specialty.{{specialty}}).",
+    credential_mismatch_date:
+      "Your credential is valid until {{validUntil, date}}, which is before this shift. Renew it under Profile.",
+    applicant_blocked: "Your organisation has blocked this professional. Unblock them under Team to confirm them.",
+    shift_full_offer: "A colleague took this shift just before you. Thank you for offering.",
+    shift_changed: "This shift has changed since you saw it. Read it again before you apply.",
+    shift_changed_pay:
+      "The pay fell from {{seenPayCents, money}} to {{payCents, money}} since you saw this shift. Read it again before you apply.",
+    shift_changed_hours: "The hours have changed since you saw this shift. Read it again before you apply.",
+    shift_changed_site: "The site has changed since you saw this shift. Read it again before you apply.",
+    shift_changed_specialty: "The specialty has changed since you saw this shift. Read it again before you apply.",
     application_confirmed: "This application is already confirmed. Only the organisation can release the slot.",
     application_declined: "The organisation declined this application.",
     application_withdrawn: "This application was withdrawn.",
@@ -44,18 +59,29 @@ export default {
   },
   notices: {
     application_received: { title: "New applicant", body: "Someone applied for {{startsAt, moment}} at {{site}}." },
-    application_confirmed: { title: "You are confirmed", body: "{{site}} expects you on {{startsAt, moment}}." },
+    application_confirmed: {
+      title: "You are confirmed",
+      body: "You are expected at {{site}} on {{startsAt, moment}}.",
+    },
     application_declined: {
       title: "Application declined",
-      body: "{{site}} declined your application for {{startsAt, moment}}.",
+      body: "Your application for {{startsAt, moment}} at {{site}} was declined.",
+    },
+    shift_filled: {
+      title: "The slot went to someone else",
+      body: "The shift of {{startsAt, moment}} at {{site}} is filled. Your application counts again if a slot reopens.",
+    },
+    application_unanswered: {
+      title: "The shift has ended",
+      body: "Your application for {{startsAt, moment}} at {{site}} had no answer, and is closed.",
     },
     allocation_released: {
       title: "You were released",
-      body: "{{site}} no longer expects you on {{startsAt, moment}}. Open it to see why.",
+      body: "You are no longer expected at {{site}} on {{startsAt, moment}}. Open it to see why.",
     },
     allocation_shift_cancelled: {
       title: "Your shift was cancelled",
-      body: "{{site}} cancelled the shift of {{startsAt, moment}}. You are no longer expected.",
+      body: "The shift of {{startsAt, moment}} at {{site}} was cancelled. You are no longer expected.",
     },
     allocation_account_deleted: {
       title: "A slot has reopened",

@@ -120,6 +120,8 @@ export default {
   },
   refusals: {
     half_a_position: "Send both lat and lng, or neither.",
+    cursor_of_other_search:
+      "This cursor belongs to a search with another position, filter or sort. Start again without it.",
     no_position: "We do not know where to search from. Allow location, or set your home point under Profile.",
   },
   notices: {},

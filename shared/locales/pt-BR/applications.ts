@@ -30,38 +30,64 @@ export default {
     declineTitle: "Recusar {{name}}?",
     declineText: "A pessoa é avisada e não poderá se candidatar de novo a este plantão.",
     declined: "Candidatura recusada",
-    release: "Liberar",
-    releaseName: "Liberar {{name}}",
-    releaseReason: "Motivo da liberação",
+    release: "Tirar da escala",
+    releaseName: "Tirar da escala: {{name}}",
+    releaseReason: "Motivo para tirar da escala",
     releaseHint: "O profissional lê este texto, e a vaga reabre.",
     released: "A vaga está livre de novo",
-    allocation: "Ver escala",
-    allocationOf: "Ver escala de {{name}}",
+    allocation: "Ver detalhes",
+    allocationOf: "Ver detalhes de {{name}}",
   },
   refusals: {
-    overlap: "Este horário coincide com outro plantão já confirmado para o profissional.",
-    application_confirmed: "Esta candidatura já foi confirmada. Só a instituição pode liberar a vaga.",
+    overlap: "Você já tem outro plantão confirmado neste horário.",
+    overlap_applicant: "Esta pessoa já tem outro plantão confirmado neste horário.",
+    not_verified_applicant: "Esta pessoa está sem registro aprovado no momento.",
+    credential_mismatch_applicant: "O registro desta pessoa não cobre esta especialidade na data do plantão.",
+    credential_mismatch_category:
+      "Sua categoria, $t(credentials.category.{{category}}), não cobre este plantão, que é para: $t(common.specialty.{{specialty}}).",
+    credential_mismatch_date: "Seu registro vale até {{validUntil, date}}, antes deste plantão. Renove no Perfil.",
+    applicant_blocked: "Sua instituição bloqueou esta pessoa. Para confirmá-la, desbloqueie em Equipe.",
+    shift_full_offer: "Alguém pegou este plantão pouco antes de você. Obrigado por se oferecer.",
+    shift_changed: "Este plantão mudou desde que você o viu. Confira de novo antes de se candidatar.",
+    shift_changed_pay:
+      "O valor caiu de {{seenPayCents, money}} para {{payCents, money}} desde que você viu este plantão. Confira de novo antes de se candidatar.",
+    shift_changed_hours: "O horário mudou desde que você viu este plantão. Confira de novo antes de se candidatar.",
+    shift_changed_site: "O local mudou desde que você viu este plantão. Confira de novo antes de se candidatar.",
+    shift_changed_specialty:
+      "A especialidade mudou desde que você viu este plantão. Confira de novo antes de se candidatar.",
+    application_confirmed: "Esta candidatura já foi confirmada. Só a instituição pode tirar alguém da escala.",
     application_declined: "A instituição recusou esta candidatura.",
     application_withdrawn: "Esta candidatura foi retirada.",
-    not_releasable: "Só é possível liberar quem está confirmado ou faltou.",
+    not_releasable: "Só é possível tirar da escala quem está confirmado ou faltou.",
   },
   notices: {
     application_received: {
       title: "Nova candidatura",
       body: "Alguém se candidatou ao plantão de {{startsAt, moment}} em {{site}}.",
     },
-    application_confirmed: { title: "Plantão confirmado", body: "{{site}} espera você: {{startsAt, moment}}." },
+    application_confirmed: {
+      title: "Plantão confirmado",
+      body: "O plantão de {{startsAt, moment}} em {{site}} é seu.",
+    },
     application_declined: {
       title: "Candidatura recusada",
-      body: "{{site}} recusou sua candidatura ao plantão de {{startsAt, moment}}.",
+      body: "Sua candidatura ao plantão de {{startsAt, moment}} em {{site}} foi recusada.",
+    },
+    shift_filled: {
+      title: "A vaga ficou com outra pessoa",
+      body: "O plantão de {{startsAt, moment}} em {{site}} foi preenchido. Se a vaga reabrir, sua candidatura volta a valer.",
+    },
+    application_unanswered: {
+      title: "O plantão já terminou",
+      body: "Sua candidatura ao plantão de {{startsAt, moment}} em {{site}} ficou sem resposta e foi encerrada.",
     },
     allocation_released: {
       title: "Você saiu da escala",
-      body: "{{site}} liberou você do plantão de {{startsAt, moment}}. Abra para ver o motivo.",
+      body: "A instituição tirou você do plantão de {{startsAt, moment}} em {{site}}. Abra para ver o motivo.",
     },
     allocation_shift_cancelled: {
       title: "Seu plantão foi cancelado",
-      body: "{{site}} cancelou o plantão de {{startsAt, moment}}. Não é preciso comparecer.",
+      body: "O plantão de {{startsAt, moment}} em {{site}} foi cancelado. Não é preciso comparecer.",
     },
     allocation_account_deleted: {
       title: "Uma vaga reabriu",
@@ -70,8 +96,8 @@ export default {
   },
   lines: {
     allocation_confirmed: "Confirmação pela instituição",
-    allocation_released: "Liberação pela instituição",
+    allocation_released: "Retirada da escala pela instituição",
     allocation_shift_cancelled: "O plantão foi cancelado",
-    allocation_account_deleted: "Escala cancelada: a conta do profissional foi excluída",
+    allocation_account_deleted: "Saiu da escala: a conta do profissional foi excluída",
   },
 } satisfies Translation<typeof english>;

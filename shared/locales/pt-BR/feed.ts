@@ -129,6 +129,7 @@ export default {
   },
   refusals: {
     half_a_position: "Envie lat e lng juntos, ou nenhum dos dois.",
+    cursor_of_other_search: "Este cursor é de uma busca com outra posição, filtro ou ordem. Comece de novo sem ele.",
     no_position: "Não sabemos de onde buscar. Permita a localização ou defina sua casa no Perfil.",
   },
   notices: {},
