@@ -38,11 +38,14 @@ function mockedFix({ mocked }: Fix): Refusal | undefined {
   return mocked ? { code: "mocked_location" } : undefined;
 }
 
+/** iOS reports a position that it does not trust with a negative accuracy. */
+export function isPrecise({ accuracyM }: Fix): boolean {
+  return accuracyM != null && accuracyM >= 0 && accuracyM <= worstAccuracyM;
+}
+
 /** Accuracy comes first: an approximate position says nothing about being far away. */
 function notShownOnSite(fence: Fence, { point, accuracyM }: Fix): Refusal | undefined {
-  // iOS reports a position that it does not trust with a negative accuracy.
-  const precise = accuracyM != null && accuracyM >= 0 && accuracyM <= worstAccuracyM;
-  if (!point || !precise) return { code: "poor_accuracy" };
+  if (!point || !isPrecise({ accuracyM })) return { code: "poor_accuracy" };
 
   const awayM = distanceToSiteM(fence, point);
   if (awayM <= fence.geofenceM) return undefined;

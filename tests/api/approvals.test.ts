@@ -110,7 +110,14 @@ describe("a dispute", () => {
   test("with no agreed minutes pays nothing, until the manager withdraws it", async () => {
     const job = await disputed();
     expect(await payoutAmounts(job.professional)).toEqual([]);
-    expect(await job.manager.post(`${pathOf(job)}/approve`)).toMatchObject({ awardedCents: 37_500, openCases: [] });
+    expect(await job.manager.refusal("post", `${pathOf(job)}/approve`)).toMatchObject({
+      status: 409,
+      code: "in_dispute",
+    });
+    expect(await job.manager.post(`${pathOf(job)}/approve`, { withdrawDispute: true })).toMatchObject({
+      awardedCents: 37_500,
+      openCases: [],
+    });
   });
 
   test("needs a reason, and cannot agree to more than was recorded", async () => {

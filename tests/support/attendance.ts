@@ -28,3 +28,25 @@ export async function attending({ cast, ctx }, fields = {}) {
     },
   };
 }
+
+export const day = (time, daysLater = 0) => new Date(`2027-02-${10 + daysLater}T${time}-03:00`).toISOString();
+
+/** The same for a shift of 08:00 to 16:00 that pays R$ 400, with the manager's and the reviewer's answers. */
+export async function dayShift(world, fields = {}) {
+  const job = await attending(world, { startsAt: day("08:00"), endsAt: day("16:00"), payCents: 40_000, ...fields });
+  const { manager, allocation, path } = job;
+  return {
+    ...job,
+    answer: ({ id }, verb) => manager.post(`/time-requests/${id}/${verb}`, { reason: "Not seen" }),
+    approve: () => manager.post(`${path}/approve`),
+    decide: async (minutes) =>
+      (await world.cast.reviewer()).post(`/review/disputes/${allocation.id}/resolve`, {
+        minutes,
+        reason: "The ward's book",
+      }),
+    async payouts() {
+      const { items } = await manager.get(`/payouts?allocationId=${allocation.id}`);
+      return items.map(({ amountCents }) => amountCents).sort((a, b) => a - b);
+    },
+  };
+}

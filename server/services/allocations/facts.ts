@@ -9,6 +9,7 @@ import type { Actor } from "@/server/services/actor";
 import { lockShiftOf, type Locked } from "@/server/services/allocations/changes";
 import { itsOpenCases, itsRequests, readAllocation, type AllocationView } from "@/server/services/allocations/queries";
 import { transact, type Context, type Transaction } from "@/server/services/context";
+import { isPrecise } from "@/shared/rules/check-in";
 import { hoursOf, type Fact, type Reckoning, type RequestStatus } from "@/shared/rules/hours";
 import type { CaseKind } from "@/shared/rules/vocabulary";
 
@@ -54,11 +55,14 @@ export function onAllocation(
   });
 }
 
+/** The distance of a poor fix says nothing of where she was. */
+function asFact(event: AttendanceEventRow): Fact {
+  return { ...event, type: "gps", at: event.happenedAt, distanceM: isPrecise(event) ? event.distanceM : null };
+}
+
 export function timesOf({ allocation, events, requests }: LockedWithFacts, ...more: Fact[]): Reckoning {
   const facts: Fact[] = [
-    ...events.flatMap((event): Fact[] =>
-      event.outcome === "counted" ? [{ ...event, type: "gps", at: event.happenedAt }] : [],
-    ),
+    ...events.filter(({ outcome }) => outcome === "counted").map(asFact),
     ...requests.map((request): Fact => ({ ...request, type: "request" })),
     ...more,
   ];
