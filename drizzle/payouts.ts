@@ -1,13 +1,16 @@
 import { sql } from "drizzle-orm";
-import { check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { check, date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { professionals, users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { instant, primaryId } from "@/drizzle/columns";
 import { organisations } from "@/drizzle/organisations";
-import type { AttemptStatus, FailureReason, PayoutStep, Rejection } from "@/shared/rules/payouts";
-import type { PayoutRail, PayoutStatus, PixKeyType } from "@/shared/rules/vocabulary";
+import type { FailureReason } from "@/shared/rules/outcomes";
+import type { PayoutStep } from "@/shared/rules/payouts";
+import type { PayeeKeyType } from "@/shared/rules/pix-key";
+import type { PayoutRail, PayoutStatus } from "@/shared/rules/vocabulary";
+import type { Withholding } from "@/shared/rules/withholdings";
 
-/** The `payouts_within_award` trigger refuses any total above the allocation's `awardedCents`. */
+/** A debt, always gross. The `payouts_within_award` trigger refuses any total above what the allocation was awarded. */
 export const payouts = pgTable(
   "payouts",
   {
@@ -23,11 +26,15 @@ export const payouts = pgTable(
       .references(() => professionals.userId),
     /** The allocation's, by which lists are filtered. */
     siteDate: date().notNull(),
+    /** The day that the organisation promised, and its first instant at the site. Null when it pays on approval. */
+    payDate: date(),
+    payDayAt: instant(),
+    /** Zero once a correction has cancelled it. It then counts as paid, has no date, and is in no list. */
     amountCents: integer().notNull(),
     // The payee is kept here because this record outlives the account.
     payeeName: text().notNull(),
     payeeCpf: text().notNull(),
-    pixKeyType: text().$type<PixKeyType>().notNull(),
+    pixKeyType: text().$type<PayeeKeyType>().notNull(),
     pixKey: text().notNull(),
     status: text().$type<PayoutStatus>().notNull().default("pending"),
     providerRef: text(),
@@ -35,23 +42,28 @@ export const payouts = pgTable(
     failureReason: text().$type<FailureReason>(),
     /** Null once paid. */
     step: text().$type<PayoutStep>(),
-    /** The rail of the attempt that is live, or that paid. */
+    /** The transfer whose line for it is live, and that transfer's rail. */
+    transferId: uuid(),
     rail: text().$type<PayoutRail>(),
-    /** When the automatic rail is next used for it. */
+    /** Entered for the next transfer that takes this payout, whichever rail that is on. */
+    withholdings: jsonb().$type<Withholding[]>(),
+    /** When the automatic rail starts a transfer for it. */
     dueAt: instant(),
-    /** Passing faults in this round. */
+    /** Passing faults in this round, which on the manual rails spans several transfers. */
     faults: integer().notNull().default(0),
-    /** Set while the organisation must act, and moved back by `waitedMinutes`, so that no detour restarts its 14 days. */
+    // See `Deadlines` in the payout rules.
     waitingSince: instant(),
     waitedMinutes: integer().notNull().default(0),
+    overdueAt: instant(),
     remindAt: instant(),
     createdAt: instant().notNull(),
+    /** When the payment was recorded here. */
     paidAt: instant(),
-    /** The site's calendar date at `paidAt`, which decides the month and year of payment. */
+    /** The bank's date, which decides the month and year of payment. */
     paidOn: date(),
   },
   (t) => [
-    check("payouts_positive", sql`amount_cents > 0`),
+    check("payouts_positive", sql`amount_cents > 0 or (amount_cents = 0 and step is null)`),
     check("payouts_paid_or_waiting", sql`(status = 'paid') = (step is null)`),
     check("payouts_dated", sql`(paid_at is null) = (paid_on is null)`),
     index().on(t.allocationId),
@@ -64,6 +76,12 @@ export const payouts = pgTable(
     index("payouts_unpaid")
       .on(t.orgId, t.createdAt, t.id)
       .where(sql`status <> 'paid'`),
+    index("payouts_awaited")
+      .on(t.professionalId, t.orgId)
+      .where(sql`status <> 'paid'`),
+    index("payouts_overdue")
+      .on(t.orgId, t.overdueAt)
+      .where(sql`overdue_at is not null`),
     index("payouts_paid")
       .on(t.orgId, t.paidAt)
       .where(sql`status = 'paid'`),
@@ -76,47 +94,16 @@ export const payouts = pgTable(
 );
 export type PayoutRow = typeof payouts.$inferSelect;
 
-/** Stored before anything is sent or shown, with its own copy of the key, so that nothing can redirect it. */
-export const payoutAttempts = pgTable(
-  "payout_attempts",
-  {
-    /** What the bank knows it by: 20 capitals and digits, the most that a bank file holds. */
-    id: text().primaryKey(),
-    payoutId: uuid()
-      .notNull()
-      .references(() => payouts.id),
-    number: integer().notNull(),
-    rail: text().$type<PayoutRail>().notNull(),
-    status: text().$type<AttemptStatus>().notNull().default("live"),
-    pixKeyType: text().$type<PixKeyType>().notNull(),
-    pixKey: text().notNull(),
-    payeeCpf: text().notNull(),
-    startedAt: instant().notNull(),
-    startedBy: uuid().references(() => users.id),
-    endedAt: instant(),
-    providerRef: text(),
-    /** What the bank says it moved. */
-    paidCents: integer(),
-    rejection: text().$type<Rejection>(),
-    bankCode: text(),
-  },
-  (t) => [
-    uniqueIndex("payout_attempts_numbers").on(t.payoutId, t.number),
-    uniqueIndex("payout_attempts_one_live")
-      .on(t.payoutId)
-      .where(sql`status = 'live'`),
-    uniqueIndex("payout_attempts_one_paid")
-      .on(t.payoutId)
-      .where(sql`status = 'paid'`),
-    uniqueIndex("payout_attempts_end_to_end_id")
-      .on(sql`upper(provider_ref)`)
-      .where(sql`rail = 'pix_code'`),
-    index("payout_attempts_reversed")
-      .on(t.endedAt)
-      .where(sql`status = 'reversed'`),
-  ],
-);
-export type AttemptRow = typeof payoutAttempts.$inferSelect;
+/** A professional with a row here is paid as her own company, to its key. */
+export const payeeCompanies = pgTable("payee_companies", {
+  professionalId: uuid()
+    .primaryKey()
+    .references(() => professionals.userId),
+  legalName: text().notNull(),
+  cnpj: text().notNull(),
+  pixKeyType: text().$type<PayeeKeyType>().notNull(),
+  pixKey: text().notNull(),
+});
 
 /** An organisation with no row here uses the server's default. */
 export const railChoices = pgTable("rail_choices", {

@@ -1,5 +1,5 @@
 import type { StatusTone } from "@/components/ui/status-tone";
-import type { AttemptStatus } from "@/shared/rules/payouts";
+import type { AttemptStatus } from "@/shared/rules/outcomes";
 
 export const attemptTones: Record<AttemptStatus, StatusTone> = {
   live: "underway",

@@ -16,7 +16,7 @@ import { useContractForm } from "@/hooks/contract-form";
 import { useDecidePayoutCase, usePayout } from "@/hooks/payouts";
 import { decidePayoutCase } from "@/shared/contracts/payments";
 import { typedPixKey } from "@/shared/contracts/professional-profile";
-import { decisionsFor, type PayoutDecision } from "@/shared/rules/payouts";
+import { decisionsFor, type PayoutDecision } from "@/shared/rules/transfers";
 import type { CaseKind } from "@/shared/rules/vocabulary";
 
 function DecisionForm({ caseId, decisions }: { caseId: string; decisions: PayoutDecision[] }): ReactElement {

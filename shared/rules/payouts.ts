@@ -1,4 +1,6 @@
-import type { CaseKind, PayoutStatus } from "@/shared/rules/vocabulary";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import type { MoveIn, Moves } from "@/shared/rules/moves";
+import type { PayoutStatus } from "@/shared/rules/vocabulary";
 
 /** What an unpaid payout waits for. Its step decides its status, and who must act. */
 export const payoutSteps = {
@@ -11,74 +13,84 @@ export const payoutSteps = {
   record_payment: { status: "processing", actor: "organisation" },
   /** It is in a bank file. */
   upload_return: { status: "processing", actor: "organisation" },
+  /** Late evidence has put its hours before a reviewer. */
+  held: { status: "pending", actor: "reviewer" },
   correct_key: { status: "failed", actor: "professional" },
   review: { status: "failed", actor: "reviewer" },
 } as const satisfies Record<string, { status: PayoutStatus; actor: string }>;
 export type PayoutStep = keyof typeof payoutSteps;
 
-/**
- * `rejected` is the bank's definite no. `voided` was given up before any answer, and may yet come back paid.
- * `unmatched` moved money that does not fit the debt. `reversed` was recorded by hand, then struck out by a reviewer.
- */
-export const attemptStatuses = ["live", "paid", "rejected", "voided", "unmatched", "reversed"] as const;
-export type AttemptStatus = (typeof attemptStatuses)[number];
+/** `cancelled` is a payout that a correction reduced to nothing. */
+export type PayoutState = PayoutStep | "paid" | "cancelled";
 
-export const rejections = ["passing_fault", "refused_key", "no_funds", "other_refusal"] as const;
-export type Rejection = (typeof rejections)[number];
+const requeue = { list: "pay", queue: "send", hold: "held", refer: "review" } as const;
+// An attempt that was given up can still come back paid, so every unpaid payout can settle.
+const notSent = { ...requeue, settle: "paid", cancel: "cancelled" } as const;
+const payable = { ...notSent, send: "await_bank", show_code: "record_payment", file: "upload_return" } as const;
+const sent = { ...requeue, settle: "paid", refuse_key: "correct_key" } as const;
 
-export const failureReasons = [...rejections, "amount_mismatch", "not_received"] as const;
-export type FailureReason = (typeof failureReasons)[number];
+export const payoutMoves = {
+  pay: payable,
+  send: payable,
+  await_bank: sent,
+  record_payment: sent,
+  upload_return: sent,
+  held: notSent,
+  correct_key: notSent,
+  review: notSent,
+  paid: { reopen: "review" },
+  cancelled: {},
+} as const satisfies Moves<PayoutState>;
+export type PayoutMove = MoveIn<typeof payoutMoves>;
 
-/** Four characters are the instant-payment system's codes; two are a CNAB 240 return file's. */
-const bankCodes: [Rejection, string[]][] = [
-  ["passing_fault", ["AB03", "AB09", "AB11", "ED05", "PA", "PB"]],
-  ["refused_key", ["AC03", "AC06", "AC07", "AC14", "AG03", "BE01", "CH11"]],
-  ["refused_key", ["PC", "PD", "PE", "PF", "PG", "PJ", "PM", "PN"]],
-  ["no_funds", ["AM04", "HF"]],
-];
-
-/** What a bank's refusal code means. One that we do not know is for a person to judge. */
-export function rejectionOf(bankCode: string): Rejection {
-  return bankCodes.find(([, codes]) => codes.includes(bankCode))?.[0] ?? "other_refusal";
+export function payoutState({ step, amountCents }: { step: PayoutStep | null; amountCents: number }): PayoutState {
+  return step ?? (amountCents > 0 ? "paid" : "cancelled");
 }
 
 export const retryAfterMinutes = [1, 10, 60] as const;
 
 export const overdueAfterDays = 14;
-export const overdueAfterMs = overdueAfterDays * 86_400_000;
+const graceAfterPayDateDays = 5;
 
-/** What is known of one attempt. No answer at all is `processing`: it is never a failure. */
-export type Outcome =
-  | { type: "paid"; providerRef?: string; amountCents?: number }
-  | { type: "processing" }
-  | { type: "rejected"; reason: Rejection; bankCode?: string };
-
-export type Effect = "none" | "settles" | "rejects" | "paid_twice" | "amount_differs";
-
-/** What a message about an attempt does, however late it comes and however often. */
-export function effectOf(
-  payout: { status: PayoutStatus; amountCents: number },
-  attemptStatus: AttemptStatus,
-  outcome: Outcome,
-): Effect {
-  if (outcome.type === "processing") return "none";
-  if (outcome.type === "rejected") return attemptStatus === "live" ? "rejects" : "none";
-  if (attemptStatus === "paid" || attemptStatus === "unmatched" || attemptStatus === "reversed") return "none";
-  if (payout.status === "paid") return "paid_twice";
-  return (outcome.amountCents ?? payout.amountCents) === payout.amountCents ? "settles" : "amount_differs";
+export interface Deadlines {
+  /** Set while the organisation must act, and moved back by `waitedMinutes`, so that no detour restarts its time. */
+  waitingSince: Date | null;
+  waitedMinutes: number;
+  /** The last instant at which paying is still on time. */
+  overdueAt: Date | null;
+  remindAt: Date | null;
 }
 
-export const payoutDecisions = ["retry", "set_key", "void", "confirm", "dismiss"] as const;
-export type PayoutDecision = (typeof payoutDecisions)[number];
-
-/** How a reviewer can close a payout's case. None leaves a debt with nobody to act on it. */
-export function decisionsFor(
-  kind: CaseKind,
-  step: PayoutStep | null | undefined,
-  payeeDeleted: boolean,
-): PayoutDecision[] {
-  if (kind === "payout_not_received") return ["void", "confirm"];
-  if (step !== "review") return ["dismiss"];
-  if (kind === "payout_mismatch") return ["confirm", "retry"];
-  return payeeDeleted ? ["set_key", "retry"] : ["retry"];
+function deadlinesFrom(waitingSince: Date, payDayAt: Date | null, now: Date): Omit<Deadlines, "waitedMinutes"> {
+  const daysAfter = (fromMs: number, days: number): Date => new Date(fromMs + days * millisecondsInDay);
+  const sinceMs = waitingSince.getTime();
+  if (!payDayAt) {
+    const overdueAt = daysAfter(sinceMs, overdueAfterDays);
+    return { waitingSince, overdueAt, remindAt: daysAfter(sinceMs, overdueAfterDays / 2) };
+  }
+  const payDayEndsMs = payDayAt.getTime() + millisecondsInDay;
+  const overdueAt = daysAfter(Math.max(sinceMs, payDayEndsMs), graceAfterPayDateDays);
+  return { waitingSince, overdueAt, remindAt: payDayAt > now ? payDayAt : new Date(overdueAt.getTime() + 1) };
 }
+
+/** How a payout's deadlines change as it takes this step. The organisation's time runs only while it must act. */
+export function deadlinesAt(
+  payout: Deadlines & { payDayAt: Date | null },
+  step: PayoutStep | null,
+  now: Date,
+): Partial<Deadlines> {
+  const { waitingSince, waitedMinutes, payDayAt } = payout;
+  const runs = step !== null && payoutSteps[step].actor === "organisation";
+  if (runs && !waitingSince) {
+    return deadlinesFrom(new Date(now.getTime() - waitedMinutes * millisecondsInMinute), payDayAt, now);
+  }
+  if (runs || !waitingSince) return {};
+  const waitedMs = Math.max(0, now.getTime() - waitingSince.getTime());
+  return {
+    waitingSince: null,
+    overdueAt: null,
+    remindAt: null,
+    waitedMinutes: Math.floor(waitedMs / millisecondsInMinute),
+  };
+}
+export { attemptStatuses, rejectionOf, rejections } from "@/shared/rules/outcomes";

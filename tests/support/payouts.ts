@@ -3,7 +3,9 @@ import jsQR from "jsqr";
 import sharp from "sharp";
 import type { Cast } from "./cast";
 
-export const endToEndId = () => `E${randomBytes(16).toString("hex").slice(1)}`;
+/** A well-formed id for a Pix made at this instant. The default is later than any test's clock, so it dates to today. */
+export const endToEndId = (at = "2099-01-01T12:00:00Z") =>
+  `E12345678${new Date(at).toISOString().replace(/\D/g, "").slice(0, 12)}${randomBytes(6).toString("hex").slice(1)}`;
 
 /** A worked shift, approved, after the rail's first turn. `wait` moves the clock on by minutes and reads the payout. */
 export async function approved(cast: Cast, { rail = undefined, outcomes = [], ...fields } = {}) {

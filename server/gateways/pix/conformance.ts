@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomBytes, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { AutomaticRail, Transfer, TransferState } from "@/server/gateways/pix/automatic-rail";
-import { rejectionOf } from "@/shared/rules/payouts";
+import { rejectionOf } from "@/shared/rules/outcomes";
 
 export interface CheckResult {
   name: string;

@@ -24,11 +24,13 @@ export class PixSimulator implements AutomaticRail {
   private readonly states = new Map<string, TransferState>();
   private readonly scripts = new Map<string, SimulatedOutcome[]>();
 
-  /** The next transfers to this key, written in any usual way, end as listed. */
+  readonly paysCompanies = true;
+
   paysFor(): boolean {
     return true;
   }
 
+  /** The next transfers to this key, written in any usual way, end as listed. */
   script(pixKey: string, outcomes: SimulatedOutcome[]): void {
     this.scripts.set(pixKey, [...outcomes]);
   }

@@ -1,21 +1,46 @@
-import { payouts } from "@/drizzle/payouts";
-import { onlyRow } from "@/server/db/database";
+import { v7 } from "uuid";
+import { payouts, type PayoutRow } from "@/drizzle/payouts";
+import { rowsInserter } from "@/server/db/many-rows";
 import type { Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
-import { currentPayee, noteOnPayout, startRound } from "@/server/services/payouts/state";
+import { currentPayee } from "@/server/services/payouts/payee";
+import { announceDue, placeInQueue } from "@/server/services/payouts/queue";
+import { columnsAfter } from "@/server/services/payouts/state";
+import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { wakeSweeps } from "@/server/services/signals";
+import { instantAt } from "@/shared/rules/schedule";
 
-/** Records a debt. The allocation's `awardedCents` must already include it. */
-export async function createPayout(tx: Transaction, locked: Locked, amountCents: number): Promise<void> {
-  const { id: allocationId, orgId, professionalId, siteDate } = locked.allocation;
-  const { key, name, cpf } = await currentPayee(tx, professionalId);
-  const debt = { allocationId, orgId, professionalId, siteDate, amountCents, createdAt: tx.now };
-  const payout = onlyRow(
-    await tx.db
-      .insert(payouts)
-      .values({ ...debt, ...key, payeeName: name, payeeCpf: cpf, step: "pay" })
-      .returning(),
-  );
-  const created = { ...locked, payout };
-  await startRound(tx, created);
-  await noteOnPayout(tx, created, { actorId: null, action: "payout_created" });
+const addPayouts = rowsInserter(payouts);
+
+const untouched = {
+  status: "pending",
+  step: "pay",
+  faults: 0,
+  waitedMinutes: 0,
+  waitingSince: null,
+  overdueAt: null,
+  remindAt: null,
+  dueAt: null,
+  withholdings: null,
+  transferId: null,
+  rail: null,
+  providerRef: null,
+  failureReason: null,
+  paidAt: null,
+  paidOn: null,
+} as const;
+
+/** Records a debt, on the terms that the allocation was confirmed on. Its `awardedCents` must already include it. */
+export async function createPayout(tx: Transaction, locked: Locked, amountCents: number): Promise<PayoutRow> {
+  const { id: allocationId, orgId, professionalId, siteDate, payDate } = locked.allocation;
+  const payee = await currentPayee(tx, locked.allocation);
+  const payDayAt = payDate ? instantAt(payDate, "00:00", locked.site.timeZone) : null;
+  const debt = { id: v7(), allocationId, orgId, professionalId, siteDate, payDate, payDayAt, amountCents };
+  const fresh: PayoutRow = { ...debt, ...untouched, ...payee.person, ...payee.key, createdAt: tx.now };
+  const payout = { ...fresh, ...columnsAfter(fresh, placeInQueue(tx, fresh, payee), tx.now) };
+  await addPayouts(tx.db, [payout]);
+  if (payout.step === "send") wakeSweeps(tx);
+  await announceDue(tx, [{ payout }]);
+  await noteOnPayouts(tx, [{ payout }], { actorId: null, action: "payout_created" });
+  return payout;
 }

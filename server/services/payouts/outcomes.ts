@@ -1,128 +1,164 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq } from "drizzle-orm";
-import { payoutAttempts, type AttemptRow, type PayoutRow } from "@/drizzle/payouts";
-import { settlePaidStatus } from "@/server/services/allocations/settle-paid";
-import { closeCases, openCase } from "@/server/services/cases/open-case";
+import type { AttemptRow } from "@/drizzle/transfers";
 import type { Transaction } from "@/server/services/context";
-import { attemptThatIs, updateAttempt } from "@/server/services/payouts/attempts";
-import type { LockedPayout } from "@/server/services/payouts/lock";
+import { dropTransfer, endTransfer, lockTransfersOf } from "@/server/services/payouts/call-off";
+import type { LockedAttempt, LockedTransfer } from "@/server/services/payouts/lock";
+import { currentPayee } from "@/server/services/payouts/payee";
+import { placeInQueue, queuePayouts, startRound } from "@/server/services/payouts/queue";
+import { takeOffOverpaid } from "@/server/services/payouts/reduce";
+import { closeMootCases, openTransferCase, referToReviewers } from "@/server/services/payouts/referrals";
+import { settle } from "@/server/services/payouts/settle";
+import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
 import {
-  currentPayee,
-  moveTo,
-  noteOnPayout,
-  queuePayout,
-  startRound,
-  sendPayoutNotice,
-  updatePayout,
-} from "@/server/services/payouts/state";
-import { found } from "@/server/services/refused";
-import { effectOf, retryAfterMinutes, type Effect, type Outcome, type Rejection } from "@/shared/rules/payouts";
-import { siteDate } from "@/shared/rules/schedule";
+  effectOf,
+  gistOf,
+  type DebtStanding,
+  type Effect,
+  type Outcome,
+  type Rejection,
+} from "@/shared/rules/outcomes";
+import { retryAfterMinutes } from "@/shared/rules/payouts";
 
-/** Marks the payout as paid by this attempt, which need not be the live one. */
-export async function settle(
-  tx: Transaction,
-  locked: LockedPayout,
-  attempt: AttemptRow,
-  actorId: string | null,
-): Promise<void> {
-  const { id, rail, providerRef, paidCents, pixKeyType, pixKey } = attempt;
-  await updateAttempt(tx, id, { status: "paid", providerRef, paidCents });
-  // A late answer can overtake a newer attempt. A manual one is called off; a bank is asked until it answers.
-  const overtaken = await attemptThatIs(tx, "live", locked.payout.id);
-  if (overtaken && overtaken.rail !== "automatic") {
-    await updateAttempt(tx, overtaken.id, { status: "voided" });
-    await sendPayoutNotice(tx, locked, "organisation", "payout_do_not_pay");
-  }
-  const dueAt = overtaken?.rail === "automatic" ? locked.payout.dueAt : null;
-  const dated = { paidAt: tx.now, paidOn: siteDate(tx.now, locked.site.timeZone) };
-  await moveTo(tx, locked, null, { ...dated, rail, providerRef, pixKeyType, pixKey, failureReason: null, dueAt });
-  await noteOnPayout(tx, locked, { actorId, action: rail === "pix_code" ? "payout_recorded" : "payout_paid" });
-  await closeCases(tx, locked, { kinds: ["payout_failed"], payoutId: locked.payout.id });
-  await sendPayoutNotice(tx, locked, "professional", "payout_paid");
-  await settlePaidStatus(tx, locked);
+/** The automatic rail tries the same transfer again, unless its payee or payouts have changed meanwhile. */
+async function retryLater(tx: Transaction, locked: LockedTransfer, faults: number, dueAt: Date): Promise<void> {
+  const { transfer, payouts } = locked;
+  const payee = await currentPayee(tx, transfer);
+  const failureReason = "passing_fault";
+  const staysWhole =
+    transfer.rail === "automatic" &&
+    payee.key.pixKey === transfer.pixKey &&
+    payee.holder.payeeDocument === transfer.payeeDocument &&
+    payouts.every(({ allocation }) => allocation.overpaidCents === 0) &&
+    payouts.every(
+      ({ payout }) => payout.transferId === transfer.id && placeInQueue(tx, payout, payee).move === "queue",
+    );
+  if (!staysWhole) return queuePayouts(tx, await endTransfer(tx, locked, failureReason), { faults, dueAt });
+  await changeTransfer(tx, locked, { move: "fault", failureReason, dueAt });
+  await changePayouts(tx, payouts, { move: "queue", failureReason, faults });
 }
 
-/** The debt stands, and only a reviewer can move it on. */
-export async function referToReviewers(
-  tx: Transaction,
-  locked: LockedPayout,
-  changes: Partial<PayoutRow> = {},
-): Promise<void> {
-  await moveTo(tx, locked, "review", changes);
-  await openCase(tx, locked, { kind: "payout_failed", payoutId: locked.payout.id });
-  await sendPayoutNotice(tx, locked, "both", "payout_failed");
+async function followRejection(tx: Transaction, locked: LockedTransfer, reason: Rejection): Promise<void> {
+  const faults = Math.max(...locked.payouts.map(({ payout }) => payout.faults));
+  const waitMinutes = reason === "passing_fault" && retryAfterMinutes[faults];
+  if (waitMinutes) return retryLater(tx, locked, faults + 1, addMinutes(tx.now, waitMinutes));
+
+  const freed = await endTransfer(tx, locked, reason);
+  if (freed.length === 0) return;
+  const payee = await currentPayee(tx, locked.transfer);
+  const isDoubted = freed.some(({ payout }) => payee.doubtedPayoutIds.includes(payout.id));
+  const keyWasCorrected = reason === "refused_key" && payee.key.pixKey !== locked.transfer.pixKey;
+  if (isDoubted || keyWasCorrected) return startRound(tx, freed);
+  if (reason === "no_funds" || reason === "payer_fault") {
+    const byHand = { ...payee, automatic: false };
+    await changePayouts(tx, freed, (payout) => ({ ...payee.key, ...placeInQueue(tx, payout, byHand) }));
+    return sendTransferNotice(tx, locked, "organisation", `payout_${reason}`);
+  }
+  if (reason === "refused_key" && !payee.deleted) {
+    await changePayouts(tx, freed, { move: "refuse_key" });
+    return sendTransferNotice(tx, locked, "professional", `payout_key_refused${payee.automatic ? "" : "_by_hand"}`);
+  }
+  return referToReviewers(tx, locked, freed, payee.key);
 }
 
-async function followRejection(
+/**
+ * Newer transfers of the same payouts that can be stopped. A bank that has one by API cannot be, and a file's line is
+ * left alone if it pays other payouts too: freeing those would have them paid twice.
+ */
+async function stoppableRivals(
   tx: Transaction,
-  locked: LockedPayout,
-  attempt: AttemptRow,
-  reason: Rejection,
-): Promise<void> {
-  const { key, deletedAt } = await currentPayee(tx, locked.payout.professionalId);
-  const changes = { ...key, rail: null, failureReason: reason };
-  const waitMinutes = retryAfterMinutes[locked.payout.faults];
-
-  if (reason === "no_funds") {
-    await moveTo(tx, locked, "pay", changes);
-    return sendPayoutNotice(tx, locked, "organisation", "payout_no_funds");
-  }
-  if (reason === "passing_fault" && waitMinutes) {
-    return queuePayout(tx, locked, { ...changes, faults: locked.payout.faults + 1 }, addMinutes(tx.now, waitMinutes));
-  }
-  // The key was corrected while the old one was in flight.
-  if (reason === "refused_key" && key.pixKey !== attempt.pixKey) return startRound(tx, locked, key);
-  if (reason === "refused_key" && !deletedAt) {
-    await moveTo(tx, locked, "correct_key", changes);
-    return sendPayoutNotice(tx, locked, "professional", "payout_key_refused");
-  }
-  return referToReviewers(tx, locked, changes);
+  { transfer, payouts, lineCents }: LockedTransfer,
+): Promise<LockedTransfer[]> {
+  const rivals = await lockTransfersOf(tx, payouts, ["retrying", "code_open", "in_file"], transfer.id);
+  return rivals.filter(
+    (rival) => rival.transfer.state !== "in_file" || rival.payouts.every(({ payout }) => lineCents.has(payout.id)),
+  );
 }
 
-/** Money moved that does not fit the debt. Nothing more is sent until a reviewer has looked. */
-async function raiseMismatch(
-  tx: Transaction,
-  locked: LockedPayout,
-  attempt: AttemptRow,
-  actorId: string | null,
-): Promise<void> {
-  const { id: payoutId, status } = locked.payout;
-  const { id, providerRef, paidCents } = attempt;
-  await updateAttempt(tx, id, { status: "unmatched", providerRef, paidCents });
-  if (status !== "paid" && !(await attemptThatIs(tx, "live", payoutId))) {
-    const { key } = await currentPayee(tx, locked.payout.professionalId);
-    await moveTo(tx, locked, "review", { ...key, rail: null, failureReason: "amount_mismatch" });
+function standingOf({ transfer, payouts, lineCents, attempt }: LockedAttempt, rivals: LockedTransfer[]): DebtStanding {
+  const isOvertaken = attempt.status !== "live" && transfer.state === "at_bank";
+  const withinReach = [null, transfer.id, ...rivals.map((rival) => rival.transfer.id)];
+  if (payouts.some(({ payout }) => payout.amountCents !== lineCents.get(payout.id))) return "changed";
+  const isTaken = payouts.some(({ payout }) => payout.status === "paid" || !withinReach.includes(payout.transferId));
+  return isTaken || isOvertaken ? "taken" : "open";
+}
+
+async function stop(tx: Transaction, rivals: LockedTransfer[]): Promise<void> {
+  for (const rival of rivals) {
+    await dropTransfer(tx, rival, null);
+    if (rival.transfer.rail !== "automatic") await sendTransferNotice(tx, rival, "organisation", "payout_do_not_pay");
   }
-  const action = status === "paid" ? "payout_paid_twice" : "payout_amount_differs";
-  await noteOnPayout(tx, locked, { actorId, action, facts: { paidCents } });
-  await openCase(tx, locked, { kind: "payout_mismatch", payoutId });
-  await sendPayoutNotice(tx, locked, "both", "payout_mismatch");
+}
+
+/** Money moved that does not fit the debt. Nothing more is sent for it until a reviewer has looked. */
+async function raiseMismatch(tx: Transaction, locked: LockedAttempt, rivals: LockedTransfer[]): Promise<void> {
+  const ends = locked.attempt.status === "live" || locked.transfer.state === "retrying";
+  await changeAttempt(tx, locked.attempt, { status: "unmatched" });
+  if (ends) await endTransfer(tx, locked, "amount_mismatch");
+  await openTransferCase(tx, locked, { kind: "payout_mismatch" });
+  await stop(
+    tx,
+    rivals.filter(({ transfer }) => transfer.state !== "in_file"),
+  );
+  await queuePayouts(
+    tx,
+    locked.payouts.filter(({ payout }) => payout.status !== "paid" && !payout.transferId),
+  );
+  await closeMootCases(tx, locked.transfer);
+  await sendTransferNotice(tx, locked, "both", "payout_mismatch");
+}
+
+/** What the attempt keeps of a message. It never gives up what it was told first about a payment. */
+function evidenceIn(outcome: Outcome, attempt: AttemptRow, netCents: number): Partial<AttemptRow> {
+  if (outcome.type !== "paid") return attempt.status === "live" ? { bankCode: outcome.bankCode ?? null } : {};
+  return {
+    providerRef: attempt.providerRef ?? outcome.providerRef ?? null,
+    bankReference: attempt.bankReference ?? outcome.bankReference ?? null,
+    paidCents: attempt.paidCents ?? outcome.amountCents ?? netCents,
+    paidOn: attempt.paidOn ?? outcome.paidOn ?? null,
+    bankCode: attempt.rejection && attempt.bankCode,
+  };
 }
 
 /** Every rail reports here. A message is safe to apply late, twice or out of order. */
 export async function applyOutcome(
   tx: Transaction,
-  locked: LockedPayout,
-  attemptId: string,
+  locked: LockedAttempt,
   outcome: Outcome,
   actorId: string | null,
 ): Promise<Effect> {
-  const ofThisPayout = and(eq(payoutAttempts.id, attemptId), eq(payoutAttempts.payoutId, locked.payout.id));
-  const attempt = found((await tx.db.select().from(payoutAttempts).where(ofThisPayout))[0]);
-  const effect = effectOf(locked.payout, attempt.status, outcome);
-  if (effect === "none") return effect;
+  const { attempt, payouts } = locked;
+  if (outcome.type === "processing") {
+    if (attempt.status === "live" && outcome.bankCode) await changeAttempt(tx, attempt, { bankCode: outcome.bankCode });
+    return "none";
+  }
+  if (attempt.heard.includes(gistOf(outcome))) return "none";
+  const { netCents } = locked.transfer;
+  const rivals = outcome.type === "paid" ? await stoppableRivals(tx, locked) : [];
+  const effect = effectOf({ netCents, standing: standingOf(locked, rivals) }, attempt, outcome);
+  const kept = effect === "contradicts" ? {} : evidenceIn(outcome, attempt, netCents);
+  await changeAttempt(tx, attempt, { ...kept, heard: [...attempt.heard, gistOf(outcome)] });
 
-  const wasPaid = locked.payout.status === "paid";
-  if (wasPaid && attempt.status === "live") await updatePayout(tx, locked, { dueAt: null });
-  if (outcome.type === "paid") {
-    const { providerRef = null, amountCents: paidCents = locked.payout.amountCents } = outcome;
-    await (effect === "settles" ? settle : raiseMismatch)(tx, locked, { ...attempt, providerRef, paidCents }, actorId);
-  } else if (outcome.type === "rejected") {
+  if (effect === "settles") {
+    await stop(tx, rivals);
+    await settle(tx, locked, actorId);
+  } else if (effect === "rejects" && outcome.type === "rejected") {
     const { reason, bankCode } = outcome;
-    await updateAttempt(tx, attemptId, { status: "rejected", rejection: reason, bankCode });
-    await noteOnPayout(tx, locked, { actorId, action: "payout_rejected", facts: { reason, bankCode } });
-    if (!wasPaid) await followRejection(tx, locked, attempt, reason);
+    await changeAttempt(tx, attempt, { status: "rejected", rejection: reason });
+    await noteOnPayouts(tx, payouts, { actorId, action: "payout_rejected", facts: { reason, bankCode } });
+    await followRejection(tx, locked, reason);
+    await takeOffOverpaid(tx, locked);
+    await closeMootCases(tx, locked.transfer);
+  } else if (effect === "paid_twice" || effect === "amount_differs") {
+    const facts = { paidCents: attempt.paidCents };
+    await noteOnPayouts(tx, payouts, { actorId, action: `payout_${effect}`, facts });
+    await raiseMismatch(tx, locked, rivals);
+  } else if (effect === "contradicts" || effect === "unclear") {
+    const said = (outcome.type === "paid" ? (outcome.providerRef ?? outcome.bankReference) : outcome.bankCode) ?? "-";
+    const kind = effect === "unclear" ? "payout_unconfirmed" : "payout_mismatch";
+    await noteOnPayouts(tx, payouts, { actorId, action: `payout_reported_${outcome.type}`, facts: { said } });
+    await openTransferCase(tx, locked, { kind });
+    await sendTransferNotice(tx, locked, "both", kind);
   }
   return effect;
 }

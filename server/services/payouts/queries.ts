@@ -1,19 +1,19 @@
-import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, lte, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
-import { cases } from "@/drizzle/cases";
 import { organisations, sites } from "@/drizzle/organisations";
-import { payoutAttempts, payouts, type PayoutRow } from "@/drizzle/payouts";
+import { payeeCompanies, payouts, railChoices } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
+import { transferAttempts, transferLines, transfers, type AttemptRow, type TransferRow } from "@/drizzle/transfers";
 import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
-import { given, prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
 import { cutPage, keyset } from "@/server/services/paging";
-import { brCode } from "@/server/services/payouts/br-code";
-import { payBy } from "@/server/services/payouts/overdue";
+import { codeShownTo } from "@/server/services/payouts/br-code";
+import { paysAutomatically } from "@/server/services/payouts/payee";
 import { found } from "@/server/services/refused";
 import { agreedShiftColumns, toShiftSummary } from "@/server/services/shifts/summary";
 import type { Page } from "@/shared/contracts/fields";
@@ -26,37 +26,30 @@ import type { CaseKind, Role } from "@/shared/rules/vocabulary";
 export type PayoutView = z.input<typeof contracts.payout>;
 export type PayoutDetail = Written<typeof contracts.readPayout, "output">;
 
-function payoutsVisibleTo(actor: Viewer): SQL {
-  if (actor.role === "professional") return eq(payouts.professionalId, actor.userId);
-  if (actor.role === "org_manager") return eq(payouts.orgId, actor.orgId ?? sql`null`);
-  return allocationsVisibleTo(actor);
+const casesOfItsTransfers = sql`transfer_lines join cases on cases.transfer_id = transfer_lines.transfer_id
+  and transfer_lines.payout_id = ${payouts.id}`;
+
+function payoutsVisibleTo(viewer: Viewer): SQL {
+  if (viewer.role === "professional") return eq(payouts.professionalId, viewer.userId);
+  if (viewer.role === "org_manager") return eq(payouts.orgId, viewer.orgId ?? sql`null`);
+  return sql`(${allocationsVisibleTo(viewer)} or exists (select from ${casesOfItsTransfers}))`;
 }
 
-/** Each voided payment used up one report, so a further report concerns the payment that stands. */
-const reportable = sql<boolean>`${payouts.status} = 'paid' and ${payouts.rail} = 'pix_code'
-  and (select count(*) from ${cases} where ${cases.allocationId} = ${payouts.allocationId}
-    and ${cases.payoutId} = ${payouts.id} and ${cases.kind} = 'payout_not_received')
-  <= (select count(*) from ${payoutAttempts}
-    where ${payoutAttempts.payoutId} = ${payouts.id} and ${payoutAttempts.status} = 'reversed')`;
-
-function nextOf({ step, dueAt, waitingSince }: PayoutRow): PayoutView["next"] {
-  return step && { step, actor: payoutSteps[step].actor, at: waitingSince ? payBy(waitingSince) : dueAt };
-}
-
-const payoutsByIds = prepared((db, role: Role) => {
-  const open = and(
-    eq(cases.allocationId, payouts.allocationId),
-    eq(cases.payoutId, payouts.id),
-    isNull(cases.closedAt),
-  );
-  return db
+const payoutsByIds = statement((db, _: Given<Actor & { ids: string[] }>, role: Role) =>
+  db
     .select({
       ...agreedShiftColumns,
       record: payouts,
-      reportable,
       currentName: users.name,
       deletedAt: users.deletedAt,
-      openCases: sql<CaseKind[]>`array(select ${cases.kind} from ${cases} where ${open})`,
+      cnpj: organisations.cnpj,
+      chosen: railChoices.rail,
+      companyCnpj: payeeCompanies.cnpj,
+      bankDueAt: transfers.dueAt,
+      openCases: sql<CaseKind[]>`array(select distinct cases.kind from ${casesOfItsTransfers}
+        where cases.closed_at is null)`,
+      wasReported: sql<boolean>`exists (select from cases where cases.transfer_id = ${payouts.transferId}
+        and cases.kind = 'payout_not_received' and (cases.closed_at is null or cases.closed_by is not null))`,
     })
     .from(payouts)
     .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
@@ -64,31 +57,40 @@ const payoutsByIds = prepared((db, role: Role) => {
     .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, payouts.orgId))
     .innerJoin(users, eq(users.id, payouts.professionalId))
+    .leftJoin(railChoices, eq(railChoices.orgId, payouts.orgId))
+    .leftJoin(payeeCompanies, eq(payeeCompanies.professionalId, payouts.professionalId))
+    .leftJoin(transfers, eq(transfers.id, payouts.transferId))
     .where(and(payoutsVisibleTo(givenViewer(role)), amongGivenIds(payouts.id)))
-    .orderBy(inGivenOrder(payouts.id));
-});
+    .orderBy(inGivenOrder(payouts.id)),
+);
 
-type Row = Awaited<ReturnType<ReturnType<typeof payoutsByIds>["execute"]>>[number];
-
-function toView(row: Row, actor: Actor, now: Date): PayoutView {
-  const { record, deletedAt } = row;
-  const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
-  const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
-  return {
-    ...record,
-    pixKey: hidden ? null : shownKey,
-    payee: {
-      id: record.professionalId,
-      name: (!hidden && (row.currentName || record.payeeName)) || null,
-      cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
-      deleted: deletedAt !== null,
-    },
-    next: nextOf(record),
-    overdue: record.waitingSince !== null && payBy(record.waitingSince) < now,
-    reportable: row.reportable,
-    openCases: row.openCases,
-    shift: toShiftSummary(row),
-  };
+/** In the order given, without those that the actor may not see. */
+export async function readPayouts(ctx: Context, actor: Actor, ids: string[]): Promise<PayoutView[]> {
+  const now = ctx.clock.now();
+  return (await payoutsByIds(ctx.db, { ...actor, ids }, actor.role)).map((row) => {
+    const { record, deletedAt } = row;
+    const { step, overdueAt } = record;
+    const hidden = deletedAt !== null && record.status === "paid" && actor.role !== "reviewer";
+    const shownKey = actor.role === "professional" ? record.pixKey : maskPixKey(record.pixKeyType, record.pixKey);
+    return {
+      ...record,
+      pixKey: hidden ? null : shownKey,
+      payee: {
+        id: record.professionalId,
+        name: (!hidden && (row.currentName || record.payeeName)) || null,
+        cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
+        deleted: deletedAt !== null,
+      },
+      withholdings: record.withholdings ?? [],
+      automatic: paysAutomatically(ctx, row, row.companyCnpj !== null),
+      next: step && { step, actor: payoutSteps[step].actor, at: overdueAt ?? record.dueAt ?? row.bankDueAt },
+      due: step !== null && (record.payDayAt ?? now) <= now,
+      overdue: overdueAt !== null && overdueAt < now,
+      reportable: record.paidOn !== null && record.rail !== "automatic" && !row.wasReported,
+      openCases: row.openCases,
+      shift: toShiftSummary(row, actor),
+    };
+  });
 }
 
 export async function listPayouts(
@@ -111,35 +113,49 @@ export async function listPayouts(
     .from(payouts)
     // Only a reviewer's view reads it. For anyone else PostgreSQL drops the join.
     .leftJoin(allocations, eq(allocations.id, payouts.allocationId))
-    .where(and(payoutsVisibleTo(actor), page.after, ...filters))
+    .where(and(payoutsVisibleTo(actor), gt(payouts.amountCents, 0), page.after, ...filters))
     .orderBy(...page.order)
     .limit(page.limit);
-  const rows = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids: idsOf(picked) });
-  const views = rows.map((row) => toView(row, actor, ctx.clock.now()));
-  return cutPage(views, query.limit, (view) => view.createdAt);
+  return cutPage(await readPayouts(ctx, actor, idsOf(picked)), query.limit, (view) => view.createdAt);
 }
 
-const attemptsOf = prepared((db) =>
-  db
-    .select({ attempt: payoutAttempts, starter: users.name })
-    .from(payoutAttempts)
-    .leftJoin(users, eq(users.id, payoutAttempts.startedBy))
-    .where(eq(payoutAttempts.payoutId, given("payoutId")))
-    .orderBy(payoutAttempts.number),
-);
+/** The attempts of one transfer, or of every transfer that one payout was in, oldest first. */
+export const attemptsOf = statement((db, given: Given<{ id: string }>, of: "transfer" | "payout") => {
+  const ofPayout = db
+    .select({ id: transferLines.transferId })
+    .from(transferLines)
+    .where(eq(transferLines.payoutId, given("id")));
+  return db
+    .select({ attempt: transferAttempts, transfer: transfers, starter: users.name })
+    .from(transferAttempts)
+    .innerJoin(transfers, eq(transfers.id, transferAttempts.transferId))
+    .leftJoin(users, eq(users.id, transferAttempts.startedBy))
+    .where(of === "payout" ? inArray(transfers.id, ofPayout) : eq(transfers.id, given("id")))
+    .orderBy(transfers.createdAt, transfers.id, transferAttempts.number);
+});
 
-export async function readPayout(ctx: Context, actor: Actor, payoutId: string): Promise<PayoutDetail> {
-  const [row] = await payoutsByIds(ctx.db, actor.role).execute({ ...actor, ids: [payoutId] });
-  const payout = toView(found(row), actor, ctx.clock.now());
-  const attempts = await attemptsOf(ctx.db).execute({ payoutId });
-  const open = attempts.find(({ attempt }) => attempt.status === "live" && attempt.rail === "pix_code")?.attempt;
+export function toAttemptView(
+  { attempt, transfer, starter }: { attempt: AttemptRow; transfer: TransferRow; starter: string | null },
+  showsKey: boolean,
+): PayoutDetail["attempts"][number] {
+  return {
+    ...attempt,
+    providerRef: attempt.providerRef ?? attempt.bankReference,
+    pixKey: showsKey ? maskPixKey(transfer.pixKeyType, transfer.pixKey) : null,
+    startedByName: starter || null,
+  };
+}
+
+export async function readPayout(ctx: Context, actor: Actor, id: string): Promise<PayoutDetail> {
+  const payout = found((await readPayouts(ctx, actor, [id]))[0]);
+  const attempts = await attemptsOf(ctx.db, { id }, "payout");
+  // A code that pays other payouts too belongs on its transfer, where its amount is explained.
+  const own = attempts.find(
+    ({ transfer }) => transfer.id === payout.transferId && transfer.grossCents === payout.amountCents,
+  );
   return {
     ...payout,
-    pixCode: open && actor.role === "org_manager" ? brCode(open, payout.amountCents, payout.payee.name) : null,
-    attempts: attempts.map(({ attempt, starter }) => ({
-      ...attempt,
-      pixKey: payout.pixKey && maskPixKey(attempt.pixKeyType, attempt.pixKey),
-      startedByName: starter || null,
-    })),
+    pixCode: own ? await codeShownTo(ctx, actor, own.transfer, own.attempt.id) : null,
+    attempts: attempts.map((row) => toAttemptView(row, payout.pixKey !== null)),
   };
 }

@@ -1,25 +1,45 @@
 import { subDays } from "date-fns/subDays";
-import { subYears } from "date-fns/subYears";
-import { and, count, desc, eq, gte, isNotNull, ne, or, sql, type SQL } from "drizzle-orm";
-import { allocations } from "@/drizzle/allocations";
+import { and, eq, gt, gte, inArray, isNull, lte, or, sql, type SQL } from "drizzle-orm";
 import { organisations } from "@/drizzle/organisations";
-import { payoutAttempts, payouts } from "@/drizzle/payouts";
+import { payouts } from "@/drizzle/payouts";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
-import { countOverdue, isOverdue } from "@/server/services/payouts/overdue";
-import { notFound } from "@/server/services/refused";
+import { isOverdue } from "@/server/services/payouts/overdue";
 import type * as contracts from "@/shared/contracts/payments";
 import type { Written } from "@/shared/contracts/route";
+import { siteDate } from "@/shared/rules/schedule";
 
 const paidWindowDays = 30;
-const recordSample = { least: 3, most: 50 };
+
+/** Written out, as the indexes of unpaid payouts need it. */
+export const isUnpaid = sql`${payouts.status} <> 'paid'`;
+
+/** Of the payouts that can be sent, those whose pay date has come and those that would be paid early. */
+export function payableAt(now: Date): Record<"isDue" | "isLater", SQL | undefined> {
+  const isPayable = inArray(payouts.step, ["pay", "send"]);
+  return {
+    isDue: and(isPayable, or(isNull(payouts.payDayAt), lte(payouts.payDayAt, now))),
+    isLater: and(isPayable, gt(payouts.payDayAt, now)),
+  };
+}
+
+export function workedIn(month: string): SQL {
+  const first = sql`${`${month}-01`}::date`;
+  return sql`${payouts.siteDate} >= ${first} and ${payouts.siteDate} < ${first} + interval '1 month'`;
+}
+
+/** The first date of payment that "paid in 30 days" covers, in the total and in its list. */
+export function paidLatelyFrom(ctx: Context): string {
+  return siteDate(subDays(ctx.clock.now(), paidWindowDays), "America/Sao_Paulo");
+}
+
+export function centsOf(which: SQL | undefined): SQL<number> {
+  return sql`coalesce(sum(${payouts.amountCents}) filter (where ${which}), 0)::float8`;
+}
 
 function totalOf(which: SQL | undefined): { count: SQL<number>; cents: SQL<number> } {
-  return {
-    count: sql<number>`(count(*) filter (where ${which}))::int`,
-    cents: sql<number>`coalesce(sum(${payouts.amountCents}) filter (where ${which}), 0)::float8`,
-  };
+  return { count: sql<number>`(count(*) filter (where ${which}))::int`, cents: centsOf(which) };
 }
 
 export async function readPaymentTotals(
@@ -27,7 +47,15 @@ export async function readPaymentTotals(
   actor: Actor,
 ): Promise<Written<typeof contracts.readPaymentTotals, "output">> {
   const now = ctx.clock.now();
-  const paidLately = and(eq(payouts.status, "paid"), gte(payouts.paidAt, subDays(now, paidWindowDays)));
+  const from = paidLatelyFrom(ctx);
+  // Nothing is recorded before its date of payment, so the index on `paidAt` narrows the search.
+  const paidLately = and(
+    sql`${payouts.status} = 'paid'`,
+    gte(payouts.paidAt, new Date(from)),
+    gte(payouts.paidOn, from),
+  );
+  const { isDue } = payableAt(now);
+  const people = sql<number>`(count(distinct ${payouts.professionalId}) filter (where ${isDue}))::int`;
   return onlyRow(
     await ctx.db
       .select({
@@ -36,9 +64,10 @@ export async function readPaymentTotals(
         failed: totalOf(eq(payouts.status, "failed")),
         paid: totalOf(paidLately),
         overdue: totalOf(isOverdue(now)),
+        due: { ...totalOf(isDue), people },
       })
       .from(payouts)
-      .where(and(eq(payouts.orgId, orgIdOf(actor)), or(ne(payouts.status, "paid"), paidLately))),
+      .where(and(eq(payouts.orgId, orgIdOf(actor)), or(isUnpaid, paidLately))),
   );
 }
 
@@ -50,38 +79,4 @@ export async function listPayers(ctx: Context, actor: Actor): Promise<Written<ty
     .where(eq(payouts.professionalId, actor.userId))
     .orderBy(organisations.legalName);
   return { items, nextCursor: null };
-}
-
-export async function readPaymentRecord(
-  ctx: Context,
-  orgId: string,
-): Promise<Written<typeof contracts.readPaymentRecord, "output">> {
-  if ((await ctx.db.$count(organisations, eq(organisations.id, orgId))) === 0) throw notFound();
-  const recent = ctx.db
-    .select({ minutes: sql`extract(epoch from ${payouts.paidAt} - ${allocations.checkOutAt}) / 60`.as("minutes") })
-    .from(payouts)
-    .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
-    .where(and(eq(payouts.orgId, orgId), eq(payouts.status, "paid"), isNotNull(allocations.checkOutAt)))
-    .orderBy(desc(payouts.paidAt))
-    .limit(recordSample.most)
-    .as("recent");
-  const median = sql<number>`greatest(0, round(percentile_cont(0.5) within group (order by ${recent.minutes})))::int`;
-  const { sampleSize, medianMinutes } = onlyRow(
-    await ctx.db.select({ sampleSize: count(), medianMinutes: median }).from(recent),
-  );
-  const voidedThisYear = and(
-    eq(payoutAttempts.status, "reversed"),
-    gte(payoutAttempts.endedAt, subYears(ctx.clock.now(), 1)),
-  );
-  const voided = await ctx.db
-    .select({ voidedCount: count() })
-    .from(payoutAttempts)
-    .innerJoin(payouts, eq(payouts.id, payoutAttempts.payoutId))
-    .where(and(voidedThisYear, eq(payouts.orgId, orgId)));
-  return {
-    typicalMinutes: sampleSize >= recordSample.least ? medianMinutes : null,
-    sampleSize,
-    overdueCount: await countOverdue(ctx, orgId),
-    ...onlyRow(voided),
-  };
 }

@@ -7,8 +7,10 @@ export default {
       passing_fault: "O banco teve uma falha temporária.",
       refused_key: "O banco recusou a chave Pix.",
       no_funds: "Faltou saldo na conta da instituição.",
+      payer_fault: "O banco recusou a data, o convênio, a conta ou o arquivo da instituição.",
+      reversed: "Um revisor constatou que o banco desfez o pagamento.",
       other_refusal: "O banco recusou o pagamento.",
-      amount_mismatch: "O banco informou um valor diferente.",
+      amount_mismatch: "O que o banco pagou não confere com a dívida.",
       not_received: "Um revisor anulou o pagamento registrado.",
     },
     title: "Pagamentos",
@@ -148,58 +150,94 @@ export default {
   },
   refusals: {
     payout_is_processing:
-      "Este pagamento já está a caminho. Só é possível pagar de outra forma depois de registrar que essa tentativa não foi paga.",
+      "Um dos valores já está em um Pix a caminho. Só é possível pagar de outra forma depois de registrar que esse Pix não foi pago.",
     payout_is_paid: "Este pagamento já foi feito.",
     payout_is_failed: "Este pagamento aguarda a correção da chave Pix ou um revisor.",
-    payouts_overdue:
-      "Há profissional esperando seu pagamento há mais de {{days}} dias. Pague em Pagamentos para voltar a publicar.",
+    payout_is_held: "Este pagamento aguarda um revisor conferir um horário que chegou depois da aprovação.",
+    payouts_overdue: "Há pagamento atrasado a um profissional. Pague em Pagamentos para voltar a publicar.",
     no_automatic_rail:
       "Este servidor não está conectado ao banco da sua instituição. Pague por código Pix ou arquivo bancário.",
-    rail_is_manual: "Sua instituição não paga automaticamente. Pague por código Pix ou arquivo bancário.",
+    rail_is_manual: "Este valor não pode ser pago automaticamente. Pague por código Pix ou arquivo bancário.",
     end_to_end_is_code: "Este é o próprio código Pix. Cole o ID da transação que está no comprovante.",
-    end_to_end_form: "O ID começa com E e só tem letras e números. Copie do comprovante do banco.",
+    end_to_end_form:
+      "Isto não é um ID de transação. Ele é como E12345678202702101530aB3dE5fG7hJ: E, o número do banco, data e hora, e 11 letras ou números. Copie do comprovante.",
     end_to_end_length: "O ID tem 32 caracteres, e este tem {{length}}.",
     end_to_end_used: "Este ID já foi registrado. Cada Pix tem o seu: confira o comprovante.",
+    paid_in_future: "A data do pagamento não pode estar no futuro. Registre um Pix agendado depois que ele for feito.",
+    paid_before_code: "Este código foi gerado em {{beganOn, date}} e não pode ter sido pago antes.",
     pix_code_closed: "O resultado deste código Pix já foi registrado.",
+    transfer_has_no_code: "Este Pix não tem código. O resultado dele vem do banco.",
+    transfer_two_payees: "Um Pix paga uma só pessoa, e estes valores são de mais de uma.",
+    transfer_moved_on: "Isso não é possível na situação atual do pagamento. Abra-o de novo.",
+    withholdings_leave_nothing:
+      "Retenções de {{withheldCents, money}} não deixam nada a pagar dos {{grossCents, money}}.",
+    withholdings_not_lower: "As retenções corrigidas precisam somar menos do que foi retido.",
+    nothing_withheld: "Só é possível contestar as retenções de um Pix já pago.",
+    bank_not_silent: "É possível chamar um revisor depois de duas horas sem resposta do banco.",
+    cnpj_key_needs_company: "Chave CNPJ é de empresa. Escolha antes receber pela sua empresa.",
+    key_not_companys: "Esta chave não é da empresa. Use o CNPJ dela ou outra chave da conta dela.",
     not_recorded_by_hand:
-      "Só um pagamento registrado manualmente pela instituição pode ser informado como não recebido.",
-    payment_confirmed: "Um revisor já confirmou este pagamento.",
+      "Só um pagamento feito por código Pix ou arquivo bancário pode ser informado como não recebido.",
+    payment_confirmed: "Um revisor já decidiu sobre este pagamento.",
     payout_case_closed: "Este caso já foi encerrado.",
     decision_does_not_fit: "Esta decisão não cabe na situação atual do pagamento. Veja o caso de novo.",
   },
   notices: {
-    payout_to_pay: { title: "Pagamento a fazer", body: "{{amountCents, money}} a pagar pelo plantão em {{site}}." },
+    payout_to_pay: { title: "Pagamento a fazer", body: "{{amountCents, money}} a pagar agora." },
+    pay_day: {
+      title: "Dia de pagamento",
+      body: "{{amountCents, money}} a pagar a uma pessoa.",
+      body_other: "{{amountCents, money}} a pagar a {{count}} pessoas.",
+    },
     payout_paid: {
       title: "Pagamento feito",
       body: "{{amountCents, money}} pagos por Pix pelo seu plantão em {{site}}.",
+      body_other: "{{amountCents, money}} pagos em um só Pix por {{count}} plantões.",
     },
     payout_key_refused: {
       title: "Corrija sua chave Pix",
       body: "O banco recusou sua chave. Corrija para receber {{amountCents, money}}.",
     },
+    payout_key_refused_by_hand: {
+      title: "Corrija sua chave Pix",
+      body: "O banco recusou sua chave. Depois que você corrigir, a instituição precisa pagar {{amountCents, money}} de novo.",
+    },
     payout_no_funds: {
       title: "Saldo insuficiente",
       body: "O banco não conseguiu pagar {{amountCents, money}}. Reponha o saldo e pague de novo.",
     },
+    payout_payer_fault: {
+      title: "Pagamento voltou para a lista",
+      body: "O banco recusou {{amountCents, money}} por causa da data, do convênio ou da conta. Corrija e pague de novo.",
+    },
     payout_failed: {
       title: "O pagamento falhou",
-      body: "{{amountCents, money}} do plantão em {{site}} continuam em aberto. Um revisor vai analisar.",
+      body: "{{amountCents, money}} continuam em aberto. Um revisor vai analisar.",
     },
     payout_mismatch: {
       title: "Pagamento divergente",
-      body: "O que o banco pagou não confere com os {{amountCents, money}} do plantão em {{site}}. Um revisor vai analisar.",
+      body: "O que foi informado não confere com o Pix de {{amountCents, money}}. Um revisor vai analisar.",
+    },
+    payout_unconfirmed: {
+      title: "Pagamento sem confirmação",
+      body: "O banco não deu resposta clara sobre {{amountCents, money}}. Um revisor vai analisar.",
     },
     payout_do_not_pay: {
       title: "Não pague de novo",
-      body: "Uma tentativa anterior pagou {{amountCents, money}} do plantão em {{site}}. O código ou arquivo mais recente não deve ser pago.",
+      body: "Uma tentativa anterior foi paga. O código ou a linha de arquivo mais recente, de {{amountCents, money}}, não deve ser pago.",
+    },
+    pix_code_withdrawn: {
+      title: "Código Pix retirado",
+      body: "O profissional trocou de chave. Informe se o código de {{amountCents, money}} foi pago; se não foi, você recebe outro.",
     },
     payout_reminder: {
       title: "Há profissional esperando",
-      body: "{{amountCents, money}} do plantão em {{site}} ainda não foram pagos.",
+      body: "{{amountCents, money}} ainda não foram pagos.",
+      body_other: "{{amountCents, money}} ainda não foram pagos a {{count}} pessoas.",
     },
     payout_overdue: {
       title: "Pagamento atrasado",
-      body: "{{amountCents, money}} aguardam há mais de 14 dias. Não é possível publicar plantões até pagar.",
+      body: "{{amountCents, money}} estão atrasados. Não é possível publicar plantões até pagar.",
     },
     pix_key_changed: {
       title: "Sua chave Pix foi alterada",
@@ -207,11 +245,27 @@ export default {
     },
     payout_not_received: {
       title: "Pagamento informado como não recebido",
-      body: "O profissional diz que não recebeu {{amountCents, money}} do plantão em {{site}}. Um revisor vai verificar.",
+      body: "O profissional diz que não recebeu {{amountCents, money}}. Confira o ID e responda.",
+    },
+    withholding_challenged: {
+      title: "Retenções contestadas",
+      body: "O profissional contesta o que foi retido do Pix de {{amountCents, money}}. Você pode responder.",
+    },
+    payout_challenge_answered: {
+      title: "A instituição respondeu",
+      body: "Leia a resposta sobre o Pix de {{amountCents, money}}.",
+    },
+    payout_record_corrected: {
+      title: "Dados do pagamento corrigidos",
+      body: "A instituição corrigiu o ID ou a data do Pix de {{amountCents, money}}.",
+    },
+    payout_arrived: {
+      title: "O pagamento chegou",
+      body: "O profissional confirma que recebeu {{amountCents, money}}. O caso foi encerrado.",
     },
     payout_decided: {
       title: "Um revisor decidiu sobre um pagamento",
-      body: "Veja a decisão e o motivo sobre {{amountCents, money}}, {{site}}.",
+      body: "Veja a decisão sobre {{amountCents, money}} e o motivo.",
     },
   },
   lines: {
@@ -224,10 +278,21 @@ export default {
     payout_recorded: "Pix de {{amountCents, money}} registrado como pago pela instituição",
     payout_rejected: "{{amountCents, money}} não foram pagos. $t(payouts.reason.{{reason}})",
     payout_paid_twice: "Mais {{paidCents, money}} foram pagos por um pagamento já quitado",
-    payout_amount_differs: "O banco pagou {{paidCents, money}} em vez de {{amountCents, money}}",
+    payout_amount_differs: "O banco pagou {{paidCents, money}} em um Pix cuja dívida tem outro valor",
     payout_key_corrected: "Chave Pix corrigida; {{amountCents, money}} serão pagos nela",
     payout_retried: "Nova tentativa de pagar {{amountCents, money}} solicitada",
-    payout_overdue: "{{amountCents, money}} em atraso: mais de 14 dias de espera",
+    payout_overdue: "{{amountCents, money}} em atraso",
+    payout_reduced: "Pagamento reduzido de {{fromCents, money}} para {{amountCents, money}}",
+    payout_cancelled: "Pagamento de {{fromCents, money}} cancelado pela correção",
+    payout_held: "{{amountCents, money}} aguardam a decisão do revisor",
+    payout_reported_paid: "Um segundo pagamento foi informado para o mesmo Pix: {{said}}",
+    payout_reported_rejected: "Uma recusa foi informada depois do pagamento (código do banco: {{said}})",
+    payout_reported_unclear: "O banco respondeu com um código que não conhecemos: {{said}}",
+    payout_record_corrected:
+      "Pagamento corrigido de {{fromRef}} ({{fromDate, date}}) para {{providerRef}} ({{paidOn, date}})",
+    payout_challenge_answered: "A instituição respondeu sobre o pagamento",
+    payout_arrived: "O profissional confirmou que o pagamento chegou",
+    payout_decided_lower_withholdings: "Retenções reduzidas: a diferença é devida",
     payout_decided_retry: "Decidido: nova tentativa de pagar {{amountCents, money}}",
     payout_decided_set_key: "Chave Pix corrigida pelo revisor para pagar {{amountCents, money}}",
     payout_decided_void: "Pagamento registrado anulado: {{amountCents, money}} voltam a ser devidos",
