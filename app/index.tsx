@@ -1,11 +1,17 @@
 import { Redirect } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Guard } from "@/components/shell/guard";
-import { homeOf } from "@/components/shell/home";
+import { homeOf, pendingOnboarding } from "@/components/shell/home";
+import { keepLinkForLater, linkKeptForLater } from "@/components/shell/wanted-link";
 import { useMe } from "@/hooks/accounts";
 
 function ToHome(): ReactElement {
-  return <Redirect href={homeOf(useMe())} />;
+  const me = useMe();
+  const [shared] = useState(() => (pendingOnboarding(me) ? undefined : linkKeptForLater()));
+  useEffect(() => {
+    if (shared) keepLinkForLater(undefined);
+  }, [shared]);
+  return <Redirect href={shared ?? homeOf(me)} />;
 }
 
 export default function Index(): ReactElement {

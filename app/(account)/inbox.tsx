@@ -1,11 +1,12 @@
-import { getCalendars } from "expo-localization";
-import { router } from "expo-router";
+import { millisecondsInWeek } from "date-fns/constants";
+import { router, useLocalSearchParams } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { asHeading } from "@/components/earnings/period";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
+import { FoldCard } from "@/components/notifications/fold-card";
+import { inboxRows, type InboxRow } from "@/components/notifications/inbox-rows";
 import { MessageCard } from "@/components/notifications/message-card";
 import { subjectLink } from "@/components/notifications/subject-link";
 import { IconButton } from "@/components/ui/icon-button";
@@ -15,19 +16,28 @@ import { useMe } from "@/hooks/accounts";
 import { useFormat } from "@/hooks/format";
 import { useInbox, useMarkRead, useUnreadCount } from "@/hooks/notifications";
 import { useNow } from "@/hooks/now";
+import { readersZone } from "@/hooks/readers-zone";
 import type { Notification } from "@/shared/contracts/notifications";
-import { siteDate } from "@/shared/rules/schedule";
+import { instantAt, siteDate } from "@/shared/rules/schedule";
 
 export default function InboxScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const { user } = useMe();
-  const inbox = useInbox(i18n.language);
+  const { waiting, rest } = useInbox(i18n.language);
   const unread = useUnreadCount();
   const markRead = useMarkRead();
-  // A message belongs to no site, so its time is the reader's own.
-  const [zone] = useState(() => getCalendars()[0].timeZone ?? "America/Sao_Paulo");
-  const today = siteDate(useNow(60_000), zone);
+  const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
+  const [zone] = useState(readersZone);
+  const midnightMs = instantAt(siteDate(useNow(60_000), zone), "00:00", zone).getTime();
+  const isToday = ({ sentAt }: Notification): boolean => Date.parse(sentAt) >= midnightMs;
+
+  function sectionOf(message: Notification): string {
+    if (message.needsAnswer) return t("notifications.sections.waiting");
+    if (isToday(message)) return t("notifications.sections.today");
+    const recent = Date.parse(message.sentAt) >= midnightMs - millisecondsInWeek;
+    return t(recent ? "notifications.sections.week" : "notifications.sections.earlier");
+  }
 
   function open(message: Notification): void {
     if (!message.readAt) markRead.mutate({ body: { batchId: message.batchId } });
@@ -35,12 +45,35 @@ export default function InboxScreen(): ReactElement {
     if (link) router.push(link);
   }
 
-  function markAllRead(): void {
-    markRead.mutate({}, { onError: (error) => showToast(error.message, "error") });
+  // An e-mail's link names the message that it was sent for.
+  const linkedBatchId = useLocalSearchParams<{ open?: string }>().open;
+  const linked = [...waiting.items, ...rest.items].find(({ batchId }) => batchId === linkedBatchId);
+  const openLinked = useEffectEvent(() => {
+    if (!linked) return;
+    router.setParams({ open: undefined });
+    open(linked);
+  });
+  useEffect(() => openLinked(), [linked?.id]);
+
+  function toggle({ id, messages }: InboxRow): void {
+    setUnfoldedIds(unfoldedIds.includes(id) ? unfoldedIds.filter((other) => other !== id) : [...unfoldedIds, id]);
+    const batchIds = messages.flatMap(({ batchId, readAt }) => (readAt ? [] : batchId));
+    if (batchIds.length > 0) markRead.mutate({ body: { batchIds } });
   }
 
+  function renderRow(row: InboxRow): ReactElement {
+    const { messages } = row;
+    if (messages.length > 1) {
+      return <FoldCard messages={messages} unfolded={unfoldedIds.includes(row.id)} onPress={() => toggle(row)} />;
+    }
+    const [message] = messages;
+    const time = (isToday(message) ? format.time : format.moment)(message.sentAt, zone);
+    return <MessageCard message={message} time={time} onPress={() => open(message)} />;
+  }
+
+  const refetch = (): Promise<unknown> => Promise.all([waiting.refetch(), rest.refetch()]);
   return (
-    <ListScreen<Notification>
+    <ListScreen<InboxRow>
       back
       title={t("notifications.inbox")}
       actions={
@@ -48,17 +81,19 @@ export default function InboxScreen(): ReactElement {
           icon={CheckCheck}
           label={t("notifications.markAllRead")}
           disabled={unread === 0}
-          onPress={markAllRead}
+          onPress={() => markRead.mutate({}, { onError: (error) => showToast(error.message, "error") })}
         />
       }
       header={<AlertsPrompt />}
-      query={inbox}
-      groupOf={({ sentAt }) =>
-        siteDate(new Date(sentAt), zone) === today ? t("notifications.today") : asHeading(format.day(sentAt, zone))
-      }
-      renderItem={(message) => (
-        <MessageCard message={message} time={format.time(message.sentAt, zone)} onPress={() => open(message)} />
-      )}
+      query={{
+        ...rest,
+        items: inboxRows(waiting.items, rest.items, { sectionOf, unfoldedIds }),
+        isPending: waiting.isPending || rest.isPending,
+        error: waiting.error ?? rest.error,
+        refetch,
+      }}
+      groupOf={({ section }) => section}
+      renderItem={renderRow}
       empty={{ icon: Bell, title: t("notifications.emptyTitle"), text: t("notifications.emptyText") }}
     />
   );

@@ -1,7 +1,7 @@
-import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { standingTones } from "@/components/cover/standing-tones";
 import { CredentialBadge } from "@/components/credentials/credential-badge";
 import { InviteButton } from "@/components/notifications/invite-button";
 import { Badge } from "@/components/ui/badge";
@@ -11,9 +11,9 @@ import { Fact } from "@/components/ui/fact";
 import { Stars } from "@/components/ui/stars";
 import type { FoundProfessional } from "@/shared/contracts/professional-search";
 
-type Props = { professional: FoundProfessional; siteUf: string; shiftId?: string };
+type Props = { professional: FoundProfessional; siteUf: string; shiftId?: string; preConfirmed: boolean };
 
-export function FoundCard({ professional, siteUf, shiftId }: Props): ReactElement {
+export function FoundCard({ professional, siteUf, ...invitation }: Props): ReactElement {
   const { t } = useTranslation();
   const { name, specialties, badges, ratingAvg, ratingCount, withinKm, standing } = professional;
   return (
@@ -28,9 +28,9 @@ export function FoundCard({ professional, siteUf, shiftId }: Props): ReactElemen
       ))}
       <Fact icon={MapPin} text={t("alerts.livesWithin", { km: withinKm })} />
       {standing ? (
-        <Badge tone="underway" icon={Check} label={t(`alerts.standing.${standing}`)} />
+        <Badge tone={standingTones[standing]} label={t(`alerts.standing.${standing}`)} />
       ) : (
-        <InviteButton professional={professional} shiftId={shiftId} />
+        <InviteButton professional={professional} {...invitation} />
       )}
     </Card>
   );

@@ -5,18 +5,19 @@ import { ShiftChoices } from "@/components/notifications/shift-choices";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useInvite } from "@/hooks/professional-search";
 import type { FoundProfessional } from "@/shared/contracts/professional-search";
 
-/** Invites to the given shift at once. Without one, it asks which. */
-export function InviteButton({
-  professional,
-  shiftId,
-}: {
-  professional: FoundProfessional;
+interface Props {
+  professional: Pick<FoundProfessional, "id" | "name" | "specialties">;
   shiftId?: string;
-}): ReactElement {
+  preConfirmed: boolean;
+}
+
+/** Invites to the given shift at once. Without one, it asks which. */
+export function InviteButton({ professional, shiftId, preConfirmed }: Props): ReactElement {
   const { t } = useTranslation();
   const invite = useInvite();
   const [choosing, setChoosing] = useState(false);
@@ -25,7 +26,7 @@ export function InviteButton({
 
   function inviteTo(id: string): void {
     invite.mutate(
-      { params: { id }, body: { professionalId: professional.id } },
+      { params: { id }, body: { professionalId: professional.id, preConfirmed } },
       {
         onSuccess({ outcome }) {
           setChoosing(false);
@@ -42,12 +43,13 @@ export function InviteButton({
         variant="secondary"
         small
         icon={Send}
-        label={t("alerts.invite")}
-        spokenLabel={t("alerts.inviteNamed", { name })}
+        label={t(preConfirmed ? "alerts.offer" : "alerts.invite")}
+        spokenLabel={t(preConfirmed ? "alerts.offerNamed" : "alerts.inviteNamed", { name })}
         busy={invite.isPending}
         onPress={() => (shiftId ? inviteTo(shiftId) : setChoosing(true))}
       />
       <Sheet visible={choosing} title={t("alerts.chooseShift", { name })} onClose={() => setChoosing(false)}>
+        {preConfirmed && <Text tone="quiet">{t("alerts.preConfirmHint")}</Text>}
         {failure}
         <ShiftChoices specialties={professional.specialties} onChoose={inviteTo} onLeave={() => setChoosing(false)} />
       </Sheet>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FoundCard } from "@/components/notifications/found-card";
 import { Chips } from "@/components/ui/chips";
 import { ListScreen } from "@/components/ui/list-screen";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useProfessionalSearch, type SearchFilters } from "@/hooks/professional-search";
 import type { FoundProfessional } from "@/shared/contracts/professional-search";
 
@@ -23,6 +24,7 @@ export function SearchResults({ site, wanted, children }: Props): ReactElement {
   const { t } = useTranslation();
   const [withinKm, setWithinKm] = useState(25);
   const [minRating, setMinRating] = useState(anyRating);
+  const [preConfirmed, setPreConfirmed] = useState(false);
   const found = useProfessionalSearch(site.id, { ...wanted, withinKm, minRating: minRating || undefined });
   const canWiden = withinKm < widestKm || minRating !== anyRating;
 
@@ -56,10 +58,18 @@ export function SearchResults({ site, wanted, children }: Props): ReactElement {
             value={minRating}
             onChange={setMinRating}
           />
+          <SwitchRow
+            label={t("alerts.preConfirm")}
+            hint={t("alerts.preConfirmHint")}
+            value={preConfirmed}
+            onChange={setPreConfirmed}
+          />
         </>
       }
       query={found}
-      renderItem={(professional) => <FoundCard professional={professional} siteUf={site.uf} shiftId={wanted.shiftId} />}
+      renderItem={(professional) => (
+        <FoundCard professional={professional} siteUf={site.uf} shiftId={wanted.shiftId} preConfirmed={preConfirmed} />
+      )}
       empty={{
         icon: UserSearch,
         title: t("alerts.emptyTitle"),

@@ -1,7 +1,11 @@
 import type { Subject } from "@/shared/contracts/live";
 import type { NotificationKind, RecordType, Role } from "@/shared/rules/vocabulary";
 
-const ownScreens: Partial<Record<NotificationKind, string>> = { payout: "/pix-key", credential: "/credentials" };
+const ownScreens: Partial<Record<NotificationKind, string>> = {
+  payout: "/pix-key",
+  credential: "/credentials",
+  application_update: "/teams",
+};
 
 /** The screen on which this role acts on a message's subject, if it has one. */
 export function subjectLink(role: Role, { kind, recordType, recordId: id }: Subject): string | undefined {
@@ -12,14 +16,17 @@ export function subjectLink(role: Role, { kind, recordType, recordId: id }: Subj
       credential: "/credentials",
       shift: `/shifts/${id}`,
       allocation: kind === "check_reminder" ? `/check-in/${id}` : allocation,
+      organisation: "/offers",
       payout: "/payouts",
+      transfer: `/transfer/${id}`,
     },
     org_manager: {
-      user: "/org/profile",
-      organisation: "/org/profile",
+      user: kind === "application_update" ? "/org/team" : "/org/profile",
+      organisation: kind === "payout" ? "/org/payments" : "/org/profile",
       shift: `/org/shifts/${id}`,
       allocation,
       payout: `/org/pay/${id}`,
+      transfer: `/org/transfer/${id}`,
     },
     reviewer: { credential: `/review/credentials/${id}`, allocation, case: `/review/case/${id}` },
   };

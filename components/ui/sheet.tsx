@@ -7,6 +7,7 @@ import { classes } from "./classes";
 import { IconButton } from "./icon-button";
 import { KeyboardRoom } from "./keyboard-room";
 import { Text } from "./text";
+import { SheetToast } from "./toast";
 import { OnGreen } from "./tone";
 import { useIsCramped } from "./use-is-cramped";
 import { useIsWide } from "./use-is-wide";
@@ -65,6 +66,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
               <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 web:cursor-default" />
             </View>
           </KeyboardRoom>
+          <SheetToast onClose={onClose} />
         </View>
       </OnGreen>
     </Modal>

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useId, type ReactElement } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -24,7 +24,13 @@ const LIFT = 88;
 /** Only the action takes a touch. A browser lets a child opt back in, and a phone needs `box-none` for that. */
 const passesTouches = { pointerEvents: Platform.OS === "web" ? "none" : "box-none" } as const;
 
-const useToast = create<{ toast?: Toast }>(() => ({}));
+interface OpenSheet {
+  id: string;
+  close: () => void;
+}
+
+/** `sheets` are those open, the topmost last. Nothing outside a sheet can be drawn over it, so it shows the toast itself. */
+const useToast = create<{ toast?: Toast; sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
 function show(toast: Toast): void {
   useToast.setState({ toast });
@@ -49,23 +55,18 @@ function dismiss(): void {
   useToast.setState({ toast: undefined });
 }
 
-export function ToastHost(): ReactElement {
-  const { toast } = useToast();
-  const { bottom } = useSafeAreaInsets();
+function takeAction({ onPress }: Action): void {
+  dismiss();
+  // The action leads to another screen, which an open sheet would cover.
+  for (const sheet of useToast.getState().sheets) sheet.close();
+  onPress();
+}
 
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+function ToastRegion({ toast, place }: { toast?: Toast; place: { top: number } | { bottom: number } }): ReactElement {
+  const action = toast?.action;
   // The region stays mounted: a screen reader announces changes only in one that it already knows.
   return (
-    <View
-      role="status"
-      className="absolute inset-x-0 items-center px-4"
-      style={[passesTouches, { bottom: bottom + LIFT }]}
-    >
+    <View role="status" className="absolute inset-x-0 z-20 items-center px-4" style={[passesTouches, place]}>
       {toast && (
         <View
           style={passesTouches}
@@ -75,16 +76,13 @@ export function ToastHost(): ReactElement {
           <Text variant="label" tone="inverse" className="shrink">
             {toast.text}
           </Text>
-          {toast.action && (
+          {action && (
             <Touchable
-              onPress={() => {
-                dismiss();
-                toast.action?.onPress();
-              }}
+              onPress={() => takeAction(action)}
               className="-my-3 -mr-3 min-h-12 min-w-12 items-center justify-center px-3 web:pointer-events-auto"
             >
               <Text variant="strong" tone="inverse" className="underline">
-                {toast.action.label}
+                {action.label}
               </Text>
             </Touchable>
           )}
@@ -92,4 +90,32 @@ export function ToastHost(): ReactElement {
       )}
     </View>
   );
+}
+
+export function ToastHost(): ReactElement {
+  const { toast, sheets } = useToast();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return <ToastRegion toast={sheets.length === 0 ? toast : undefined} place={{ bottom: bottom + LIFT }} />;
+}
+
+/** Inside a sheet. It stands at the top, clear of the sheet's buttons and the keyboard. */
+export function SheetToast({ onClose }: { onClose: () => void }): ReactElement {
+  const id = useId();
+  const { toast, sheets } = useToast();
+  const { top } = useSafeAreaInsets();
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    useToast.setState((state) => ({ sheets: [...state.sheets, { id, close: () => closeSheet() }] }));
+    return () => useToast.setState((state) => ({ sheets: state.sheets.filter((sheet) => sheet.id !== id) }));
+  }, [id]);
+
+  return <ToastRegion toast={sheets.at(-1)?.id === id ? toast : undefined} place={{ top: top + 12 }} />;
 }

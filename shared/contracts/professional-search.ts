@@ -12,9 +12,11 @@ export const distanceStepKm = 5;
 /** All that a search shows of a professional. */
 export const foundProfessional = z.object({
   id,
+  /** A first name and an initial, until they have applied to the organisation or joined its team. */
   name: z.string(),
   /** Those that they chose and that a credential covers. */
   specialties: z.array(z.enum(specialties)),
+  /** Without the registration number, until then. */
   badges: z.array(credentialBadge),
   ...reputation,
   /** Rounded up, and measured to the middle of a square some 3 km wide, never to the home itself. */

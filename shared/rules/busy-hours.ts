@@ -17,11 +17,15 @@ interface TypedBusyHours {
   date: string;
   startTime: string;
   endTime: string;
-  /** 1 is Monday. Without any, a weekly pattern keeps the weekday of `date`. */
+  /** Without any, a weekly pattern keeps the weekday of `date`. */
   weekdays?: number[];
 }
 
-const weekdayOf = (date: string): number => new Date(date).getUTCDay() || 7;
+/** 1 is Monday. */
+export const weekdays = [1, 2, 3, 4, 5, 6, 7] as const;
+type Weekday = (typeof weekdays)[number];
+
+export const weekdayOf = (date: string): Weekday => (new Date(date).getUTCDay() || 7) as Weekday;
 
 /** What a form's answer stands for: a weekly pattern gives one entry for each weekday, from `date` on. */
 export function busyHoursFrom(typed: TypedBusyHours, timeZone: string): BusyHours[] {
@@ -33,18 +37,17 @@ export function busyHoursFrom(typed: TypedBusyHours, timeZone: string): BusyHour
   return firstDates.map((first) => ({ repeat, ...scheduleAt(first, startTime, endTime, timeZone) }));
 }
 
+/** The first occurrence that ends after an instant or, for hours that do not repeat, the only one. */
+export function nextBusy({ repeat, startsAt, endsAt }: BusyHours, after: Date): Schedule {
+  if (repeat === "once" || endsAt > after) return { startsAt, endsAt };
+  const everyMs = busyEveryDays[repeat] * millisecondsInDay;
+  const laterMs = (Math.floor((after.getTime() - endsAt.getTime()) / everyMs) + 1) * everyMs;
+  return { startsAt: new Date(startsAt.getTime() + laterMs), endsAt: new Date(endsAt.getTime() + laterMs) };
+}
+
 /** The occurrences that overlap a span of time. Those that only touch it do not. */
 export function busyWithin(busy: BusyHours, span: Schedule): Schedule[] {
-  if (busy.repeat === "once") {
-    return busy.startsAt < span.endsAt && busy.endsAt > span.startsAt
-      ? [{ startsAt: busy.startsAt, endsAt: busy.endsAt }]
-      : [];
-  }
-  const everyMs = busyEveryDays[busy.repeat] * millisecondsInDay;
-  const first = Math.max(0, Math.floor((span.startsAt.getTime() - busy.endsAt.getTime()) / everyMs) + 1);
-  const afterLast = Math.ceil((span.endsAt.getTime() - busy.startsAt.getTime()) / everyMs);
-  return Array.from({ length: Math.max(0, afterLast - first) }, (_, index) => ({
-    startsAt: new Date(busy.startsAt.getTime() + (first + index) * everyMs),
-    endsAt: new Date(busy.endsAt.getTime() + (first + index) * everyMs),
-  }));
+  const next = nextBusy(busy, span.startsAt);
+  if (next.endsAt <= span.startsAt || next.startsAt >= span.endsAt) return [];
+  return [next, ...busyWithin(busy, { ...span, startsAt: next.endsAt })];
 }

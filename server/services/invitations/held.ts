@@ -5,6 +5,7 @@ import { statement, type Given } from "@/server/db/statement";
 import type { Transaction } from "@/server/services/context";
 import { refreshShiftScreens, sendShiftNotice } from "@/server/services/shifts/changes";
 import type { InvitationKind } from "@/shared/rules/team";
+import { fullRefusal } from "@/shared/rules/vacancy";
 
 /** The invitation to a shift that a professional holds and has not declined, or null. */
 export function invitationHeld(shiftId: SQLWrapper, professionalId: SQLWrapper | string): SQL<InvitationKind | null> {
@@ -41,7 +42,8 @@ export async function endInvitations(tx: Transaction, shift: ShiftRow, alreadyTo
   const userIds = ended
     .filter(({ professionalId, declinedAt }) => !declinedAt && !alreadyTold.includes(professionalId))
     .map(({ professionalId }) => professionalId);
-  if (userIds.length === 0) return;
+  // On a full shift the invitations offered nothing any more, so their end is no news.
+  if (userIds.length === 0 || fullRefusal(shift)) return;
   await sendShiftNotice(tx, shift, { userIds }, "invitation_ended");
   await refreshShiftScreens(tx, shift, userIds);
 }

@@ -1,10 +1,18 @@
+import { and, eq, isNull } from "drizzle-orm";
+import { shiftInvitations } from "@/drizzle/notifications";
 import { onlyRow } from "@/server/db/database";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
 import { inviteToShifts, shiftRefusal } from "@/server/services/invitations/offer";
+import { standingsWith } from "@/server/services/invitations/prospects";
 import { refuseSlot } from "@/server/services/matching/standing";
-import { notFound } from "@/server/services/refused";
-import { holdActiveOrganisation, lockOwnShift } from "@/server/services/shifts/changes";
+import { conflict, notFound } from "@/server/services/refused";
+import {
+  holdActiveOrganisation,
+  lockOwnShift,
+  refreshShiftScreens,
+  sendShiftNotice,
+} from "@/server/services/shifts/changes";
 import type { InvitationOutcome } from "@/shared/contracts/professional-search";
 import type { RefusalCode } from "@/shared/rules/refusal";
 
@@ -42,5 +50,21 @@ export function offerToTeam(ctx: Context, actor: Actor, shiftId: string): Promis
     if (refusal) throw refuseSlot(refusal);
     const invited = await inviteToShifts(tx, actor, [{ shift, to: "team" }], { preConfirmed: true });
     return { sent: invited.filter((one) => !one.refusal).length };
+  });
+}
+
+export function withdrawInvitation(ctx: Context, actor: Actor, shiftId: string, professionalId: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const shift = await lockOwnShift(tx, actor, shiftId);
+    const [standing] = (await standingsWith(tx, shift.id, [{ id: professionalId }])).values();
+    if (standing === "confirmed") throw conflict("invitee_confirmed");
+    const hers = and(eq(shiftInvitations.shiftId, shift.id), eq(shiftInvitations.professionalId, professionalId));
+    const ended = await tx.db
+      .delete(shiftInvitations)
+      .where(and(hers, isNull(shiftInvitations.declinedAt)))
+      .returning();
+    const userIds = ended.map((invitation) => invitation.professionalId);
+    await sendShiftNotice(tx, shift, { userIds }, "invitation_withdrawn");
+    await refreshShiftScreens(tx, shift, userIds);
   });
 }

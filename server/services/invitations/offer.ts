@@ -144,8 +144,9 @@ export async function inviteToShifts(
     }));
     for (const alike of groupedBy(people, ({ offered }) => idsOf(offered).join())) {
       const [{ offered }] = alike;
-      const urgent = offered.filter((shift) => isUrgent(shift, tx.now));
-      await tellInRound(tx, idsOf(urgent), idsOf(alike), await messageFor(tx, offered, terms.preConfirmed));
+      // An invitation sent weeks ahead must not spare anyone the alert, should the shift become urgent.
+      const inRound = offered.filter((shift) => terms.renew || isUrgent(shift, tx.now));
+      await tellInRound(tx, idsOf(inRound), idsOf(alike), await messageFor(tx, offered, terms.preConfirmed));
     }
     refreshScreens(tx, { orgId }, ["applications", "shifts"]);
   }

@@ -56,11 +56,22 @@ export function readProspects(ctx: Context, pairs: Pair[]): Promise<Prospect[]> 
 }
 
 /** Where they stand with the shift, or null when nothing has passed between them and they are free. */
-export function standingOf({ application, invitedAt, declinedAt, free }: Prospect): ShiftStanding | null {
+function standingOf({ application, invitedAt, declinedAt, free }: Prospect): ShiftStanding | null {
   if (application === "confirmed") return "confirmed";
   if (application === "declined") return "turned_down";
   if (application === "applied") return "applied";
   if (declinedAt) return "declined";
   if (!free) return "not_free";
   return invitedAt ? "invited" : null;
+}
+
+/** By the professional's id. */
+export async function standingsWith(
+  ctx: Context,
+  shiftId: string,
+  people: { id: string }[],
+): Promise<Map<string, ShiftStanding | null>> {
+  const pairs = people.map(({ id }) => ({ shiftId, professionalId: id }));
+  const prospects = pairs.length > 0 ? await readProspects(ctx, pairs) : [];
+  return new Map(prospects.map((prospect) => [prospect.professionalId, standingOf(prospect)]));
 }

@@ -2,67 +2,81 @@ import { and, count, eq, getTableColumns, isNull, not, sql, type SQL } from "dri
 import type { z } from "zod";
 import { users } from "@/drizzle/accounts";
 import { notifications } from "@/drizzle/notifications";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Actor } from "@/server/services/actor";
 import { transact, type Context } from "@/server/services/context";
+import { clearAnswered } from "@/server/services/notifications/questions";
+import { namesForRecipient, namesIn, word } from "@/server/services/notifications/wording";
 import { cutPage, keyset } from "@/server/services/paging";
 import { refreshScreens } from "@/server/services/signals";
-import { textsIn } from "@/server/translator";
-import type { Page, PageQuery } from "@/shared/contracts/fields";
-import type { LiveMessage, Wording } from "@/shared/contracts/live";
-import type { notification } from "@/shared/contracts/notifications";
+import type { Page } from "@/shared/contracts/fields";
+import type { LiveMessage } from "@/shared/contracts/live";
+import type * as contracts from "@/shared/contracts/notifications";
+import type { Read } from "@/shared/contracts/route";
 import type { Language } from "@/shared/locales/translator";
-
-type Row = typeof notifications.$inferSelect;
+import { cardsFor } from "@/shared/rules/inbox";
 
 const countedAtMost = 100;
+const groupedAtMost = 500;
 const isMuted = sql<boolean>`${notifications.kind} = any(${users.mutedKinds})`;
-
-/** A notice that this version does not know, written by a newer or older one, reads as its kind. */
-function word({ kind, notice, payload }: Row, language: Language): Wording {
-  const t = textsIn(language);
-  const unknownTitle = t(`notifications.kinds.${kind}`, { defaultValue: t("common.appName") });
-  return {
-    title: t(`notices.${notice}.title`, { replace: payload, defaultValue: unknownTitle }),
-    body: t(`notices.${notice}.body`, { replace: payload, defaultValue: t("notifications.unknownNotice") }),
-  };
-}
 
 export async function listNotifications(
   ctx: Context,
   actor: Actor,
-  page: PageQuery,
+  page: Read<typeof contracts.listNotifications, "query">,
   language: Language,
-): Promise<Page<z.input<typeof notification>>> {
+): Promise<Page<z.input<typeof contracts.notification>>> {
   const { after, order, limit } = keyset(page, "desc", notifications.sentAt, notifications.id);
+  if (!after) await clearAnswered(ctx, actor.userId);
+  const asked = page.needsAnswer ? sql`${notifications.needsAnswer}` : not(notifications.needsAnswer);
   const rows = await ctx.db
     .select({ ...getTableColumns(notifications), muted: isMuted })
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
-    .where(and(eq(notifications.userId, actor.userId), after))
+    .where(and(eq(notifications.userId, actor.userId), page.needsAnswer === undefined ? undefined : asked, after))
     .orderBy(...order)
     .limit(limit);
+  const names = await namesIn(ctx, actor, rows);
   const worded = rows.map((row) => ({
     ...row,
-    ...word(row, language),
+    ...word(row, names, language),
     payload: { ...row.payload, [`${row.recordType}Id`]: row.recordId },
   }));
   return cutPage(worded, page.limit, (row) => row.sentAt);
 }
 
-export async function countUnread(ctx: Context, actor: Actor): Promise<{ count: number }> {
-  const unread = ctx.db
-    .select({ userId: notifications.userId })
+const unreadOfEachNotice = statement((db, given: Given<Pick<Actor, "userId">>) => {
+  const unread = db
+    .select({ notice: notifications.notice })
     .from(notifications)
-    .where(and(eq(notifications.userId, actor.userId), isNull(notifications.readAt)))
-    .limit(countedAtMost)
+    .where(and(eq(notifications.userId, given("userId")), isNull(notifications.readAt)))
+    .limit(groupedAtMost)
     .as("unread");
-  return onlyRow(await ctx.db.select({ count: count() }).from(unread));
+  return db.select({ alike: count() }).from(unread).groupBy(unread.notice);
+});
+
+export async function countUnread(
+  ctx: Context,
+  { userId }: Actor,
+): Promise<Read<typeof contracts.countUnread, "output">> {
+  await clearAnswered(ctx, userId);
+  const notices = await unreadOfEachNotice(ctx.db, { userId });
+  const messages = notices.reduce((sum, { alike }) => sum + alike, 0);
+  return {
+    count: Math.min(messages, countedAtMost),
+    cards: notices.reduce((sum, { alike }) => sum + cardsFor(alike), 0),
+  };
 }
 
-export function markRead(ctx: Context, { userId }: Actor, batchId?: string): Promise<void> {
+export function markRead(
+  ctx: Context,
+  { userId }: Actor,
+  { batchId, batchIds }: Read<typeof contracts.markRead, "body">,
+): Promise<void> {
+  const named = batchId ? [batchId, ...(batchIds ?? [])] : batchIds;
+  const chosen = named && sql`${notifications.batchId} = any(${sql.param(named)}::uuid[])`;
   return transact(ctx, async (tx) => {
-    const chosen = batchId ? eq(notifications.batchId, batchId) : undefined;
     await tx.db
       .update(notifications)
       .set({ readAt: tx.now })
@@ -77,26 +91,35 @@ export interface Batch {
   userIds: Record<"alerted" | "muted", string[]>;
 }
 
-const inBatch = eq(notifications.batchId, given("batchId"));
-const firstOfBatch = prepared((db) => db.select().from(notifications).where(inBatch).limit(1));
+const firstOfBatch = statement((db, given: Given<{ batchId: string }>) =>
+  db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.batchId, given("batchId")))
+    .limit(1),
+);
 
 /** As JSON, which is read far quicker than ten thousand rows. */
 const idsWhere = (which: SQL): SQL<string[]> => sql`coalesce(json_agg(${users.id}) filter (where ${which}), '[]')`;
 
-const recipientsOfBatch = prepared((db) =>
+const recipientsOfBatch = statement((db, given: Given<{ batchId: string }>) =>
   db
     .select({ alerted: idsWhere(not(isMuted)), muted: idsWhere(isMuted) })
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
-    .where(inBatch),
+    .where(eq(notifications.batchId, given("batchId"))),
 );
 
-/** One sending and all who were sent it, in two queries however many they are. */
+/**
+ * One sending and all who were sent it, however many they are. A notice that names a person goes to one
+ * organisation's managers, so what one of them may see, all may.
+ */
 export async function readBatch(ctx: Context, batchId: string): Promise<Batch | undefined> {
-  const [row] = await firstOfBatch(ctx.db).execute({ batchId });
+  const [row] = await firstOfBatch(ctx.db, { batchId });
   if (!row) return undefined;
-  const userIds = onlyRow(await recipientsOfBatch(ctx.db).execute({ batchId }));
+  const userIds = onlyRow(await recipientsOfBatch(ctx.db, { batchId }));
   const { kind, recordType, recordId } = row;
-  const wording = { "pt-BR": word(row, "pt-BR"), en: word(row, "en") };
+  const names = await namesForRecipient(ctx, row);
+  const wording = { "pt-BR": word(row, names, "pt-BR"), en: word(row, names, "en") };
   return { message: { batchId, kind, recordType, recordId, wording }, userIds };
 }

@@ -3,12 +3,14 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { professionals, ratingScore, users } from "@/drizzle/accounts";
 import { metresBetween } from "@/server/db/distance";
-import type { Actor } from "@/server/services/actor";
+import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
-import { readProspects, standingOf } from "@/server/services/invitations/prospects";
+import { standingsWith } from "@/server/services/invitations/prospects";
 import { verifiedAround, worksAs } from "@/server/services/matching/nearby";
 import { readSite } from "@/server/services/sites/sites";
+import { blockedIds } from "@/server/services/teams/standing";
+import { badgeSeen, isFindableBy, isKnownTo, nameSeenBy } from "@/server/services/visibility/person";
 import { reputationOf } from "@/server/services/visibility/reputation";
 import { badValue } from "@/server/services/refused";
 import { readShift } from "@/server/services/shifts/queries";
@@ -47,14 +49,16 @@ function afterCursor(cursor: string | undefined): SQL | undefined {
 }
 
 function qualifications(
-  chosen: Specialty[],
+  { chosen, known }: { chosen: Specialty[]; known: boolean },
   held: HeldCredential[],
   date: string,
 ): Pick<FoundProfessional, "specialties" | "badges"> {
   return {
     specialties: chosen.filter((specialty) => !coverageRefusal(held, specialty, date)),
     // Any credential in force covers "other".
-    badges: held.filter((credential) => !coverageRefusal([credential], "other", date)),
+    badges: held
+      .filter((credential) => !coverageRefusal([credential], "other", date))
+      .map((badge) => badgeSeen(badge, known)),
   };
 }
 
@@ -85,6 +89,7 @@ export async function findProfessionals(
         sql`${awayM} <= ${reachM}`,
         worksAs(shift?.specialty ?? query.specialty, date),
         query.minRating ? gte(ratingScore, Math.round(query.minRating * 100)) : undefined,
+        sql`${professionals.userId} <> all(array${blockedIds(orgIdOf(actor))})`,
         afterCursor(query.cursor),
       ),
     )
@@ -101,7 +106,8 @@ export async function findProfessionals(
   const rows = await ctx.db
     .select({
       id: best.id,
-      name: users.name,
+      name: sql<string>`${nameSeenBy(actor)}`,
+      known: isKnownTo(actor),
       chosen: professionals.specialties,
       ...reputationOf(professionals),
       score: best.score,
@@ -110,21 +116,20 @@ export async function findProfessionals(
     .from(best)
     .innerJoin(professionals, eq(professionals.userId, best.id))
     .innerJoin(users, eq(users.id, best.id))
+    .where(isFindableBy(actor))
     .orderBy(desc(best.score), desc(best.id));
 
   const page = rows.slice(0, query.limit);
   const ids = page.map((row) => row.id);
   const held = await credentialsOf(ctx, ids);
-  const pairs = shift && ids.map((professionalId) => ({ shiftId: shift.id, professionalId }));
-  const prospects = pairs ? await readProspects(ctx, pairs) : [];
-  const standings = new Map(prospects.map((one) => [one.professionalId, standingOf(one)]));
+  const standings = shift && (await standingsWith(ctx, shift.id, page));
   const last = rows.length > page.length ? page.at(-1) : undefined;
   return {
-    items: page.map(({ chosen, awayM, ...row }) => ({
+    items: page.map(({ awayM, ...row }) => ({
       ...row,
-      ...qualifications(chosen, held.get(row.id) ?? [], date),
+      ...qualifications(row, held.get(row.id) ?? [], date),
       withinKm: Math.max(1, Math.ceil(awayM / 1000 / distanceStepKm)) * distanceStepKm,
-      standing: standings.get(row.id) ?? null,
+      standing: standings?.get(row.id) ?? null,
     })),
     nextCursor: last ? `${last.score}_${last.id}` : null,
   };

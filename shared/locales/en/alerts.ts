@@ -21,6 +21,10 @@ export default {
     widen: "Widen the search",
     invite: "Invite to apply",
     inviteNamed: "Invite to apply: {{name}}",
+    offer: "Offer a shift",
+    offerNamed: "Offer a shift: {{name}}",
+    preConfirm: "Confirm whoever accepts",
+    preConfirmHint: "Taking the shift confirms them at once, while it has a slot.",
     standing: {
       invited: "Invited",
       applied: "Has applied",
@@ -68,6 +72,10 @@ export default {
     invitation_ended: {
       title: "An invitation has ended",
       body: "{{site}} changed or cancelled the shift of {{startsAt, moment}}, so your invitation no longer holds.",
+    },
+    invitation_withdrawn: {
+      title: "An invitation was withdrawn",
+      body: "{{site}} withdrew its invitation for {{startsAt, moment}}.",
     },
     slot_reopened: {
       title: "A slot has reopened",

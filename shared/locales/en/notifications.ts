@@ -4,7 +4,24 @@ export default {
     unread: "Unread",
     markAllRead: "Mark all as read",
     open: "Open",
-    today: "Today",
+    someone: "A professional",
+    sections: {
+      waiting: "Needs your answer",
+      today: "Today",
+      week: "Last 7 days",
+      earlier: "Earlier",
+    },
+    unfold: "Show all {{total}}",
+    fold: "Hide these {{total}}",
+    mail: {
+      label: "Also by e-mail",
+      hint: {
+        professional: "Urgent shifts, offers, confirmations and cancellations that you have not read go to {{email}}.",
+        org_manager: "When someone can't come and you have not read it, it goes to {{email}}.",
+      },
+      openApp: "Open Plantonista to answer.",
+      howToStop: "You asked for these e-mails in Plantonista. To stop them, open Profile, then Notifications.",
+    },
     emptyTitle: "No messages yet",
     emptyText: "News of your shifts and payments arrives here, even when you miss the alert.",
     unknownNotice: "Open it to see what changed.",
@@ -40,6 +57,6 @@ export default {
       checkOutBody: "Your shift at {{site}} has ended. Check out before you leave.",
     },
   },
-  refusals: {},
+  refusals: { mail_not_offered: "This server sends no e-mail." },
   notices: {},
 };

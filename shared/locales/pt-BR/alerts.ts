@@ -25,6 +25,10 @@ export default {
     widen: "Ampliar a busca",
     invite: "Convidar",
     inviteNamed: "Convidar {{name}}",
+    offer: "Oferecer plantão",
+    offerNamed: "Oferecer plantão a {{name}}",
+    preConfirm: "Confirmar quem aceitar",
+    preConfirmHint: "Ao aceitar, a pessoa já entra na escala, se ainda houver vaga.",
     standing: {
       invited: "Convite enviado",
       applied: "Já se candidatou",
@@ -72,6 +76,10 @@ export default {
     invitation_ended: {
       title: "Um convite deixou de valer",
       body: "{{site}} alterou ou cancelou o plantão de {{startsAt, moment}}, e o seu convite não vale mais.",
+    },
+    invitation_withdrawn: {
+      title: "Um convite foi cancelado",
+      body: "{{site}} cancelou o convite para {{startsAt, moment}}.",
     },
     slot_reopened: {
       title: "Uma vaga reabriu",

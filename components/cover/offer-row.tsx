@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ChoiceRow } from "@/components/ui/choice-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { View } from "@/components/ui/view";
+import { useFormat } from "@/hooks/format";
+import type { OfferedShift } from "@/shared/contracts/offers";
+import { formatMoney } from "@/shared/locales/format";
+
+interface Props {
+  offer: OfferedShift;
+  chosen: boolean;
+  onToggle: () => void;
+}
+
+export function OfferRow({ offer, chosen, onToggle }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const schedule = format.schedule(offer, offer.site.timeZone);
+  const pay = offer.payDate
+    ? t("cover.offers.payOn", { payCents: offer.payCents, payDate: offer.payDate })
+    : formatMoney(offer.payCents);
+  const lines = [
+    `${offer.site.name} · ${t(`common.specialty.${offer.specialty}`)}`,
+    !offer.free && t("cover.offers.notFree"),
+    offer.invitation === "plain" && t("cover.offers.managerDecides"),
+  ];
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <ChoiceRow
+          label={`${schedule}\n${pay}`}
+          description={lines.filter(Boolean).join("\n")}
+          checked={chosen}
+          onPress={onToggle}
+        />
+      </View>
+      <IconButton
+        icon={ChevronRight}
+        label={t("cover.offers.details", { schedule })}
+        onPress={() => router.push(`/shifts/${offer.id}`)}
+      />
+    </View>
+  );
+}
