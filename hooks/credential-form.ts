@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { z } from "zod";
 import { useContractForm, type ContractForm } from "@/hooks/contract-form";
+import { useDocumentPicker, type DocumentPicker } from "@/hooks/picked-files";
 import { refreshTopics } from "@/hooks/requests";
 import { upload } from "@/lib/api/upload";
 import { forgetFile } from "@/lib/device/files/file-store";
 import type { PickedFile } from "@/lib/device/files/picked-file";
-import { submitCredential, type Credential } from "@/shared/contracts/credentials";
+import { documentLimits, submitCredential, type Credential } from "@/shared/contracts/credentials";
 import { reportRefusal } from "@/shared/contracts/fields";
 
 const document = z.array(z.custom<PickedFile>()).superRefine((files, context) => {
@@ -18,6 +19,7 @@ export type CredentialForm = ContractForm<CredentialValues>;
 
 interface CredentialSender {
   form: CredentialForm;
+  picker: DocumentPicker;
   send: (values: CredentialValues) => Promise<void>;
   /** From 0 to 1, while the files are on their way. */
   progress?: number;
@@ -38,6 +40,15 @@ export function useCredentialForm(earlier?: Credential): CredentialSender {
     },
   });
 
+  const picker = useDocumentPicker(
+    () => form.getValues("document"),
+    (files) => {
+      form.setValue("document", files);
+      form.clearErrors("document");
+    },
+    documentLimits.maxFiles,
+  );
+
   async function send({ document: files, ...body }: CredentialValues): Promise<void> {
     setProgress(0);
     try {
@@ -49,5 +60,5 @@ export function useCredentialForm(earlier?: Credential): CredentialSender {
     }
   }
 
-  return { form, send, progress };
+  return { form, picker, send, progress };
 }

@@ -1,10 +1,14 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useRead } from "@/hooks/requests";
+import { useRead, useWrite, type Write } from "@/hooks/requests";
 import { call, type Answer } from "@/lib/api/call";
 import * as contracts from "@/shared/contracts/credentials";
 
 export function useCredentials(): UseQueryResult<Answer<typeof contracts.listCredentials>> {
   return useRead(contracts.listCredentials, "credentials", {});
+}
+
+export function useRemoveCredential(): Write<typeof contracts.removeCredential> {
+  return useWrite(contracts.removeCredential, { refreshes: ["me", "credentials", "shifts", "allocations"] });
 }
 
 export type DocumentPage = Answer<typeof contracts.readDocumentPage>;

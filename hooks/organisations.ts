@@ -10,6 +10,10 @@ export function useRenameOrganisation(): Write<typeof contracts.renameOrganisati
   return useWrite(contracts.renameOrganisation, { refreshes: ["me"] });
 }
 
+export function useAppealSuspension(): Write<typeof contracts.appealSuspension> {
+  return useWrite(contracts.appealSuspension, { refreshes: ["me"] });
+}
+
 /** In the largest pages, so that a picker of sites has them all at once. `archived` adds those that have closed. */
 export function useSites(query: { archived?: boolean } = {}): Pages<typeof contracts.listSites> {
   return usePages(contracts.listSites, "organisations", { query: { ...query, limit: 100 } }, { offline: true });

@@ -5,6 +5,7 @@ import { useMe } from "@/hooks/accounts";
 import { useContractForm, type ContractForm } from "@/hooks/contract-form";
 import { useCredentialForm, type CredentialForm, type CredentialValues } from "@/hooks/credential-form";
 import { useDraft } from "@/hooks/draft";
+import type { DocumentPicker } from "@/hooks/picked-files";
 import { useCreateProfile, useUpdateMe, useUpdateProfile } from "@/hooks/professional-profile";
 import { Refused } from "@/lib/api/errors";
 import type { Me } from "@/shared/contracts/accounts";
@@ -13,6 +14,7 @@ import { personalFields, profileFields, typedPixKey } from "@/shared/contracts/p
 import { formatCpf } from "@/shared/rules/cpf";
 import { formatPhone } from "@/shared/rules/phone";
 import { formatPixKey } from "@/shared/rules/pix-key";
+import { withoutMask } from "@/shared/rules/typed-text";
 
 const usualRadiusKm = 20;
 
@@ -76,6 +78,7 @@ export interface Onboarding {
   step: OnboardingStep;
   profile: ProfileForm;
   credential: CredentialForm;
+  picker: DocumentPicker;
   /** Opens a step from the summary, to which it then returns. */
   edit: (step: OnboardingStep) => void;
   back?: () => void;
@@ -92,7 +95,8 @@ export function useProfessionalOnboarding(onDone: () => void): Onboarding {
     step: resumedAt,
   });
   const profile = useContractForm(schema, { defaultValues: startingValues(me), draft: "onboarding-profile" });
-  const { form: credential, send, progress } = useCredentialForm();
+  const { form: credential, picker, send, progress } = useCredentialForm();
+  const [lastCpf, setLastCpf, discardLastCpf] = useDraft("onboarding-cpf", profile.getValues("cpf"));
   const [updateMe, createProfile, updateProfile] = [useUpdateMe(), useCreateProfile(), useUpdateProfile()];
   useErrorsClearedByEditing(profile);
   useErrorsClearedByEditing(credential);
@@ -103,13 +107,22 @@ export function useProfessionalOnboarding(onDone: () => void): Onboarding {
   const edit = (edited: OnboardingStep): void => setPlace({ step: edited, editing: true });
 
   async function isValid(checked: OnboardingStep): Promise<boolean> {
+    if (checked === "document" && !(await picker.settled())) return false;
     const [ofProfile, ofCredential] = [profileFieldsOf[checked], credentialFieldsOf[checked]];
     if (ofProfile) return profile.trigger(ofProfile, { shouldFocus: true });
     return !ofCredential || credential.trigger(ofCredential, { shouldFocus: true });
   }
 
+  /** A key that was her CPF follows its correction, or her pay would go to whoever has the mistyped one. */
+  function correctCpfKey(): void {
+    const { cpf, pixKeyType, pixKey } = profile.getValues();
+    if (pixKeyType === "cpf" && pixKey && withoutMask(pixKey) === withoutMask(lastCpf)) profile.setValue("pixKey", cpf);
+    setLastCpf(cpf);
+  }
+
   async function next(): Promise<void> {
     if (!(await isValid(step))) return;
+    if (step === "you") correctCpfKey();
     profile.clearErrors();
     credential.clearErrors();
     setPlace({ step: editing ? "summary" : (onboardingSteps[index + 1] ?? step) });
@@ -133,6 +146,7 @@ export function useProfessionalOnboarding(onDone: () => void): Onboarding {
   const sendCredential = credential.submit(async (values) => {
     await send(values).catch((error: unknown) => returnToField(credential, error));
     discardPlace();
+    discardLastCpf();
     onDone();
   });
 
@@ -151,6 +165,7 @@ export function useProfessionalOnboarding(onDone: () => void): Onboarding {
     step,
     profile,
     credential,
+    picker,
     edit,
     back: earlier && (() => setPlace({ step: earlier })),
     next: () => void next(),

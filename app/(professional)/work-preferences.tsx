@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { HomeField, RadiusField, SpecialtiesField } from "@/components/accounts/work-fields";
+import { ExperienceField, HomeField, RadiusField, SpecialtiesField } from "@/components/accounts/work-fields";
 import { FormField } from "@/components/forms/form-field";
 import { SettingsForm } from "@/components/settings/settings-form";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -13,9 +13,11 @@ const workFields = profileFields.omit({ cpf: true }).required({ findable: true }
 
 export default function WorkPreferences(): ReactElement {
   const { t } = useTranslation();
-  const { specialties, radiusKm, homePoint, findable } = useMe().professional ?? {};
+  const { specialties, radiusKm, homePoint, findable, experience } = useMe().professional ?? {};
   const update = useUpdateProfile();
-  const form = useContractForm(workFields, { defaultValues: { specialties, radiusKm, homePoint, findable } });
+  const form = useContractForm(workFields, {
+    defaultValues: { specialties, radiusKm, homePoint, findable, experience: experience ?? "" },
+  });
   return (
     <SettingsForm
       title={t("settings.work.title")}
@@ -25,6 +27,9 @@ export default function WorkPreferences(): ReactElement {
     >
       <FormField form={form} name="specialties">
         {(field) => <SpecialtiesField {...field} />}
+      </FormField>
+      <FormField form={form} name="experience">
+        {(field) => <ExperienceField {...field} />}
       </FormField>
       <FormField form={form} name="radiusKm">
         {(field) => <RadiusField {...field} />}

@@ -4,7 +4,8 @@ import { PointPicker } from "@/components/places/point-picker";
 import { CheckboxRows } from "@/components/ui/choice-rows";
 import { Note } from "@/components/ui/note";
 import { Slider } from "@/components/ui/slider";
-import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
+import { TextField } from "@/components/ui/text-field";
+import { longestExperience, radiusLimitsKm } from "@/shared/contracts/professional-profile";
 import { specialties, type Specialty } from "@/shared/rules/vocabulary";
 
 type Controlled<Value> = { value: Value; onChange: (value: Value) => void; error?: string };
@@ -17,6 +18,22 @@ export function SpecialtiesField(field: Controlled<Specialty[]>): ReactElement {
     description: t(`onboarding.needs.${value}`),
   }));
   return <CheckboxRows {...field} label={t("onboarding.specialties")} options={options} />;
+}
+
+export function ExperienceField({ value = "", onChange, error }: Controlled<string | undefined>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      multiline
+      label={t("onboarding.experience")}
+      hint={t("onboarding.experienceHint")}
+      placeholder={t("onboarding.experienceExample")}
+      maxLength={longestExperience}
+      value={value}
+      error={error}
+      onChangeText={onChange}
+    />
+  );
 }
 
 export function RadiusField(field: Controlled<number>): ReactElement {

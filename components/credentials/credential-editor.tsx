@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DocumentField } from "@/components/credentials/document-field";
 import { RegistrationFields } from "@/components/credentials/registration-fields";
@@ -15,19 +15,31 @@ import type { Credential } from "@/shared/contracts/credentials";
 /** A new credential, or the correction, resubmission or renewal of `earlier`. */
 export function CredentialEditor({ earlier }: { earlier?: Credential }): ReactElement {
   const { t } = useTranslation();
-  const { form, send, progress } = useCredentialForm(earlier);
+  const { form, picker, send, progress } = useCredentialForm(earlier);
   const submit = form.submit(async (values) => {
     await send(values);
     showToast(t("credentials.form.sent"), "success");
     router.dismissTo("/credentials");
   });
+  const [waiting, setWaiting] = useState(false);
+
+  async function submitWithEveryFile(): Promise<void> {
+    setWaiting(true);
+    if (await picker.settled()) submit();
+    setWaiting(false);
+  }
+
   const footer = (
     <>
       <FormError form={form} />
       {/* The document field may be out of sight, and cannot take the focus as a text field does. */}
       {form.formState.errors.document && <Note tone="error" text={t("credentials.form.seeDocument")} />}
       <UploadProgress progress={progress} />
-      <Button label={t("credentials.form.send")} busy={progress !== undefined} onPress={submit} />
+      <Button
+        label={t("credentials.form.send")}
+        busy={waiting || progress !== undefined}
+        onPress={() => void submitWithEveryFile()}
+      />
     </>
   );
   return (
@@ -41,7 +53,7 @@ export function CredentialEditor({ earlier }: { earlier?: Credential }): ReactEl
         <Note tone="error" title={t("credentials.whyRejected")} text={earlier.reason} />
       ) : null}
       <RegistrationFields form={form} />
-      <DocumentField form={form} />
+      <DocumentField form={form} picker={picker} />
       <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />
     </Screen>
   );

@@ -17,7 +17,7 @@ import { Text } from "@/components/ui/text";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { View } from "@/components/ui/view";
 import type { CredentialForm } from "@/hooks/credential-form";
-import { useDocumentPicker, usePreviewUri } from "@/hooks/picked-files";
+import { usePreviewUri, type DocumentPicker } from "@/hooks/picked-files";
 import type { PickedFile } from "@/lib/device/files/picked-file";
 import { documentLimits } from "@/shared/contracts/credentials";
 
@@ -50,14 +50,14 @@ function FileRow({ file, onRemove }: { file: PickedFile; onRemove: () => void })
 
 interface FilesProps {
   value: PickedFile[];
-  onChange: (files: PickedFile[]) => void;
+  picker: DocumentPicker;
   error?: string;
   label: string;
 }
 
-function Files({ value, onChange, error, label }: FilesProps): ReactElement {
+function Files({ value, picker, error, label }: FilesProps): ReactElement {
   const { t } = useTranslation();
-  const { pick, remove, preparing, problem } = useDocumentPicker(value, onChange, documentLimits.maxFiles);
+  const { pick, remove, preparing, problem } = picker;
   const button = { variant: "secondary", small: true, className: "max-w-full grow" } as const;
   return (
     <Field
@@ -90,13 +90,13 @@ function Files({ value, onChange, error, label }: FilesProps): ReactElement {
   );
 }
 
-export function DocumentField({ form }: { form: CredentialForm }): ReactElement {
+export function DocumentField({ form, picker }: { form: CredentialForm; picker: DocumentPicker }): ReactElement {
   const { t } = useTranslation();
   const identityOnly = useWatch({ control: form.control, name: "councilType" }) === "NONE";
   const label = t(identityOnly ? "credentials.form.identityDocument" : "credentials.form.councilDocument");
   return (
     <FormField form={form} name="document">
-      {(field) => <Files {...field} label={label} />}
+      {(field) => <Files {...field} picker={picker} label={label} />}
     </FormField>
   );
 }

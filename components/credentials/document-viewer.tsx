@@ -22,7 +22,7 @@ const tallestInPlace = 440;
 const controlsHeight = 140;
 
 /** Turns through the pages of all of a credential's files as if they were one. */
-export function DocumentViewer({ credential }: { credential: CredentialRecord }): ReactElement {
+function Pages({ credential }: { credential: CredentialRecord }): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -97,5 +97,14 @@ export function DocumentViewer({ credential }: { credential: CredentialRecord })
         {viewer}
       </View>
     </Modal>
+  );
+}
+
+export function DocumentViewer({ credential }: { credential: CredentialRecord }): ReactElement {
+  const { t } = useTranslation();
+  return credential.documents.length > 0 ? (
+    <Pages credential={credential} />
+  ) : (
+    <Text tone="quiet">{t("credentials.remove.erased")}</Text>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "@/components/forms/form-field";
@@ -8,8 +8,8 @@ import { Note } from "@/components/ui/note";
 import { Select } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
 import type { CredentialForm } from "@/hooks/credential-form";
-import { councilCategories, readStamp } from "@/shared/rules/stamp";
-import { councilTypes, ufs, type CouncilType } from "@/shared/rules/vocabulary";
+import { councilCategories, fieldsAfterTyping, type StampFields } from "@/shared/rules/stamp";
+import { councilTypes, ufs } from "@/shared/rules/vocabulary";
 
 const states = ufs.map((uf) => ({ value: uf, label: uf }));
 
@@ -22,17 +22,21 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
     label: `${t(`credentials.category.${value}`)} (${value})`,
   }));
 
-  function chooseCouncil(council: CouncilType): void {
-    if (council !== form.getValues("councilType")) form.setValue("category", "");
-    form.setValue("councilType", council);
-    form.clearErrors();
+  const byHand = useRef<Partial<StampFields>>({});
+
+  function fill({ councilType: council, councilUf, category }: Partial<StampFields>): void {
+    if (council !== undefined && council !== form.getValues("councilType")) {
+      form.setValue("category", "");
+      form.setValue("councilType", council);
+    }
+    if (councilUf !== undefined) form.setValue("councilUf", councilUf);
+    if (category !== undefined) form.setValue("category", category);
   }
 
-  function fillFromStamp(text: string): void {
-    const stamp = readStamp(text);
-    if (stamp.councilType) chooseCouncil(stamp.councilType);
-    if (stamp.councilUf) form.setValue("councilUf", stamp.councilUf);
-    if (stamp.category) form.setValue("category", stamp.category);
+  function choose(fields: Partial<StampFields>): void {
+    Object.assign(byHand.current, fields.councilType && { category: "" }, fields);
+    fill(fields);
+    form.clearErrors();
   }
 
   return (
@@ -50,7 +54,9 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
               value={value}
               error={error}
               onChangeText={(text) => {
-                fillFromStamp(text);
+                const filled = fieldsAfterTyping(form.getValues("councilNumber") ?? "", text, byHand.current);
+                fill(filled);
+                form.clearErrors(Object.keys(filled) as (keyof StampFields)[]);
                 onChange(text);
               }}
             />
@@ -65,7 +71,7 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
             label={t("credentials.form.council")}
             options={councilTypes.map((value) => ({ value, label: t(`credentials.council.${value}`) }))}
             value={councilType}
-            onChange={chooseCouncil}
+            onChange={(council) => choose({ councilType: council })}
           />
         )}
       </FormField>
@@ -73,7 +79,14 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
         <Note text={t("credentials.form.noCouncil")} />
       ) : (
         <FormField form={form} name="councilUf">
-          {(field) => <Select<string> {...field} label={t("credentials.form.state")} options={states} />}
+          {(field) => (
+            <Select<string>
+              {...field}
+              label={t("credentials.form.state")}
+              options={states}
+              onChange={(councilUf) => choose({ councilUf })}
+            />
+          )}
         </FormField>
       )}
       {categories.length > 0 && (
@@ -81,6 +94,7 @@ export function RegistrationFields({ form }: { form: CredentialForm }): ReactEle
           {(field) => (
             <RadioRows
               {...field}
+              onChange={(category) => choose({ category })}
               label={t("credentials.form.category")}
               options={
                 councilType === "OTHER"

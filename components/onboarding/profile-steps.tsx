@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { HomeField, RadiusField, SpecialtiesField } from "@/components/accounts/work-fields";
+import { ExperienceField, HomeField, RadiusField, SpecialtiesField } from "@/components/accounts/work-fields";
 import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { phoneKeyboard } from "@/components/forms/keyboards";
@@ -34,9 +34,14 @@ export function YouStep({ form }: Props): ReactElement {
 
 export function SpecialtiesStep({ form }: Props): ReactElement {
   return (
-    <FormField form={form} name="specialties">
-      {(field) => <SpecialtiesField {...field} />}
-    </FormField>
+    <>
+      <FormField form={form} name="specialties">
+        {(field) => <SpecialtiesField {...field} />}
+      </FormField>
+      <FormField form={form} name="experience">
+        {(field) => <ExperienceField {...field} />}
+      </FormField>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { credentialTitle } from "@/components/credentials/wording";
 import { MeasureButton } from "@/components/review/measure-button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
+import { Note } from "@/components/ui/note";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
 import type { ListedOrganisation, ListedProfessional } from "@/shared/contracts/directory";
@@ -20,10 +21,7 @@ export function ProfessionalEntry({
   const held = new Set(person.credentials.map((credential) => credentialTitle(t, credential)));
   return (
     <Card onPress={onPress}>
-      <CardHeading
-        title={person.name}
-        aside={<StatusBadge status={person.suspendedAt ? "suspended" : person.verification} />}
-      />
+      <CardHeading title={person.name} aside={<StatusBadge status={person.standing} />} />
       <Text tone="quiet">{person.email}</Text>
       <Text tone="quiet">{[...held].join(" · ") || t("review.nothingSent")}</Text>
     </Card>
@@ -32,7 +30,7 @@ export function ProfessionalEntry({
 
 export function OrganisationEntry({ organisation }: { organisation: ListedOrganisation }): ReactElement {
   const { t } = useTranslation();
-  const { id, legalName, cnpj, suspendedAt, reason } = organisation;
+  const { id, legalName, cnpj, suspendedAt, reason, appeal } = organisation;
   const measure = suspendedAt ? "reinstateOrganisation" : "suspendOrganisation";
   return (
     <Card>
@@ -42,6 +40,7 @@ export function OrganisationEntry({ organisation }: { organisation: ListedOrgani
         aside={suspendedAt && <StatusBadge status="suspended" label={t("review.organisationSuspended")} />}
       />
       {reason ? <Text>{reason}</Text> : null}
+      {appeal ? <Note tone="waiting" title={t("review.appeal")} text={appeal} /> : null}
       <MeasureButton key={measure} measure={measure} id={id} name={legalName} />
     </Card>
   );

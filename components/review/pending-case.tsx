@@ -16,7 +16,7 @@ import { useApproveCredential, useCouncilLookUp, useRejectCredential } from "@/h
 import { useNow } from "@/hooks/now";
 import { useShortcuts } from "@/hooks/shortcuts";
 import { councilLookUps } from "@/shared/rules/council-look-up";
-import { defaultSpecialties } from "@/shared/rules/coverage";
+import { proposedSpecialties } from "@/shared/rules/coverage";
 import { credentialDate, yearsAfter } from "@/shared/rules/credential-validity";
 
 const stockReasons = [
@@ -40,8 +40,8 @@ export function PendingCase({ changed, ...props }: CaseProps & { changed: boolea
   const [tried, setTried] = useState(false);
   const [rejecting, setRejecting] = useState(false);
   const [terms, setTerms] = useState<Terms>({
-    specialties: defaultSpecialties(record),
-    validUntil: yearsAfter(today, 1),
+    specialties: proposedSpecialties(record),
+    validUntil: record.validUntil ?? yearsAfter(today, 1),
     source: councilLookUps[record.councilType] ?? "",
   });
   const { lookUp, hasPage, copied } = useCouncilLookUp(record);

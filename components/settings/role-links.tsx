@@ -9,6 +9,7 @@ import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { specialtyNames } from "@/components/credentials/wording";
+import { SuspensionNote } from "@/components/organisations/suspension-note";
 import { LinkRow, LinkRows } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
 import type { ProfessionalProfile } from "@/shared/contracts/accounts";
@@ -45,18 +46,25 @@ export function ProfessionalLinks({ profile }: { profile: ProfessionalProfile })
 export function OrganisationLinks({ cnpj }: { cnpj: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t("settings.sections.organisation")}>
-      <LinkRows>
-        <LinkRow
-          icon={Building}
-          label={t("settings.organisation.title")}
-          description={`${t("organisations.cnpj")} ${formatCnpj(cnpj)}`}
-          onPress={() => router.push("/settings/organisation")}
-        />
-        <LinkRow icon={MapPin} label={t("settings.links.sites")} onPress={() => router.push("/org/sites")} />
-        <LinkRow icon={Users} label={t("settings.links.managers")} onPress={() => router.push("/org/managers")} />
-        <LinkRow icon={CalendarClock} label={t("settings.links.history")} onPress={() => router.push("/org/history")} />
-      </LinkRows>
-    </Section>
+    <>
+      <SuspensionNote />
+      <Section title={t("settings.sections.organisation")}>
+        <LinkRows>
+          <LinkRow
+            icon={Building}
+            label={t("settings.organisation.title")}
+            description={`${t("organisations.cnpj")} ${formatCnpj(cnpj)}`}
+            onPress={() => router.push("/settings/organisation")}
+          />
+          <LinkRow icon={MapPin} label={t("settings.links.sites")} onPress={() => router.push("/org/sites")} />
+          <LinkRow icon={Users} label={t("settings.links.managers")} onPress={() => router.push("/org/managers")} />
+          <LinkRow
+            icon={CalendarClock}
+            label={t("settings.links.history")}
+            onPress={() => router.push("/org/history")}
+          />
+        </LinkRows>
+      </Section>
+    </>
   );
 }

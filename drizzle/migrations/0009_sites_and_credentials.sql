@@ -12,3 +12,12 @@ UPDATE "organisations" SET "suspension_reason" = (
   SELECT "note" FROM "history" WHERE "record_id" = "organisations"."id" AND "action" = 'suspended'
   ORDER BY "at" DESC, "id" DESC LIMIT 1
 ) WHERE "suspended_at" IS NOT NULL;
+--> statement-breakpoint
+UPDATE "sites" SET "former_fences" = moved."fences" FROM (
+  SELECT ("facts"->>'siteId')::uuid AS "site_id", jsonb_agg(jsonb_build_object(
+    'point', ("facts"->'from') - 'geofenceM',
+    'geofenceM', "facts"->'from'->'geofenceM',
+    'until', to_char("at" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  ) ORDER BY "at", "id") AS "fences"
+  FROM "history" WHERE "action" = 'fence_changed' GROUP BY 1
+) moved WHERE moved."site_id" = "sites"."id";

@@ -3,16 +3,20 @@ import { approveCredential, rejectCredential } from "@/server/services/credentia
 import { readDocument, readDocumentPage } from "@/server/services/credentials/documents";
 import { countQueue, listQueue } from "@/server/services/credentials/queue";
 import { listCredentials } from "@/server/services/credentials/records";
+import { removeCredential } from "@/server/services/credentials/remove";
 import { readReviewCase } from "@/server/services/credentials/review-case";
 import { submitCredential } from "@/server/services/credentials/submit";
 import * as review from "@/shared/contracts/credential-review";
 import * as own from "@/shared/contracts/credentials";
 
 export const credentialRoutes = [
-  serve(own.submitCredential, ({ ctx, actor, body, files }) => submitCredential(ctx, actor, body, files)),
+  serve(own.submitCredential, ({ ctx, actor, body, files, fileNames }) =>
+    submitCredential(ctx, actor, body, files, fileNames),
+  ),
   serve(own.readDocument, ({ ctx, actor, params, query }) => readDocument(ctx, actor, params.id, query.documentId)),
   serve(own.readDocumentPage, ({ ctx, actor, params, query }) => readDocumentPage(ctx, actor, params, query.page)),
   serve(own.listCredentials, ({ ctx, actor }) => listCredentials(ctx, actor.userId)),
+  serve(own.removeCredential, ({ ctx, actor, params }) => removeCredential(ctx, actor, params.id)),
   serve(review.readReviewCase, ({ ctx, params }) => readReviewCase(ctx, params.id)),
   serve(review.listQueue, ({ ctx, query }) => listQueue(ctx, query)),
   serve(review.countQueue, ({ ctx, query }) => countQueue(ctx, query)),

@@ -1,4 +1,5 @@
 import { serve } from "@/server/http/serve";
+import { appealSuspension } from "@/server/services/organisations/appeal";
 import { acceptInvite, createInvite, listManagers, removeManager } from "@/server/services/organisations/managers";
 import { createOrganisation, renameOrganisation } from "@/server/services/organisations/register";
 import { updateSite } from "@/server/services/sites/change-site";
@@ -9,6 +10,9 @@ export const organisationRoutes = [
   serve(contracts.createOrganisation, ({ ctx, actor, body }) => createOrganisation(ctx, actor, body)),
   serve(contracts.renameOrganisation, ({ ctx, actor, params, body }) =>
     renameOrganisation(ctx, actor, params.id, body.legalName),
+  ),
+  serve(contracts.appealSuspension, ({ ctx, actor, params, body }) =>
+    appealSuspension(ctx, actor, params.id, body.reason),
   ),
   serve(contracts.createSite, ({ ctx, actor, body }) => createSite(ctx, actor, body)),
   serve(contracts.listSites, ({ ctx, actor, query }) => listSites(ctx, actor, query)),

@@ -89,6 +89,13 @@ export const listCredentials = route({
   }),
 });
 
+export const removeCredential = route({
+  method: "delete",
+  path: "/credentials/:id",
+  summary: "Remove one of my credentials and erase its documents. The last one stays",
+  role: "professional",
+});
+
 export const readDocument = route({
   method: "get",
   path: "/credentials/:id/document",

@@ -3,6 +3,7 @@ import { credentialBadge } from "@/shared/contracts/credential-badge";
 import { credentialAct, credentialRecord } from "@/shared/contracts/credentials";
 import { flag, id, instant, pageOf, pageQuery, requiredText, text } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
+import { standings } from "@/shared/rules/standing";
 import { specialties, verifications } from "@/shared/rules/vocabulary";
 
 export const longestReason = 1000;
@@ -23,7 +24,7 @@ export const person = z.object({
   suspendedAt: instant.nullable(),
 });
 
-const listedProfessional = person.extend({ credentials: z.array(credentialBadge) });
+const listedProfessional = person.extend({ standing: z.enum(standings), credentials: z.array(credentialBadge) });
 export type ListedProfessional = z.output<typeof listedProfessional>;
 
 export const findProfessionals = route({
@@ -35,7 +36,7 @@ export const findProfessionals = route({
   output: pageOf(listedProfessional),
 });
 
-const dossier = person.extend({ credentials: z.array(credentialRecord), history: z.array(credentialAct) });
+const dossier = listedProfessional.extend({ credentials: z.array(credentialRecord), history: z.array(credentialAct) });
 export type Dossier = z.output<typeof dossier>;
 
 export const readProfessional = route({
@@ -77,6 +78,8 @@ const listedOrganisation = z.object({
   createdAt: instant,
   suspendedAt: instant.nullable(),
   reason: z.string().nullable(),
+  /** What its managers last said in asking for a new review. */
+  appeal: z.string().nullable(),
 });
 export type ListedOrganisation = z.output<typeof listedOrganisation>;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { personName, professionalProfile, user } from "@/shared/contracts/accounts";
-import { point, reportRefusal, requiredText, typed } from "@/shared/contracts/fields";
+import { point, reportRefusal, requiredText, text, typed } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
 import { readCpf } from "@/shared/rules/cpf";
 import { readPhone } from "@/shared/rules/phone";
@@ -8,6 +8,7 @@ import { readPixKey } from "@/shared/rules/pix-key";
 import { pixKeyTypes, specialties } from "@/shared/rules/vocabulary";
 
 export const radiusLimitsKm = { min: 1, max: 100 };
+export const longestExperience = 500;
 
 export const personalFields = z.object({ name: personName, phone: typed(readPhone) });
 
@@ -20,6 +21,10 @@ export const profileFields = z.object({
   radiusKm: z.int().min(radiusLimitsKm.min).max(radiusLimitsKm.max),
   homePoint: point.nullish(),
   findable: z.boolean().optional(),
+  /** In her own words, for the organisations that she applies to. Empty text clears it. */
+  experience: text(longestExperience)
+    .transform((words) => words || null)
+    .optional(),
 });
 
 export const typedPixKey = z

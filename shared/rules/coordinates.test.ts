@@ -45,3 +45,9 @@ test.each([
 ])("refuses %j as %s", (pasted, code) => {
   expect(readCoordinates(pasted)).toEqual({ refusal: { code } });
 });
+
+test("of a place searched for and another then clicked, a link gives the one clicked", () => {
+  const link =
+    "https://www.google.com/maps/place/B/@-23.5,-46.6,15z/data=!4m9!1m2!8m2!3d-23.5575!4d-46.67!3m5!8m2!3d-23.5999!4d-46.7152!16s";
+  expect(readCoordinates(link)).toEqual({ value: { lat: -23.5999, lng: -46.7152 } });
+});

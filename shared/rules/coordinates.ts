@@ -5,7 +5,8 @@ const decimal = String.raw`(-?\d{1,3}\.\d+)`;
 
 /** Where map links keep a position. A link can hold both a marker and the centre of the view, so markers come first. */
 const linkPatterns = [
-  `!3d${decimal}!4d${decimal}`,
+  // After a search, the place that was searched for comes first and the one that was clicked comes last.
+  `!3d${decimal}!4d${decimal}(?!.*!3d${decimal}!4d)`,
   `[?&]mlat=${decimal}&mlon=${decimal}`,
   `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${decimal},[+ ]*${decimal}`,
   `/(?:place|search)/${decimal},[+ ]*${decimal}`,

@@ -35,10 +35,12 @@ function otherState({ states }: StampParts, { councilUf }: ChosenCouncil): Refus
   return typedUf && councilUf ? { code: "council_number_other_state", details: { typedUf, councilUf } } : undefined;
 }
 
-function notOneRegistration({ numbers, categories, marks }: StampParts): Refusal | undefined {
+function notOneRegistration({ numbers, states, categories, marks }: StampParts): Refusal | undefined {
   if (marks.includes("EME")) return { code: "council_number_student" };
   if (numbers.length === 0) return { code: "council_number_format" };
   if (numbers.length > 1) return { code: "council_number_several" };
+  const [first, second] = new Set(states);
+  if (first && second) return { code: "council_number_two_states", details: { first, second } };
   if (new Set(categories).size > 1) return { code: "council_number_two_categories" };
   const mark = marks.find((each) => !secondaryMarks.includes(each) && !provisionalMarks.includes(each));
   return mark ? { code: "council_number_unknown_mark", details: { mark } } : undefined;

@@ -12,7 +12,7 @@ export interface Registration {
   category?: Category | null;
 }
 
-export interface Coverage {
+export interface Coverage extends Partial<Registration> {
   status: CredentialStatus;
   specialties: readonly Specialty[];
   /** The last date covered, as `YYYY-MM-DD`. */
@@ -52,12 +52,19 @@ export function grantableSpecialties(registration: Registration): Specialty[] {
   return defaultSpecialties(registration.councilType === "OTHER" ? { ...registration, category: "F" } : registration);
 }
 
+/** What an approval proposes: what the credential covered before it was sent back for a new check, or the default. */
+export function proposedSpecialties(credential: Registration & Pick<Coverage, "specialties">): Specialty[] {
+  return credential.specialties.length > 0 ? [...credential.specialties] : defaultSpecialties(credential);
+}
+
+const grants = (credential: Coverage, specialty: Specialty): boolean =>
+  requiredCouncil[specialty] === "NONE" || credential.specialties.includes(specialty);
+
+const lastsUntil = ({ validUntil }: Coverage, siteDate: string): boolean =>
+  validUntil === null || siteDate <= validUntil;
+
 function covers(credential: Coverage, specialty: Specialty, siteDate: string): boolean {
-  return (
-    credential.status === "approved" &&
-    (credential.validUntil === null || siteDate <= credential.validUntil) &&
-    (requiredCouncil[specialty] === "NONE" || credential.specialties.includes(specialty))
-  );
+  return credential.status === "approved" && lastsUntil(credential, siteDate) && grants(credential, specialty);
 }
 
 /** Why these credentials do not admit their holder to a shift of this specialty, on its date at the site. */
@@ -67,7 +74,25 @@ export function coverageRefusal(
   siteDate: string,
 ): Refusal | undefined {
   if (credentials.some((credential) => covers(credential, specialty, siteDate))) return undefined;
-  return { code: credentials.some(({ status }) => status === "approved") ? "credential_mismatch" : "not_verified" };
+  const approved = credentials.filter(({ status }) => status === "approved");
+  if (approved.length === 0) return { code: "not_verified" };
+  const code = "credential_mismatch";
+  const endsBefore = approved.find((credential) => grants(credential, specialty));
+  if (endsBefore) return { code, details: { cause: "date", validUntil: endsBefore.validUntil } };
+  const councilType = requiredCouncil[specialty];
+  const { category } = approved.find((credential) => credential.councilType === councilType) ?? {};
+  const byCategory = category && !qualifies({ councilType, category }, specialty);
+  return { code, details: byCategory ? { cause: "category", category, specialty } : { cause: "specialty", specialty } };
+}
+
+/** For a shift already confirmed. One that expired at midnight still covers the night that began on its last date. */
+export function stillCovers(credentials: readonly Coverage[], specialty: Specialty, siteDate: string): boolean {
+  return credentials.some(
+    (credential) =>
+      (credential.status === "approved" || credential.status === "expired") &&
+      lastsUntil(credential, siteDate) &&
+      grants(credential, specialty),
+  );
 }
 
 /** The credential under which a shift would be worked. One from another state serves, but the site's own comes first. */

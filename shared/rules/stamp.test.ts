@@ -1,5 +1,7 @@
+import { getStates } from "@brazilian-utils/brazilian-utils/get-states";
 import { expect, test } from "vitest";
-import { readStamp } from "@/shared/rules/stamp";
+import { readRegistration } from "@/shared/rules/registration";
+import { fieldsAfterTyping, readStamp } from "@/shared/rules/stamp";
 
 // The cases are model-labelled.
 test.each([
@@ -19,4 +21,32 @@ test.each([
 
 test.each(["", "123456", "12345-TO", "se", "Ana de Sá"])("guesses nothing from %j", (text) => {
   expect(readStamp(text)).toStrictEqual({});
+});
+
+function typedKeyByKey(text: string, byHand = {}) {
+  return [...text].reduce(
+    (fields, _, at) => ({ ...fields, ...fieldsAfterTyping(text.slice(0, at), text.slice(0, at + 1), byHand) }),
+    byHand,
+  );
+}
+
+test.each(getStates())("$name, written out, is $code", ({ name, code }) => {
+  for (const state of [name, name.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase()]) {
+    for (const text of [`COREN 654321 ${state}`, `COREN-${state} 654.321`, `654321/${state}`]) {
+      const chosen = { councilType: "COREN", category: "ENF" } as const;
+      expect(typedKeyByKey(text, chosen), text).toEqual({ ...chosen, councilUf: code });
+      const read = readRegistration({ ...chosen, councilNumber: text }).value;
+      expect(read, text).toMatchObject({ councilUf: code, councilNumber: "654321", provisional: false });
+    }
+  }
+});
+
+test("two states are asked about, and neither is filled in", () => {
+  const councilNumber = "CRM/SP 654321 Paraná";
+  expect(typedKeyByKey(councilNumber)).toEqual({ councilType: "CRM", councilUf: "" });
+  expect(readRegistration({ councilType: "CRM", councilNumber }).refusal?.code).toBe("council_number_two_states");
+});
+
+test("a state in its owner's name is not the registration's", () => {
+  expect(readStamp("Maria do Espírito Santo, COREN da Bahia 654321").councilUf).toBe("BA");
 });

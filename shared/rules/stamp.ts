@@ -1,3 +1,5 @@
+import { getStates } from "@brazilian-utils/brazilian-utils/get-states";
+import { plainWords } from "@/shared/rules/plain-words";
 import { visibleText } from "@/shared/rules/typed-text";
 import { type Category, type CouncilType, type Uf, ufs } from "@/shared/rules/vocabulary";
 
@@ -31,6 +33,12 @@ const medicalCouncilStates: Record<string, Uf> = {
   CREMAL: "AL", CREMAM: "AM", CREMEB: "BA", CREMEC: "CE", CREMEGO: "GO", CREMEPA: "PA", CREMEPE: "PE",
   CREMERJ: "RJ", CREMERN: "RN", CREMERO: "RO", CREMERS: "RS", CREMESC: "SC", CREMESE: "SE", CREMESP: "SP",
 };
+
+const statesByName = new Map(getStates().map(({ name, code }) => [plainWords(name).toUpperCase(), code]));
+
+/** The longest first, so that Mato Grosso do Sul is not read as Mato Grosso. */
+const stateNames = [...statesByName.keys()].sort((a, b) => b.length - a.length);
+const spelledState = new RegExp(`(?:\\bD[AEO] )?(${stateNames.join("|")})(?![A-Z])`, "g");
 
 const otherCouncils = ["CREFITO", "CREFONO", "CREF", "CRBM", "CRESS", "CRFA", "CRF", "CRN", "CRO", "CRP", "CRTR"];
 
@@ -79,7 +87,8 @@ export function stampParts(text: string, chosenType?: CouncilType): StampParts {
 
   // The 3 of CREFITO-3/123456-F is a region, and no part of the number.
   const region = council ? /^[ /-]*\d\d?[ /:-]+(?=\d{4}|\d+\.\d)/ : /^\d\d? ?\/ ?(?=\d)/;
-  const registration = councilType === "OTHER" ? rest.replace(region, "") : rest;
+  const registration = (councilType === "OTHER" ? rest.replace(region, "") : rest).replace(spelledState, " ");
+  for (const [, name = ""] of rest.matchAll(spelledState)) parts.states.push(statesByName.get(name) as Uf);
 
   for (const token of registration.match(/\d+(?:[ .,-]+\d+)*|[A-Z]+|[^\s.,:;/()#|-]+/g) ?? []) {
     // After a CREFITO number, TO is an occupational therapist. Anywhere else it is Tocantins.
@@ -112,4 +121,15 @@ export function readStamp(text: string): Stamp {
   const councilType = council?.councilType ?? categoryCouncil;
   const councilUf = onlyOne(states.filter((state) => councilType || state !== "TO"));
   return { ...(councilType && { councilType }), ...(councilUf && { councilUf }), ...(category && { category }) };
+}
+
+export type StampFields = Record<keyof Stamp, string>;
+
+/**
+ * A form's fields after its number changes from `before` to `after`. Half a word can read as something else, as the
+ * `Pa` of Paraná does, so a field that the text no longer fills goes back to what was chosen by hand.
+ */
+export function fieldsAfterTyping(before: string, after: string, byHand: Partial<StampFields>): Partial<StampFields> {
+  const withdrawn = Object.keys(readStamp(before)).map((field) => [field, byHand[field as keyof Stamp] ?? ""]);
+  return { ...Object.fromEntries(withdrawn), ...readStamp(after) };
 }

@@ -17,7 +17,7 @@ import { onboardingSteps, useProfessionalOnboarding } from "@/hooks/professional
 export default function ProfessionalOnboarding(): ReactElement {
   const { t } = useTranslation();
   const onboarding = useProfessionalOnboarding(() => router.replace("/"));
-  const { step, profile, credential, back, next, finish, sending, progress } = onboarding;
+  const { step, profile, credential, picker, back, next, finish, sending, progress } = onboarding;
   const { signOut, isPending } = useSignOut();
 
   const footer =
@@ -48,7 +48,7 @@ export default function ProfessionalOnboarding(): ReactElement {
       {step === "document" && (
         <Note tone="reassurance" title={t("credentials.form.privateTitle")} text={t("credentials.form.privateText")} />
       )}
-      {step === "document" && <DocumentField form={credential} />}
+      {step === "document" && <DocumentField form={credential} picker={picker} />}
       {step === "pix" && <PixStep form={profile} />}
       {step === "area" && <AreaStep form={profile} />}
       {step === "summary" && <OnboardingSummary {...onboarding} />}

@@ -13,14 +13,17 @@ export default function Credentials(): ReactElement {
   const { t } = useTranslation();
   const query = useCredentials();
   const suspension = query.data?.suspension;
+  const items = query.data?.items ?? [];
   return (
     <ListScreen
       back
       title={t("credentials.title")}
       subtitle={t("credentials.subtitle")}
       header={suspension && <Note tone="error" title={t("credentials.suspended")} text={suspension.reason ?? ""} />}
-      query={{ ...query, items: query.data?.items ?? [] }}
-      renderItem={(credential) => <CredentialCard credential={credential} locked={Boolean(suspension)} />}
+      query={{ ...query, items }}
+      renderItem={(credential) => (
+        <CredentialCard credential={credential} locked={Boolean(suspension)} removable={items.length > 1} />
+      )}
       empty={{ icon: BadgeCheck, title: t("credentials.emptyTitle"), text: t("credentials.emptyText") }}
       footer={
         !suspension && (

@@ -11,8 +11,9 @@ async function writeForm(form: File, boundary: string, { fields, fileField, file
   const append = (content: string | Uint8Array): void => form.write(content, { append: true });
   const opening = (name: string): string => `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`;
   for (const [name, value] of fields) append(`${opening(name)}\r\n\r\n${value}\r\n`);
-  for (const { id } of files) {
-    append(`${opening(fileField)}; filename="${id}"\r\nContent-Type: application/octet-stream\r\n\r\n`);
+  for (const { id, name } of files) {
+    const quoted = name.replace(/["\\\r\n]/g, "_");
+    append(`${opening(fileField)}; filename="${quoted}"\r\nContent-Type: application/octet-stream\r\n\r\n`);
     append(await new File((await keptFileUri(id)) ?? "").bytes());
     append("\r\n");
   }

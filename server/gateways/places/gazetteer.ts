@@ -1,16 +1,18 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { largestTowns } from "@/server/gateways/places/largest-towns";
+import { missingSeats } from "@/server/gateways/places/missing-seats";
+import { plainWords } from "@/shared/rules/plain-words";
 import type { Point, Uf } from "@/shared/rules/vocabulary";
 
-/** A town, or a district of one, from GeoNames (CC BY 4.0). */
+/** A municipality under the IBGE's name, or a district of one. Points and districts are from GeoNames (CC BY 4.0). */
 export interface Town {
   name: string;
   /** The town that a district belongs to; a town's own name otherwise. */
   municipality: string;
   uf: Uf;
   point: Point;
-  /** The name as `searchKey` gives it. */
+  /** The name as `plainWords` gives it. */
   key: string;
 }
 
@@ -35,14 +37,9 @@ const ufByAdmin1: Record<string, Uf> = {
 /** GeoNames files this district of São Paulo, the one with its largest hospitals, under Guarulhos. */
 const correctedCodes: Record<string, string> = { "Jardim Paulista 3518800": "3550308" };
 
-/** Lower-case words without accents or punctuation, so that `sao joao del rei` finds São João del-Rei. */
-export function searchKey(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\p{M}'’]/gu, "")
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, " ")
-    .trim();
+/** One spelling for `do Oeste`, `d'Oeste` and `doeste`, and for names written with or without a space. */
+export function looseKey(key: string): string {
+  return key.replace(/\bd[aeo]s? /g, "d").replace(/ /g, "");
 }
 
 /** The file holds the whole world, grouped by country. Parsing only Brazil's stretch spares 170,000 objects. */
@@ -62,31 +59,55 @@ function byProminence(towns: Town[]): Town[] {
   return towns.sort((a, b) => rankOf(a) - rankOf(b) || (a.key < b.key ? -1 : Number(a.key > b.key)));
 }
 
-async function load(): Promise<Town[]> {
-  const { getMunicipalities } = await import("@brazilian-utils/brazilian-utils/get-municipalities");
-  const officialNames = new Map(getMunicipalities().map(({ code, name }) => [code, name]));
-  const rows = await readBrazilianRows();
-  const known = new Set(rows.map((row) => `${row.admin1} ${searchKey(row.name)}`));
-  const towns = new Map<string, Town>();
-  for (const row of rows) {
-    const uf = ufByAdmin1[row.admin1];
-    if (!uf) continue;
-    const listedName = row.name.replace(/ \(.*\)$/, "");
-    const key = searchKey(listedName);
-    const official = officialNames.get(correctedCodes[`${row.name} ${row.admin2}`] ?? row.admin2) ?? listedName;
-    const name = searchKey(official) === key ? official : listedName;
-    // A name that differs from the IBGE's is a district only if the town itself is listed; else it is a spelling.
-    const municipality = known.has(`${row.admin1} ${searchKey(official)}`) ? official : name;
-    const id = `${key} ${municipality} ${uf}`;
-    if (!towns.has(id))
-      towns.set(id, { name, municipality, uf, key, point: { lat: Number(row.lat), lng: Number(row.lng) } });
-  }
-  return byProminence([...towns.values()]);
+export interface Gazetteer {
+  /** The largest towns first and districts last. */
+  towns: readonly Town[];
+  /** Those of one name, given as plain words, in the same order. */
+  named(key: string): Town[];
 }
 
-let loaded: Promise<Town[]> | undefined;
+function grouped<Item>(items: Item[], keyOf: (item: Item) => string): (key: string) => Item[] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+  return (key) => groups.get(key) ?? [];
+}
 
-/** Every Brazilian place, the largest towns first and districts last. Read from disk on first use. */
-export function gazetteer(): Promise<readonly Town[]> {
+async function load(): Promise<Gazetteer> {
+  const { getMunicipalities } = await import("@brazilian-utils/brazilian-utils/get-municipalities");
+  const listed = (await readBrazilianRows()).flatMap((row) => {
+    const uf = ufByAdmin1[row.admin1];
+    const name = row.name.replace(/ \(.*\)$/, "");
+    const code = correctedCodes[`${row.name} ${row.admin2}`] ?? row.admin2;
+    return uf ? { name, uf, code, key: plainWords(name), point: { lat: Number(row.lat), lng: Number(row.lng) } } : [];
+  });
+  const withCode = grouped(listed, ({ code }) => code);
+  const withName = grouped(listed, ({ key, uf }) => `${key}/${uf}`);
+
+  const municipalities = new Map<string, Town>();
+  for (const { code, name, stateCode: uf } of getMunicipalities()) {
+    const key = plainWords(name);
+    const namesakes = withName(`${key}/${uf}`);
+    // GeoNames has some seats under another code, and some under an older spelling.
+    const seat = namesakes.find((place) => place.code === code) ?? namesakes[0] ?? withCode(code)[0];
+    const point = missingSeats[code] ?? seat?.point;
+    if (point) municipalities.set(code, { name, municipality: name, uf, key, point });
+  }
+
+  const idOf = ({ key, municipality, uf }: Town): string => `${key}/${plainWords(municipality)}/${uf}`;
+  const all = new Map([...municipalities.values()].map((town) => [idOf(town), town]));
+  for (const { code, ...place } of listed) {
+    const within = municipalities.get(code);
+    const district = { ...place, municipality: within?.uf === place.uf ? within.name : place.name };
+    if (!all.has(idOf(district))) all.set(idOf(district), district);
+  }
+  const towns = byProminence([...all.values()]);
+  const withLooseKey = grouped(towns, ({ key }) => looseKey(key));
+  return { towns, named: (key) => withLooseKey(looseKey(key)) };
+}
+
+let loaded: Promise<Gazetteer> | undefined;
+
+/** Every Brazilian place. Read from disk on first use. */
+export function gazetteer(): Promise<Gazetteer> {
   return (loaded ??= load());
 }

@@ -22,10 +22,17 @@ export interface GeocoderOptions {
 }
 
 const matches = z.array(
-  z.object({ lat: z.coerce.number().min(-90).max(90), lon: z.coerce.number().min(-180).max(180) }),
+  z.object({
+    lat: z.coerce.number().min(-90).max(90),
+    lon: z.coerce.number().min(-180).max(180),
+    place_rank: z.coerce.number().optional(),
+  }),
 );
 
-async function lookUp(baseUrl: string, address: string, timeLimitMs: number): Promise<Point | undefined> {
+/** Nominatim ranks a state from 5, a town or its parts from 13, and a street or building from 26. */
+const ranks = { town: 13, street: 26 };
+
+async function lookUp(baseUrl: string, address: string, timeLimitMs: number): Promise<Proposal | undefined> {
   const url = new URL(baseUrl);
   url.pathname = url.pathname.replace(/(\/search)?\/?$/, "/search");
   for (const [name, value] of Object.entries({ q: address, format: "jsonv2", countrycodes: "br", limit: "1" })) {
@@ -38,15 +45,17 @@ async function lookUp(baseUrl: string, address: string, timeLimitMs: number): Pr
   });
   if (!answer.ok) throw new Error(`The geocoder answered ${answer.status}`);
   const [match] = matches.parse(await answer.json());
-  return match && { lat: match.lat, lng: match.lon };
+  const rank = match?.place_rank ?? ranks.street;
+  if (!match || rank < ranks.town) return undefined;
+  return { point: { lat: match.lat, lng: match.lon }, precision: rank < ranks.street ? "town" : "address" };
 }
 
 /** A slow or failing server never stops a site from being saved: the town's centre is proposed instead. */
 export function createGeocoder({ url, onFailure, timeLimitMs = 5000 }: GeocoderOptions): Geocoder {
   return {
     async propose(address: string): Promise<Proposal | undefined> {
-      const point = url ? await lookUp(url, address, timeLimitMs).catch(onFailure) : undefined;
-      if (point && (await placeOf(point)).value) return { point, precision: "address" };
+      const match = url ? await lookUp(url, address, timeLimitMs).catch(onFailure) : undefined;
+      if (match && (await placeOf(match.point)).value) return match;
       const town = await townInAddress(address);
       return town && { point: town.point, precision: "town" };
     },

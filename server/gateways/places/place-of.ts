@@ -56,7 +56,7 @@ export async function placeOf(point: Point): Promise<Reading<Place>> {
     const swapped = await brazilianZone({ lat: point.lng, lng: point.lat });
     return { refusal: { code: swapped ? "point_swapped" : "outside_brazil" } };
   }
-  const towns = (await gazetteer())
+  const towns = (await gazetteer()).towns
     .filter((town) => ufsByZone[timeZone]?.includes(town.uf) && fitsFederalDistrict(point, town.uf))
     .map((town) => ({ town, awayM: distanceM(point, town.point) }));
   const nearest = towns.reduce((best, other) => (other.awayM < best.awayM ? other : best));

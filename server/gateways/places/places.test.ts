@@ -1,10 +1,12 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
+import { getMunicipalities } from "@brazilian-utils/brazilian-utils/get-municipalities";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { gazetteer } from "@/server/gateways/places/gazetteer";
+import { gazetteer, type Town } from "@/server/gateways/places/gazetteer";
 import { createGeocoder } from "@/server/gateways/places/geocoder";
 import { largestTowns } from "@/server/gateways/places/largest-towns";
+import { missingSeats } from "@/server/gateways/places/missing-seats";
 import { placeOf } from "@/server/gateways/places/place-of";
 import { searchTowns, townInAddress } from "@/server/gateways/places/towns";
 
@@ -43,7 +45,7 @@ describe("the place of a point", () => {
 
 describe("towns", () => {
   test("the largest are all in the gazetteer, and lead it", async () => {
-    const leading = (await gazetteer()).slice(0, largestTowns.length);
+    const leading = (await gazetteer()).towns.slice(0, largestTowns.length);
     expect(leading.map((town) => `${town.name}/${town.uf}`)).toEqual(largestTowns);
   });
 
@@ -54,11 +56,42 @@ describe("towns", () => {
     ["Palmas, Paraná", "Palmas/PR"],
     ["campo grande", "Campo Grande/MS"],
     ["santa barbara doeste", "Santa Bárbara d'Oeste/SP"],
+    ["Santa Bárbara do Oeste", "Santa Bárbara d'Oeste/SP"],
+    ["Santa Bárbara d´Oeste", "Santa Bárbara d'Oeste/SP"],
+    ["santa barbara d’ oeste sp", "Santa Bárbara d'Oeste/SP"],
+    ["Santa Bárbara do Oe", "Santa Bárbara d'Oeste/SP"],
+    ["Mesquita, Rio de Janeiro", "Mesquita/RJ"],
+    ["Santana do Livramento", "Sant'Ana do Livramento/RS"],
+    ["rio de", "Rio de Janeiro/RJ"],
     ["janeiro", "Rio de Janeiro/RJ"],
     ["", "São Paulo/SP"],
   ])("searching %j finds %s first", async (typed, expected) => {
     const [town] = await searchTowns(typed, 5);
     expect(`${town?.name}/${town?.uf}`).toBe(expected);
+  });
+
+  test.each([
+    ["as the IBGE writes it", (name: string) => name],
+    ["without accents or capitals", (name: string) => name.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase()],
+  ])("every municipality is found %s, alone, with its state and in an address", async (_, typed) => {
+    const missed = [];
+    for (const { name, stateCode: uf } of getMunicipalities()) {
+      const isIt = (town?: Town) => town?.name === name && town.municipality === name && town.uf === uf;
+      const found = [
+        isIt((await searchTowns(typed(name), 1))[0]) || (await searchTowns(typed(name), 20)).some(isIt),
+        isIt((await searchTowns(typed(`${name} ${uf}`), 1))[0]),
+        isIt(await townInAddress(typed(`Rua Um, 5, ${name} - ${uf}`))),
+      ];
+      if (found.includes(false)) missed.push(`${name}/${uf} ${found}`);
+    }
+    expect([getMunicipalities().length, missed]).toEqual([5571, []]);
+  });
+
+  test("the seats that GeoNames lacks lie in their own towns", async () => {
+    for (const { code, name, stateCode: uf } of getMunicipalities()) {
+      const point = missingSeats[code];
+      if (point) expect((await placeOf(point)).value).toMatchObject({ town: name, uf });
+    }
   });
 
   test.each([
@@ -98,9 +131,41 @@ describe("the geocoder", () => {
     expect(asked.map((sent) => [sent.pathname, sent.searchParams.get("q")])).toEqual([["/nominatim/search", address]]);
   });
 
+  // The fields of Nominatim's JSONv2 output, and the ranks of its "Place Ranking" page.
+  const place = (category: string, type: string, rank: number | string) => ({
+    place_id: 8_412_345,
+    licence: "Data © OpenStreetMap contributors, ODbL 1.0. https://osm.org/copyright",
+    ...(type !== "postcode" && { osm_type: "way", osm_id: 123_456 }),
+    boundingbox: ["-3.2", "-3.0", "-60.1", "-59.9"],
+    lat: "-3.0912345",
+    lon: "-60.0254321",
+    display_name: "Manaus, Amazonas, Região Norte, Brasil",
+    place_rank: rank,
+    category,
+    type,
+    importance: 0.31,
+  });
+
+  test.each([
+    ["a hospital", place("amenity", "hospital", 30), "address"],
+    ["an interpolated house number", place("place", "house", "30"), "address"],
+    ["a street", place("highway", "residential", 26), "address"],
+    ["a postcode", place("place", "postcode", 21), "town"],
+    ["a suburb", place("place", "suburb", 19), "town"],
+    ["a city", place("boundary", "administrative", 16), "town"],
+  ])("says how precise %s is", async (_, match, precision) => {
+    const url = await serverThat((_, response) => response.end(JSON.stringify([match])));
+    const proposal = await createGeocoder({ url, onFailure: vi.fn() }).propose(address);
+    expect(proposal).toEqual({ point: { lat: -3.0912345, lng: -60.0254321 }, precision });
+  });
+
+  const state = JSON.stringify([{ ...place("boundary", "administrative", 8), lat: "-4.48", lon: "-63.52" }]);
+
   test.each<[string, RequestListener, number]>([
     ["finds nothing", (_, response) => response.end("[]"), 0],
     ["finds a place abroad", (_, response) => response.end('[{"lat":"38.7","lon":"-9.1"}]'), 0],
+    ["finds only the state", (_, response) => response.end(state), 0],
+    ["refuses the query", (_, response) => response.writeHead(400).end('{"error":{"code":400}}'), 1],
     ["fails", (_, response) => response.writeHead(503).end(), 1],
     ["answers with a page", (_, response) => response.end("<html>"), 1],
     ["never answers", () => undefined, 1],

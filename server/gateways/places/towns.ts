@@ -1,5 +1,6 @@
 import { getStateCodeByName } from "@brazilian-utils/brazilian-utils/get-state-code-by-name";
-import { gazetteer, searchKey, type Town } from "@/server/gateways/places/gazetteer";
+import { gazetteer, looseKey, type Gazetteer, type Town } from "@/server/gateways/places/gazetteer";
+import { plainWords } from "@/shared/rules/plain-words";
 import { type Uf, ufs } from "@/shared/rules/vocabulary";
 
 const streetWords = new Set(["rua", "r", "avenida", "av", "alameda", "al", "praca", "travessa", "rodovia", "estrada"]);
@@ -17,20 +18,19 @@ function splitState(words: string[]): { uf: Uf; before: string[] } | undefined {
 }
 
 /** The town that the words end in: the longest name, then the most prominent. A street named after one is not it. */
-function townEnding(words: string[], towns: readonly Town[], uf?: Uf): Town | undefined {
-  const text = ` ${words.join(" ")}`;
-  const [town] = towns
-    .filter((candidate) => (!uf || candidate.uf === uf) && text.endsWith(` ${candidate.key}`))
-    .sort((a, b) => b.key.length - a.key.length);
-  const wordBefore = town && words.at(-town.key.split(" ").length - 1);
-  return wordBefore && streetWords.has(wordBefore) ? undefined : town;
+function townEnding(words: string[], towns: Gazetteer, uf?: Uf): Town | undefined {
+  for (let start = 0; start < words.length; start++) {
+    const town = towns.named(words.slice(start).join(" ")).find((candidate) => !uf || candidate.uf === uf);
+    if (town) return streetWords.has(words[start - 1] ?? "") ? undefined : town;
+  }
+  return undefined;
 }
 
 /** Finds the town in an address such as `Av. Paulista, 1000 - Bela Vista, São Paulo - SP, 01310-100`. */
 export async function townInAddress(address: string): Promise<Town | undefined> {
   const towns = await gazetteer();
   const withoutPostcode = address.replace(/(?:cep:?\s*)?\b\d{2}\.?\d{3}-?\d{3}\b/gi, " ");
-  const words = searchKey(withoutPostcode)
+  const words = plainWords(withoutPostcode)
     .replace(/ bra[sz]il$/, "")
     .split(" ");
   // A floor or a landmark may follow the state, so the last "town, state" is looked for anywhere.
@@ -44,16 +44,20 @@ export async function townInAddress(address: string): Promise<Town | undefined> 
 
 /** Towns by name, with or without accents and a state after it. With nothing typed, the largest. */
 export async function searchTowns(typed: string, limit: number): Promise<Town[]> {
-  const towns = await gazetteer();
-  const key = searchKey(typed);
+  const { towns, named } = await gazetteer();
+  const key = plainWords(typed);
   const state = splitState(key.split(" "));
-  const inState = state?.before.join(" ");
-  const closestFirst: ((town: Town) => boolean)[] = [
-    (town) => town.key === key,
-    (town) => town.key.startsWith(key),
-    (town) => town.key.includes(` ${key}`),
-    (town) => town.uf === state?.uf && town.key === inState,
-    (town) => town.uf === state?.uf && town.key.startsWith(inState ?? ""),
+  const inState = state?.before.join(" ") ?? "";
+  const closestFirst: (() => Town[])[] = [
+    () => named(key).filter((town) => town.key === key),
+    () => named(key),
+    () => named(inState).filter((town) => town.uf === state?.uf),
+    () => towns.filter((town) => town.key.startsWith(key)),
+    () => towns.filter((town) => town.key.includes(` ${key}`)),
+    () => towns.filter((town) => town.uf === state?.uf && town.key.startsWith(inState)),
+    () => towns.filter((town) => town.key[0] === key[0] && looseKey(town.key).startsWith(looseKey(key))),
   ];
-  return [...new Set(closestFirst.flatMap((matches) => towns.filter(matches)))].slice(0, limit);
+  const matches = new Set<Town>();
+  for (const search of closestFirst) if (matches.size < limit) for (const town of search()) matches.add(town);
+  return [...matches].slice(0, limit);
 }

@@ -9,6 +9,7 @@ import { conflict, signedOut } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import type * as contracts from "@/shared/contracts/professional-profile";
 import type { Read, Written } from "@/shared/contracts/route";
+import { sameWords } from "@/shared/rules/plain-words";
 
 export function updatePersonalDetails(
   ctx: Context,
@@ -20,7 +21,7 @@ export function updatePersonalDetails(
     const user = onlyRow(await tx.db.select().from(users).where(eq(users.id, userId)).for("no key update"));
     if (user.deletedAt) throw signedOut();
     const { name = user.name, phone = user.phone } = change;
-    if (holder && name !== user.name) {
+    if (holder && !sameWords(name, user.name)) {
       if (holder.suspended) throw conflict("professional_suspended");
       await reviewAgain(tx, holder, { actorId: userId, action: "name_changed" });
     }

@@ -1,10 +1,11 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { readProfile, type Profile } from "@/server/services/accounts/me";
 import type { Actor } from "@/server/services/actor";
-import { transact, type Context } from "@/server/services/context";
-import { lockHolder } from "@/server/services/credentials/holder";
+import { transact, type Context, type Transaction } from "@/server/services/context";
+import { lockHolder, type Holder } from "@/server/services/credentials/holder";
 import { reviewAgain } from "@/server/services/credentials/review-again";
+import { sendNotice } from "@/server/services/notifications/send-notice";
 import { locate } from "@/server/services/places/places";
 import { conflict, forbidden, found } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
@@ -37,6 +38,30 @@ export async function createProfile(
   );
 }
 
+/**
+ * A Pix key that is the mistyped CPF would pay a stranger. During onboarding nothing can be owed, so it simply follows.
+ * Later a key changes only with the password, so she is asked.
+ */
+async function followWithKey(
+  tx: Transaction,
+  { userId, cpf: oldCpf, credentials }: Holder,
+  cpf: string,
+): Promise<void> {
+  const keyIsOldCpf = and(
+    eq(professionals.userId, userId),
+    eq(professionals.pixKeyType, "cpf"),
+    eq(professionals.pixKey, oldCpf),
+  );
+  if (credentials.length === 0) await tx.db.update(professionals).set({ pixKey: cpf }).where(keyIsOldCpf);
+  else if (await tx.db.$count(professionals, keyIsOldCpf)) {
+    await sendNotice(
+      tx,
+      { userIds: [userId] },
+      { kind: "payout", notice: "pix_key_is_old_cpf", recordType: "user", recordId: userId },
+    );
+  }
+}
+
 export async function updateProfile(
   ctx: Context,
   { userId }: Actor,
@@ -50,6 +75,7 @@ export async function updateProfile(
     if (cpf !== holder.cpf) {
       if (holder.suspended) throw conflict("professional_suspended");
       await reviewAgain(tx, holder, { actorId: userId, action: "cpf_changed" });
+      await followWithKey(tx, holder, cpf);
     }
     await tx.db
       .update(professionals)

@@ -6,7 +6,7 @@ const openToAll = specialties.filter((specialty) => requiredCouncil[specialty] =
 
 /**
  * For a query over `allocations`: false while someone is expected, or at work, with no credential for that shift.
- * One that expired at midnight still covers the night shift that began on its last date.
+ * It is the rule `stillCovers`, in SQL.
  */
 export const isCovered = sql<boolean>`(allocations.status not in ('confirmed', 'checked_in') or exists (
   select from credentials held

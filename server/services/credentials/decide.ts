@@ -10,12 +10,12 @@ import {
   settleVerification,
   type Holder,
 } from "@/server/services/credentials/holder";
-import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
+import { sendCredentialNotice } from "@/server/services/credentials/notices";
 import { badValue, conflict, found, type Refused } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/credential-review";
 import type { Read } from "@/shared/contracts/route";
 import { councilLookUps } from "@/shared/rules/council-look-up";
-import { defaultSpecialties, grantableSpecialties, requiredCouncil } from "@/shared/rules/coverage";
+import { grantableSpecialties, proposedSpecialties, requiredCouncil } from "@/shared/rules/coverage";
 import { credentialDate, longestValidityYears, yearsAfter } from "@/shared/rules/credential-validity";
 import { specialties, type Specialty } from "@/shared/rules/vocabulary";
 
@@ -46,14 +46,14 @@ function requireCleanCheck({ nameMatches, standing, category }: Approval["check"
   if (category && category !== pending.category) throw badValue({ code: "check_category_differs" }, "check");
 }
 
-function granted(pending: CredentialRow, named = defaultSpecialties(pending)): Specialty[] {
+function granted(pending: CredentialRow, named = proposedSpecialties(pending)): Specialty[] {
   const grantable = grantableSpecialties(pending);
   const specialty = named.find((each) => !grantable.includes(each));
   if (specialty) throw badValue({ code: "specialty_not_grantable", details: { specialty } }, "specialties");
   return specialties.filter((each) => named.includes(each) || requiredCouncil[each] === "NONE");
 }
 
-function lastValidDate(now: Date, named?: string): string {
+function lastValidDate(now: Date, named: string | null): string {
   const today = credentialDate(now);
   if (named && (named < today || named > yearsAfter(today, longestValidityYears))) {
     throw badValue({ code: "valid_until_range", details: { years: longestValidityYears } }, "validUntil");
@@ -70,7 +70,7 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
     const terms = {
       councilCheck: { ...approval.check, category: pending.category, source },
       specialties: granted(pending, approval.specialties),
-      validUntil: lastValidDate(tx.now, approval.validUntil),
+      validUntil: lastValidDate(tx.now, approval.validUntil ?? pending.validUntil),
     };
     const replaced = holder.credentials.filter((each) => each.lineageId === pending.lineageId && each.id !== id);
     for (const earlier of replaced) await retire(tx, earlier);
@@ -81,10 +81,8 @@ export function approveCredential(ctx: Context, actor: Actor, id: string, approv
       { ...terms, ...review, status: "approved", reason: null, remindedDays: null },
       { actorId: actor.userId, action: "approved", facts: terms },
     );
-    await settleVerification(tx, holder.userId);
+    await settleVerification(tx, holder);
     await sendCredentialNotice(tx, approved, "credential_approved");
-    const dropped = replaced.flatMap((each) => each.specialties).filter((each) => !terms.specialties.includes(each));
-    if (dropped.length > 0) await sendUncoveredNotices(tx, holder.userId, dropped);
     return present(approved);
   };
   return transact(ctx, approve, approvedElsewhere);
@@ -101,10 +99,17 @@ export function rejectCredential(
     const rejected = await changeCredential(
       tx,
       id,
-      { status: "rejected", reviewedBy: actor.userId, reviewedAt: tx.now, reason: rejection.reason },
+      {
+        status: "rejected",
+        reviewedBy: actor.userId,
+        reviewedAt: tx.now,
+        reason: rejection.reason,
+        specialties: [],
+        validUntil: null,
+      },
       { actorId: actor.userId, action: "rejected", note: rejection.reason },
     );
-    await settleVerification(tx, holder.userId);
+    await settleVerification(tx, holder);
     await sendCredentialNotice(tx, rejected, "credential_rejected");
     return present(rejected);
   });

@@ -6,7 +6,8 @@ import { lockHolder, settleVerification } from "@/server/services/credentials/ho
 
 /** For account deletion. Of a suspension, only the CPF's keyed hash and the date stay. */
 export async function eraseCredentialsOf(tx: Transaction, userId: string): Promise<void> {
-  if (!(await lockHolder(tx, userId))) return;
+  const holder = await lockHolder(tx, userId);
+  if (!holder) return;
   const own = await tx.db.select({ id: credentials.id }).from(credentials).where(eq(credentials.userId, userId));
   const ids = own.map(({ id }) => id);
   await tx.db
@@ -16,5 +17,6 @@ export async function eraseCredentialsOf(tx: Transaction, userId: string): Promi
   await tx.db.delete(credentialDocuments).where(inArray(credentialDocuments.credentialId, ids));
   await tx.db.delete(credentials).where(eq(credentials.userId, userId));
   await tx.db.update(suspensions).set({ reason: null }).where(eq(suspensions.userId, userId));
-  await settleVerification(tx, userId);
+  // Deletion cancels her shifts and says so itself, so none is reported as having lost its cover.
+  await settleVerification(tx, { ...holder, credentials: [] });
 }

@@ -3,7 +3,7 @@ import { credentials } from "@/drizzle/credentials";
 import type { Context, Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
 import { changeCredential, lockHolder, settleVerification, type Holder } from "@/server/services/credentials/holder";
-import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
+import { sendCredentialNotice } from "@/server/services/credentials/notices";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import { credentialDate, daysAfter, reminderDays } from "@/shared/rules/credential-validity";
 
@@ -32,11 +32,10 @@ async function sweepApproved(
 
 export function expireCredentials(ctx: Context): Promise<number> {
   const past = lt(credentials.validUntil, credentialDate(ctx.clock.now()));
-  return sweepApproved(ctx, past, async (tx, { id, userId, specialties }) => {
+  return sweepApproved(ctx, past, async (tx, { id }, holder) => {
     const expired = await changeCredential(tx, id, { status: "expired" }, { actorId: null, action: "expired" });
-    await settleVerification(tx, userId);
+    await settleVerification(tx, holder);
     await sendCredentialNotice(tx, expired, "credential_expired");
-    await sendUncoveredNotices(tx, userId, specialties);
   });
 }
 

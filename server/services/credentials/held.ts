@@ -2,7 +2,7 @@ import { and, desc, isNull } from "drizzle-orm";
 import type { z } from "zod";
 import { credentials } from "@/drizzle/credentials";
 import { amongGivenIds } from "@/server/db/by-ids";
-import { prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Context } from "@/server/services/context";
 import type { credential } from "@/shared/contracts/credentials";
 import { apiBasePath } from "@/shared/contracts/route";
@@ -29,7 +29,7 @@ export function present(row: CredentialRow): HeldCredential {
   };
 }
 
-const currentCredentials = prepared((db) =>
+const currentCredentials = statement((db, _given: Given<{ ids: string[] }>) =>
   db
     .select()
     .from(credentials)
@@ -42,7 +42,7 @@ const currentCredentials = prepared((db) =>
  * and the `credentialBadge` contract strips one to what an organisation may see.
  */
 export async function credentialsOf(ctx: Context, userIds: string[]): Promise<Map<string, HeldCredential[]>> {
-  const rows = await currentCredentials(ctx.db).execute({ ids: userIds });
+  const rows = await currentCredentials(ctx.db, { ids: userIds });
   const held = new Map(userIds.map((userId): [string, HeldCredential[]] => [userId, []]));
   for (const row of rows) held.get(row.userId)?.push(present(row));
   return held;

@@ -1,12 +1,14 @@
 import { and, desc, eq, isNull } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { credentials, suspensions } from "@/drizzle/credentials";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Transaction } from "@/server/services/context";
 import type { CredentialRow } from "@/server/services/credentials/held";
+import { followCoverage } from "@/server/services/credentials/notices";
 import { recordHistory, type Act } from "@/server/services/history/record";
 import { refreshScreens } from "@/server/services/signals";
-import type { Verification } from "@/shared/rules/vocabulary";
+import { standingOf, verificationOf } from "@/shared/rules/standing";
 
 export interface Holder {
   userId: string;
@@ -16,31 +18,33 @@ export interface Holder {
   credentials: CredentialRow[];
 }
 
-const thisOne = eq(professionals.userId, given("userId"));
-
-const lockProfile = prepared((db) =>
-  db.select({ cpf: professionals.cpf }).from(professionals).where(thisOne).for("no key update"),
+const lockProfile = statement((db, given: Given<Pick<Holder, "userId">>) =>
+  db
+    .select({ cpf: professionals.cpf })
+    .from(professionals)
+    .where(eq(professionals.userId, given("userId")))
+    .for("no key update"),
 );
 
-const standingRows = prepared((db) =>
+const standingRows = statement((db, given: Given<Pick<Holder, "userId">>) =>
   db
     .select({ suspendedAt: suspensions.suspendedAt, credential: credentials })
     .from(professionals)
     .leftJoin(suspensions, eq(suspensions.userId, professionals.userId))
     .leftJoin(credentials, and(eq(credentials.userId, professionals.userId), isNull(credentials.replacedAt)))
-    .where(thisOne)
+    .where(eq(professionals.userId, given("userId")))
     .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
 );
 
-export async function standingOf(tx: Transaction, userId: string): Promise<Pick<Holder, "suspended" | "credentials">> {
-  const rows = await standingRows(tx.db).execute({ userId });
+async function readHeld(tx: Transaction, userId: string): Promise<Pick<Holder, "suspended" | "credentials">> {
+  const rows = await standingRows(tx.db, { userId });
   return { suspended: Boolean(rows[0]?.suspendedAt), credentials: rows.flatMap(({ credential }) => credential ?? []) };
 }
 
 /** Every change to a professional's credentials starts here, so that they happen one at a time. */
 export async function lockHolder(tx: Transaction, userId: string): Promise<Holder | undefined> {
-  const [profile] = await lockProfile(tx.db).execute({ userId });
-  return profile && { userId, cpf: profile.cpf, ...(await standingOf(tx, userId)) };
+  const [profile] = await lockProfile(tx.db, { userId });
+  return profile && { userId, cpf: profile.cpf, ...(await readHeld(tx, userId)) };
 }
 
 export async function changeCredential(
@@ -61,16 +65,12 @@ export async function retire(tx: Transaction, { id, status }: CredentialRow): Pr
     .where(eq(credentials.id, id));
 }
 
-function verificationOf(held: CredentialRow[]): Verification {
-  const statuses = held.map(({ status }) => status);
-  if (statuses.includes("approved")) return "verified";
-  return statuses.includes("rejected") && !statuses.includes("pending") ? "rejected" : "pending";
-}
-
-/** Ends every change: the profile follows its credentials, and open screens follow the profile. */
-export async function settleVerification(tx: Transaction, userId: string): Promise<void> {
-  const standing = await standingOf(tx, userId);
-  const verification = standing.suspended ? "rejected" : verificationOf(standing.credentials);
+/** Ends every change to `before`'s credentials: her profile, confirmed shifts and open screens follow. */
+export async function settleVerification(tx: Transaction, before: Holder): Promise<void> {
+  const { userId } = before;
+  const after = await readHeld(tx, userId);
+  await followCoverage(tx, userId, before.credentials, after.credentials);
+  const verification = verificationOf(standingOf(after.credentials, after.suspended));
   await tx.db.update(professionals).set({ verification }).where(eq(professionals.userId, userId));
   refreshScreens(tx, { userIds: [userId] }, ["me", "credentials", "shifts"]);
   refreshScreens(tx, { reviewers: true }, ["credentials"]);

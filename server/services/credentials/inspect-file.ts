@@ -1,7 +1,7 @@
 import { subtle } from "node:crypto";
 import { fileTypeFromBuffer } from "file-type";
 import { decodeDocument, pageSidePx, type Decoders } from "@/server/services/credentials/decode-document";
-import { badValue } from "@/server/services/refused";
+import { badValue, Refused } from "@/server/services/refused";
 import { documentLimits } from "@/shared/contracts/credentials";
 import { fileSizeRefusal, pictureSizeRefusal } from "@/shared/rules/document-file";
 import type { Refusal } from "@/shared/rules/refusal";
@@ -67,6 +67,8 @@ async function readPdf(file: Buffer): Promise<Content> {
 }
 
 async function readContent(file: Buffer): Promise<Content> {
+  const wrongSize = fileSizeRefusal(file.length);
+  if (wrongSize) refuse(wrongSize);
   const type = await fileTypeFromBuffer(file).catch(() => refuse({ code: "file_damaged" }));
   if (type && pictureTypes.includes(type.mime)) return readPicture(file, type.mime);
   if (type ? type.ext === "pdf" : file.subarray(0, pdfStartBytes).includes("%PDF-")) return readPdf(file);
@@ -74,9 +76,10 @@ async function readContent(file: Buffer): Promise<Content> {
 }
 
 /** Judges a file by its content, whatever its name and declared type, and gives the form in which it is kept. */
-export async function inspectFile(file: Buffer): Promise<StoredFile> {
-  const wrongSize = fileSizeRefusal(file.length);
-  if (wrongSize) refuse(wrongSize);
-  const content = await readContent(file);
+export async function inspectFile(file: Buffer, name: string): Promise<StoredFile> {
+  const content = await readContent(file).catch((error: unknown) => {
+    if (!(error instanceof Refused && name)) throw error;
+    return refuse({ code: error.refusal.code, details: { ...error.refusal.details, file: name } });
+  });
   return { ...content, sha256: Buffer.from(await subtle.digest("SHA-256", file)).toString("hex") };
 }

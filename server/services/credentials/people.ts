@@ -8,7 +8,7 @@ import { found } from "@/server/services/refused";
 import type { readProfessional } from "@/shared/contracts/directory";
 import type { Written } from "@/shared/contracts/route";
 
-type Person = Omit<Written<typeof readProfessional, "output">, "credentials" | "history">;
+type Person = Omit<Written<typeof readProfessional, "output">, "standing" | "credentials" | "history">;
 
 /** Professionals as reviewers see them, who see everything. */
 export const peopleByIds = statement((db, _given: Given<{ ids: string[] }>) =>

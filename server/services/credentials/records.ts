@@ -4,7 +4,7 @@ import { users } from "@/drizzle/accounts";
 import { credentialDocuments, credentials, suspensions } from "@/drizzle/credentials";
 import { history } from "@/drizzle/history";
 import { amongGivenIds, idsOf } from "@/server/db/by-ids";
-import { given, prepared } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Context } from "@/server/services/context";
 import { present } from "@/server/services/credentials/held";
 import type * as contracts from "@/shared/contracts/credentials";
@@ -27,7 +27,7 @@ function continuesSitting(act: Act, later?: Act): boolean {
   );
 }
 
-const actRows = prepared((db) =>
+const actRows = statement((db, _given: Given<{ ids: string[] }>) =>
   db
     .select({ act: history, reviewerName: users.name })
     .from(history)
@@ -39,13 +39,13 @@ const actRows = prepared((db) =>
 
 /** The latest first. */
 export async function actsOn(ctx: Context, recordIds: string[]): Promise<Act[]> {
-  const rows = await actRows(ctx.db).execute({ ids: recordIds });
+  const rows = await actRows(ctx.db, { ids: recordIds });
   return rows
     .map(({ act, reviewerName }) => ({ ...act, reviewerName }))
     .filter((act, index, acts) => !continuesSitting(act, acts[index - 1]));
 }
 
-const sentBy = prepared((db) =>
+const sentBy = statement((db, given: Given<{ userId: string }>) =>
   db
     .select()
     .from(credentials)
@@ -53,7 +53,7 @@ const sentBy = prepared((db) =>
     .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
 );
 
-const documentsOf = prepared((db) => {
+const documentsOf = statement((db, _given: Given<{ ids: string[] }>) => {
   const { id, credentialId, contentType, pages } = credentialDocuments;
   return db
     .select({ id, credentialId, contentType, pages })
@@ -64,9 +64,9 @@ const documentsOf = prepared((db) => {
 
 /** Every credential that a professional has sent, the latest first, each with the history of its whole lineage. */
 export async function recordsOf(ctx: Context, userId: string): Promise<CredentialRecord[]> {
-  const rows = await sentBy(ctx.db).execute({ userId });
+  const rows = await sentBy(ctx.db, { userId });
   const ids = idsOf(rows);
-  const documents = await documentsOf(ctx.db).execute({ ids });
+  const documents = await documentsOf(ctx.db, { ids });
   const acts = await actsOn(ctx, ids);
 
   return rows.map((row) => {

@@ -1,9 +1,9 @@
 import type { Transaction } from "@/server/services/context";
 import { changeCredential, retire, settleVerification, type Holder } from "@/server/services/credentials/holder";
-import { sendUncoveredNotices } from "@/server/services/credentials/notices";
 import type { Act } from "@/server/services/history/record";
 
-const undecided = { reviewedBy: null, reviewedAt: null, councilCheck: null, specialties: [], validUntil: null };
+/** Its specialties and valid-until date stay, as what the next approval grants unless the reviewer says otherwise. */
+const undecided = { reviewedBy: null, reviewedAt: null, councilCheck: null };
 
 /** Sends approved credentials back to the queue, and makes stale whatever a reviewer has open of the pending ones. */
 export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Promise<void> {
@@ -22,10 +22,5 @@ export async function reviewAgain(tx: Transaction, holder: Holder, act: Act): Pr
         act,
       );
   }
-  await settleVerification(tx, holder.userId);
-  await sendUncoveredNotices(
-    tx,
-    holder.userId,
-    approved.flatMap(({ specialties }) => specialties),
-  );
+  await settleVerification(tx, holder);
 }

@@ -36,7 +36,12 @@ function predecessors(holder: Holder, fields: Fields, replaces?: string): Creden
 async function correct(tx: Transaction, pending: CredentialRow, fields: Fields): Promise<CredentialRow> {
   await tx.db.delete(credentialDocuments).where(eq(credentialDocuments.credentialId, pending.id));
   const act = { actorId: pending.userId, action: "corrected" };
-  return changeCredential(tx, pending.id, { ...fields, version: pending.version + 1 }, act);
+  return changeCredential(
+    tx,
+    pending.id,
+    { ...fields, specialties: [], validUntil: null, version: pending.version + 1 },
+    act,
+  );
 }
 
 async function add(tx: Transaction, holder: Holder, earlier: CredentialRow[], fields: Fields): Promise<CredentialRow> {
@@ -56,9 +61,10 @@ export async function submitCredential(
   actor: Actor,
   { registration, replaces }: Submission,
   uploads: Buffer[],
+  names: string[],
 ): Promise<HeldCredential> {
   const files: StoredFile[] = [];
-  for (const upload of uploads) files.push(await inspectFile(upload));
+  for (const [index, upload] of uploads.entries()) files.push(await inspectFile(upload, names[index] ?? ""));
   const fields = { ...registration, registration: formatRegistration(registration) };
 
   return transact(ctx, async (tx) => {
@@ -69,7 +75,7 @@ export async function submitCredential(
     const pending = earlier.find(({ status }) => status === "pending");
     const row = await (pending ? correct(tx, pending, fields) : add(tx, holder, earlier, fields));
     await tx.db.insert(credentialDocuments).values(files.map((file) => ({ ...file, credentialId: row.id })));
-    await settleVerification(tx, actor.userId);
+    await settleVerification(tx, holder);
     return present(row);
   });
 }

@@ -14,6 +14,7 @@ import { found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/directory";
 import type { Read, Written } from "@/shared/contracts/route";
 import { readCnpj } from "@/shared/rules/cnpj";
+import { standingOf } from "@/shared/rules/standing";
 
 type Query = Read<typeof contracts.findProfessionals, "query">;
 type Dossier = Written<typeof contracts.readProfessional, "output">;
@@ -33,13 +34,19 @@ export async function findProfessionals(
     .limit(limit);
   const people = await peopleByIds(ctx.db, { ids: idsOf(page) });
   const held = await credentialsOf(ctx, idsOf(people));
-  const items = people.map((person) => ({ ...person, credentials: held.get(person.id) ?? [] }));
+  const items = people.map((person) => {
+    const credentials = held.get(person.id) ?? [];
+    return { ...person, credentials, standing: standingOf(credentials, person.suspendedAt !== null) };
+  });
   return cutPage(items, query.limit, (person) => person.createdAt);
 }
 
 export async function readProfessional(ctx: Context, userId: string): Promise<Dossier> {
   const person = await readPerson(ctx, userId);
-  return { ...person, credentials: await recordsOf(ctx, userId), history: await actsOn(ctx, [userId]) };
+  const credentials = await recordsOf(ctx, userId);
+  const current = credentials.filter(({ replaced }) => !replaced);
+  const standing = standingOf(current, person.suspendedAt !== null);
+  return { ...person, standing, credentials, history: await actsOn(ctx, [userId]) };
 }
 
 function matchesOrganisation(search?: string): SQL | undefined {
@@ -60,12 +67,16 @@ export async function findOrganisations(
     .where(and(matchesOrganisation(query.search), suspended, page.after))
     .orderBy(...page.order)
     .limit(page.limit);
-  const suspendedIds = rows.filter(({ suspendedAt }) => suspendedAt).map(({ id }) => id);
+  const appealingIds = rows.filter(({ appealedAt }) => appealedAt).map(({ id }) => id);
   const acts = await ctx.db
     .select({ orgId: history.recordId, note: history.note })
     .from(history)
-    .where(and(inArray(history.recordId, suspendedIds), eq(history.action, "suspended")))
+    .where(and(inArray(history.recordId, appealingIds), eq(history.action, "appealed")))
     .orderBy(desc(history.at), desc(history.id));
-  const items = rows.map((row) => ({ ...row, reason: acts.find(({ orgId }) => orgId === row.id)?.note ?? null }));
+  const items = rows.map((row) => ({
+    ...row,
+    reason: row.suspensionReason,
+    appeal: acts.find(({ orgId }) => orgId === row.id)?.note ?? null,
+  }));
   return cutPage(items, query.limit, (row) => row.createdAt);
 }

@@ -23,7 +23,7 @@ async function setSuspended(
   }
   await tx.db
     .update(organisations)
-    .set({ suspendedAt: suspended ? tx.now : null })
+    .set({ suspendedAt: suspended ? tx.now : null, suspensionReason: suspended ? note : null, appealedAt: null })
     .where(thisOne);
   const action = suspended ? "suspended" : "reinstated";
   await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action, note });

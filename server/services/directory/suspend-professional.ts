@@ -6,7 +6,7 @@ import { approvedElsewhere } from "@/server/services/credentials/decide";
 import { changeCredential, lockHolder, settleVerification } from "@/server/services/credentials/holder";
 import { suspendedCpfHash } from "@/server/services/credentials/people";
 import { reviewAgain } from "@/server/services/credentials/review-again";
-import { sendCredentialNotice, sendUncoveredNotices } from "@/server/services/credentials/notices";
+import { sendCredentialNotice } from "@/server/services/credentials/notices";
 import { recordHistory } from "@/server/services/history/record";
 import { sendNotice } from "@/server/services/notifications/send-notice";
 import { conflict, found } from "@/server/services/refused";
@@ -30,13 +30,8 @@ export function suspendProfessional(ctx: Context, actor: Actor, userId: string, 
     await recordHistory(tx, "user", userId, act);
     const approved = holder.credentials.filter(({ status }) => status === "approved");
     for (const { id } of approved) await changeCredential(tx, id, { status: "suspended", reason }, act);
-    await settleVerification(tx, userId);
+    await settleVerification(tx, holder);
     await sendStandingNotice(tx, userId, "account_suspended");
-    await sendUncoveredNotices(
-      tx,
-      userId,
-      approved.flatMap(({ specialties }) => specialties),
-    );
   });
 }
 
@@ -51,7 +46,7 @@ export function reinstateProfessional(ctx: Context, actor: Actor, userId: string
       const status = validUntil && daysLeft(validUntil, tx.now) < 0 ? "expired" : "approved";
       await changeCredential(tx, id, { status, reason: null }, act);
     }
-    await settleVerification(tx, userId);
+    await settleVerification(tx, holder);
     await sendStandingNotice(tx, userId, "account_reinstated");
   };
   return transact(ctx, reinstate, approvedElsewhere);

@@ -41,8 +41,18 @@ export default {
       suspended: "Suspended",
       reinstated: "Reinstated",
       recheck: "Sent back for a new check",
+      removed: "Removed by its owner",
       name_changed: "Name changed: needs a new check",
       cpf_changed: "CPF changed: needs a new check",
+    },
+    remove: {
+      action: "Remove",
+      title: "Remove {{name}}?",
+      text: "It leaves your list and its documents are erased.",
+      inForce:
+        "It is in force. You can no longer take the shifts that only it covers, and organisations that confirmed you for one are told. Its documents are erased.",
+      confirm: "Remove credential",
+      erased: "Its owner removed this credential, and its documents were erased.",
     },
     viewer: {
       page: "Document, page {{page}} of {{pages}}",
@@ -128,6 +138,7 @@ export default {
     page_unreadable: "This page could not be drawn. The file may be damaged.",
     cnpj_registered_since: "Another organisation has registered this CNPJ since the suspension.",
     too_many_credentials: "An account holds at most {{maximum}} credentials. Correct or resubmit one of yours.",
+    last_credential: "This is your only credential. Add another before you remove it.",
     professional_suspended: "This account is suspended. A reviewer must reinstate it first.",
     not_suspended: "This account is not suspended.",
     nothing_to_recheck: "This professional has no approved credential to recheck.",
@@ -169,12 +180,12 @@ export default {
     },
     account_reinstated: { title: "Account reinstated", body: "Your suspension has ended." },
     allocation_uncovered: {
-      title: "A confirmed professional is no longer verified",
-      body: "No valid credential covers the person confirmed at {{site}} on {{startsAt, moment}}. You can release them.",
+      title: "{{person}} has no valid credential",
+      body: "No credential covers {{person}} for the shift at {{site}} on {{startsAt, moment}}. You can release them.",
     },
     organisation_suspended: {
       title: "Organisation suspended",
-      body: "A reviewer suspended your organisation and cancelled its future shifts. Hours already worked are still owed.",
+      body: "A reviewer suspended your organisation and cancelled its future shifts. Open this to read why, and what to do.",
     },
   },
 };

@@ -9,7 +9,7 @@ export default {
       },
       document: { title: "Your document", text: "A PDF, or photos of the front and back." },
       pix: { title: "Getting paid", text: "Organisations pay you directly, by Pix." },
-      area: { title: "Where you work", text: "We look for shifts within this distance of you." },
+      area: { title: "Where to look for shifts", text: "We look for shifts within this distance of you." },
       summary: { title: "Check and send", text: "You can browse shifts while a reviewer checks your document." },
     },
     next: "Continue",
@@ -30,6 +30,17 @@ export default {
       doctor: "Needs CRM",
       other: "An identity document is enough",
     },
+    experience: "Your experience (optional)",
+    experienceHint: "A few lines for the organisations that you apply to.",
+    experienceExample: "6 years in adult ICU and emergency. ACLS in date.",
+    needsReview: "A new name or CPF needs a new review",
+    oldCpfKey: {
+      question: "Your Pix key is the CPF that you are correcting. Change it too?",
+      follow: "Yes, use the correct CPF",
+      followText: "It must be registered as a key at your bank.",
+      later: "No, I will choose another key",
+      laterText: "Until you do, payments are addressed to the old CPF.",
+    },
     pixTitle: "Use a key in your own name",
     pixText: "The whole amount goes to you. We hold no money and take no fee.",
     pixKeyType: "Type of key",
@@ -47,5 +58,10 @@ export default {
   refusals: {
     home_needed: "Choose your home point: your position, a town or a pin on the map.",
   },
-  notices: {},
+  notices: {
+    pix_key_is_old_cpf: {
+      title: "Change your Pix key",
+      body: "It is still the CPF that you corrected, so your pay could go to someone else.",
+    },
+  },
 };

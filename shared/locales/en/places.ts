@@ -3,7 +3,7 @@ export default {
     help: {
       denied: {
         title: "Location is not allowed",
-        text: "We need your location to confirm that you are at the site. It is read only while the app is open, and nobody is tracked.",
+        text: "Check-in needs your location to confirm that you are at the site. It is read only while the app is open, and nobody is tracked.",
         steps:
           "1. Tap the icon to the left of this page's address.\n2. Under permissions, allow Location.\n3. Come back and try again.",
       },
@@ -56,7 +56,7 @@ export default {
       district: "{{municipality}}, {{uf}}",
       noTown: "No town by that name",
       noTownText: "Check the spelling, or try a neighbouring town.",
-      credit: "Places from GeoNames (CC BY 4.0).",
+      credit: "Places from the IBGE and GeoNames (CC BY 4.0).",
       coordinates: "Coordinates or map link",
       coordinatesHint: "In a maps app, press and hold the place and copy its numbers, such as -23.5575, -46.6700.",
       usePoint: "Use this point",

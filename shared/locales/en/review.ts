@@ -114,6 +114,7 @@ export default {
     organisations: "Organisations",
     onlySuspended: "Suspended only",
     organisationSuspended: "Suspended",
+    appeal: "It asks for a new review",
     nothingSent: "No credential sent",
     status: "Status",
     openCase: "Open the credential",
@@ -135,7 +136,7 @@ export default {
       },
       suspendOrganisation: {
         label: "Suspend",
-        text: "Its future shifts are cancelled for good, it cannot post, and its CNPJ is freed. It still owes the hours worked.",
+        text: "Its future shifts are cancelled for good, it cannot post, and its CNPJ is freed. It still owes the hours worked. Its managers read your reason.",
         done: "Organisation suspended",
       },
       reinstateOrganisation: {

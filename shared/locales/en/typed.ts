@@ -1,5 +1,12 @@
 export default {
-  texts: {},
+  texts: {
+    mismatch: {
+      category:
+        "The category $t(credentials.category.{{category}}) does not cover this shift, which is for $t(common.specialty.{{specialty}}).",
+      specialty: "No approved credential covers this shift, which is for $t(common.specialty.{{specialty}}).",
+      date: "The credential is valid only until {{validUntil, date}}. It must be renewed for this shift.",
+    },
+  },
   refusals: {
     phone_format: "Type the area code and the number, such as (11) 98765-4321.",
     phone_foreign: "This number is from another country. Use a Brazilian phone.",
@@ -31,6 +38,8 @@ export default {
     council_number_other_council:
       "This number is from {{council}}, but you chose another council. Correct one of the two.",
     council_number_other_state: "This number is from {{typedUf}}, but you chose {{councilUf}}. Correct one of the two.",
+    council_number_two_states:
+      "This names two states, {{first}} and {{second}}. Which is the registration from? Leave only that one.",
     council_number_two_categories: "This names two categories. Send one credential for each.",
     council_number_student:
       "EME is a foreign student's permit and does not allow shifts. Type a full CRM registration.",
@@ -42,8 +51,7 @@ export default {
     schedule_too_short: "A shift lasts at least one minute. Set a later end.",
     schedule_too_long: "A shift lasts at most 24 hours. Split it into two.",
     not_verified: "Shifts need an approved credential. See its status under Profile.",
-    credential_mismatch:
-      "No approved credential covers this specialty on the shift's date. Add or renew one under Profile.",
+    credential_mismatch: "$t(typed.mismatch.{{cause}})",
     too_early: "Check-in opens {{minutes}} minutes before the start. Try again then.",
     too_late: "This shift has ended, so check-in is closed. If you worked it, ask the manager to confirm your times.",
     poor_accuracy:

@@ -50,8 +50,18 @@ export default {
       suspended: "Suspenso",
       reinstated: "Reativado",
       recheck: "Devolvido para nova conferência",
+      removed: "Removido pela própria pessoa",
       name_changed: "Nome alterado: exige nova conferência",
       cpf_changed: "CPF alterado: exige nova conferência",
+    },
+    remove: {
+      action: "Remover",
+      title: "Remover {{name}}?",
+      text: "Ele sai da sua lista e os documentos são apagados.",
+      inForce:
+        "Ele está em vigor. Você deixa de poder pegar os plantões que só ele cobre, e as instituições que já confirmaram você são avisadas. Os documentos são apagados.",
+      confirm: "Remover registro",
+      erased: "A pessoa removeu este registro, e os documentos foram apagados.",
     },
     viewer: {
       page: "Documento, página {{page}} de {{pages}}",
@@ -140,6 +150,7 @@ export default {
     page_unreadable: "Não foi possível exibir esta página. O arquivo pode estar danificado.",
     cnpj_registered_since: "Outra instituição cadastrou este CNPJ depois da suspensão.",
     too_many_credentials: "Uma conta pode ter até {{maximum}} registros. Corrija ou reenvie um dos seus.",
+    last_credential: "Este é seu único registro. Adicione outro antes de removê-lo.",
     professional_suspended: "Esta conta está suspensa. Antes, um revisor precisa reativá-la.",
     not_suspended: "Esta conta não está suspensa.",
     nothing_to_recheck: "Este profissional não tem registro aprovado para conferir de novo.",
@@ -181,12 +192,12 @@ export default {
     },
     account_reinstated: { title: "Conta reativada", body: "Sua suspensão terminou." },
     allocation_uncovered: {
-      title: "Um profissional confirmado deixou de estar verificado",
-      body: "Nenhum registro válido cobre a pessoa confirmada em {{site}} para {{startsAt, moment}}. Você pode liberá-la.",
+      title: "{{person}} está sem registro válido",
+      body: "Nenhum registro cobre {{person}} no plantão de {{startsAt, moment}} em {{site}}. Você pode tirar essa pessoa da escala.",
     },
     organisation_suspended: {
       title: "Instituição suspensa",
-      body: "Um revisor suspendeu sua instituição e cancelou os plantões futuros. As horas já trabalhadas continuam devidas.",
+      body: "Um revisor suspendeu sua instituição e cancelou os plantões futuros. Abra para ver o motivo e o que fazer.",
     },
   },
 } satisfies Translation<typeof english>;

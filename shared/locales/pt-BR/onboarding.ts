@@ -9,7 +9,7 @@ export default {
       registration: { title: "Seu registro", text: "Digite como está no seu carimbo, e nós preenchemos o resto." },
       document: { title: "Seu documento", text: "Um PDF, ou fotos da frente e do verso." },
       pix: { title: "Para receber", text: "As instituições pagam direto a você, por Pix." },
-      area: { title: "Onde você trabalha", text: "Buscamos plantões até esta distância de você." },
+      area: { title: "Onde buscar plantões", text: "Buscamos plantões até esta distância de você." },
       summary: {
         title: "Confira e envie",
         text: "Você já pode ver os plantões enquanto um revisor confere seu documento.",
@@ -33,6 +33,17 @@ export default {
       doctor: "Exige CRM",
       other: "Basta um documento de identidade",
     },
+    experience: "Sua experiência (opcional)",
+    experienceHint: "Poucas linhas, para as instituições a que você se candidatar.",
+    experienceExample: "6 anos em UTI adulto e pronto-socorro. ACLS em dia.",
+    needsReview: "Um novo nome ou CPF exige nova análise",
+    oldCpfKey: {
+      question: "Sua chave Pix é o CPF que você está corrigindo. Trocar também?",
+      follow: "Sim, usar o CPF correto",
+      followText: "Ele precisa estar cadastrado como chave no seu banco.",
+      later: "Não, vou escolher outra chave",
+      laterText: "Até lá, os pagamentos são enviados para o CPF antigo.",
+    },
     pixTitle: "Use uma chave no seu nome",
     pixText: "O valor inteiro vai para você. Não retemos dinheiro nem cobramos taxa.",
     pixKeyType: "Tipo de chave",
@@ -42,7 +53,7 @@ export default {
     radius: "Raio",
     home: "Onde você mora",
     homeText:
-      "Usamos este ponto nos alertas urgentes e quando a localização está desligada. As instituições nunca o veem.",
+      "Usamos este local nos alertas urgentes e quando a localização está desligada. As instituições nunca o veem.",
     toCheck: "A conferir",
     willCover: "Depois de aprovado, cobre",
     file: "Arquivo {{number}}",
@@ -51,5 +62,10 @@ export default {
   refusals: {
     home_needed: "Indique onde você mora: sua posição, uma cidade ou um ponto no mapa.",
   },
-  notices: {},
+  notices: {
+    pix_key_is_old_cpf: {
+      title: "Troque sua chave Pix",
+      body: "Ela ainda é o CPF que você corrigiu, e seu pagamento pode ir para outra pessoa.",
+    },
+  },
 } satisfies Translation<typeof english>;

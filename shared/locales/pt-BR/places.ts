@@ -6,7 +6,7 @@ export default {
     help: {
       denied: {
         title: "Localização não permitida",
-        text: "Precisamos da sua localização para confirmar que você está na unidade. Ela só é lida com o app aberto, e ninguém é rastreado.",
+        text: "O check-in precisa da sua localização para confirmar que você está na unidade. Ela só é lida com o app aberto, e ninguém é rastreado.",
         steps:
           "1. Toque no ícone à esquerda do endereço desta página.\n2. Em permissões, permita a Localização.\n3. Volte e tente de novo.",
       },
@@ -59,7 +59,7 @@ export default {
       district: "{{municipality}}, {{uf}}",
       noTown: "Nenhuma cidade com esse nome",
       noTownText: "Confira a grafia ou tente uma cidade vizinha.",
-      credit: "Localidades do GeoNames (CC BY 4.0).",
+      credit: "Localidades do IBGE e do GeoNames (CC BY 4.0).",
       coordinates: "Coordenadas ou link de mapa",
       coordinatesHint: "Em um app de mapas, toque e segure o local e copie os números, como -23.5575, -46.6700.",
       usePoint: "Usar este local",

@@ -117,6 +117,7 @@ export default {
     organisations: "Instituições",
     onlySuspended: "Só suspensos",
     organisationSuspended: "Suspensa",
+    appeal: "Pede nova análise",
     nothingSent: "Nenhum registro enviado",
     status: "Situação",
     openCase: "Abrir o registro",
@@ -138,7 +139,7 @@ export default {
       },
       suspendOrganisation: {
         label: "Suspender",
-        text: "Os plantões futuros são cancelados de vez, ela não pode publicar e o CNPJ fica livre. As horas trabalhadas continuam devidas.",
+        text: "Os plantões futuros são cancelados de vez, ela não pode publicar e o CNPJ fica livre. As horas trabalhadas continuam devidas. Os gestores leem o seu motivo.",
         done: "Instituição suspensa",
       },
       reinstateOrganisation: {

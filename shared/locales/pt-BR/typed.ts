@@ -2,7 +2,14 @@ import type english from "@/shared/locales/en/typed";
 import type { Translation } from "@/shared/locales/translation";
 
 export default {
-  texts: {},
+  texts: {
+    mismatch: {
+      category:
+        "A categoria $t(credentials.category.{{category}}) não cobre este plantão, que é para $t(common.specialty.{{specialty}}).",
+      specialty: "Nenhum registro aprovado cobre este plantão, que é para $t(common.specialty.{{specialty}}).",
+      date: "O registro vale só até {{validUntil, date}}. É preciso renová-lo para este plantão.",
+    },
+  },
   refusals: {
     phone_format: "Digite o DDD e o número, como (11) 98765-4321.",
     phone_foreign: "Este número é de outro país. Use um telefone do Brasil.",
@@ -36,6 +43,7 @@ export default {
     council_number_other_council:
       "Este número é do {{council}}, mas você escolheu outro conselho. Corrija um dos dois.",
     council_number_other_state: "Este número é de {{typedUf}}, mas você escolheu {{councilUf}}. Corrija um dos dois.",
+    council_number_two_states: "Há dois estados aqui, {{first}} e {{second}}. De qual é o registro? Deixe só esse.",
     council_number_two_categories: "Há duas categorias aqui. Envie um registro para cada uma.",
     council_number_student:
       "EME é a inscrição de estudante estrangeiro e não permite plantões. Informe um registro pleno no CRM.",
@@ -47,8 +55,7 @@ export default {
     schedule_too_short: "Um plantão dura pelo menos um minuto. Escolha um término mais tarde.",
     schedule_too_long: "Um plantão dura no máximo 24 horas. Divida-o em dois.",
     not_verified: "Para pegar plantões é preciso ter um registro aprovado. Veja a situação no Perfil.",
-    credential_mismatch:
-      "Nenhum registro aprovado cobre esta especialidade na data do plantão. Adicione ou renove um no Perfil.",
+    credential_mismatch: "$t(typed.mismatch.{{cause}})",
     too_early: "O check-in abre {{minutes}} minutos antes do início. Tente de novo nesse horário.",
     too_late:
       "Este plantão já terminou e o check-in fechou. Se você trabalhou, peça à gestão que confirme seus horários.",

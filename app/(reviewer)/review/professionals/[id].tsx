@@ -26,7 +26,7 @@ function Account({ person }: { person: Dossier }): ReactElement {
       <Card>
         <Rows
           rows={[
-            { label: t("review.status"), value: <StatusBadge status={suspendedAt ? "suspended" : verification} /> },
+            { label: t("review.status"), value: <StatusBadge status={person.standing} /> },
             { label: t("onboarding.cpf"), value: formatCpf(person.cpf) },
             { label: t("onboarding.phone"), value: formatPhone(person.phone) },
             { label: t("review.wants"), value: specialtyNames(t, person.specialties) },
