@@ -89,6 +89,7 @@ const payeeSums = z.object({
   laterPayoutIds: z.array(id),
   nextPayDate: calendarDate.nullable(),
   onTheWayCents: z.int(),
+  hasOpenCode: z.boolean(),
   heldCents: z.int(),
   failedCents: z.int(),
   overdueCents: z.int(),
@@ -108,6 +109,8 @@ export const listPayees = route({
     due: flag.optional(),
     overdue: flag.optional(),
     status: z.enum(payoutStatuses).optional(),
+    /** Besides those, keeps the people whose Pix code is open. */
+    openCode: flag.optional(),
     /** Counts only the shifts of this month. */
     month: calendarMonth.optional(),
   }),

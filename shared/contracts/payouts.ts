@@ -38,8 +38,9 @@ export const payout = z.object({
   /** `cpf` is for reviewers only, who answer for the records that outlive an account. */
   payee: z.object({ id, name: z.string().nullable(), cpf: z.string().optional(), deleted: z.boolean() }),
   status: z.enum(payoutStatuses),
-  /** The transfer that has it or paid it, and that transfer's rail. */
+  /** The transfer that has it or paid it, with that Pix's amount and rail. */
   transferId: id.nullable(),
+  transferCents: z.int().nullable(),
   rail: z.enum(payoutRails).nullable(),
   providerRef: z.string().nullable(),
   /** Why the latest attempt did not pay. A pending payout can have one too. */

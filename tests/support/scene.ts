@@ -8,7 +8,7 @@ import { documentPhoto, fixAt, password, usualShift, type Cast } from "./cast";
 export const sceneTime = "2027-02-10T19:05:00-03:00";
 
 export const bankAccount = { bankCode: "341", branch: "4321", account: "12345-6", agreement: "654321" };
-export const endToEndId = (serial) => `E${`${serial}`.padStart(31, "0")}`;
+export const endToEndId = (serial) => `E12345678209901011200${`${serial}`.padStart(11, "0")}`;
 
 /** Unlike anyone else's, so that it can be looked for in what others are told. */
 const homePoint = { lat: -23.561234, lng: -46.681234 };

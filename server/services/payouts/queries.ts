@@ -45,6 +45,7 @@ const payoutsByIds = statement((db, _: Given<Actor & { ids: string[] }>, role: R
       cnpj: organisations.cnpj,
       chosen: railChoices.rail,
       companyCnpj: payeeCompanies.cnpj,
+      transferCents: transfers.netCents,
       bankDueAt: transfers.dueAt,
       openCases: sql<CaseKind[]>`array(select distinct cases.kind from ${casesOfItsTransfers}
         where cases.closed_at is null)`,
@@ -81,6 +82,7 @@ export async function readPayouts(ctx: Context, actor: Actor, ids: string[]): Pr
         cpf: actor.role === "reviewer" ? record.payeeCpf : undefined,
         deleted: deletedAt !== null,
       },
+      transferCents: row.transferCents,
       withholdings: record.withholdings ?? [],
       automatic: paysAutomatically(ctx, row, row.companyCnpj !== null),
       next: step && { step, actor: payoutSteps[step].actor, at: overdueAt ?? record.dueAt ?? row.bankDueAt },

@@ -41,6 +41,8 @@ export async function listPayees(
     query.overdue && isOverdue(now),
     query.status && eq(payouts.status, query.status),
   ];
+  const isWanted = and(...wanted.map((filter) => filter || undefined));
+  const hasOpenCode = eq(payouts.step, "record_payment");
   if (query.cursor && !id.safeParse(query.cursor).success) throw badValue({ code: "bad_cursor" }, "cursor");
 
   // Sorted here, since the database's collation may put Ângela after Zélia.
@@ -50,7 +52,7 @@ export async function listPayees(
       payeeName: sql<string>`max(${payouts.payeeName} collate "C")`.as("payee_name"),
     })
     .from(payouts)
-    .where(and(unpaid, ...wanted.map((filter) => filter || undefined)))
+    .where(and(unpaid, isWanted && query.openCode ? or(isWanted, hasOpenCode) : isWanted))
     .groupBy(payouts.professionalId)
     .as("owed_to");
   const people = await ctx.db
@@ -73,6 +75,7 @@ export async function listPayees(
       nextPayDate: sql<string | null>`(min(${payouts.payDate}) filter (where ${isLater}))::text`,
       overdueCents: centsOf(isOverdue(now)),
       onTheWayCents: centsOf(eq(payouts.status, "processing")),
+      hasOpenCode: sql<boolean>`bool_or(${hasOpenCode})`,
       heldCents: centsOf(eq(payouts.step, "held")),
       failedCents: centsOf(eq(payouts.status, "failed")),
       entered: sql<
