@@ -76,6 +76,8 @@ export const unfinishedDeletions = pgTable("unfinished_deletions", {
     .primaryKey()
     .references(() => users.id),
   deletedAt: instant().notNull(),
+  /** The allocations whose open case keeps the person's words. */
+  keptOn: uuid().array().notNull(),
 });
 
 export const resetCodes = pgTable(

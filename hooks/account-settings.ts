@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useRead, useWrite, type Write } from "@/hooks/requests";
 import { serverOrigin } from "@/lib/api/address";
 import { call } from "@/lib/api/call";
-import { enter, leave } from "@/lib/api/sign-in";
+import { Unreachable } from "@/lib/api/errors";
+import { enter } from "@/lib/api/sign-in";
+import { forgetDeletedAccount } from "@/lib/api/tokens";
 import { openPage } from "@/lib/device/browser";
 import * as contracts from "@/shared/contracts/accounts";
 import type { Written } from "@/shared/contracts/route";
@@ -27,8 +29,14 @@ export function useDeletionPreview(): UseQueryResult<contracts.DeletionPreview> 
 export function useDeleteAccount(): UseMutationResult<void, Error, Written<typeof contracts.deleteMe, "body">> {
   return useMutation({
     mutationFn: async (body) => {
-      await call(contracts.deleteMe, { body });
-      await leave();
+      try {
+        await call(contracts.deleteMe, { body });
+      } catch (error) {
+        // If only the reply was lost, any other call learns that the account is gone.
+        if (error instanceof Unreachable) await call(contracts.readMe, {}).catch(() => undefined);
+        throw error;
+      }
+      await forgetDeletedAccount();
     },
     gcTime: 0,
   });

@@ -10,6 +10,7 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 import { errorMessage, Refused } from "@/lib/api/errors";
+import { sendingDraft } from "@/lib/api/idempotency";
 import { refusalMessage } from "@/lib/i18n/language";
 import { readDraft, writeDraft } from "@/lib/offline/drafts";
 import { issueRefusal } from "@/shared/contracts/issues";
@@ -21,6 +22,10 @@ export interface ContractForm<Values extends FieldValues, Parsed = unknown> exte
   showFailure: (error: unknown) => void;
   /** The fields now on screen. An error about anything else goes in the form's note. */
   shownFields: Set<string>;
+  /** Whether the form opened with a draft. */
+  restored: boolean;
+  /** Forgets the stored draft. The fields stay as they are. */
+  discardDraft: () => void;
 }
 
 interface Options<Values> {
@@ -40,7 +45,8 @@ export function useContractForm<Values extends FieldValues, Parsed>(
   { defaultValues, draft }: Options<NoInfer<Values>>,
 ): ContractForm<Values, Parsed> {
   const [shownFields] = useState(() => new Set<string>());
-  const [startingValues] = useState(() => ({ ...defaultValues, ...(draft ? readDraft<object>(draft) : undefined) }));
+  const [stored] = useState(() => (draft ? readDraft<object>(draft) : undefined));
+  const [startingValues] = useState(() => ({ ...defaultValues, ...stored }));
   const sending = useRef(false);
 
   const form = useForm<Values>({
@@ -77,14 +83,20 @@ export function useContractForm<Values extends FieldValues, Parsed>(
     });
   };
 
+  const discardDraft = (): void => {
+    if (draft) writeDraft(draft, undefined);
+  };
+
   const submit: ContractForm<Values, Parsed>["submit"] = (send) => () => {
     if (sending.current) return;
     sending.current = true;
     void form
       .handleSubmit(async (values) => {
         try {
-          await send(values, schema.parse(values));
-          if (draft) writeDraft(draft, undefined);
+          const run = (): Promise<unknown> => send(values, schema.parse(values));
+          if (draft) writeDraft(draft, values);
+          await (draft ? sendingDraft(draft, run) : run());
+          discardDraft();
         } catch (error) {
           showFailure(error);
         }
@@ -92,5 +104,5 @@ export function useContractForm<Values extends FieldValues, Parsed>(
       .finally(() => (sending.current = false));
   };
 
-  return { ...form, submit, showFailure, shownFields };
+  return { ...form, submit, showFailure, shownFields, restored: stored !== undefined, discardDraft };
 }

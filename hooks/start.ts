@@ -6,9 +6,9 @@ import { attachToHost } from "@/lib/device/host";
 import { watchNetwork } from "@/lib/device/network";
 import { applyLanguage } from "@/lib/i18n/language";
 import { queryClient } from "@/lib/offline/query-cache";
-import { restorePreferences, usePreferences } from "@/lib/preferences";
-import { restoreServerClock } from "@/lib/server-clock";
-import { onSignOut, restoreSession } from "@/lib/session";
+import { usePreferences } from "@/lib/preferences";
+import { restoreDevice } from "@/lib/restore";
+import { onSignOut } from "@/lib/session";
 
 export { restartAtHome } from "@/lib/device/host";
 
@@ -32,7 +32,7 @@ function forgetFilesAtSignOut(): () => void {
 /** Brings back what the device remembers. It waits for no API call, so it works offline. */
 async function restore(): Promise<void> {
   void startCrashReports();
-  await Promise.all([restorePreferences().then(applyLanguage), restoreServerClock(), restoreSession()]);
+  await restoreDevice();
 }
 
 let startedAhead = false;

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { restoreFarewell } from "@/lib/farewell";
 import { closeDrafts, eraseDrafts, openDrafts } from "@/lib/offline/drafts";
 import { eraseQueryCache, openQueryCache } from "@/lib/offline/query-cache";
 import { readStored, writeStored } from "@/lib/offline/stored";
@@ -51,7 +52,7 @@ export async function beginSession(account: Account): Promise<void> {
 
 export async function restoreSession(): Promise<void> {
   const account = await readStored<Account>(sessionStorageKey);
-  if (account) await beginSession(account);
+  await (account ? beginSession(account) : restoreFarewell());
 }
 
 export async function endSession(end: SessionEnd): Promise<void> {

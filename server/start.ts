@@ -36,7 +36,13 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
   const { settings, connection, ctx, extraRoutes = [], controls } = assembly;
   const sweeper = new Sweeper(ctx, sweeps);
   const signals = new EventEmitter<{ signal: [Signal] }>();
-  signals.on("signal", ({ type }) => type === "work_due" && sweeper.wake());
+  const isFirstWorker = (workerNumber ?? 0) === 0;
+  signals.on("signal", (signal) => {
+    if (signal.type === "work_due") sweeper.wake();
+    // The log outlives the database, so a restore can learn from it who has left since the backup.
+    if (signal.type === "account_deleted" && isFirstWorker)
+      ctx.log.info({ deletedUserId: signal.userId }, "account deleted");
+  });
   await connection.listen(
     signalChannel,
     (payload) => signals.emit("signal", JSON.parse(payload) as Signal),
@@ -56,7 +62,7 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
   const live = new Live(ctx, http);
   signals.on("signal", (signal) => live.hear(signal));
   // Every worker could run them safely, but they would only compete for the same rows.
-  if ((workerNumber ?? 0) === 0) sweeper.start();
+  if (isFirstWorker) sweeper.start();
 
   return {
     url: `http://${settings.host}:${(http.address() as AddressInfo).port}`,

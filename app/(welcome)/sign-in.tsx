@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FarewellNote } from "@/components/accounts/farewell-note";
 import { LanguageSwitch } from "@/components/accounts/language-switch";
 import { SignInForm } from "@/components/accounts/sign-in-form";
 import { SignUpForm } from "@/components/accounts/sign-up-form";
@@ -46,6 +47,7 @@ export default function Welcome(): ReactElement {
             {t("welcome.slogan")}
           </Text>
         </View>
+        <FarewellNote />
         {isDemo && <SampleAccounts />}
         <Text tone="quiet" center>
           {t(isDemo ? "demo.ownAccount" : "welcome.instruction")}

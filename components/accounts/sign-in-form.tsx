@@ -6,23 +6,19 @@ import { FormText } from "@/components/forms/form-text";
 import { emailKeyboard } from "@/components/forms/keyboards";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Note } from "@/components/ui/note";
 import { View } from "@/components/ui/view";
 import { useSignIn } from "@/hooks/accounts";
 import type { ContractForm } from "@/hooks/contract-form";
-import { useSession } from "@/lib/session";
 import type { signIn } from "@/shared/contracts/accounts";
 import type { Written } from "@/shared/contracts/route";
 
 export function SignInForm({ form }: { form: ContractForm<Written<typeof signIn, "body">> }): ReactElement {
   const { t } = useTranslation();
-  const expired = useSession((session) => session.endedBy === "expired");
   const { mutateAsync, isPending } = useSignIn();
   const submit = form.submit((values) => mutateAsync(values));
   return (
     <>
       <Banner eyebrow={t("welcome.welcomeBack")} title={t("welcome.signInBanner")} />
-      {expired && <Note tone="waiting" text={t("welcome.expired")} />}
       <View className="gap-4 rounded-card border border-hairline p-4">
         <FormText
           form={form}

@@ -45,6 +45,9 @@ export function DeletionEffects({ preview }: { preview: DeletionPreview }): Reac
           text={t(`accounts.deletion.${professional || organisation ? "erased" : "erasedName"}`)}
         />
         {professional && <Fact tone="ink" icon={Eraser} text={t("accounts.deletion.erasedProfessional")} />}
+        {(professional || organisation) && (
+          <Fact tone="ink" icon={ShieldCheck} text={t("accounts.deletion.evidence")} />
+        )}
         {professional && <Fact tone="ink" icon={ShieldCheck} text={t("accounts.deletion.records")} />}
         {preview.keepsCpfHash && <Fact tone="ink" icon={ShieldCheck} text={t("accounts.deletion.suspension")} />}
         <Fact tone="ink" icon={LogOut} text={t("accounts.deletion.signedOut")} />

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useNavigation } from "expo-router";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
@@ -29,6 +30,9 @@ export function SettingsForm<Values extends FieldValues, Parsed>({
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
+  const navigation = useNavigation();
+  // The swipe on iOS would leave without asking.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty]);
   const submit = form.submit(async (values) => {
     await save(values);
     showToast(t("settings.saved"), "success");

@@ -22,8 +22,8 @@ export class Refused extends Error {
 export class Unreachable extends Error {
   override readonly name = "Unreachable";
 
-  constructor() {
-    super(translator.t("welcome.connection.unreachable"));
+  constructor(message: string = translator.t("welcome.connection.unreachable")) {
+    super(message);
   }
 }
 

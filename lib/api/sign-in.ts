@@ -1,15 +1,18 @@
 import { call } from "@/lib/api/call";
+import { deviceTokens } from "@/lib/api/known-device";
 import { heldTokens, holdTokens } from "@/lib/api/tokens";
 import type { Tokens } from "@/lib/device/token-store";
+import { setFarewell } from "@/lib/farewell";
 import { readStored, writeStored } from "@/lib/offline/stored";
 import { beginSession, endSession, type Account } from "@/lib/session";
-import { signOut } from "@/shared/contracts/accounts";
+import { signIn, signOut } from "@/shared/contracts/accounts";
+import type { Written } from "@/shared/contracts/route";
 
 const signOutTimeoutMs = 4_000;
 const untoldKey = "untold-sign-out";
 
 async function tellServerOfSignOut(): Promise<void> {
-  const body = { refreshToken: (await heldTokens())?.refreshToken };
+  const body = { refreshToken: (await heldTokens().catch(() => undefined))?.refreshToken };
   const untold = await call(signOut, { body }, { timeout: signOutTimeoutMs }).then(
     () => undefined,
     () => true,
@@ -24,8 +27,14 @@ export async function finishOfflineSignOut(): Promise<void> {
 
 /** Takes the answer of any route that signs someone in. The guards then leave the welcome screen. */
 export async function enter({ user, ...tokens }: Tokens & { user: Account }): Promise<void> {
-  await Promise.all([holdTokens(tokens), writeStored(untoldKey, undefined)]);
+  // If storing these fails, an earlier user's tokens must not be found in their place.
+  await holdTokens(undefined);
+  await Promise.all([holdTokens(tokens), writeStored(untoldKey, undefined), setFarewell(undefined)]);
   await beginSession({ id: user.id, role: user.role });
+}
+
+export async function enterWithPassword(body: Written<typeof signIn, "body">): Promise<void> {
+  await enter(await call(signIn, { body: { ...body, deviceToken: await deviceTokens() } }));
 }
 
 /** Signs out on this device even when the server cannot be told. */

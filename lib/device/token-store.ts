@@ -10,23 +10,28 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export const tokenTransportHeaders: Record<string, string> = {};
 
-/** The keystore throws after some system updates and restores. That costs a sign-in, never a crash. */
-export async function loadTokens(): Promise<Tokens | undefined> {
-  try {
-    const stored = await SecureStore.getItemAsync(key, options);
-    return stored ? (JSON.parse(stored) as Tokens) : undefined;
-  } catch {
-    return undefined;
+const retryDelaysMs = [100, 500];
+
+/** The keystore throws now and then while it starts up, most of all just after the phone does. */
+async function patiently<Result>(use: () => Promise<Result>): Promise<Result> {
+  for (const delayMs of retryDelaysMs) {
+    try {
+      return await use();
+    } catch {
+      await new Promise((resume) => setTimeout(resume, delayMs));
+    }
   }
+  return use();
 }
 
-export async function storeTokens(tokens: Tokens | undefined): Promise<void> {
-  try {
-    await (tokens
-      ? SecureStore.setItemAsync(key, JSON.stringify(tokens), options)
-      : SecureStore.deleteItemAsync(key, options));
-  } catch {
-    // The tokens still serve from memory until the app closes. What the store kept is older, and must not come back.
-    await SecureStore.deleteItemAsync(key, options).catch(() => undefined);
-  }
+/** Throws if the store cannot be read, which is not the same as its holding nothing. */
+export async function loadTokens(): Promise<Tokens | undefined> {
+  const stored = await patiently(() => SecureStore.getItemAsync(key, options));
+  return stored ? (JSON.parse(stored) as Tokens) : undefined;
+}
+
+export function storeTokens(tokens: Tokens | undefined): Promise<void> {
+  return patiently(() =>
+    tokens ? SecureStore.setItemAsync(key, JSON.stringify(tokens), options) : SecureStore.deleteItemAsync(key, options),
+  );
 }

@@ -19,11 +19,33 @@ export function readDraft<Value>(name: string): Value | undefined {
   return drafts[name] as Value | undefined;
 }
 
-/** Keeps `value` under `name`, or discards the draft when there is none. */
-export function writeDraft(name: string, value: unknown): void {
+async function store(changed: Record<string, unknown>): Promise<void> {
   if (!owner) return;
-  drafts = { ...drafts, [name]: value === undefined ? undefined : withoutPasswords(value) };
-  void writeStored(storageKey(owner), drafts);
+  drafts = { ...drafts, ...changed };
+  await writeStored(storageKey(owner), drafts);
+}
+
+const writesName = (name: string): string => `writes of ${name}`;
+
+/** Keeps `value` under `name`, or discards the draft and its keys when there is none. */
+export function writeDraft(name: string, value: unknown): void {
+  void store(
+    value === undefined ? { [name]: undefined, [writesName(name)]: undefined } : { [name]: withoutPasswords(value) },
+  );
+}
+
+/** A write that a form has sent, and its Idempotency-Key. */
+export interface KeyedWrite {
+  content: string;
+  key: string;
+}
+
+export function writeOfDraft(name: string, target: string): KeyedWrite | undefined {
+  return readDraft<Record<string, KeyedWrite>>(writesName(name))?.[target];
+}
+
+export function keepWriteOfDraft(name: string, target: string, write: KeyedWrite | undefined): Promise<void> {
+  return store({ [writesName(name)]: { ...readDraft<object>(writesName(name)), [target]: write } });
 }
 
 export function closeDrafts(): void {

@@ -9,6 +9,9 @@ import {
 import { Unreachable } from "@/lib/api/errors";
 import { readStored, writeStored } from "@/lib/offline/stored";
 
+/** Raise it when an answer that is read with `offline` changes shape. What an older app stored is then dropped. */
+const cacheVersion = 2;
+
 const keptForEachRoute = 20;
 const pagesKept = 5;
 const saveDelayMs = 100;
@@ -57,24 +60,36 @@ function snapshot(): DehydratedState {
 }
 
 let stopSaving: (() => void) | undefined;
+let waitingSave: { userId: string; timer: ReturnType<typeof setTimeout> } | undefined;
+
+function dropWaitingSave(): void {
+  clearTimeout(waitingSave?.timer);
+  waitingSave = undefined;
+}
+
+/** Stores at once what would be stored in a moment. Background work ends too soon to wait for that. */
+export async function saveQueryCache(): Promise<void> {
+  if (!waitingSave) return;
+  const { userId } = waitingSave;
+  dropWaitingSave();
+  await writeStored(storageKey(userId), { version: cacheVersion, ...snapshot() });
+}
 
 /** Restores one user's cached reads, and keeps them stored from then on. */
 export async function openQueryCache(userId: string): Promise<void> {
   stopSaving?.();
-  const stored = await readStored<DehydratedState>(storageKey(userId));
-  if (stored) hydrate(queryClient, stored, { defaultOptions: { queries: { gcTime: Infinity } } });
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stored = await readStored<DehydratedState & { version?: number }>(storageKey(userId));
+  if (stored?.version === cacheVersion)
+    hydrate(queryClient, stored, { defaultOptions: { queries: { gcTime: Infinity } } });
+  else if (stored) await writeStored(storageKey(userId), undefined);
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== "updated" || event.action.type !== "success" || !event.query.meta?.offline) return;
     if (addedUnkeptPage(event.query.state)) return;
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      void writeStored(storageKey(userId), snapshot());
-    }, saveDelayMs);
+    waitingSave ??= { userId, timer: setTimeout(() => void saveQueryCache(), saveDelayMs) };
   });
   stopSaving = () => {
     unsubscribe();
-    clearTimeout(timer);
+    dropWaitingSave();
   };
 }
 

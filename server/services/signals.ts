@@ -18,6 +18,7 @@ export type Signal =
   | { type: "changed"; audience: Audience; topics: Topic[] }
   | { type: "notified"; batchId: string }
   | { type: "access_changed"; userId: string }
+  | { type: "account_deleted"; userId: string }
   | { type: "work_due" }
   /** Raised locally after a break in which signals may have been missed. */
   | { type: "resumed" };

@@ -8,7 +8,6 @@ import { Button } from "@/components/ui/button";
 import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
 import { Screen } from "@/components/ui/screen";
-import { showToast } from "@/components/ui/toast";
 import { useDeleteAccount, useDeletionPreview } from "@/hooks/account-settings";
 import { useSignOut } from "@/hooks/accounts";
 import { useContractForm } from "@/hooks/contract-form";
@@ -18,6 +17,7 @@ const whereToResolve = {
   checked_in_now: "/my-shifts",
   organisation_owes: "/org/payments",
   organisation_unsettled: "/org/dashboard",
+  no_show_open: "/org/managers",
 } as const;
 
 function Confirmation(): ReactElement {
@@ -25,10 +25,7 @@ function Confirmation(): ReactElement {
   const { warnings } = useSignOut();
   const deletion = useDeleteAccount();
   const form = useContractForm(deleteMe.body, { defaultValues: { password: "" } });
-  const submit = form.submit(async (body) => {
-    await deletion.mutateAsync(body);
-    showToast(t("accounts.deletion.done"), "success");
-  });
+  const submit = form.submit((body) => deletion.mutateAsync(body));
   return (
     <>
       {warnings().map((warning) => (
@@ -50,6 +47,7 @@ function Confirmation(): ReactElement {
 export default function DeleteAccount(): ReactElement {
   const { t } = useTranslation();
   const query = useDeletionPreview();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   return (
     <Screen
       back
@@ -59,13 +57,17 @@ export default function DeleteAccount(): ReactElement {
     >
       <Loaded query={query}>
         {(preview) => {
-          const { blocker, owedCents } = preview;
+          const { blocker, blockedUntil, owedCents } = preview;
           return (
             <>
               {blocker && (
                 <Note
                   tone="waiting"
-                  title={t("accounts.deletion.blocked")}
+                  title={
+                    blocker === "no_show_open" && blockedUntil
+                      ? t("accounts.deletion.blockedUntil", { blockedUntil, timeZone })
+                      : t("accounts.deletion.blocked")
+                  }
                   text={t(`refusals.${blocker}`, { owedCents })}
                   action={{
                     label: t(`accounts.deletion.resolve.${blocker}`),

@@ -1,26 +1,31 @@
-import { eq } from "drizzle-orm";
-import { resetCodes, users } from "@/drizzle/accounts";
-import { notifications } from "@/drizzle/notifications";
-import { answeredWrites } from "@/drizzle/requests";
+import { eq, sql, type SQL } from "drizzle-orm";
+import { unfinishedDeletions, users } from "@/drizzle/accounts";
 import { onlyRow } from "@/server/db/database";
-import { eraseManager } from "@/server/services/deletion/manager";
-import { eraseProfessional } from "@/server/services/deletion/professional";
 import { confirmPassword } from "@/server/services/accounts/passwords";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
-import { endSignIns } from "@/server/services/accounts/tokens";
+import { endSignInsOfDeleted } from "@/server/services/accounts/tokens";
 import type { Actor } from "@/server/services/actor";
-import { transact, type Context } from "@/server/services/context";
+import { transact, type Context, type Transaction } from "@/server/services/context";
+import { eraseTraces } from "@/server/services/deletion/finish";
+import { eraseManager } from "@/server/services/deletion/manager";
+import type { Identity } from "@/server/services/deletion/patterns";
+import { eraseProfessional } from "@/server/services/deletion/professional";
 import { recordHistory } from "@/server/services/history/record";
 import { signedOut } from "@/server/services/refused";
-import { refreshScreens } from "@/server/services/signals";
+import { refreshScreens, signal } from "@/server/services/signals";
 
 const nobody = { authSubject: "", passwordHash: "", name: "", phone: "", pushToken: null, mutedKinds: [] };
 
-/** All or nothing: a refusal further on leaves the account as it was. A reviewer's decisions keep their reasons. */
-export async function deleteAccount(ctx: Context, actor: Actor, password: string): Promise<void> {
-  await confirmPassword(ctx, actor, password);
+/** Answers the allocations that the person could write on. */
+async function eraseRole(tx: Transaction, actor: Actor, identity: Identity): Promise<SQL> {
+  if (actor.role === "professional") return eraseProfessional(tx, actor.userId, identity);
+  return actor.role === "org_manager" ? eraseManager(tx, actor, identity) : sql`false`;
+}
+
+/** All or nothing: a refusal further on leaves the account as it was. */
+export function eraseAccount(ctx: Context, actor: Actor): Promise<void> {
   const { userId } = actor;
-  await transact(ctx, async (tx) => {
+  return transact(ctx, async (tx) => {
     // First, since applying and confirming hold this row: no allocation can then appear behind the steps below.
     const user = onlyRow(await tx.db.select().from(users).where(eq(users.id, userId)).for("no key update"));
     if (user.deletedAt) throw signedOut();
@@ -28,17 +33,19 @@ export async function deleteAccount(ctx: Context, actor: Actor, password: string
       .update(users)
       .set({ ...nobody, deletedAt: tx.now })
       .where(eq(users.id, userId));
+    await endSignInsOfDeleted(tx, userId);
 
     const identity = { name: user.name, contacts: [user.phone, user.authSubject] };
-    if (user.role === "professional") await eraseProfessional(tx, userId, identity);
-    if (user.role === "org_manager") await eraseManager(tx, actor, identity);
-
-    await tx.db.delete(notifications).where(eq(notifications.userId, userId));
-    await tx.db.delete(resetCodes).where(eq(resetCodes.userId, userId));
-    await tx.db.delete(answeredWrites).where(eq(answeredWrites.userId, userId));
-    await eraseAnswersMentioning(tx, [userId, identity.name, ...identity.contacts]);
-    await endSignIns(tx, userId);
+    const keptOn = await eraseTraces(tx, userId, await eraseRole(tx, actor, identity));
+    await tx.db.insert(unfinishedDeletions).values({ userId, deletedAt: tx.now, keptOn });
+    await eraseAnswersMentioning(tx, [identity.name, ...identity.contacts]);
     await recordHistory(tx, "user", userId, { actorId: userId, action: "account_deleted" });
     refreshScreens(tx, { reviewers: true }, ["cases", "credentials", "organisations"]);
+    signal(tx, { type: "account_deleted", userId });
   });
+}
+
+export async function deleteAccount(ctx: Context, actor: Actor, password: string): Promise<void> {
+  await confirmPassword(ctx, actor, password);
+  await eraseAccount(ctx, actor);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, or, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { history } from "@/drizzle/history";
 import { organisations, orgInvites, orgMembers, sites } from "@/drizzle/organisations";
@@ -6,7 +6,7 @@ import { shifts } from "@/drizzle/shifts";
 import { clearMention, type Identity } from "@/server/services/deletion/patterns";
 import { previewDeletion } from "@/server/services/deletion/preview";
 import { publishedAhead, stillAhead } from "@/server/services/deletion/standing";
-import { eraseWordsBy, strikeFromAllocations, strikeFromShifts } from "@/server/services/deletion/words";
+import { strikeFromAllocations, strikeFromShifts } from "@/server/services/deletion/words";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
 import type { Actor } from "@/server/services/actor";
 import { lockAllocation } from "@/server/services/allocations/changes";
@@ -60,7 +60,8 @@ async function organisationsEverManaged(tx: Transaction, { userId, orgId }: Acto
   return [...former.map(({ id }) => id), ...(orgId ? [orgId] : [])];
 }
 
-export async function eraseManager(tx: Transaction, actor: Actor, identity: Identity): Promise<void> {
+/** Answers the allocations that they could write on. */
+export async function eraseManager(tx: Transaction, actor: Actor, identity: Identity): Promise<SQL> {
   if (actor.orgId) await leaveOrganisation(tx, actor, actor.orgId);
   const orgIds = await organisationsEverManaged(tx, actor);
   const pattern = clearMention(identity);
@@ -70,9 +71,10 @@ export async function eraseManager(tx: Transaction, actor: Actor, identity: Iden
     .set({ contactName: null, contactPhone: null })
     .where(and(inArray(sites.orgId, orgIds), isTheContact))
     .returning({ id: sites.id });
-  await eraseWordsBy(tx, actor.userId, inArray(allocations.orgId, orgIds));
-  await strikeFromAllocations(tx, pattern, inArray(allocations.orgId, orgIds));
+  const managed = inArray(allocations.orgId, orgIds);
+  await strikeFromAllocations(tx, pattern, managed);
   const shiftIds = await strikeFromShifts(tx, pattern, inArray(shifts.orgId, orgIds));
   await eraseAnswersMentioning(tx, [actor.userId, ...uncontacted.map(({ id }) => id), ...shiftIds]);
   for (const orgId of orgIds) refreshScreens(tx, { orgId }, ["organisations", "shifts", "allocations", "payouts"]);
+  return managed;
 }

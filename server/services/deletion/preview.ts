@@ -1,17 +1,29 @@
-import { and, eq, gt, sql, type SQL } from "drizzle-orm";
+import { addHours } from "date-fns/addHours";
+import { and, eq, gt, max, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { suspensions } from "@/drizzle/credentials";
 import { orgMembers } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
-import { atWork, publishedAhead, stillAhead, unsettledOf } from "@/server/services/deletion/standing";
+import {
+  atWork,
+  claimDays,
+  mayYetBeClaimed,
+  publishedAhead,
+  stillAhead,
+  unsettledOf,
+} from "@/server/services/deletion/standing";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
-import type { DeletionPreview } from "@/shared/contracts/accounts";
+import type * as contracts from "@/shared/contracts/accounts";
+import type { Written } from "@/shared/contracts/route";
+
+type DeletionPreview = Written<typeof contracts.previewDeletion, "output">;
 
 const nothingAtStake: DeletionPreview = {
   blocker: null,
+  blockedUntil: null,
   owedCents: 0,
   allocationsCancelled: 0,
   applicationsWithdrawn: 0,
@@ -56,10 +68,17 @@ async function forProfessional(ctx: Context, userId: string): Promise<DeletionPr
 async function forManager(ctx: Context, orgId: string): Promise<DeletionPreview> {
   if ((await ctx.db.$count(orgMembers, eq(orgMembers.orgId, orgId))) > 1) return nothingAtStake;
   const { owedCents, unsettledCount } = await debtsOn(ctx, unsettledOf("orgId", orgId));
-  const blocker = owedCents > 0 ? "organisation_owes" : "organisation_unsettled";
+  const unsettled = owedCents > 0 ? "organisation_owes" : "organisation_unsettled";
+  const { lastEnd } = onlyRow(
+    await ctx.db
+      .select({ lastEnd: max(allocations.endsAt) })
+      .from(allocations)
+      .where(and(eq(allocations.orgId, orgId), mayYetBeClaimed(ctx.clock.now()))),
+  );
   return {
     ...nothingAtStake,
-    blocker: unsettledCount > 0 ? blocker : null,
+    blocker: unsettledCount > 0 ? unsettled : lastEnd && "no_show_open",
+    blockedUntil: lastEnd && addHours(lastEnd, claimDays * 24),
     owedCents,
     shiftsCancelled: await ctx.db.$count(shifts, publishedAhead(orgId, ctx.clock.now())),
     closesOrganisation: true,

@@ -1,15 +1,14 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
-import { shiftInvitations, urgentAlertDays } from "@/drizzle/notifications";
 import { ratings } from "@/drizzle/ratings";
 import { shifts } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
 import { anyMention, clearMention, type Identity } from "@/server/services/deletion/patterns";
 import { erasePayeeIfSettled } from "@/server/services/deletion/payee";
 import { atWork, stillAhead } from "@/server/services/deletion/standing";
-import { eraseWordsBy, strikeFromAllocations, strikeFromShifts } from "@/server/services/deletion/words";
+import { strikeFromAllocations, strikeFromShifts } from "@/server/services/deletion/words";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
 import { lockAllocation } from "@/server/services/allocations/changes";
 import { cancelAllocation } from "@/server/services/allocations/release";
@@ -52,32 +51,30 @@ async function refreshOrganisations(tx: Transaction, userId: string): Promise<vo
   }
 }
 
-/** Keeps the name, CPF and key on the profile only while something can still be owed. */
-export async function eraseProfessional(tx: Transaction, userId: string, { name, contacts }: Identity): Promise<void> {
+/** Keeps the name, CPF and key on the profile only while something can still be owed. Answers their allocations. */
+export async function eraseProfessional(tx: Transaction, userId: string, { name, contacts }: Identity): Promise<SQL> {
+  const theirs = eq(allocations.professionalId, userId);
   await leaveShifts(tx, userId);
   await referRefusedKeys(tx, userId);
   await eraseCredentialsOf(tx, userId);
   const thisOne = eq(professionals.userId, userId);
-  if ((await tx.db.$count(professionals, thisOne)) === 0) return;
+  if ((await tx.db.$count(professionals, thisOne)) === 0) return theirs;
   const noHome = { homeLat: null, homeLng: null, homeTimeZone: credentialTimeZone };
   const { cpf, pixKey } = onlyRow(
     await tx.db
       .update(professionals)
-      .set({ ...noHome, payeeName: name, specialties: [], findable: false })
+      .set({ ...noHome, payeeName: name, specialties: [], experience: null, findable: false })
       .where(thisOne)
       .returning(),
   );
   await eraseAttendanceOf(tx, userId);
-  await tx.db.delete(urgentAlertDays).where(eq(urgentAlertDays.userId, userId));
-  await tx.db.delete(shiftInvitations).where(eq(shiftInvitations.professionalId, userId));
   await tx.db.update(ratings).set({ comment: null }).where(eq(ratings.targetId, userId));
 
   const identity = { name, contacts: [...contacts, cpf, pixKey] };
-  const theirs = eq(allocations.professionalId, userId);
   const theirShifts = inArray(shifts.id, tx.db.select({ id: allocations.shiftId }).from(allocations).where(theirs));
-  await eraseWordsBy(tx, userId, theirs);
   await strikeFromAllocations(tx, anyMention(identity), theirs);
   await eraseAnswersMentioning(tx, [userId, ...(await strikeFromShifts(tx, clearMention(identity), theirShifts))]);
   await erasePayeeIfSettled(tx, userId);
   await refreshOrganisations(tx, userId);
+  return theirs;
 }

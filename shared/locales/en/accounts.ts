@@ -26,7 +26,9 @@ export default {
       title: "Delete account",
       subtitle: "This cannot be undone.",
       blocked: "You cannot delete it yet",
+      blockedUntil: "You can delete it after {{blockedUntil, moment}}",
       resolve: {
+        no_show_open: "Invite another manager",
         checked_in_now: "Open My shifts",
         organisation_owes: "Open Payments",
         organisation_unsettled: "Open the dashboard",
@@ -41,6 +43,7 @@ export default {
       applications_one: "Your application is withdrawn.",
       applications_other: "Your {{count}} applications are withdrawn.",
       owed: "You are still owed {{owedCents, money}}, counting hours not yet approved. What is approved goes to your current Pix key, and the payer sees your name until then.",
+      evidence: "What you wrote in a case that is still open stays, without your name, until it is decided.",
       records: "Payment records are kept, as the law requires. Once paid, only reviewers see who was paid.",
       suspension: "Your CPF is kept in coded form, because the account is suspended.",
       organisationStays: "The organisation and its shifts stay with the other managers.",
@@ -49,7 +52,6 @@ export default {
       shifts_other: "Its {{count}} published shifts are cancelled, and the professionals are told.",
       password: "Your password",
       confirm: "Delete my account",
-      done: "Your account was deleted",
     },
   },
   refusals: {
@@ -64,6 +66,8 @@ export default {
       "You are the only manager, and the organisation still owes {{owedCents, money}}. Approve and pay it first, or invite another manager.",
     organisation_unsettled:
       "You are the only manager, and someone is on a shift or waits for a decision. Settle that first, or invite another manager.",
+    no_show_open:
+      "You are the only manager, and someone who shows as absent may have worked with no signal. They have 7 days to say so. Wait until then, or invite another manager.",
     payments_held:
       "Payments are paused while the records are checked against the bank, after a backup was restored. Nothing owed is lost.",
     server_busy: "Many files are being handled right now. Try again in a moment.",

@@ -32,6 +32,13 @@ export default {
     signOut: "Sign out",
     forgotPassword: "Forgot your password?",
     expired: "Your session has ended. Sign in again to carry on.",
+    unsent: {
+      title_one: "1 time recorded on this phone has not been sent",
+      title_other: "{{count}} times recorded on this phone have not been sent",
+      text: "Your session has ended, and nothing was lost. Sign in to the same account now: a time can be sent for only 7 days.",
+    },
+    deleted: "Your account was deleted.",
+    secureStoreFailed: "This phone’s secure storage did not answer. Nothing was lost. Try again in a moment.",
     loading: "Loading",
     accountNotLoaded: "We could not load your account",
     backHome: "Back to the start",

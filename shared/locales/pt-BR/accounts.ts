@@ -29,7 +29,9 @@ export default {
       title: "Excluir conta",
       subtitle: "Não é possível desfazer.",
       blocked: "Ainda não é possível excluir",
+      blockedUntil: "Você poderá excluir depois de {{blockedUntil, moment}}",
       resolve: {
+        no_show_open: "Convidar outro gestor",
         checked_in_now: "Abrir Meus plantões",
         organisation_owes: "Abrir Pagamentos",
         organisation_unsettled: "Abrir o painel",
@@ -44,6 +46,7 @@ export default {
       applications_one: "Sua candidatura é retirada.",
       applications_other: "Suas {{count}} candidaturas são retiradas.",
       owed: "Você ainda tem {{owedCents, money}} a receber, contando as horas ainda não aprovadas. O que for aprovado vai para a sua chave Pix atual, e quem paga vê seu nome até lá.",
+      evidence: "O que você escreveu em um caso ainda aberto fica, sem o seu nome, até a decisão.",
       records:
         "Os comprovantes de pagamento são guardados, como manda a lei. Depois de pago, só os revisores veem quem recebeu.",
       suspension: "Seu CPF fica guardado de forma codificada, porque a conta está suspensa.",
@@ -54,7 +57,6 @@ export default {
       shifts_other: "Os {{count}} plantões publicados são cancelados, e os profissionais são avisados.",
       password: "Sua senha",
       confirm: "Excluir minha conta",
-      done: "Sua conta foi excluída",
     },
   },
   refusals: {
@@ -69,6 +71,8 @@ export default {
       "Não há outro gestor, e a instituição ainda deve {{owedCents, money}}. Aprove e pague primeiro, ou convide outro gestor.",
     organisation_unsettled:
       "Não há outro gestor, e alguém está em plantão ou aguarda uma decisão. Resolva isso primeiro, ou convide outro gestor.",
+    no_show_open:
+      "Não há outro gestor, e alguém que aparece como ausente pode ter trabalhado sem sinal. Essa pessoa tem 7 dias para avisar. Aguarde o prazo ou convide outro gestor.",
     payments_held:
       "Os pagamentos estão pausados enquanto os registros são conferidos com o banco, após a restauração de um backup. Nenhum valor devido se perde.",
     server_busy: "Há muitos arquivos sendo processados agora. Tente de novo em instantes.",

@@ -35,6 +35,14 @@ export default {
     signOut: "Sair",
     forgotPassword: "Esqueceu a senha?",
     expired: "Sua sessão terminou. Entre de novo para continuar.",
+    unsent: {
+      title_one: "1 horário registrado neste celular ainda não foi enviado",
+      title_other: "{{count}} horários registrados neste celular ainda não foram enviados",
+      text: "Sua sessão terminou, e nada se perdeu. Entre agora na mesma conta: um horário só pode ser enviado por 7 dias.",
+    },
+    deleted: "Sua conta foi excluída.",
+    secureStoreFailed:
+      "O armazenamento seguro deste celular não respondeu. Nada se perdeu. Tente de novo em instantes.",
     loading: "Carregando",
     accountNotLoaded: "Não foi possível carregar sua conta",
     backHome: "Voltar ao início",
