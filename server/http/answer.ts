@@ -17,7 +17,8 @@ export function languageOf(request: Request): Language {
 export function refusalAnswer({ status, refusal, fields }: Refused, language: Language): Answer {
   const t = textsIn(language);
   const word = ({ code, details }: Refusal): string =>
-    (details?.file ? `${details.file}: ` : "") + t(`refusals.${code}`, { replace: details });
+    (details?.file ? `${details.file}: ` : "") +
+    t(`refusals.${code}`, { replace: details, context: details?.context as undefined });
   const body: RefusalBody = {
     code: refusal.code,
     message: word(refusal),

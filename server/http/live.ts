@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from "node:http";
 import { decodeJwt } from "jose";
 import { Server, type Socket } from "socket.io";
+import { FeedWatchers } from "@/server/http/feed-watchers";
 import { describeError } from "@/server/log";
 import { actorOfSignIn, authenticate } from "@/server/services/accounts/tokens";
 import type { Actor } from "@/server/services/actor";
@@ -8,6 +9,7 @@ import type { Context } from "@/server/services/context";
 import { readBatch } from "@/server/services/notifications/inbox";
 import { Refused } from "@/server/services/refused";
 import type { Audience, Signal } from "@/server/services/signals";
+import type { FeedEvents, FeedRequests } from "@/shared/contracts/feed";
 import { livePath, type LiveEvents } from "@/shared/contracts/live";
 
 interface Admission {
@@ -18,7 +20,7 @@ interface Admission {
 }
 
 type Silent = Record<string, never>;
-type Listener = Socket<Silent, LiveEvents, Silent, Admission>;
+type Listener = Socket<FeedRequests, LiveEvents & FeedEvents, Silent, Admission>;
 
 const expiryCheckEveryMs = 1000;
 const handshakeLimits = { maxHttpBufferSize: 4096, connectTimeout: 10_000 };
@@ -39,8 +41,9 @@ function seat(socket: Listener): void {
 
 /** The live connection. Every process hears every signal through the database, and tells only its own sockets. */
 export class Live {
-  private readonly io: Server<Silent, LiveEvents, Silent, Admission>;
+  private readonly io: Server<FeedRequests, LiveEvents & FeedEvents, Silent, Admission>;
   private readonly expiryCheck: NodeJS.Timeout;
+  private readonly watchers = new FeedWatchers();
   private turns: Promise<void> = Promise.resolve();
   private accessChanges = 0;
 
@@ -52,6 +55,7 @@ export class Live {
     this.io.use((socket, next) => this.admit(socket).then(() => next(), next));
     this.io.on("connection", (socket) => {
       seat(socket);
+      this.watchers.welcome(socket);
       // Until now it was in no room, so a change to its own access would have passed it by.
       if (socket.data.accessChangesSeen !== this.accessChanges) this.inTurn(() => this.readmit(socket));
     });
@@ -100,6 +104,8 @@ export class Live {
         return this.emitTo(signal.audience, "changed", signal.topics);
       case "notified":
         return this.push(signal.batchId);
+      case "listed":
+        return this.watchers.hear(signal);
       case "access_changed":
         return this.readmitUser(signal.userId);
       case "resumed":

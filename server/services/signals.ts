@@ -2,6 +2,7 @@ import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Database } from "@/server/db/database";
 import { statement, type Given } from "@/server/db/statement";
 import type { Transaction } from "@/server/services/context";
+import type { ListedNews } from "@/shared/contracts/feed";
 import type { Topic } from "@/shared/rules/vocabulary";
 
 export const signalChannel = "plantonista";
@@ -19,6 +20,8 @@ export type Signal =
   | { type: "notified"; batchId: string }
   | { type: "access_changed"; userId: string }
   | { type: "account_deleted"; userId: string }
+  /** Sent by the shifts_signal_listing trigger. */
+  | ({ type: "listed" } & ListedNews)
   | { type: "work_due" }
   /** Raised locally after a break in which signals may have been missed. */
   | { type: "resumed" };

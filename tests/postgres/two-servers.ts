@@ -1,11 +1,9 @@
-import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from "vitest";
 import { bundleServer } from "../support/bundle";
 import { Cast, dayBefore } from "../support/cast";
 import { Client } from "../support/client";
 import { launch, strongSecret } from "../support/server-process";
-import { emptyEveryTable } from "../support/stand-in";
 import { createTestDatabase } from "../support/test-database";
 
 /** Acts through the first server, and keeps both servers' clocks together. */
@@ -75,9 +73,8 @@ export function withTwoServers() {
   });
   beforeEach(async () => {
     world.cast = new PairedCast(world.urls);
+    for (const { controls } of [world.cast, world.cast.second]) await controls.delete("/data");
     await world.cast.setClock(dayBefore);
-    await Promise.all([world.cast, world.cast.second].map(({ controls }) => controls.delete("/pix")));
-    await drizzle(pool).execute(emptyEveryTable);
   });
   afterEach(() => expect(servers.map((server) => server.output()).join()).not.toContain('"level":"error"'));
   afterAll(async () => {

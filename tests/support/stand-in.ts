@@ -1,15 +1,9 @@
-import { sql } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from "vitest";
 import type { Context } from "@/server/services/context";
 import { readSettings } from "@/server/settings";
 import { startStandIn } from "@/server/stand-in/start-stand-in";
 import { Cast, dayBefore } from "./cast";
 import { createTestDatabase, postgresUrl } from "./test-database";
-
-export const emptyEveryTable = sql`do $$ begin
-  set local session_replication_role = replica;
-  execute (select string_agg(format('delete from %I', tablename), ';') from pg_tables where schemaname = 'public');
-end $$`;
 
 /**
  * One stand-in for the test file, on the embedded database or on PostgreSQL. Each test starts with empty tables and the
@@ -27,10 +21,8 @@ export function withStandIn(environment = {}) {
   });
   beforeEach(async () => {
     world.cast = new Cast(server.url);
-    await world.cast.controls.delete("/faults");
+    await world.cast.controls.delete("/data");
     await world.cast.setClock(dayBefore);
-    await world.cast.controls.delete("/pix");
-    await server.ctx.db.execute(emptyEveryTable);
     loggedErrors.mockClear();
   });
   afterEach(() => expect(loggedErrors.mock.calls).toEqual([]));

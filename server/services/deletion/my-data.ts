@@ -8,9 +8,10 @@ import { credentialDocuments, credentials, suspensions } from "@/drizzle/credent
 import { history } from "@/drizzle/history";
 import { mailRequests, notifications, shiftInvitations } from "@/drizzle/notifications";
 import { organisations, sites } from "@/drizzle/organisations";
-import { payouts } from "@/drizzle/payouts";
+import { payeeCompanies, payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
 import { busyHours, teamStandings } from "@/drizzle/teams";
+import { transfers } from "@/drizzle/transfers";
 import { onlyRow } from "@/server/db/database";
 import { readMe } from "@/server/services/accounts/me";
 import type { Actor } from "@/server/services/actor";
@@ -57,6 +58,8 @@ async function workOf({ db }: Context, actor: Actor): Promise<object> {
       .innerJoin(organisations, eq(organisations.id, teamStandings.orgId))
       .where(and(eq(teamStandings.professionalId, userId), eq(teamStandings.standing, "member"))),
     busyHours: await db.select().from(busyHours).where(eq(busyHours.professionalId, userId)),
+    transfers: await db.select().from(transfers).where(eq(transfers.professionalId, userId)),
+    company: await db.select().from(payeeCompanies).where(eq(payeeCompanies.professionalId, userId)),
     payouts: await db.select().from(payouts).where(eq(payouts.professionalId, userId)),
   };
 }

@@ -7,6 +7,7 @@ import { unsettledOf } from "@/server/services/deletion/standing";
 import { strikeFromAllocations } from "@/server/services/deletion/words";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
 import type { Context, Transaction } from "@/server/services/context";
+import { eraseCompany } from "@/server/services/payouts/payee";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 
 function deletedAndSettled(ctx: Context): SQL | undefined {
@@ -29,7 +30,9 @@ export async function erasePayeeIfSettled(tx: Transaction, userId: string): Prom
   await tx.db.update(professionals).set({ payeeName: null, cpf: "", pixKey: "" }).where(thisOne);
   // Those who paid or decided since the deletion saw the name, and may have written it down.
   const name = payee.payeeName ?? "";
-  const pattern = anyMention({ name, contacts: [payee.cpf, payee.pixKey] });
+  const company = await eraseCompany(tx, userId);
+  const ofCompany = company ? [company.legalName, company.cnpj, company.pixKey] : [];
+  const pattern = anyMention({ name, contacts: [...ofCompany, payee.cpf, payee.pixKey] });
   await strikeFromAllocations(tx, pattern, eq(allocations.professionalId, userId));
   await tx.db.update(ratings).set({ comment: null }).where(eq(ratings.targetId, userId));
   await eraseAnswersMentioning(tx, [userId, name]);
