@@ -1,5 +1,6 @@
 import { serve } from "@/server/http/serve";
 import { applyToShift } from "@/server/services/applications/apply";
+import { calendarEvent } from "@/server/services/applications/calendar-event";
 import { confirmApplication, declineApplication, withdrawApplication } from "@/server/services/applications/commands";
 import { listApplicants, listApplications } from "@/server/services/applications/queries";
 import { releaseAllocation } from "@/server/services/allocations/release";
@@ -12,6 +13,9 @@ export const applicationRoutes = [
   serve(contracts.confirmApplication, ({ ctx, actor, params }) => confirmApplication(ctx, actor, params.id)),
   serve(contracts.declineApplication, ({ ctx, actor, params }) => declineApplication(ctx, actor, params.id)),
   serve(contracts.withdrawApplication, ({ ctx, actor, params }) => withdrawApplication(ctx, actor, params.id)),
+  serve(contracts.readCalendarEvent, ({ ctx, actor, params, language }) =>
+    calendarEvent(ctx, actor, params.id, language),
+  ),
   serve(contracts.releaseAllocation, ({ ctx, actor, params, body }) =>
     releaseAllocation(ctx, actor, params.id, body.reason),
   ),

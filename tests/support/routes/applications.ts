@@ -20,6 +20,7 @@ export const table: RouteTable = {
   "post /applications/:id/confirm": [manager, (s) => on(s.application)],
   "post /applications/:id/decline": [manager, (s) => on(s.application)],
   "post /applications/:id/withdraw": [professional, (s) => on(s.application)],
+  "get /allocations/:id/calendar": [professional, (s) => on(s.arriving)],
   "get /allocations/:id/ratings": [[...bothSides, ...reviewer], (s) => on(s.disputed)],
   "post /allocations/:id/ratings": [bothSides, (s) => on(s.checkedOut, { stars: 5, comment: reason })],
   "get /organisations/:id/ratings": [signedIn, (s) => on(s.manager.organisation)],
