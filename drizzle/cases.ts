@@ -4,6 +4,7 @@ import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { instant, primaryId } from "@/drizzle/columns";
 import { payouts } from "@/drizzle/payouts";
+import { transfers } from "@/drizzle/transfers";
 import type { CaseKind } from "@/shared/rules/vocabulary";
 
 export const cases = pgTable(
@@ -15,6 +16,7 @@ export const cases = pgTable(
       .notNull()
       .references(() => allocations.id),
     payoutId: uuid().references(() => payouts.id),
+    transferId: uuid().references(() => transfers.id),
     /** Null when a timed rule or a bank's answer opened it. */
     openedBy: uuid().references(() => users.id),
     reason: text(),
@@ -25,12 +27,15 @@ export const cases = pgTable(
   },
   (t) => [
     uniqueIndex("cases_one_open")
-      .on(t.kind, sql`coalesce(payout_id, allocation_id)`)
+      .on(t.kind, sql`coalesce(transfer_id, payout_id, allocation_id)`)
       .where(sql`closed_at is null`),
     index("cases_queue")
       .on(t.openedAt, t.id)
       .where(sql`closed_at is null`),
     index().on(t.openedAt, t.id),
     index().on(t.allocationId),
+    index("cases_of_transfer")
+      .on(t.transferId)
+      .where(sql`transfer_id is not null`),
   ],
 );

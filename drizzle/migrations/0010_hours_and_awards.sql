@@ -41,6 +41,8 @@ ALTER TABLE "allocations"
 	ADD COLUMN "absence_at" timestamp (3) with time zone,
 	ADD COLUMN "absence_reason" text;
 --> statement-breakpoint
+DROP INDEX "allocations_figures";--> statement-breakpoint
+CREATE INDEX "allocations_figures" ON "allocations" USING btree ("professional_id","status","starts_at","id","site_date","org_id","amount_cents","awarded_cents","awarded_minutes","minutes_worked","extra_cents","overpaid_cents","returned_cents");--> statement-breakpoint
 ALTER TABLE "time_requests" ADD COLUMN "event_id" uuid;--> statement-breakpoint
 CREATE UNIQUE INDEX "time_requests_once" ON "time_requests" USING btree ("allocation_id","event_id");--> statement-breakpoint
 DROP INDEX "time_requests_allocation_id_index";--> statement-breakpoint

@@ -73,6 +73,10 @@ export const allocation = z.object({
   /** Null when the organisation pays on approval. */
   payDate: z.string().nullable(),
   paidCents: z.int(),
+  /** Sent and not yet confirmed. */
+  onTheWayCents: z.int(),
+  /** One of its payouts is overdue. */
+  overdue: z.boolean(),
   autoApproveAt: instant.nullable(),
   approvedAt: instant.nullable(),
   /** When a reviewer last decided the minutes. */

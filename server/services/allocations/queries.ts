@@ -24,7 +24,7 @@ import { contactSeenAt } from "@/server/services/visibility/site";
 import type { allocation, listAllocations as listContract } from "@/shared/contracts/allocations";
 import type { Page } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
-import type { CaseKind, Role } from "@/shared/rules/vocabulary";
+import type { CaseKind, PayoutStatus, Role } from "@/shared/rules/vocabulary";
 
 export type AllocationView = z.input<typeof allocation>;
 
@@ -54,7 +54,9 @@ const itsAwardLines = nestedRows(
 const allocationRows = statement((db, given: Given<Actor & { ids: string[]; now: string }>, role: Role) => {
   const viewer = { role, userId: given("userId"), orgId: given("orgId") };
   const ratedSide = role === "professional" ? "organisation" : "professional";
-  const paid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
+  const itsPayouts = sql`${payouts} where ${payouts.allocationId} = ${allocations.id}`;
+  const centsThatAre = (status: PayoutStatus): SQL<number> =>
+    sql`(select coalesce(sum(${payouts.amountCents}) filter (where ${payouts.status} = ${status}), 0)::int from ${itsPayouts})`;
   const rating = and(eq(ratings.allocationId, allocations.id), eq(ratings.targetType, ratedSide));
   return db
     .select({
@@ -66,7 +68,9 @@ const allocationRows = statement((db, given: Given<Actor & { ids: string[]; now:
         phone: phoneSeenBy(viewer, given("now")),
       },
       contact: { name: sites.contactName, phone: siteContact.contactPhone },
-      paidCents: sql<number>`(select coalesce(sum(${payouts.amountCents}), 0)::int from ${payouts} where ${paid})`,
+      paidCents: centsThatAre("paid"),
+      onTheWayCents: centsThatAre("processing"),
+      overdue: sql<boolean>`(select bool_or(${payouts.overdueAt} < ${given("now")}::timestamptz) from ${itsPayouts}) is true`,
       rated: sql<boolean>`(select true from ${ratings} where ${rating}) is not null`,
       covered: isCovered,
       openCases: itsOpenCases,

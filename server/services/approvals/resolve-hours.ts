@@ -5,7 +5,7 @@ import { readAllocation, type AllocationView } from "@/server/services/allocatio
 import { awardHours } from "@/server/services/awards/award";
 import { closeCases } from "@/server/services/cases/open-case";
 import { transact, type Context } from "@/server/services/context";
-import { releasePayouts } from "@/server/services/awards/unsent-payouts";
+import { releasePayouts } from "@/server/services/payouts/corrections";
 import { badValue, conflict } from "@/server/services/refused";
 import { decidableMinutes, isHoursCase } from "@/shared/rules/approval";
 import { awaitsArrival } from "@/shared/rules/attendance";

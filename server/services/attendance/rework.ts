@@ -10,7 +10,7 @@ import { timesOf, waitingRequests, type LockedWithFacts } from "@/server/service
 import { awardHours } from "@/server/services/awards/award";
 import { closeCases, openCase } from "@/server/services/cases/open-case";
 import type { Transaction } from "@/server/services/context";
-import { holdPayouts, releasePayouts } from "@/server/services/awards/unsent-payouts";
+import { holdPayouts, releasePayouts } from "@/server/services/payouts/corrections";
 import { allocationMoves } from "@/shared/rules/allocation-status";
 import { autoApproveAt, isHoursCase, lateEvidenceMinutes, minutesUnawarded } from "@/shared/rules/approval";
 import { attendanceMove, type Fact, type Reckoning } from "@/shared/rules/hours";

@@ -5,7 +5,7 @@ import { rowInserter } from "@/server/db/insert-row";
 import { changeAllocation, type AllocationAct, type Locked } from "@/server/services/allocations/changes";
 import { settlePaidStatus } from "@/server/services/allocations/settle-paid";
 import type { Transaction } from "@/server/services/context";
-import { reducePayouts } from "@/server/services/awards/unsent-payouts";
+import { reducePayouts } from "@/server/services/payouts/corrections";
 import { createPayout } from "@/server/services/payouts/create-payout";
 import type { ExtraKind } from "@/shared/rules/extras";
 import { hoursFor } from "@/shared/rules/hours";

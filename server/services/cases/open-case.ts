@@ -54,7 +54,7 @@ interface Closing {
 
 /** Closes the allocation's open cases of these kinds, and answers how many there were. */
 export async function closeCases(tx: Transaction, locked: WithCases, closing: Closing): Promise<number> {
-  const { kinds, payoutId, closedBy, decision } = closing;
+  const { kinds, payoutId, transferId, closedBy, decision } = closing;
   const closed = await tx.db
     .update(cases)
     .set({ closedAt: tx.now, closedBy, decision })
@@ -63,6 +63,7 @@ export async function closeCases(tx: Transaction, locked: WithCases, closing: Cl
         eq(cases.allocationId, locked.allocation.id),
         inArray(cases.kind, kinds),
         payoutId ? eq(cases.payoutId, payoutId) : undefined,
+        transferId ? eq(cases.transferId, transferId) : undefined,
         isNull(cases.closedAt),
       ),
     )
