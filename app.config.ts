@@ -42,7 +42,7 @@ const config: ExpoConfig = {
     // A restored backup would bring back one person's cached shifts and unsent events on another phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: palette.hero.light },
-    permissions: ["android.permission.POST_NOTIFICATIONS"],
+    permissions: ["android.permission.POST_NOTIFICATIONS", "android.permission.FOREGROUND_SERVICE_SPECIAL_USE"],
     blockedPermissions: [
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -87,6 +87,8 @@ const config: ExpoConfig = {
     ],
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
+    "expo-background-task",
+    "./scripts/android-notifications.js",
   ],
 };
 

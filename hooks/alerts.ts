@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useCurrentAllocations } from "@/hooks/attendance";
 import { useNotificationChoices } from "@/hooks/notifications";
+import { useHindrances } from "@/hooks/reach";
 import { clearAlerts, replaceReminders, startAlerts, type AlertScreens } from "@/lib/alerts";
 import { onReconnect } from "@/lib/api/connection";
 import { notifier } from "@/lib/device/notifier";
@@ -41,9 +42,10 @@ export function useReminders(): void {
   const { data, dataUpdatedAt } = useCurrentAllocations();
   const muted = useNotificationChoices().data?.mutedKinds.includes("check_reminder");
   const { permission } = useAlertPermission();
+  const { inexactAlarms } = useHindrances();
   useEffect(() => {
     if (data) void replaceReminders(notifier, muted ? [] : remindersFor(data, serverNow(), t));
-  }, [data, dataUpdatedAt, muted, permission, t]);
+  }, [data, dataUpdatedAt, muted, permission, inexactAlarms, t]);
 }
 
 interface PermissionControls {

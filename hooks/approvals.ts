@@ -3,7 +3,7 @@ import { useRead, useWrite, type Write } from "@/hooks/requests";
 import * as contracts from "@/shared/contracts/approvals";
 import type { Read } from "@/shared/contracts/route";
 
-const changesPay = { refreshes: ["allocations", "cases", "payouts", "earnings", "shifts"] } as const;
+export const changesPay = { refreshes: ["allocations", "cases", "payouts", "earnings", "shifts"] } as const;
 
 export function useApprovalSummary(): UseQueryResult<Read<typeof contracts.approvalSummary, "output">> {
   return useRead(contracts.approvalSummary, "allocations", {});

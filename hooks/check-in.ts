@@ -1,11 +1,18 @@
 import { useRef, useState } from "react";
 import { useFreshFix, useLiveFix, type Fix, type LocationProblem } from "@/hooks/location";
+import { attendanceOf } from "@/lib/allocation-times";
 import { refusalMessage } from "@/lib/i18n/language";
-import { dismissRefusals, enqueue, isUnsent, useAttendanceQueue } from "@/lib/offline/attendance-queue";
-import { attendanceOf } from "@/lib/offline/attendance-view";
+import {
+  dismissRefusals,
+  enqueue,
+  isUnsent,
+  useAttendanceQueue,
+  type QueuedEvent,
+} from "@/lib/offline/attendance-queue";
 import { serverNow } from "@/lib/server-clock";
 import type { Allocation } from "@/shared/contracts/allocations";
-import { judgeEvent, type EventKind } from "@/shared/rules/attendance";
+import { judgeEvent } from "@/shared/rules/attendance";
+import type { EventKind } from "@/shared/rules/hours";
 import type { Point } from "@/shared/rules/vocabulary";
 
 export { dismissRefusals };
@@ -22,7 +29,7 @@ export interface Clocking {
 /** The position on the Check-in screen, and its two taps: a fresh fix, the server's own rule at once, then the queue. */
 export function useClocking(
   allocation: Allocation,
-  { home, arrivalAsked, following }: { home?: Point; arrivalAsked: boolean; following: boolean },
+  { home, following }: { home?: Point; following: boolean },
 ): Clocking {
   const { site } = allocation.shift;
   const live = useLiveFix({ site: site.point, home }, following);
@@ -35,10 +42,16 @@ export function useClocking(
     const { fix = {}, problem } = await locate();
     const now = serverNow();
     const event = { kind, fix, at: now, queued: false };
-    const { refusal } = judgeEvent(attendanceOf(allocation, arrivalAsked), site, event, now);
+    const { refusal } = judgeEvent(attendanceOf(allocation), site, event, now);
     // After the end a check-out needs no fix. Any other time, its help says more than "not precise enough".
     if (problem && refusal?.code === "poor_accuracy") return setTapProblem(problem);
-    await enqueue({ allocationId: allocation.id, kind, fix, refusedHere: refusal && refusalMessage(refusal) });
+    await enqueue({
+      type: "gps",
+      allocationId: allocation.id,
+      kind,
+      fix,
+      refusedHere: refusal && refusalMessage(refusal),
+    });
   }
 
   async function tap(kind: EventKind): Promise<void> {
@@ -63,26 +76,36 @@ export function useClocking(
   return { fix: live.fix, problem: standing ?? live.problem, retryLocation, isLocating, tap };
 }
 
-export type Delivery = { kind: EventKind; at: Date } & (
+/** What the professional did, as her screens name it. */
+type Deed = EventKind | "request" | "withdrawal";
+
+const deedOf = ({ type, kind }: Pick<QueuedEvent, "type" | "kind">): Deed => (type === "gps" ? kind : type);
+
+export type Delivery = { deed: Deed; at: Date } & (
   { state: "saved" | "only_in_memory" | "received" } | { state: "refused"; message: string }
 );
 
-/** What became of the latest tap for an allocation. A refused check-in is told before the check-out that it undid. */
+/** What became of her latest deed on an allocation. A refusal is told before whatever she did after it. */
 export function useDelivery(allocationId: string): Delivery | undefined {
   const { events, receipts, storageFailed } = useAttendanceQueue();
   const own = events.filter((event) => event.allocationId === allocationId);
   const told = own.find((event) => event.refusedByServer) ?? own.at(-1);
   const receipt = receipts[allocationId];
-  const { kind, serverMs } = told ?? receipt ?? {};
-  if (!kind || serverMs === undefined) return undefined;
-  const about = { kind, at: new Date(serverMs) };
+  const latest = told ?? receipt;
+  if (!latest) return undefined;
+  const about = { deed: deedOf(latest), at: new Date(latest.serverMs) };
   if (told && isUnsent(told)) return { ...about, state: storageFailed ? "only_in_memory" : "saved" };
   const message = told ? (told.refusedByServer ?? told.refusedHere) : receipt?.refusal;
   return message ? { ...about, state: "refused", message } : { ...about, state: "received" };
 }
 
 /** The first event that the phone accepted and the server then refused, which the professional may not have seen. */
-export function useLateRefusal(): { allocationId: string; kind: EventKind; message: string } | undefined {
+export function useLateRefusal(): { allocationId: string; deed: Deed; message: string } | undefined {
   const event = useAttendanceQueue((queue) => queue.events.find(({ refusedByServer }) => refusedByServer));
-  return event?.refusedByServer ? { ...event, message: event.refusedByServer } : undefined;
+  if (!event?.refusedByServer) return undefined;
+  return { allocationId: event.allocationId, deed: deedOf(event), message: event.refusedByServer };
+}
+
+export function useHasUnsent(): boolean {
+  return useAttendanceQueue(({ events }) => events.some(isUnsent));
 }

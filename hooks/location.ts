@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { useServerMode } from "@/hooks/connection";
 import { freshFix, openLocationSettings, roughFix, watchFix } from "@/lib/device/location";
@@ -41,13 +41,16 @@ export function useRoughPosition(points: PretendPoints): RoughPosition {
   const pretended = usePretendFix(points);
   // Waiting for the mode keeps the demo from asking for a permission that it will not use.
   const enabled = modeKnown && !pretended;
+  // The position is also read on each return to the app, which must not ask again for what she has just refused.
+  const asking = useRef(true);
   const { data, isLoading, refetch } = useQuery({
     queryKey: ["position"],
-    queryFn: roughFix,
+    queryFn: () => roughFix({ mayAsk: asking.current }).finally(() => (asking.current = false)),
     enabled,
     staleTime: roughStaleMs,
   });
   const refresh = (): void => {
+    asking.current = true;
     if (enabled) void refetch();
   };
   if (pretended) return { point: pretended.point, isPending: false, refresh };

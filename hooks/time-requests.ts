@@ -1,15 +1,28 @@
-import { usePages, useWrite, type Pages, type Write } from "@/hooks/requests";
-import { askForTime, confirmTimeRequest, declineTimeRequest, listTimeRequests } from "@/shared/contracts/attendance";
+import { useMemo } from "react";
+import { useRead, useWrite, type Write } from "@/hooks/requests";
+import { useAttendanceQueue } from "@/lib/offline/attendance-queue";
+import type { Allocation } from "@/shared/contracts/allocations";
+import { confirmTimeRequest, declineTimeRequest, listTimeRequests } from "@/shared/contracts/attendance";
+import { listAskedExtras } from "@/shared/contracts/extras";
 
-const changesTimes = { refreshes: ["allocations", "shifts"] } as const;
+export { askForTime, withdrawRequest } from "@/lib/offline/attendance-queue";
 
-/** A professional's own unanswered requests, or those waiting for a manager's organisation. */
-export function useTimeRequests(): Pages<typeof listTimeRequests> {
-  return usePages(listTimeRequests, "allocations", {}, { offline: true });
+const changesTimes = { refreshes: ["allocations", "shifts", "payouts", "earnings"] } as const;
+const oldest = { query: { limit: 100 } };
+
+/** The allocations on which a time or overtime waits for the manager's answer. */
+export function useAllocationsWithQuestions(): Allocation[] {
+  const times = useRead(listTimeRequests, "allocations", oldest).data;
+  const extras = useRead(listAskedExtras, "allocations", oldest).data;
+  return useMemo(() => {
+    const questions = [...(times?.items ?? []), ...(extras?.items ?? [])];
+    return [...new Map(questions.map(({ allocation }) => [allocation.id, allocation])).values()];
+  }, [times, extras]);
 }
 
-export function useAskForTime(): Write<typeof askForTime> {
-  return useWrite(askForTime, changesTimes);
+/** Whether a request is only on this phone so far. */
+export function useIsUnsent({ id }: { id: string }): boolean {
+  return useAttendanceQueue(({ events }) => events.some(({ eventId }) => eventId === id));
 }
 
 export function useConfirmTime(): Write<typeof confirmTimeRequest> {

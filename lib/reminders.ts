@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { stageOf } from "@/lib/allocation-times";
 import type { Reminder } from "@/lib/device/notifier-types";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { checkInOpensAt } from "@/shared/rules/check-in";
@@ -11,7 +12,8 @@ const soonestMs = 5000;
 /** A reminder when check-in opens and one at the end, for each step that is still to be taken. */
 export function remindersFor(allocations: readonly Allocation[], now: Date, t: TFunction): Reminder[] {
   return allocations
-    .flatMap(({ id, status, shift }) => {
+    .flatMap((allocation) => {
+      const { id, status, shift } = allocation;
       const schedule = { startsAt: new Date(shift.startsAt), endsAt: new Date(shift.endsAt) };
       const values = { site: shift.site.name, startsAt: shift.startsAt, timeZone: shift.site.timeZone };
       const remind = (step: "checkIn" | "checkOut", at: Date): Reminder => ({
@@ -22,8 +24,9 @@ export function remindersFor(allocations: readonly Allocation[], now: Date, t: T
         inMs: at.getTime() - now.getTime(),
       });
       const leaving = remind("checkOut", schedule.endsAt);
-      if (status === "confirmed") return [remind("checkIn", checkInOpensAt(schedule)), leaving];
-      return status === "checked_in" ? [leaving] : [];
+      const stage = stageOf(allocation, now);
+      if (stage === "expected" && status === "confirmed") return [remind("checkIn", checkInOpensAt(schedule)), leaving];
+      return stage === "working" ? [leaving] : [];
     })
     .filter(({ inMs }) => inMs >= soonestMs)
     .sort((a, b) => a.inMs - b.inMs)

@@ -1,8 +1,10 @@
 // What can be known of the phone app without a native toolchain: its configuration, its modules and its bundles.
 import assert from "node:assert/strict";
-import { execFileSync, spawnSync } from "node:child_process";
-import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
+import { execFile, execFileSync, spawnSync } from "node:child_process";
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { promisify } from "node:util";
+import { strFromU8, unzipSync } from "fflate";
 import sharp from "sharp";
 import { expoEnvironment, root, run } from "./run.mjs";
 
@@ -17,12 +19,19 @@ const androidPermissions = [
   "ACCESS_COARSE_LOCATION",
   "ACCESS_FINE_LOCATION",
   "ACCESS_NETWORK_STATE",
+  "ACCESS_NOTIFICATION_POLICY",
   "ACCESS_WIFI_STATE",
+  "BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "CAMERA",
+  "FOREGROUND_SERVICE",
+  "FOREGROUND_SERVICE_SPECIAL_USE",
   "INTERNET",
   "POST_NOTIFICATIONS",
   "READ_EXTERNAL_STORAGE",
+  "RECEIVE_BOOT_COMPLETED",
+  "SCHEDULE_EXACT_ALARM",
   "VIBRATE",
+  "WAKE_LOCK",
   "WRITE_EXTERNAL_STORAGE",
 ];
 
@@ -33,6 +42,7 @@ const autolinkingCli = "node_modules/expo/bin/autolinking";
 // A developer's own .env must not change the answer.
 const env = { ...expoEnvironment, EXPO_NO_DOTENV: "1", EXPO_PUBLIC_API_URL: serverAddress };
 
+const execute = promisify(execFile);
 const ask = (...command) => JSON.parse(execFileSync(process.execPath, [...command, "--json"], { cwd: root, env }));
 const packageFile = (name, ...path) => join(root, "node_modules", name, ...path);
 
@@ -47,9 +57,20 @@ function linkedPackages(platform) {
   return [...modules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
 }
 
+/** A package's own manifest, and that of each Android library that it ships ready built, as Notifee does. */
+function manifestsOf(name) {
+  const [own, libs] = [packageFile(name, "android/src/main/AndroidManifest.xml"), packageFile(name, "android/libs")];
+  const archives = existsSync(libs)
+    ? readdirSync(libs, { recursive: true }).filter((file) => file.endsWith(".aar"))
+    : [];
+  return [
+    ...(existsSync(own) ? [readFileSync(own, "utf8")] : []),
+    ...archives.map((file) => strFromU8(unzipSync(readFileSync(join(libs, file)))["AndroidManifest.xml"])),
+  ];
+}
+
 function permissionsAskedBy(name) {
-  const path = packageFile(name, "android/src/main/AndroidManifest.xml");
-  const text = existsSync(path) ? readFileSync(path, "utf8") : "";
+  const text = manifestsOf(name).join("");
   return [...text.matchAll(/<uses-permission\s[^>]*android:name="([^"]+)"/g)].map(([, permission]) => permission);
 }
 
@@ -66,7 +87,8 @@ await check("iOS asks only for what the app uses, and says why in both languages
     assert.equal(infoPlist[key], portuguese);
     assert.ok(english && english !== portuguese, `${key} has no English text`);
   }
-  assert.deepEqual([infoPlist.UIBackgroundModes, entitlements], [undefined, {}]);
+  assert.deepEqual([infoPlist.UIBackgroundModes.sort(), entitlements], [["fetch", "processing"], {}]);
+  assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, ["com.expo.modules.backgroundtask.processing"]);
   assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
 
@@ -77,6 +99,13 @@ await check("Android asks only for what the app uses, counting its libraries' ma
   }
   assert.deepEqual([...asked].map((name) => name.replace("android.permission.", "")).sort(), androidPermissions);
   assert.equal(manifest.application[0].$["android:allowBackup"], "false");
+});
+
+await check("Android lets the service of “available now” run for hours", () => {
+  const [service] = manifest.application[0].service;
+  assert.ok(manifestsOf("@notifee/react-native").join("").includes(`"${service.$["android:name"]}"`));
+  assert.equal(service.$["android:foregroundServiceType"], "specialUse");
+  assert.equal(service.$["tools:replace"], "android:foregroundServiceType");
 });
 
 await check("plantonista:// links open the app, and Android's back button and keyboard reach it", () => {
@@ -125,16 +154,17 @@ await check("a release without the server's address is refused", () => {
   assert.match(stdout + stderr, /needs EXPO_PUBLIC_API_URL/);
 });
 
+function bundleOf(platform) {
+  const folder = join(root, "dist/phone/_expo/static/js", platform);
+  const name = readdirSync(folder).find((file) => file.endsWith(".js"));
+  return join(folder, name);
+}
+
 await check("both bundles export, with the server's address and nothing of the web's or the server's", () => {
-  // Hermes' compiler is published for x86 Linux, macOS and Windows only.
-  const bytecode = process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : "";
-  run(`npx expo export --platform ios --platform android --source-maps --output-dir dist/phone ${bytecode}`, env);
+  // As JavaScript, since Hermes's command line is older than the app's compiler and cannot read its bytecode.
+  run("npx expo export --platform ios --platform android --source-maps --no-bytecode --output-dir dist/phone", env);
   for (const platform of platforms) {
-    const folder = join(root, "dist/phone/_expo/static/js", platform);
-    const bundle = join(
-      folder,
-      readdirSync(folder).find((name) => !name.endsWith(".map")),
-    );
+    const bundle = bundleOf(platform);
     assert.ok(readFileSync(bundle).includes(serverAddress), `The ${platform} bundle has another server's address`);
     const { sources } = JSON.parse(readFileSync(`${bundle}.map`, "utf8"));
     const foreign =
@@ -143,6 +173,28 @@ await check("both bundles export, with the server's address and nothing of the w
       sources.filter((source) => foreign.test(source)),
       [],
     );
-    console.log(`    ${platform}: ${(statSync(bundle).size / 2 ** 20).toFixed(1)} MB`);
   }
 });
+
+const hermesFolder = { linux: process.arch === "x64" && "linux64-bin", darwin: "osx-bin", win32: "win64-bin" }[
+  process.platform
+];
+
+async function compileAndBoot(platform) {
+  const [bytecode, hosted] = ["hbc", "hosted.js"].map((ending) => join(root, `dist/phone/${platform}.${ending}`));
+  const compiler = packageFile("hermes-compiler", "hermesc", hermesFolder, "hermesc");
+  await execute(compiler, ["-w", "-O", "-emit-binary", "-out", bytecode, bundleOf(platform)]);
+  console.log(`    ${platform}: ${(statSync(bytecode).size / 2 ** 20).toFixed(1)} MB`);
+
+  const parts = [join(root, "scripts/hermes-host.js"), bundleOf(platform)];
+  writeFileSync(hosted, parts.map((file) => readFileSync(file, "utf8")).join("\n"));
+  const { stdout } = await execute(packageFile("hermes-engine-cli", hermesFolder, "hermes"), ["-w", "-O0", hosted]);
+  assert.doesNotMatch(stdout, /^error: /m);
+  for (const text of ["E-mail", "Senha", "Entrar"]) assert.match(stdout, new RegExp(`^text: ${text}$`, "m"));
+}
+
+if (hermesFolder) {
+  await check("both bundles compile to bytecode, and reach the sign-in on Hermes", () =>
+    Promise.all(platforms.map(compileAndBoot)),
+  );
+} else console.log("not run: Hermes, which is published only for x86 Linux, macOS and Windows");

@@ -20,7 +20,9 @@ export function Arithmetic({ allocation }: { allocation: Allocation }): ReactEle
   const sum = { minutes: Math.min(minutes, scheduled), scheduled, payCents: shift.payCents, amountCents };
   return (
     <View className="gap-1">
-      <Text variant="label">{t("approvals.arithmetic.sum", sum)}</Text>
+      <Text variant="label">
+        {t(minutes >= scheduled ? "approvals.arithmetic.whole" : "approvals.arithmetic.part", sum)}
+      </Text>
       {minutesWorked !== null && minutesWorked !== minutes && (
         <Text variant="detail" tone="quiet">
           {t("approvals.arithmetic.decided", { minutes: minutesWorked })}

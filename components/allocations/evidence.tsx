@@ -3,7 +3,7 @@ import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Arithmetic } from "@/components/allocations/arithmetic";
-import { Flags } from "@/components/allocations/flags";
+import { Flags, marksOf, type Mark } from "@/components/allocations/flags";
 import { EvidenceStrip } from "@/components/ui/evidence-strip";
 import { Fact } from "@/components/ui/fact";
 import { useFormat } from "@/hooks/format";
@@ -12,9 +12,10 @@ import { formatDuration, formatMoney } from "@/shared/locales/format";
 
 const verdictTones = { onSite: "good", offSite: "bad", unproven: "waiting" } as const;
 
-function locationVerdict({ flags }: Allocation): keyof typeof verdictTones {
-  if (flags.includes("off_site")) return "offSite";
-  return flags.includes("auto_closed") || flags.includes("manager_confirmed") ? "unproven" : "onSite";
+function locationVerdict(marks: Mark[]): keyof typeof verdictTones {
+  if (marks.includes("off_site")) return "offSite";
+  const unproven: Mark[] = ["no_position", "auto_closed", "manager_confirmed"];
+  return marks.some((mark) => unproven.includes(mark)) ? "unproven" : "onSite";
 }
 
 /** Schedule against actual, the evidence strip, the arithmetic and the flags: the same for all three roles. */
@@ -23,12 +24,17 @@ export function Evidence({ allocation }: { allocation: Allocation }): ReactEleme
   const format = useFormat();
   const { shift, checkInAt, checkOutAt, minutesWorked, amountCents } = allocation;
   const { timeZone } = shift.site;
-  const verdict = locationVerdict(allocation);
-  const recorded =
-    checkInAt &&
-    (checkOutAt
-      ? t("approvals.evidence.recorded", { hours: format.hours({ startsAt: checkInAt, endsAt: checkOutAt }, timeZone) })
-      : t("approvals.evidence.arrivedOnly", { moment: format.moment(checkInAt, timeZone) }));
+  const marks = marksOf(allocation);
+  const verdict = locationVerdict(marks);
+  function recordedTimes(): string | null {
+    if (checkInAt && checkOutAt) {
+      const hours = format.hours({ startsAt: checkInAt, endsAt: checkOutAt }, timeZone);
+      return t("approvals.evidence.recorded", { hours });
+    }
+    if (checkInAt) return t("approvals.evidence.arrivedOnly", { moment: format.moment(checkInAt, timeZone) });
+    return checkOutAt && t("approvals.evidence.leftOnly", { moment: format.moment(checkOutAt, timeZone) });
+  }
+  const recorded = recordedTimes();
   return (
     <>
       <Fact
@@ -50,7 +56,7 @@ export function Evidence({ allocation }: { allocation: Allocation }): ReactEleme
         />
       )}
       <Arithmetic allocation={allocation} />
-      <Flags flags={allocation.flags} />
+      <Flags marks={marks} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { markOf } from "@/components/allocations/flags";
 import { Badge } from "@/components/ui/badge";
 import { classes } from "@/components/ui/classes";
 import { Loaded } from "@/components/ui/loaded";
@@ -7,14 +8,18 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { View } from "@/components/ui/view";
 import { useTimeline } from "@/hooks/allocations";
+import { useOnline } from "@/hooks/connection";
 import { useFormat } from "@/hooks/format";
 import type { Allocation } from "@/shared/contracts/allocations";
 import type { TimelineLine } from "@/shared/contracts/timeline";
 
-function Line({ line, timeZone, last }: { line: TimelineLine; timeZone: string; last: boolean }): ReactElement {
+type Site = Allocation["shift"]["site"];
+
+function Line({ line, site, last }: { line: TimelineLine; site: Site; last: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { distanceM, accuracyM } = line;
+  const { timeZone } = site;
   const happened = format.moment(line.happenedAt, timeZone);
   const arrived = format.moment(line.arrivedAt, timeZone);
   const who = line.actorRole ? t(`common.role.${line.actorRole}`) : t("approvals.timeline.automatic");
@@ -41,7 +46,7 @@ function Line({ line, timeZone, last }: { line: TimelineLine; timeZone: string; 
         {line.refusal ? <Text tone="bad">{line.refusal}</Text> : null}
         {line.note ? <Text className="max-w-full">“{line.note}”</Text> : null}
         {line.flags.map((flag) => (
-          <Badge key={flag} tone="waiting" label={t(`approvals.flag.${flag}.title`, flag)} />
+          <Badge key={flag} tone="waiting" label={t(`approvals.flag.${markOf(flag, line, site)}.title`, flag)} />
         ))}
       </View>
     </View>
@@ -51,14 +56,18 @@ function Line({ line, timeZone, last }: { line: TimelineLine; timeZone: string; 
 export function Timeline({ allocation }: { allocation: Allocation }): ReactElement {
   const { t } = useTranslation();
   const timeline = useTimeline(allocation.id);
+  const online = useOnline();
   const { items } = timeline;
+  if (!online && !timeline.data) {
+    return <Section title={t("approvals.timeline.title")} subtitle={t("approvals.timeline.offline")} />;
+  }
   return (
     <Section title={t("approvals.timeline.title")}>
       <Loaded query={timeline}>
         {() => (
           <View role="list">
             {items.map((line) => (
-              <Line key={line.id} line={line} timeZone={allocation.shift.site.timeZone} last={line === items.at(-1)} />
+              <Line key={line.id} line={line} site={allocation.shift.site} last={line === items.at(-1)} />
             ))}
           </View>
         )}

@@ -31,7 +31,8 @@ export function DisputeForm({ allocation, onCancel }: { allocation: Allocation; 
     defaultValues: { reason: "", agreedMinutes: "" },
     draft: `dispute-${allocation.id}`,
   });
-  const agreed = payForTyped(allocation, useWatch({ control: form.control, name: "agreedMinutes" }));
+  const typedMinutes = useWatch({ control: form.control, name: "agreedMinutes" });
+  const agreed = payForTyped(allocation, typedMinutes, { least: 0, most: allocation.minutesWorked ?? 0 });
   const submit = form.submit(async (_typed, body) => {
     await send.mutateAsync({ params: { id: allocation.id }, body });
     showToast(t("approvals.dispute.sent"), "success");
@@ -50,7 +51,7 @@ export function DisputeForm({ allocation, onCancel }: { allocation: Allocation; 
         form={form}
         name="agreedMinutes"
         label={t("approvals.dispute.agreed")}
-        hint={agreed ? t("approvals.dispute.paidAtOnce", agreed) : t("approvals.dispute.agreedHint")}
+        hint={agreed ? t("approvals.dispute.paidAtOnce", { ...agreed }) : t("approvals.dispute.agreedHint")}
         autoCapitalize="none"
       />
       <FormError form={form} />

@@ -4,10 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ContestButton } from "@/components/approvals/contest-button";
 import { ManagerDecision } from "@/components/approvals/manager-decision";
 import { OpenHoursCase } from "@/components/approvals/open-hours-case";
+import { TimeQuestions } from "@/components/attendance/time-questions";
+import { OvertimeQuestion } from "@/components/extras/overtime-question";
 import { Fact } from "@/components/ui/fact";
 import { useMe } from "@/hooks/accounts";
 import { useFormat } from "@/hooks/format";
 import { useNow } from "@/hooks/now";
+import { waitingRequests } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { contestRefusal, isHoursCase } from "@/shared/rules/approval";
 import { minutesBetween } from "@/shared/rules/pay";
@@ -22,10 +25,12 @@ export function HoursActions({ allocation }: { allocation: Allocation }): ReactE
 
   const isManager = role === "org_manager";
   const awaiting = allocation.status === "checked_out";
+  const asked = waitingRequests(allocation).length > 0;
   const deadline = awaiting && !allocation.openCases.includes("unanswered_request") && allocation.autoApproveAt;
   // Keyed, because a list reuses this card for other allocations and must not carry an open form over.
   return (
     <Fragment key={allocation.id}>
+      {isManager && <TimeQuestions allocation={allocation} />}
       {deadline ? (
         <Fact
           icon={Hourglass}
@@ -36,8 +41,9 @@ export function HoursActions({ allocation }: { allocation: Allocation }): ReactE
         />
       ) : null}
       {allocation.openCases.some(isHoursCase) && <OpenHoursCase allocation={allocation} isManager={isManager} />}
-      {isManager && awaiting && <ManagerDecision allocation={allocation} />}
-      {!isManager && !contestRefusal(allocation, now) && <ContestButton allocation={allocation} />}
+      {isManager && awaiting && !asked && <ManagerDecision allocation={allocation} />}
+      {isManager && <OvertimeQuestion allocation={allocation} />}
+      {!isManager && !asked && !contestRefusal(allocation, now) && <ContestButton allocation={allocation} />}
     </Fragment>
   );
 }

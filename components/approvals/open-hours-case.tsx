@@ -8,9 +8,11 @@ import { ReasonBox } from "@/components/ui/reason-box";
 import { showToast } from "@/components/ui/toast";
 import { useAcceptDispute, useAnswerCase } from "@/hooks/approvals";
 import { useAllocationCases } from "@/hooks/cases";
+import { awardedHours, waitingRequests } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { maxReasonLength } from "@/shared/contracts/approvals";
 import { isHoursCase } from "@/shared/rules/approval";
+import type { CaseKind } from "@/shared/rules/vocabulary";
 
 type Props = { allocation: Allocation };
 
@@ -18,7 +20,7 @@ function AcceptButton({ allocation }: Props): ReactElement {
   const { t } = useTranslation();
   const accept = useAcceptDispute();
   const [asking, setAsking] = useState(false);
-  const amounts = { amountCents: allocation.awardedCents, recordedCents: allocation.amountCents };
+  const amounts = { amountCents: awardedHours(allocation)?.amountCents ?? 0, recordedCents: allocation.amountCents };
   const label = t("approvals.dispute.accept", amounts);
   const onSuccess = (): void => showToast(t("approvals.dispute.accepted"), "success");
   return (
@@ -40,8 +42,23 @@ function AcceptButton({ allocation }: Props): ReactElement {
 
 function WithdrawButton({ allocation }: Props): ReactElement {
   const { t } = useTranslation();
-  const label = t("approvals.dispute.withdraw", { amountCents: allocation.amountCents });
-  return <Button small variant="secondary" label={label} {...useApproveAndPay(allocation)} />;
+  const { onPress, busy } = useApproveAndPay(allocation, { withdrawDispute: true });
+  const [asking, setAsking] = useState(false);
+  const recorded = { minutes: allocation.minutesWorked, amountCents: allocation.amountCents };
+  return (
+    <>
+      <Button small variant="secondary" label={t("approvals.dispute.withdraw")} onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        visible={asking}
+        title={t("approvals.dispute.withdrawTitle")}
+        text={t("approvals.dispute.withdrawText", recorded)}
+        confirmLabel={t("approvals.dispute.withdrawConfirm", recorded)}
+        busy={busy}
+        onConfirm={onPress}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
 }
 
 function Answer({ allocation }: Props): ReactElement {
@@ -69,24 +86,29 @@ function Answer({ allocation }: Props): ReactElement {
 /** Hours that are with a reviewer: why, what is already agreed, and what this side can still do. */
 export function OpenHoursCase({ allocation, isManager }: Props & { isManager: boolean }): ReactElement {
   const { t } = useTranslation();
-  const open = useAllocationCases(allocation.id).items.filter(({ kind, closedAt }) => isHoursCase(kind) && !closedAt);
+  const cases = useAllocationCases(allocation.id).items;
+  const open = allocation.openCases
+    .filter(isHoursCase)
+    .map((kind) => ({ kind, reason: cases.find((matter) => matter.kind === kind && !matter.closedAt)?.reason }));
   const disputed = allocation.openCases.includes("dispute");
-  const agreed = { minutes: allocation.awardedMinutes, amountCents: allocation.awardedCents };
-  const agreement = agreed.minutes ? t("approvals.dispute.agreedPart", agreed) : t("approvals.dispute.agreedNone");
+  const agreed = awardedHours(allocation);
+  const standing: Partial<Record<CaseKind, string>> = {
+    dispute: agreed?.minutes ? t("approvals.dispute.agreedPart", { ...agreed }) : t("approvals.dispute.agreedNone"),
+    late_evidence: t("approvals.lateEvidence", { ...agreed }),
+  };
   return (
     <>
-      {open.map(({ id, kind, reason }) => (
+      {open.map(({ kind, reason }) => (
         <Note
-          key={id}
+          key={kind}
           tone="waiting"
           title={t(`cases.kind.${kind}`)}
-          text={[reason && `“${reason}”`, kind === "dispute" && agreement, t("approvals.withReviewer")]
-            .filter(Boolean)
-            .join("\n\n")}
+          text={[reason && `“${reason}”`, standing[kind], t("approvals.withReviewer")].filter(Boolean).join("\n\n")}
         />
       ))}
       <Answer allocation={allocation} />
-      {disputed && (isManager ? <WithdrawButton allocation={allocation} /> : <AcceptButton allocation={allocation} />)}
+      {disputed && !isManager && <AcceptButton allocation={allocation} />}
+      {disputed && isManager && waitingRequests(allocation).length === 0 && <WithdrawButton allocation={allocation} />}
     </>
   );
 }

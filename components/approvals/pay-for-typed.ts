@@ -1,14 +1,15 @@
+import { termsOf } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { readDuration } from "@/shared/rules/duration";
-import { amountCents } from "@/shared/rules/pay";
-import { scheduledMinutes, scheduleOf } from "@/shared/rules/schedule";
+import { hoursFor, type Hours } from "@/shared/rules/hours";
 
-/** What a length of time would pay, while it is being typed. Undefined until it can be read. */
+/** What a length of time would pay, while it is being typed. Undefined for one that its field would refuse. */
 export function payForTyped(
-  { shift }: Allocation,
+  allocation: Allocation,
   typedText: string,
-): { minutes: number; amountCents: number } | undefined {
+  { least, most }: { least: number; most: number },
+): Hours | undefined {
   const minutes = readDuration(typedText).value;
-  if (minutes === undefined) return undefined;
-  return { minutes, amountCents: amountCents(shift.payCents, minutes, scheduledMinutes(scheduleOf(shift))) };
+  if (minutes === undefined || minutes < least || minutes > most) return undefined;
+  return hoursFor(termsOf(allocation), minutes);
 }

@@ -2,24 +2,24 @@ import { router } from "expo-router";
 import ListTree from "lucide-react-native/icons/list-tree";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AllocationBadge } from "@/components/allocations/allocation-badge";
 import { Evidence } from "@/components/allocations/evidence";
 import { HoursActions } from "@/components/approvals/hours-actions";
 import { RateButton } from "@/components/ratings/rate-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
-import { StatusBadge } from "@/components/ui/status-badge";
 import type { Allocation } from "@/shared/contracts/allocations";
 
 export function TimesheetCard({ allocation }: { allocation: Allocation }): ReactElement {
   const { t } = useTranslation();
-  const { id, shift, professional, status } = allocation;
+  const { id, shift, professional } = allocation;
   return (
     <Card>
       <CardHeading
         title={professional.name ?? t("common.deletedPerson")}
         subtitle={`${t(`common.specialty.${shift.specialty}`)} · ${shift.site.name}`}
-        aside={<StatusBadge status={status} />}
+        aside={<AllocationBadge allocation={allocation} />}
       />
       <Evidence allocation={allocation} />
       <HoursActions allocation={allocation} />

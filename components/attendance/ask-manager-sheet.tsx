@@ -11,53 +11,55 @@ import { Text } from "@/components/ui/text";
 import { TimeField } from "@/components/ui/time-field";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { View } from "@/components/ui/view";
-import { dismissRefusals } from "@/hooks/check-in";
 import { useOnline } from "@/hooks/connection";
 import { useContractForm } from "@/hooks/contract-form";
-import { useAskForTime } from "@/hooks/time-requests";
+import { askForTime } from "@/hooks/time-requests";
+import { claimedArrival, termsOf, waitingRequest } from "@/lib/allocation-times";
+import { serverNow } from "@/lib/server-clock";
 import type { Allocation } from "@/shared/contracts/allocations";
-import { askForTime, reasonMaxLength } from "@/shared/contracts/attendance";
-import { calendarDate, typed } from "@/shared/contracts/fields";
-import type { EventKind } from "@/shared/rules/attendance";
+import { reasonMaxLength } from "@/shared/contracts/attendance";
+import { calendarDate, reportRefusal, requiredText, typed } from "@/shared/contracts/fields";
+import { askedTimeRefusal } from "@/shared/rules/attendance";
 import { readTime } from "@/shared/rules/calendar";
+import type { EventKind } from "@/shared/rules/hours";
 import { instantAt, siteDate, siteTime } from "@/shared/rules/schedule";
 
-// The time of day is named `at`, so that the server's refusal of the instant lands beside it.
-const askedTime = z.object({ date: calendarDate, at: typed(readTime), reason: askForTime.body.shape.reason });
+const typedTime = z.object({ date: calendarDate, at: typed(readTime), reason: requiredText(reasonMaxLength) });
 
 interface Props {
   allocation: Allocation;
   kind: EventKind;
   suggestedAt: Date;
+  onSent: () => void;
   onClose: () => void;
 }
 
-export function AskManagerSheet({ allocation, kind, suggestedAt, onClose }: Props): ReactElement {
+export function AskManagerSheet({ allocation, kind, suggestedAt, onSent, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const cramped = useIsCramped();
   const online = useOnline();
-  const ask = useAskForTime();
   const { id, shift } = allocation;
   const { timeZone } = shift.site;
+  // The server's own rule, at once: the request may wait on the phone for hours before the server sees it.
+  const askedTime = typedTime.transform(({ date, at: time, reason }, context) => {
+    const at = instantAt(date, time, timeZone);
+    const asked = { kind, at, arrivalAt: claimedArrival(allocation) };
+    const refusal = askedTimeRefusal(termsOf(allocation), asked, serverNow());
+    return refusal ? reportRefusal(context, refusal, "at") : { at: at.toISOString(), reason };
+  });
   const form = useContractForm(askedTime, {
-    defaultValues: { date: siteDate(suggestedAt, timeZone), at: siteTime(suggestedAt, timeZone), reason: "" },
+    defaultValues: {
+      date: siteDate(suggestedAt, timeZone),
+      at: siteTime(suggestedAt, timeZone),
+      reason: waitingRequest(allocation, "check_in")?.reason ?? "",
+    },
     draft: `time-request:${id}:${kind}`,
   });
-  const send = form.submit(async (_typed, { date, at, reason }) => {
-    await ask.mutateAsync({ params: { id }, body: { kind, reason, at: instantAt(date, at, timeZone).toISOString() } });
-    await dismissRefusals(id);
-    onClose();
-  });
+  const send = form.submit((_typed, asked) => askForTime({ allocationId: id, kind, ...asked }).then(onSent));
   const footer = (
     <>
       <FormError form={form} />
-      <Button
-        label={t("attendance.ask.send")}
-        busy={ask.isPending}
-        disabled={!online}
-        disabledReason={online ? undefined : t("attendance.ask.offline")}
-        onPress={send}
-      />
+      <Button label={t(online ? "attendance.ask.send" : "attendance.ask.sendLater")} onPress={send} />
     </>
   );
   return (

@@ -1,25 +1,31 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Note } from "@/components/ui/note";
-import type { Delivery } from "@/hooks/check-in";
+import { dismissRefusals, useDelivery, useLateRefusal } from "@/hooks/check-in";
 
-/** The slim note under the clock: how the last tap went, or when location is read. */
-export function DeliveryNote({ delivery, onDismiss }: { delivery?: Delivery; onDismiss?: () => void }): ReactElement {
+type Props = { allocationId: string; /** Says nothing of what the server has accepted. */ untilReceived?: boolean };
+
+/** How her last check-in, check-out or request went. */
+export function DeliveryNote({ allocationId, untilReceived }: Props): ReactElement | null {
   const { t } = useTranslation();
-  if (!delivery) return <Note icon={MapPin} text={t("attendance.delivery.promise")} />;
-  const title = t(`attendance.delivery.${delivery.state}.${delivery.kind}`);
+  const delivery = useDelivery(allocationId);
+  const isKept = useLateRefusal()?.allocationId === allocationId;
+  if (!delivery) return null;
+  const title = t(`attendance.delivery.${delivery.state}.${delivery.deed}`);
   switch (delivery.state) {
     case "received":
-      return <Note outcome tone="good" text={title} />;
-    case "saved":
-      return <Note outcome tone="waiting" icon={CloudOff} title={title} text={t("attendance.delivery.saved.text")} />;
+      return untilReceived ? null : <Note outcome tone="good" text={title} />;
+    case "saved": {
+      const isTap = delivery.deed === "check_in" || delivery.deed === "check_out";
+      const text = t(isTap ? "attendance.delivery.saved.tapText" : "attendance.delivery.saved.text");
+      return <Note outcome tone="waiting" icon={CloudOff} title={title} text={text} />;
+    }
     case "only_in_memory":
       return <Note tone="error" title={title} text={t("attendance.delivery.only_in_memory.text")} />;
     case "refused": {
-      const action = onDismiss && { label: t("attendance.delivery.dismiss"), onPress: onDismiss };
-      return <Note tone="error" title={title} text={delivery.message} action={action} />;
+      const dismiss = { label: t("attendance.delivery.dismiss"), onPress: () => void dismissRefusals(allocationId) };
+      return <Note tone="error" title={title} text={delivery.message} action={isKept ? dismiss : undefined} />;
     }
   }
 }

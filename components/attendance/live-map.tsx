@@ -1,6 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import UserX from "lucide-react-native/icons/user-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LiveCard } from "@/components/attendance/live-card";
@@ -9,13 +11,21 @@ import { presenceOf } from "@/hooks/live-allocations";
 import type { Allocation } from "@/shared/contracts/allocations";
 
 const looks = {
+  absent: { tone: "urgent", icon: UserX },
+  asking: { tone: "underway", icon: Hourglass },
   late: { tone: "urgent", icon: TriangleAlert },
   working: { tone: "underway", icon: Check },
   expected: { tone: "brand", icon: Clock },
 } as const;
 
+type Props = {
+  allocations: Allocation[];
+  now: Date;
+  /** On a desk, in place of a card under the map. */ onChoose?: (id: string) => void;
+};
+
 /** A pin stands where its professional checked in, or else on the site. Nobody's position is followed. */
-export function LiveMap({ allocations, now }: { allocations: Allocation[]; now: Date }): ReactElement | null {
+export function LiveMap({ allocations, now, onChoose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string>();
   const selected = allocations.find(({ id }) => id === selectedId);
@@ -43,7 +53,7 @@ export function LiveMap({ allocations, now }: { allocations: Allocation[]; now: 
         ring={oneSite ? { radiusM: site.geofenceM } : undefined}
         pins={pins}
         selectedId={selected?.id}
-        onPinPress={setSelectedId}
+        onPinPress={onChoose ?? setSelectedId}
       />
       {selected && <LiveCard allocation={selected} now={now} />}
     </>

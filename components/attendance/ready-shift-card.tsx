@@ -5,17 +5,18 @@ import { Button } from "@/components/ui/button";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Hero } from "@/components/ui/hero";
 import { Note } from "@/components/ui/note";
-import { termsOf, useCurrentAllocations, type CurrentAllocation } from "@/hooks/attendance";
-import { useLateRefusal } from "@/hooks/check-in";
+import { useCurrentAllocations, type CurrentAllocation } from "@/hooks/attendance";
+import { useHasUnsent, useLateRefusal } from "@/hooks/check-in";
 import { useFormat } from "@/hooks/format";
 import { useNow } from "@/hooks/now";
-import { awaitsArrival } from "@/shared/rules/attendance";
+import { claimedArrival, stageOf, termsOf } from "@/lib/allocation-times";
 import { checkInWindowRefusal } from "@/shared/rules/check-in";
 
 function ShiftNow({ allocation }: { allocation: CurrentAllocation }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, shift, checkInAt } = allocation;
+  const { id, shift } = allocation;
+  const checkInAt = claimedArrival(allocation);
   const { name, timeZone } = shift.site;
   const state = checkInAt
     ? t("attendance.ready.running", { time: format.time(checkInAt, timeZone) })
@@ -38,15 +39,17 @@ export function ReadyShiftCard(): ReactElement {
   const now = useNow();
   const { items } = useCurrentAllocations();
   const refused = useLateRefusal();
-  const isReady = (allocation: CurrentAllocation): boolean =>
-    allocation.status === "checked_in" ||
-    (awaitsArrival(allocation) && !checkInWindowRefusal(termsOf(allocation), now));
+  const hasUnsent = useHasUnsent();
+  function isReady(allocation: CurrentAllocation): boolean {
+    const stage = stageOf(allocation, now);
+    return stage === "working" || (stage === "expected" && !checkInWindowRefusal(termsOf(allocation), now));
+  }
   return (
     <>
       {refused && (
         <Note
           tone="error"
-          title={t(`attendance.delivery.refused.${refused.kind}`)}
+          title={t(`attendance.delivery.refused.${refused.deed}`)}
           text={refused.message}
           action={{
             label: t("attendance.ready.sortOut"),
@@ -57,7 +60,7 @@ export function ReadyShiftCard(): ReactElement {
       {items.filter(isReady).map((allocation) => (
         <ShiftNow key={allocation.id} allocation={allocation} />
       ))}
-      {items.some(({ unsent }) => unsent) && <Note tone="waiting" text={t("attendance.ready.unsent")} />}
+      {hasUnsent && <Note tone="waiting" text={t("attendance.ready.unsent")} />}
     </>
   );
 }

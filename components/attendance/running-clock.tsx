@@ -7,14 +7,15 @@ import { Hero, HeroPanel } from "@/components/ui/hero";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Rows } from "@/components/ui/rows";
 import { Text } from "@/components/ui/text";
-import { termsOf } from "@/hooks/attendance";
 import type { Clocking } from "@/hooks/check-in";
 import { useFormat } from "@/hooks/format";
 import { useNow } from "@/hooks/now";
+import { termsOf } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { formatMoney } from "@/shared/locales/format";
-import { workedBetween } from "@/shared/rules/attendance";
 import { distanceToSiteM } from "@/shared/rules/check-in";
+import { hoursFor } from "@/shared/rules/hours";
+import { minutesBetween } from "@/shared/rules/pay";
 
 function stopwatch(elapsedMs: number): string {
   const seconds = Math.max(0, Math.floor(elapsedMs / 1000));
@@ -24,6 +25,7 @@ function stopwatch(elapsedMs: number): string {
 
 interface Props {
   allocation: Allocation;
+  /** The check-in, or else the arrival that she has asked for. */
   checkInAt: Date;
   clocking: Clocking;
 }
@@ -35,8 +37,9 @@ export function RunningClock({ allocation, checkInAt, clocking }: Props): ReactE
   const [confirming, setConfirming] = useState(false);
   const { site } = allocation.shift;
   const terms = termsOf(allocation);
-  const worked = workedBetween(terms, checkInAt, now);
+  const worked = hoursFor(terms, minutesBetween(checkInAt, now));
   const early = now < terms.endsAt;
+  const unconfirmed = allocation.checkInAt === null;
 
   function checkOut(): void {
     setConfirming(false);
@@ -55,8 +58,14 @@ export function RunningClock({ allocation, checkInAt, clocking }: Props): ReactE
       <HeroPanel>
         <Rows
           rows={[
-            { label: t("attendance.clock.earned"), value: formatMoney(worked.amountCents) },
-            { label: t("attendance.kind.check_in"), value: format.time(checkInAt, site.timeZone) },
+            {
+              label: t(unconfirmed ? "attendance.clock.earnedIfConfirmed" : "attendance.clock.earned"),
+              value: formatMoney(worked.amountCents),
+            },
+            {
+              label: t(unconfirmed ? "attendance.clock.asked.check_in" : "attendance.kind.check_in"),
+              value: format.time(checkInAt, site.timeZone),
+            },
             { label: t("attendance.clock.endsAt"), value: format.time(terms.endsAt, site.timeZone) },
             clocking.fix && {
               label: t("attendance.clock.distance"),
@@ -65,7 +74,7 @@ export function RunningClock({ allocation, checkInAt, clocking }: Props): ReactE
           ]}
         />
       </HeroPanel>
-      {worked.minutesWorked === 0 && <FirstMinuteNote />}
+      {worked.minutes === 0 && <FirstMinuteNote />}
       <Button
         variant="white"
         label={t("attendance.checkOut")}

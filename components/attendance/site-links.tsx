@@ -4,7 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
+import { handOff } from "@/components/cover/hand-off";
 import { LinkRow, LinkRows } from "@/components/ui/link-row";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { formatPhone } from "@/shared/rules/phone";
@@ -19,7 +19,7 @@ export function SiteLinks({ allocation }: { allocation: Allocation }): ReactElem
           icon={Phone}
           label={t("attendance.links.call")}
           description={[contact.name, formatPhone(contact.phone)].filter(Boolean).join("\n")}
-          onPress={() => void Linking.openURL(`tel:${contact.phone}`)}
+          onPress={() => handOff(`tel:${contact.phone}`)}
         />
       )}
       <LinkRow

@@ -1,67 +1,55 @@
 import { useIsFocused } from "@react-navigation/native";
+import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Uncovered } from "@/components/allocations/uncovered";
 import { AskManager } from "@/components/attendance/ask-manager";
 import { DeliveryNote } from "@/components/attendance/delivery-note";
 import { RunningClock } from "@/components/attendance/running-clock";
 import { StoppedClock } from "@/components/attendance/stopped-clock";
 import { WaitingClock } from "@/components/attendance/waiting-clock";
+import { CantCome } from "@/components/cover/cant-come";
 import { LocationHelp } from "@/components/places/location-help";
 import { PretendPosition } from "@/components/places/pretend-position";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { useMe } from "@/hooks/accounts";
-import { termsOf, type CurrentAllocation } from "@/hooks/attendance";
-import { dismissRefusals, useClocking, useDelivery, useLateRefusal } from "@/hooks/check-in";
+import type { CurrentAllocation } from "@/hooks/attendance";
+import { useClocking, useDelivery } from "@/hooks/check-in";
+import { useFormat } from "@/hooks/format";
 import { useNow } from "@/hooks/now";
-import { useTimeRequests } from "@/hooks/time-requests";
+import { claimedArrival, dateOrNull, mayStillBeWorking, stageOf, termsOf } from "@/lib/allocation-times";
 import { awaitsArrival, awaitsLeaving } from "@/shared/rules/attendance";
 import { checkInOpensAt } from "@/shared/rules/check-in";
 
 /** The clock card in its three states, and under it whatever the professional should know or do next. */
 export function TimeClock({ allocation }: { allocation: CurrentAllocation }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const now = useNow(5000);
-  const { id, status, checkInAt } = allocation;
+  const { id, status, checkInAt, checkOutAt } = allocation;
   const terms = termsOf(allocation);
-  const requests = useTimeRequests().items.filter((request) => request.allocationId === id);
-  const arrivalAsked = requests.some(({ kind }) => kind === "check_in");
+  const stage = stageOf(allocation, now);
   const delivery = useDelivery(id);
-  const lateRefusal = useLateRefusal();
 
-  const waiting = awaitsArrival(allocation);
-  const canCheckIn = waiting && now <= terms.endsAt;
-  const canCheckOutUnconfirmed = waiting && arrivalAsked && requests.length === 1 && !allocation.unsent;
-  const needsPosition = canCheckIn || status === "checked_in";
+  const canCheckIn = (stage === "expected" || stage === "working") && awaitsArrival(allocation) && now <= terms.endsAt;
+  const closedForHer = stage === "closed" && awaitsLeaving(allocation);
+  const needsPosition = canCheckIn || stage === "working";
   const clocking = useClocking(allocation, {
     home: useMe().professional?.homePoint ?? undefined,
-    arrivalAsked,
     following: useIsFocused() && needsPosition,
   });
+  const checkIn = { busy: clocking.isLocating, onPress: () => void clocking.tap("check_in") };
 
   function clock(): ReactElement {
-    if (status === "checked_in" && checkInAt) {
-      return <RunningClock allocation={allocation} checkInAt={new Date(checkInAt)} clocking={clocking} />;
-    }
-    if (!waiting) return <StoppedClock allocation={allocation} />;
+    const since = dateOrNull(checkInAt) ?? claimedArrival(allocation);
+    if (stage === "working" && since)
+      return <RunningClock allocation={allocation} checkInAt={since} clocking={clocking} />;
+    if (stage !== "expected") return <StoppedClock allocation={allocation} />;
+    const variant = now < checkInOpensAt(terms) ? "secondary" : "primary";
     return (
       <WaitingClock allocation={allocation} clocking={clocking} now={now}>
-        {canCheckIn && (
-          <Button
-            label={t("attendance.checkIn")}
-            variant={arrivalAsked || now < checkInOpensAt(terms) ? "secondary" : "primary"}
-            busy={clocking.isLocating}
-            onPress={() => void clocking.tap("check_in")}
-          />
-        )}
-        {canCheckOutUnconfirmed && (
-          <Button
-            label={t("attendance.checkOut")}
-            variant={now < terms.endsAt ? "secondary" : "primary"}
-            busy={clocking.isLocating}
-            onPress={() => void clocking.tap("check_out")}
-          />
-        )}
+        {canCheckIn && <Button {...checkIn} label={t("attendance.checkIn")} variant={variant} />}
       </WaitingClock>
     );
   }
@@ -70,19 +58,37 @@ export function TimeClock({ allocation }: { allocation: CurrentAllocation }): Re
   return (
     <>
       {clock()}
-      {(delivery || (needsPosition && !problem)) && (
-        <DeliveryNote
-          delivery={delivery}
-          onDismiss={lateRefusal?.allocationId === id ? () => void dismissRefusals(id) : undefined}
+      <DeliveryNote allocationId={id} />
+      {!delivery && needsPosition && !problem && <Note icon={MapPin} text={t("attendance.delivery.promise")} />}
+      {problem && <LocationHelp problem={problem} onRetry={clocking.retryLocation} />}
+      {stage === "expected" && status === "no_show" && canCheckIn && (
+        <Note tone="waiting" text={t("attendance.clock.noShow")} />
+      )}
+      {stage === "expected" && checkOutAt !== null && (
+        <Note
+          tone="waiting"
+          text={t("attendance.clock.arrivalMissing", { time: format.time(checkOutAt, allocation.shift.site.timeZone) })}
         />
       )}
-      {problem && <LocationHelp problem={problem} onRetry={clocking.retryLocation} />}
-      {status === "no_show" && canCheckIn && <Note tone="waiting" text={t("attendance.clock.noShow")} />}
-      {status === "checked_out" && awaitsLeaving(allocation) && (
-        <Note tone="waiting" text={t("attendance.clock.autoClosed")} />
+      {closedForHer && <Note tone="waiting" text={t("attendance.clock.autoClosed")} />}
+      {mayStillBeWorking(allocation, now) && (
+        <Button
+          label={t("attendance.clock.leavingNow")}
+          busy={clocking.isLocating}
+          onPress={() => void clocking.tap("check_out")}
+        />
       )}
+      <Uncovered allocation={allocation} />
       {needsPosition && <PretendPosition withSite />}
-      <AskManager allocation={allocation} requests={requests} delivery={delivery} now={now} />
+      <AskManager allocation={allocation} />
+      {stage === "expected" && <CantCome allocation={allocation} />}
+      {stage === "working" && canCheckIn && (
+        <Note
+          icon={MapPin}
+          text={t("attendance.ask.gpsToo")}
+          action={{ ...checkIn, label: t("attendance.ask.useGps") }}
+        />
+      )}
     </>
   );
 }

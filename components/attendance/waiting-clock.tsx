@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Hero } from "@/components/ui/hero";
 import { Text } from "@/components/ui/text";
 import { View } from "@/components/ui/view";
-import { termsOf } from "@/hooks/attendance";
 import type { Clocking } from "@/hooks/check-in";
 import { useFormat } from "@/hooks/format";
+import { termsOf } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { checkInOpensAt, distanceToSiteM, worstAccuracyM } from "@/shared/rules/check-in";
 

@@ -4,6 +4,8 @@ import { Evidence } from "@/components/allocations/evidence";
 import { Timeline } from "@/components/allocations/timeline";
 import { AwardForm } from "@/components/cases/award-form";
 import { CaseCard } from "@/components/cases/case-card";
+import { AwardLines } from "@/components/extras/award-lines";
+import { OvertimeQuestion } from "@/components/extras/overtime-question";
 import { PayoutCaseActions } from "@/components/payouts/payout-case-actions";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -19,6 +21,7 @@ function Closing({ matter }: { matter: ReviewCase }): ReactElement {
   if (matter.decision) return <Note tone="good" title={t("cases.decision")} text={matter.decision} />;
   if (matter.closedAt) return <Note text={t("cases.settledItself")} />;
   if (matter.payoutId) return <PayoutCaseActions caseId={matter.id} kind={matter.kind} payoutId={matter.payoutId} />;
+  if (matter.kind === "unanswered_extra") return <OvertimeQuestion allocation={matter.allocation} />;
   return <AwardForm allocation={matter.allocation} />;
 }
 
@@ -39,6 +42,7 @@ export function CasePage({ id, back }: { id: string; back?: boolean }): ReactEle
               />
               <Evidence allocation={matter.allocation} />
             </Card>
+            <AwardLines allocation={matter.allocation} />
             <Timeline allocation={matter.allocation} />
             <Closing matter={matter} />
           </>

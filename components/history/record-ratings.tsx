@@ -7,13 +7,16 @@ import { Loaded } from "@/components/ui/loaded";
 import { Section } from "@/components/ui/section";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
+import { useOnline } from "@/hooks/connection";
 import { useAllocationRatings } from "@/hooks/history";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { ratingTargets } from "@/shared/rules/rating";
 
-export function RecordRatings({ allocation }: { allocation: Allocation }): ReactElement {
+export function RecordRatings({ allocation }: { allocation: Allocation }): ReactElement | null {
   const { t } = useTranslation();
   const query = useAllocationRatings(allocation.id);
+  const online = useOnline();
+  if (!online && !query.data) return null;
   return (
     <Section title={t("earnings.record.ratings")}>
       <Loaded query={query} skeletons={1}>

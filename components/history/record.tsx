@@ -3,7 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Evidence } from "@/components/allocations/evidence";
 import { Timeline } from "@/components/allocations/timeline";
+import { Uncovered } from "@/components/allocations/uncovered";
 import { HoursActions } from "@/components/approvals/hours-actions";
+import { AskManager } from "@/components/attendance/ask-manager";
+import { DeliveryNote } from "@/components/attendance/delivery-note";
+import { AllocationCover } from "@/components/cover/allocation-cover";
+import { AwardExtraButton } from "@/components/extras/award-extra-button";
+import { AwardLines } from "@/components/extras/award-lines";
+import { Overpaid } from "@/components/extras/overpaid";
+import { OvertimeOffer } from "@/components/extras/overtime-offer";
 import { CheckInButton } from "@/components/feed/confirmed-panel";
 import { SiteContact } from "@/components/feed/site-contact";
 import { RecordHero } from "@/components/history/record-hero";
@@ -14,38 +22,55 @@ import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { Section } from "@/components/ui/section";
 import { useMe } from "@/hooks/accounts";
+import type { CurrentAllocation } from "@/hooks/attendance";
 import { useNow } from "@/hooks/now";
-import type { Allocation } from "@/shared/contracts/allocations";
+import { claimedArrival, mayStillBeWorking, stageOf, termsOf } from "@/lib/allocation-times";
+
+type Props = { allocation: CurrentAllocation };
+
+function ProfessionalsNextStep({ allocation }: Props): ReactElement {
+  const now = useNow(60_000);
+  const stage = stageOf(allocation, now);
+  const canClock = stage === "working" || (stage === "expected" && now <= termsOf(allocation).endsAt);
+  return (
+    <>
+      <DeliveryNote allocationId={allocation.id} untilReceived />
+      {(canClock || mayStillBeWorking(allocation, now)) && <CheckInButton allocation={allocation} />}
+      {canClock && <SiteContact allocation={allocation} />}
+      <OvertimeOffer allocation={allocation} />
+    </>
+  );
+}
 
 /** The one record of an allocation. All three roles read the same facts, and each has its own actions. */
-export function AllocationRecord({ allocation }: { allocation: Allocation }): ReactElement {
+export function AllocationRecord({ allocation }: Props): ReactElement {
   const { t } = useTranslation();
   const { role } = useMe().user;
-  const now = useNow(60_000);
-  const { status, shift, amountCents, awardedCents, cancelReason } = allocation;
-  const isCurrent =
-    status === "confirmed" || status === "checked_in" || (status === "no_show" && now <= new Date(shift.endsAt));
+  const { status, shift, amountCents, awardLines, cancelReason, unsent } = allocation;
+  const hasCome = claimedArrival(allocation) !== null;
   return (
     <>
       <RecordHero allocation={allocation} />
-      {role === "professional" && isCurrent && (
-        <>
-          <CheckInButton allocation={allocation} />
-          <SiteContact allocation={allocation} />
-        </>
-      )}
+      <Uncovered allocation={allocation} />
+      {role === "professional" && <ProfessionalsNextStep allocation={allocation} />}
+      {!hasCome && <AllocationCover allocation={allocation} />}
+      <Overpaid allocation={allocation} canSettle={role === "org_manager"} />
       {status === "cancelled" && cancelReason ? (
         <Note title={t("earnings.record.cancelled")} text={cancelReason} />
       ) : null}
       <Section title={t("earnings.stats.hours")}>
         <Card>
           <Evidence allocation={allocation} />
-          <HoursActions allocation={allocation} />
+          {role === "professional" && <AskManager allocation={allocation} withCorrections />}
+          {!unsent && <HoursActions allocation={allocation} />}
         </Card>
       </Section>
-      {awardedCents > 0 && <RecordPayouts allocation={allocation} />}
-      {amountCents !== null && <RecordRatings allocation={allocation} />}
+      <AwardLines allocation={allocation} />
+      {role === "org_manager" && <AwardExtraButton allocation={allocation} />}
+      {awardLines.some((line) => line.amountCents > 0) && <RecordPayouts allocation={allocation} />}
+      {amountCents !== null && !unsent && <RecordRatings allocation={allocation} />}
       <Timeline allocation={allocation} />
+      {hasCome && role === "org_manager" && <AllocationCover allocation={allocation} />}
       {role === "org_manager" && (
         <Button
           variant="secondary"

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from "react";
 import { subjectLink } from "@/components/notifications/subject-link";
 import { showNews } from "@/components/ui/toast";
 import { useLiveAlerts, useReminders } from "@/hooks/alerts";
+import { useBackgroundCheck, useResumedAvailability } from "@/hooks/reach";
 import type { AlertScreens } from "@/lib/alerts";
 import { translator } from "@/lib/i18n/language";
 import { useSession } from "@/lib/session";
@@ -15,14 +16,16 @@ function screensOf(role: Role): AlertScreens {
   };
 }
 
-function Reminders(): null {
+function ForProfessionals(): null {
   useReminders();
+  useResumedAvailability();
   return null;
 }
 
 function Connected({ role }: { role: Role }): ReactElement | null {
   useLiveAlerts(useMemo(() => screensOf(role), [role]));
-  return role === "professional" ? <Reminders /> : null;
+  useBackgroundCheck();
+  return role === "professional" ? <ForProfessionals /> : null;
 }
 
 /** Draws nothing. While someone is signed in, it keeps their screens current and their alerts coming. */

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
+import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/accounts";
 import { useNotificationChoices, useSaveNotificationChoices } from "@/hooks/notifications";
 import { notificationKinds, type NotificationKind, type Role } from "@/shared/rules/vocabulary";
@@ -36,13 +35,9 @@ export function NotificationChoices(): ReactElement {
   }
 
   return (
-    <>
-      <AlertsPrompt explainBlocked />
+    <Section title={t("reach.kinds")} subtitle={t("notifications.choices.subtitle")}>
       <Loaded query={choices}>{({ mutedKinds }) => renderSwitches(mutedKinds)}</Loaded>
       {save.error && <Note tone="error" text={save.error.message} />}
-      <Text variant="detail" tone="quiet">
-        {t("notifications.choices.openAppOnly")}
-      </Text>
-    </>
+    </Section>
   );
 }

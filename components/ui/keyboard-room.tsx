@@ -22,8 +22,10 @@ export function KeyboardRoom({ children }: { children: ReactNode }): ReactElemen
   const avoiding = useAvoiding();
   // KeyboardAvoidingView measures from its parent, and would be out by whatever stands above the screen.
   const [top, setTop] = useState(0);
+  // Not measureInWindow: on Android that starts under the status bar, while the keyboard is placed from the screen's top.
+  const measure = (): void => frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY));
   return (
-    <View ref={frame} className="flex-1" onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}>
+    <View ref={frame} className="flex-1" onLayout={measure}>
       <KeyboardAvoidingView enabled={avoiding} behavior="padding" keyboardVerticalOffset={top} className="flex-1">
         {children}
       </KeyboardAvoidingView>

@@ -1,7 +1,9 @@
 import { io, type Socket } from "socket.io-client";
 import { serverOrigin } from "@/lib/api/address";
 import { onReconnect } from "@/lib/api/connection";
+import { carryFeedNews } from "@/lib/api/feed-watch";
 import { accessToken } from "@/lib/api/tokens";
+import type { FeedEvents, FeedRequests } from "@/shared/contracts/feed";
 import { livePath, type LiveEvents } from "@/shared/contracts/live";
 
 export interface LiveHandlers extends Pick<LiveEvents, "changed" | "notified"> {
@@ -11,23 +13,33 @@ export interface LiveHandlers extends Pick<LiveEvents, "changed" | "notified"> {
 
 const firstRetryMs = 400;
 const longestRetryMs = 30_000;
+const steadyAfterMs = 60_000;
+
+const hurries = new Set<() => void>();
+
+/** Cuts short the wait between two attempts. A sleeping phone runs no timers, so whatever wakes it should call this. */
+export function reconnectNow(): void {
+  hurries.forEach((hurry) => hurry());
+}
 
 /**
  * Keeps the signed-in user connected until the returned function is called. It retries by itself, since socket.io
  * gives up when the server ends or refuses a connection, which ours does whenever a token expires.
  */
 export function openLive({ changed, notified, catchUp }: LiveHandlers): () => void {
-  const socket: Socket<LiveEvents> = io(serverOrigin, {
+  const socket: Socket<LiveEvents & FeedEvents, FeedRequests> = io(serverOrigin, {
     path: livePath,
     transports: ["websocket"],
     autoConnect: false,
     reconnection: false,
     forceNew: true,
   });
+  carryFeedNews(socket);
   let token: string | undefined;
   let rejected: string | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let connectedAtMs = 0;
   let closed = false;
 
   async function connect(): Promise<void> {
@@ -51,8 +63,14 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
     retry = setTimeout(connect, waitMs);
   }
 
-  socket.on("changed", changed).on("notified", notified).on("moved", catchUp).on("disconnect", connectLater);
+  socket.on("changed", changed).on("notified", notified).on("moved", catchUp);
+  socket.on("disconnect", (reason) => {
+    // The server ends a connection when its token expires. Answering at once needs no timer, and so no waking phone.
+    if (reason === "io server disconnect" && Date.now() - connectedAtMs >= steadyAfterMs) void connect();
+    else connectLater();
+  });
   socket.on("connect", () => {
+    connectedAtMs = Date.now();
     failures = 0;
     catchUp();
   });
@@ -60,12 +78,15 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
     if (message === "signed_out") rejected = token;
     connectLater();
   });
-  const stopWatching = onReconnect(() => retry && void connect());
+  const hurry = (): void => void (retry && connect());
+  const stopWatching = onReconnect(hurry);
+  hurries.add(hurry);
   void connect();
 
   return () => {
     closed = true;
     stopWatching();
+    hurries.delete(hurry);
     clearTimeout(retry);
     socket.disconnect();
   };

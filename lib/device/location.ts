@@ -27,9 +27,9 @@ export function freshFix(): Promise<Located> {
 }
 
 /** For the feed, where a quick answer matters more than an exact one and approximate location is enough. */
-export function roughFix(): Promise<Located> {
+export function roughFix({ mayAsk = true } = {}): Promise<Located> {
   return positionSource
-    .obstacle(true)
+    .obstacle(mayAsk)
     .then((problem) =>
       problem && problem !== "approximate" ? { problem } : within(roughTimeLimitMs, positionSource.rough),
     )

@@ -10,6 +10,9 @@ import {
 
 const freshForMs = 15_000;
 
+/** Android's "improve accuracy" dialog sends the app to the back. We read again on each return, so it would never end. */
+const withNoDialog = { mayShowUserSettingsDialog: false };
+
 function located({ coords, mocked }: Location.LocationObject): Located {
   const point = { lat: coords.latitude, lng: coords.longitude };
   return { fix: { point, accuracyM: coords.accuracy, mocked: mocked ?? false } };
@@ -22,7 +25,7 @@ function located({ coords, mocked }: Location.LocationObject): Located {
 async function follow(report: (reading: Located) => void, signal: AbortSignal): Promise<void> {
   let firstTimestamp: number | undefined;
   const subscription = await Location.watchPositionAsync(
-    { accuracy: Location.Accuracy.Highest, timeInterval: followIntervalMs, distanceInterval: 0 },
+    { ...withNoDialog, accuracy: Location.Accuracy.Highest, timeInterval: followIntervalMs, distanceInterval: 0 },
     (reading) => {
       firstTimestamp ??= reading.timestamp;
       const isFresh = Math.abs(Date.now() - reading.timestamp) <= freshForMs || reading.timestamp > firstTimestamp;
@@ -48,7 +51,9 @@ export const positionSource: PositionSource = {
 
   async rough(): Promise<Located> {
     const recent = await Location.getLastKnownPositionAsync({ maxAge: roughMaxAgeMs });
-    return located(recent ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })));
+    return located(
+      recent ?? (await Location.getCurrentPositionAsync({ ...withNoDialog, accuracy: Location.Accuracy.Balanced })),
+    );
   },
 
   follow,

@@ -1,26 +1,29 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
-import { apiUrl } from "@/lib/api/address";
-import { call } from "@/lib/api/call";
+import { requestKey, type AskedTime } from "@/lib/allocation-times";
 import { onReconnect } from "@/lib/api/connection";
 import { isFinalRefusal } from "@/lib/api/errors";
-import { authorised } from "@/lib/api/tokens";
-import { readAnswer, send } from "@/lib/api/transport";
 import { translator } from "@/lib/i18n/language";
-import { loadEvents, removeAllEvents, removeEvent, storeEvent, type QueuedEvent } from "@/lib/offline/attendance-store";
-import { awakeMsSince, clockWentBack, sentTimes } from "@/lib/offline/attendance-time";
+import { cacheAllocation } from "@/lib/offline/allocation-cache";
+import { post } from "@/lib/offline/attendance-post";
+import {
+  loadEvents,
+  removeAllEvents,
+  removeEvent,
+  storeEvent,
+  type Act,
+  type QueuedEvent,
+} from "@/lib/offline/attendance-store";
+import { awakeMsSince } from "@/lib/offline/attendance-time";
 import { lastContactAt, serverNow } from "@/lib/server-clock";
 import { onSignOut, useSession } from "@/lib/session";
-import type { Allocation } from "@/shared/contracts/allocations";
-import { checkIn, checkOut } from "@/shared/contracts/attendance";
-import { health } from "@/shared/contracts/service";
+import { sharedWhileHeld } from "@/lib/shared-while-held";
 
 export type { QueuedEvent };
 
 const retryEveryMs = 15_000;
 
-/** The server dates an event from its receipt, so a request that hangs is better sent afresh. */
-const sendTimeoutMs = 20_000;
+type Subject = Pick<QueuedEvent, "allocationId" | "kind">;
 
 interface Queue {
   userId?: string;
@@ -29,8 +32,7 @@ interface Queue {
   /** The phone's storage refused an event, which therefore lasts only while the app is open. */
   storageFailed: boolean;
   /** For each allocation, the server's latest answer in this run of the app. */
-  receipts: Record<string, Pick<QueuedEvent, "kind" | "serverMs"> & { refusal?: string }>;
-  onAccepted?: (allocation: Allocation) => Promise<void>;
+  receipts: Record<string, Pick<QueuedEvent, "type" | "kind" | "serverMs"> & { refusal?: string }>;
 }
 
 const closed: Queue = { events: [], storageFailed: false, receipts: {} };
@@ -38,7 +40,7 @@ const closed: Queue = { events: [], storageFailed: false, receipts: {} };
 export const useAttendanceQueue = create<Queue>(() => closed);
 const queue = useAttendanceQueue.getState;
 
-/** A check-in or check-out that the professional believes made, and that the server has yet to get. */
+/** Something that the professional believes done, and that the server has yet to get. */
 export function isUnsent(event: QueuedEvent): boolean {
   return !event.refusedHere && !event.refusedByServer;
 }
@@ -78,31 +80,21 @@ async function restore(userId: string): Promise<void> {
   if (unknown.length > 0) hold(userId, unknown);
 }
 
-/** Not through `call`: the elapsed time is measured anew for each attempt, after any refresh of the token. */
-async function post(event: QueuedEvent): Promise<Allocation> {
-  if (clockWentBack(event)) await call(health, {}, { background: true, timeout: sendTimeoutMs });
-  const { method, path } = event.kind === "check_in" ? checkIn : checkOut;
-  const request = { method, url: apiUrl(path, { id: event.allocationId }), background: true, timeout: sendTimeoutMs };
-  return authorised(async (headers) => {
-    const data = { eventId: event.eventId, ...event.fix, ...sentTimes(event) };
-    return readAnswer(await send({ ...request, headers, data })) as Allocation;
-  });
-}
-
 /** Answers whether our server decided the event. A 401 is about the token, not the event. */
 async function deliver(userId: string, event: QueuedEvent): Promise<boolean> {
   let refusal: string | undefined;
   try {
     const allocation = await post(event);
-    if (queue().userId === userId) await queue().onAccepted?.(allocation);
+    if (queue().userId === userId) await cacheAllocation(allocation);
   } catch (error) {
     if (!isFinalRefusal(error) || error.status === 401) return false;
     refusal = error.message;
   }
-  const receipt = { kind: event.kind, serverMs: event.serverMs, refusal };
+  const receipt = { type: event.type, kind: event.kind, serverMs: event.serverMs, refusal };
   change(userId, ({ receipts }) => ({ receipts: { ...receipts, [event.allocationId]: receipt } }));
   const surprising = refusal !== undefined && !event.refusedHere;
-  await (surprising ? keep(userId, { ...event, fix: {}, refusedByServer: refusal }) : drop(userId, event));
+  const withoutPoint = event.type === "gps" ? { ...event, fix: {} } : event;
+  await (surprising ? keep(userId, { ...withoutPoint, refusedByServer: refusal }) : drop(userId, event));
   return true;
 }
 
@@ -112,9 +104,11 @@ async function sendInOrder(userId: string): Promise<void> {
   const heldBack = new Set<string>();
   for (const event of queue().events.filter(({ refusedByServer }) => !refusedByServer)) {
     if (queue().userId !== userId || useSession.getState().account?.id !== userId) return;
-    if (!heldBack.has(event.allocationId) && (await deliver(userId, event))) continue;
+    // She can withdraw a request while the round is under way.
+    const isQueued = (): boolean => queue().events.some(({ eventId }) => eventId === event.eventId);
+    if (!isQueued() || (!heldBack.has(event.allocationId) && (await deliver(userId, event)))) continue;
     heldBack.add(event.allocationId);
-    await keep(userId, event);
+    if (isQueued()) await keep(userId, event);
   }
 }
 
@@ -142,7 +136,7 @@ export async function dismissRefusals(allocationId: string): Promise<void> {
 }
 
 /** Resolves once the event is on the phone. Only then does sending start. */
-export async function enqueue(tap: Pick<QueuedEvent, "allocationId" | "kind" | "fix" | "refusedHere">): Promise<void> {
+export async function enqueue(tap: Subject & Act & Pick<QueuedEvent, "refusedHere">): Promise<void> {
   const { userId, events } = queue();
   if (!userId) throw new Error("The attendance queue is not open.");
   const event: QueuedEvent = {
@@ -159,9 +153,22 @@ export async function enqueue(tap: Pick<QueuedEvent, "allocationId" | "kind" | "
   void sendQueue();
 }
 
+export function askForTime(request: Subject & { at: string; reason: string }): Promise<void> {
+  return enqueue({ ...request, type: "request" });
+}
+
+/** A request that is still on the phone is never sent. */
+export async function withdrawRequest(request: AskedTime): Promise<void> {
+  const { userId, events } = queue();
+  const unsent = events.find(({ eventId }) => eventId === request.eventId);
+  if (userId && unsent) await drop(userId, unsent);
+  const { allocationId, kind } = request;
+  await enqueue({ type: "withdrawal", allocationId, kind, requestKey: requestKey(request) });
+}
+
 /** Opens one user's queue, and sends it now, on reconnecting and on a timer. Returns the function that closes it. */
-export function openQueue(userId: string, onAccepted: Queue["onAccepted"]): () => void {
-  useAttendanceQueue.setState({ ...closed, userId, onAccepted }, true);
+export const openQueue = sharedWhileHeld((userId: string) => {
+  useAttendanceQueue.setState({ ...closed, userId }, true);
   const timer = setInterval(sendQueue, retryEveryMs);
   const stops = [
     onReconnect(sendQueue),
@@ -177,6 +184,6 @@ export function openQueue(userId: string, onAccepted: Queue["onAccepted"]): () =
   return () => {
     clearInterval(timer);
     stops.forEach((stop) => stop());
-    useAttendanceQueue.setState(closed, true);
+    if (queue().userId === userId) useAttendanceQueue.setState(closed, true);
   };
-}
+});

@@ -1,50 +1,58 @@
+import { factsOf, requestKey, termsOf, type AskedTime } from "@/lib/allocation-times";
 import { isUnsent, type QueuedEvent } from "@/lib/offline/attendance-queue";
 import type { Allocation } from "@/shared/contracts/allocations";
-import { awaitsArrival, awaitsLeaving, workedBetween, type Attendance } from "@/shared/rules/attendance";
-import { scheduleOf, type Schedule } from "@/shared/rules/schedule";
+import { allocationMoves } from "@/shared/rules/allocation-status";
+import { attendanceMove, hoursOf, type Fact } from "@/shared/rules/hours";
+import { afterMove, canMove } from "@/shared/rules/moves";
 
 /** An allocation as it will be once the phone's queue has been received. */
 export interface CurrentAllocation extends Allocation {
-  /** It shows a check-in or check-out that is only on this phone so far. */
+  /** It shows something that is only on this phone so far. */
   unsent: boolean;
 }
 
-const dateOrNull = (iso: string | null): Date | null => (iso === null ? null : new Date(iso));
-
-export function termsOf({ shift }: Allocation): Schedule & { payCents: number } {
-  return { ...scheduleOf(shift), payCents: shift.payCents };
-}
-
-export function attendanceOf(allocation: Allocation, arrivalAsked: boolean): Attendance {
-  return {
-    ...termsOf(allocation),
-    status: allocation.status,
-    flags: allocation.flags,
-    checkInAt: dateOrNull(allocation.checkInAt),
-    checkOutAt: dateOrNull(allocation.checkOutAt),
-    cancelledAt: dateOrNull(allocation.cancelledAt),
-    arrivalAsked,
-  };
-}
-
-function after(allocation: Allocation, { kind, serverMs }: QueuedEvent): Allocation {
-  const at = new Date(serverMs);
-  if (kind === "check_in") {
-    return awaitsArrival(allocation)
-      ? { ...allocation, status: "checked_in", checkInAt: at.toISOString() }
-      : allocation;
+function requestsAfter(requests: AskedTime[], event: QueuedEvent): AskedTime[] {
+  if (event.type === "withdrawal") {
+    return requests.map((request) =>
+      requestKey(request) === event.requestKey && request.status === "pending"
+        ? { ...request, status: "withdrawn" }
+        : request,
+    );
   }
-  if (!awaitsLeaving(allocation) || !allocation.checkInAt) return allocation;
-  return {
+  // The server may already have a request whose answer was lost.
+  if (event.type !== "request" || requests.some(({ eventId }) => eventId === event.eventId)) return requests;
+  const { eventId, allocationId, kind, at, reason } = event;
+  const askedAt = new Date(event.serverMs).toISOString();
+  return [
+    ...requests,
+    { id: eventId, eventId, allocationId, kind, at, reason, askedAt, status: "pending", escalatedAt: null },
+  ];
+}
+
+function withTaps(allocation: Allocation, taps: Fact[]): Allocation {
+  const times = hoursOf(termsOf(allocation), [...factsOf(allocation), ...taps]);
+  const recorded = {
     ...allocation,
-    ...workedBetween(termsOf(allocation), new Date(allocation.checkInAt), at),
-    status: "checked_out",
-    flags: allocation.flags.filter((flag) => flag !== "auto_closed"),
-    checkOutAt: at.toISOString(),
+    flags: times.flags,
+    checkInAt: times.arrival?.at.toISOString() ?? null,
+    checkOutAt: times.leaving?.at.toISOString() ?? null,
+    minutesWorked: times.recorded?.minutes ?? null,
+  };
+  const { status, approvedAt, decidedAt, cancelledAt } = allocation;
+  if (approvedAt || decidedAt || cancelledAt) return recorded;
+  const move = attendanceMove(times);
+  return {
+    ...recorded,
+    status: move && canMove(allocationMoves, status, move) ? afterMove(allocationMoves, status, move) : status,
+    amountCents: times.recorded?.amountCents ?? null,
   };
 }
 
 export function withQueued(allocation: Allocation, events: QueuedEvent[]): CurrentAllocation {
   const unsent = events.filter((event) => event.allocationId === allocation.id && isUnsent(event));
-  return { ...unsent.reduce(after, allocation), unsent: unsent.length > 0 };
+  const asked = { ...allocation, timeRequests: unsent.reduce(requestsAfter, allocation.timeRequests) };
+  const taps = unsent
+    .filter(({ type }) => type === "gps")
+    .map(({ kind, serverMs }): Fact => ({ type: "gps", kind, at: new Date(serverMs), flags: [] }));
+  return { ...(taps.length > 0 ? withTaps(asked, taps) : asked), unsent: unsent.length > 0 };
 }

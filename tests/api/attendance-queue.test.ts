@@ -1,5 +1,8 @@
 // The phone's own queue against the stand-in. The device's stores and clocks are played by the test.
+import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
+import { stageOf, timesOf } from "@/lib/allocation-times";
+import { remindersFor } from "@/lib/reminders";
 import { signIn } from "@/shared/contracts/accounts";
 import { attending } from "../support/attendance";
 import { hospitalPoint, metresFromHospital } from "../support/cast";
@@ -24,16 +27,26 @@ async function at(time) {
 async function start(person?) {
   closeQueue?.();
   const app = { ...(await launch(world.url)), ...(await import("@/lib/offline/attendance-queue")) };
+  const { withQueued } = await import("@/lib/offline/attendance-view");
   if (person) await app.enter(await app.call(signIn, { body: person.account }));
-  closeQueue = app.openQueue(app.useSession.getState().account.id, async () => {});
+  closeQueue = app.openQueue(app.useSession.getState().account.id);
   await app.sendQueue();
   return {
     ...app,
     events: () => app.useAttendanceQueue.getState().events,
     async tap({ allocation }, kind, point = hospitalPoint) {
-      await app.enqueue({ allocationId: allocation.id, kind, fix: { point, accuracyM: 10 } });
+      await app.enqueue({ type: "gps", allocationId: allocation.id, kind, fix: { point, accuracyM: 10 } });
       await app.sendQueue();
     },
+    async ask({ allocation }, kind, time) {
+      await app.askForTime({ allocationId: allocation.id, kind, at: night(time), reason: "No GPS in the basement" });
+      await app.sendQueue();
+    },
+    async withdraw(request) {
+      await app.withdrawRequest(request);
+      await app.sendQueue();
+    },
+    shown: (allocation) => withQueued(allocation, app.useAttendanceQueue.getState().events),
   };
 }
 
@@ -180,4 +193,94 @@ it("warns before a sign-out, which then erases the queue", async () => {
   expect(app.signOutWarnings()).toEqual([expect.stringContaining("saved only on this phone")]);
   await app.leave();
   expect(storedEvents()).toEqual([]);
+});
+
+it("sends a night that version 0.1 left in the queue", async () => {
+  const job = await attending(world);
+  for (const [sequence, kind, time] of [
+    [1, "check_in", "19:00"],
+    [2, "check_out", "01:00"],
+  ]) {
+    const [eventId, ms] = [randomUUID(), Date.parse(night(time))];
+    const fix = { point: hospitalPoint, accuracyM: 10, mocked: false };
+    const times = { phoneMs: ms, serverMs: ms, awakeMs: 0, lastContactMs: Date.parse(night("18:50")) };
+    const stored = { allocationId: job.allocation.id, kind, fix, eventId, sequence, ...times };
+    device.storage.set(`attendance:${job.professional.id}:v1:${eventId}`, JSON.stringify(stored));
+  }
+  await at("07:10");
+  await start(job.professional);
+  expect(await job.read()).toMatchObject({
+    checkInAt: night("19:00"),
+    checkOutAt: night("01:00"),
+    amountCents: 12_000,
+  });
+  expect(storedEvents()).toEqual([]);
+});
+
+it("shows offline what the server then works out from a request and two taps", async () => {
+  const job = await attending(world);
+  await at("18:50");
+  await start(job.professional);
+  await loseSignal();
+  await at("19:10");
+  await (await start()).ask(job, "check_in", "19:00");
+  await at("23:00");
+  const app = await start();
+  await app.tap(job, "check_in");
+  await at("07:00");
+  await app.tap(job, "check_out");
+
+  const summary = (allocation) => ({
+    status: allocation.status,
+    amountCents: allocation.amountCents,
+    requested: timesOf(allocation).requested,
+    questions: timesOf(allocation).openQuestions.map(({ kind, at }) => [kind, at.toISOString()]),
+  });
+  const offline = summary(app.shown(job.allocation));
+  expect(offline).toEqual({
+    status: "checked_out",
+    amountCents: 16_000,
+    requested: { minutes: 720, amountCents: 24_000 },
+    questions: [["check_in", night("19:00")]],
+  });
+  await regainSignal();
+  await app.sendQueue();
+  expect(summary(await job.read())).toEqual(offline);
+});
+
+it("takes her as having left, with no reminder to check out, once she has asked for a leaving time", async () => {
+  const { job, app } = await checkedInWithoutSignal();
+  await at("01:05");
+  const standing = () => {
+    const shown = app.shown(job.allocation);
+    return [stageOf(shown, new Date()), remindersFor([shown], new Date(), app.translator.t).length];
+  };
+  expect(standing()).toEqual(["working", 1]);
+  await app.ask(job, "check_out", "01:00");
+  expect(standing()).toEqual(["waiting", 0]);
+  await app.withdraw(app.shown(job.allocation).timeRequests[0]);
+  expect(standing()).toEqual(["working", 1]);
+
+  await regainSignal();
+  await app.sendQueue();
+  expect(await job.lines()).toEqual(["marked_no_show", "checked_in_after_no_show"]);
+  expect(storedEvents()).toEqual([]);
+});
+
+it.each([
+  ["withdrawn", undefined],
+  ["confirmed", "This request has already been settled."],
+])("withdraws a request whose reply was lost, and says so if it ends %s", async (status, refusal) => {
+  const job = await attending(world);
+  await at("19:10");
+  const app = await start(job.professional);
+  await fault({ path: `${job.path}/time-requests`, drop: true });
+  await app.ask(job, "check_in", "19:00");
+  const { timeRequests } = app.shown(await job.read());
+  expect(timeRequests).toHaveLength(1);
+
+  if (status === "confirmed") await job.manager.post(`/time-requests/${timeRequests[0].id}/confirm`);
+  await app.withdraw(app.shown(job.allocation).timeRequests[0]);
+  expect((await job.read()).timeRequests).toMatchObject([{ status }]);
+  expect(app.events()[0]?.refusedByServer).toBe(refusal);
 });

@@ -1,7 +1,7 @@
 // The phone's alerts and reminders against the stand-in. Notifee and the device's stores are played by maps.
 import { randomUUID } from "node:crypto";
-import { focusManager } from "@tanstack/react-query";
 import { eq } from "drizzle-orm";
+import { AppState } from "react-native";
 import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
 import { users } from "@/drizzle/accounts";
 import { clearAlerts, replaceReminders, startAlerts } from "@/lib/alerts";
@@ -18,13 +18,19 @@ import { withStandIn } from "../support/stand-in";
 const device = vi.hoisted(() => ({ url: "", shown: new Map(), scheduled: new Map(), launchedBy: undefined }));
 
 vi.mock("@notifee/react-native", () => ({
+  AlarmType: {},
   AndroidImportance: {},
+  AndroidNotificationSetting: {},
+  AndroidStyle: {},
   EventType: {},
   TriggerType: {},
   default: {
     onBackgroundEvent() {},
     onForegroundEvent() {},
     createChannel: async ({ id }) => id,
+    isChannelBlocked: async () => false,
+    deleteChannel: async () => undefined,
+    getNotificationSettings: async () => ({ android: {} }),
     displayNotification: async (notification) => device.shown.set(notification.id, notification),
     createTriggerNotification: async (notification) => device.scheduled.set(notification.id, notification),
     cancelTriggerNotifications: async () => device.scheduled.clear(),
@@ -32,7 +38,7 @@ vi.mock("@notifee/react-native", () => ({
     getInitialNotification: async () => ({ notification: device.launchedBy }),
   },
 }));
-vi.mock("react-native", () => ({ Platform: { OS: "android" } }));
+vi.mock("react-native", () => ({ Platform: { OS: "android" }, AppState: { currentState: "active" } }));
 vi.mock("@/lib/api/address", () => ({ apiUrl: (path) => `${device.url}/api/v1${path}` }));
 vi.mock("@/lib/offline/stored", () => ({ readStored: async () => undefined, writeStored: async () => undefined }));
 vi.mock("@/lib/device/token-store", async (original) => ({
@@ -84,7 +90,7 @@ it("saves the gateway's token, and shows a message in the app when in front and 
     .toMatchObject([{ pushToken: "scripted:1" }]);
 
   push.emitUrgentShift(randomUUID());
-  focusManager.setFocused(false);
+  AppState.currentState = "background";
   const shiftId = randomUUID();
   push.emitUrgentShift(shiftId);
   await expect.poll(() => device.shown.size).toBe(1);

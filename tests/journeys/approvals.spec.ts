@@ -16,7 +16,7 @@ test("a manager approves the unflagged hours at once, then looks at the flagged 
   }
 
   const page = await openAs(manager, { path: "/org/hours" });
-  await expect(page.getByText("12 h of 12 h × R$ 240,00 = R$ 240,00").first()).toBeVisible();
+  await expect(page.getByText("The whole shift of 12 h: R$ 240,00").first()).toBeVisible();
   await expect(page.getByText("Approved automatically on Sun 14 Feb, 07:20").first()).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("button", { name: "Approve all without flags (2)" }).click();
@@ -35,6 +35,7 @@ test("a dispute runs to its end: agreed part, answer, decision, and the rest pai
   await desk.getByRole("button", { name: "Dispute", exact: true }).click();
   await desk.getByRole("textbox", { name: "Why do you dispute" }).fill("She left the ward at 01:00.");
   await desk.getByRole("textbox", { name: "Time that you agree to" }).fill("13h");
+  await expect(desk.getByText("to be paid at once")).toBeHidden();
   await desk.getByRole("button", { name: "Send dispute" }).click();
   await expect(desk.getByText("Only 12 h were recorded")).toBeVisible();
   await desk.getByRole("textbox", { name: "Time that you agree to" }).fill("6");
@@ -71,4 +72,22 @@ test("a professional contests a no-show", async ({ cast, openAs }) => {
   await expect(phone.getByText("A reviewer will decide the hours.")).toBeVisible();
   const reviewer = await cast.reviewer();
   expect((await reviewer.get("/review/cases")).items).toMatchObject([{ kind: "contest" }]);
+});
+
+test("a stale Approve shows a colleague's dispute, and withdrawing it is an act of its own", async ({
+  cast,
+  openAs,
+}) => {
+  const { manager, allocation } = await cast.worked({ minutes: 360 });
+  const withNoLiveUpdates = (page) => page.routeWebSocket(/live/, () => undefined);
+  const page = await openAs(manager, { path: "/org/hours", prepare: withNoLiveUpdates });
+  await expect(page.getByText("Shorter than scheduled")).toBeVisible();
+  await manager.post(`/allocations/${allocation.id}/dispute`, { reason: "She left at midnight.", agreedMinutes: 300 });
+
+  await page.getByRole("button", { name: "Approve R$ 120,00 for Ana Souza" }).click();
+  await expect(page).toHaveURL(`/allocations/${allocation.id}`);
+  await expect(page.getByRole("status").filter({ hasText: "She left at midnight." })).toBeVisible();
+  await page.getByRole("button", { name: "Withdraw the dispute" }).click();
+  await page.getByRole("button", { name: "Withdraw and approve R$ 120,00" }).click();
+  await expect(page.getByTestId("award-lines")).toContainText(/Total.*120,00/);
 });

@@ -117,6 +117,38 @@ test("with location off, Check-in opens the settings and looks again on return",
   await see(/^40\sm$/);
 });
 
+test("a refused permission is asked for once, and each kind of location gets its own help", async () => {
+  const { professional, allocation } = await phone.cast.confirmed();
+  await phone.setClock(night("18:50"));
+  Object.assign(gps, { granted: false, improvedAccuracy: false });
+  await phone.launchAs(professional);
+  await waitFor(() => expect(gps.dialogs).toEqual(["permission"]));
+  await phone.settled();
+  await moveAppTo("background");
+  await phone.setClock(night("18:55"));
+  await moveAppTo("active");
+  await phone.settled();
+  expect(gps.dialogs).toEqual(["permission"]);
+
+  await tap("Go to check-in");
+  await see("Location is not allowed");
+  Object.assign(gps, { grantsWhenAsked: true, precise: false });
+  await tap("Try again");
+  await see("Precise location is needed");
+
+  await moveAppTo("background");
+  Object.assign(gps, { precise: true, mocked: true });
+  await moveAppTo("active");
+  await see("You are at the site");
+  await tap("Check in");
+  // iOS does not tell an app that a position is mocked.
+  await see(Platform.OS === "android" ? "Check-in refused" : "Check-in received");
+  expect(gps.dialogs).toEqual(["permission", "permission", "permission"]);
+  expect((await professional.get(`/allocations/${allocation.id}`)).status).toBe(
+    Platform.OS === "android" ? "confirmed" : "checked_in",
+  );
+});
+
 test("a confirmation schedules reminders that open Check-in, and a release alerts a phone in the background", async () => {
   const { cast } = phone;
   const [manager, nurse] = [await cast.manager({ site: { name: "Sala <B> & Cia" } }), await cast.professional()];

@@ -23,8 +23,9 @@ export default {
         body: "Approved hours are kept here, with their amounts.",
       },
     },
+    opensHere: "Times, pay and the timeline open here",
     openPayments: "Go to payments",
-    openRecord: "Timeline",
+    openRecord: "Timeline and extras",
     approve: "Approve",
     approveFor: "Approve {{amountCents, money}} for {{name}}",
     approved: "Approved: {{amountCents, money}}",
@@ -32,7 +33,7 @@ export default {
     all: {
       action: "Approve all without flags ({{count}})",
       title: "Approve all without flags?",
-      text: "This creates payouts of {{totalCents, money}} in all and cannot be undone. Flagged hours stay for you to look at.",
+      text: "This creates payouts of {{totalCents, money}} in all and cannot be undone. Hours that are flagged, much shortened or waiting for your answer stay for you to look at.",
       confirm: "Approve {{totalCents, money}}",
     },
     dispute: {
@@ -43,7 +44,11 @@ export default {
       paidAtOnce: "{{minutes, duration}} = {{amountCents, money}}, to be paid at once.",
       send: "Send dispute",
       sent: "Dispute sent to the reviewers",
-      withdraw: "Withdraw the dispute and approve {{amountCents, money}}",
+      withdraw: "Withdraw the dispute",
+      withdrawTitle: "Withdraw the dispute?",
+      withdrawText:
+        "The recorded {{minutes, duration}} are then approved in full, and the case closes. This cannot be undone.",
+      withdrawConfirm: "Withdraw and approve {{amountCents, money}}",
       agreedPart:
         "The organisation agrees to {{minutes, duration}} ({{amountCents, money}}), which does not wait for the decision.",
       agreedNone: "The organisation agrees to none of the time.",
@@ -53,6 +58,9 @@ export default {
         "You receive {{amountCents, money}} for this shift, not {{recordedCents, money}}. This cannot be undone.",
       accepted: "Dispute ended",
     },
+    hoursAndPay: "{{minutes, duration}} · {{amountCents, money}}",
+    lateEvidence:
+      "A time that arrived later disagrees with the {{minutes, duration}} approved. Payments not yet sent wait for the decision.",
     withReviewer: "A reviewer will decide the hours. Both sides see the decision and its reason.",
     answer: {
       action: "Answer",
@@ -77,11 +85,14 @@ export default {
       unproven: "No GPS proof",
       scheduled: "Scheduled: {{schedule}}",
       recorded: "Recorded: {{hours}}",
+      leftOnly: "Left: {{moment}}",
       arrivedOnly: "Checked in: {{moment}}",
     },
     arithmetic: {
-      sum: "{{minutes, duration}} of {{scheduled, duration}} × {{payCents, money}} = {{amountCents, money}}",
-      outside: "{{minutes, duration}} fell outside the scheduled hours. Pay never exceeds the shift's.",
+      whole: "The whole shift of {{scheduled, duration}}: {{amountCents, money}}",
+      part: "{{scheduled, duration}} pay {{payCents, money}}, so {{minutes, duration}} pay {{amountCents, money}}",
+      outside:
+        "{{minutes, duration}} fell outside the scheduled hours. Time beyond the shift's length is paid only as overtime.",
       decided: "Recorded: {{minutes, duration}}. The amount follows the time that was settled.",
     },
     flag: {
@@ -93,10 +104,12 @@ export default {
         title: "Clock in doubt",
         body: "The time is earlier than the phone's last contact with the server.",
       },
-      off_site: {
-        title: "Off site",
-        body: "The check-out came after the end, away from the site or without a usable position.",
+      off_site: { title: "Off site", body: "The check-out came after the end, away from the site." },
+      no_position: {
+        title: "Position not confirmed",
+        body: "At the check-out the phone could not tell where it was, which is common indoors.",
       },
+      shortened: { title: "Shorter than scheduled", body: "More than {{minutes, duration}} of the shift are missing." },
       auto_closed: {
         title: "No check-out",
         body: "Nobody checked out, so the hours were closed at the scheduled end.",
@@ -108,6 +121,7 @@ export default {
     },
     timeline: {
       title: "Timeline",
+      offline: "It loads when you have signal.",
       automatic: "Automatic",
       arrived: "Reached the server on {{moment}}",
       distance: "{{distanceM, distance}} from the site",

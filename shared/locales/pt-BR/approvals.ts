@@ -26,8 +26,9 @@ export default {
         body: "As horas aprovadas ficam aqui, com os valores.",
       },
     },
+    opensHere: "Horários, valores e linha do tempo abrem aqui",
     openPayments: "Ir para pagamentos",
-    openRecord: "Linha do tempo",
+    openRecord: "Linha do tempo e adicionais",
     approve: "Aprovar",
     approveFor: "Aprovar {{amountCents, money}} para {{name}}",
     approved: "Aprovado: {{amountCents, money}}",
@@ -35,7 +36,7 @@ export default {
     all: {
       action: "Aprovar todas sem alerta ({{count}})",
       title: "Aprovar todas sem alerta?",
-      text: "Isso cria pagamentos de {{totalCents, money}} no total e não pode ser desfeito. As horas com alerta ficam para você conferir.",
+      text: "Isso cria pagamentos de {{totalCents, money}} no total e não pode ser desfeito. As horas com alerta, bem mais curtas ou esperando sua resposta ficam para você conferir.",
       confirm: "Aprovar {{totalCents, money}}",
     },
     dispute: {
@@ -46,7 +47,11 @@ export default {
       paidAtOnce: "{{minutes, duration}} = {{amountCents, money}}, a pagar já.",
       send: "Enviar contestação",
       sent: "Contestação enviada aos revisores",
-      withdraw: "Retirar a contestação e aprovar {{amountCents, money}}",
+      withdraw: "Retirar a contestação",
+      withdrawTitle: "Retirar a contestação?",
+      withdrawText:
+        "O tempo registrado, {{minutes, duration}}, é aprovado por inteiro e o caso se encerra. Isso não pode ser desfeito.",
+      withdrawConfirm: "Retirar e aprovar {{amountCents, money}}",
       agreedPart:
         "A instituição concorda com {{minutes, duration}} ({{amountCents, money}}), valor que não espera a decisão.",
       agreedNone: "A instituição não concorda com nenhuma parte do tempo.",
@@ -56,6 +61,9 @@ export default {
         "Você recebe {{amountCents, money}} por este plantão, em vez de {{recordedCents, money}}. Isso não pode ser desfeito.",
       accepted: "Contestação encerrada",
     },
+    hoursAndPay: "{{minutes, duration}} · {{amountCents, money}}",
+    lateEvidence:
+      "Um horário que chegou depois não bate com o tempo aprovado, {{minutes, duration}}. Os pagamentos ainda não enviados esperam a decisão.",
     withReviewer: "Um revisor vai decidir as horas. Os dois lados veem a decisão e o motivo.",
     answer: {
       action: "Responder",
@@ -80,11 +88,14 @@ export default {
       unproven: "Sem prova de GPS",
       scheduled: "Previsto: {{schedule}}",
       recorded: "Registrado: {{hours}}",
+      leftOnly: "Saída: {{moment}}",
       arrivedOnly: "Check-in: {{moment}}",
     },
     arithmetic: {
-      sum: "{{minutes, duration}} de {{scheduled, duration}} × {{payCents, money}} = {{amountCents, money}}",
-      outside: "{{minutes, duration}} fora do horário previsto. O valor nunca passa do valor do plantão.",
+      whole: "Plantão completo de {{scheduled, duration}}: {{amountCents, money}}",
+      part: "{{scheduled, duration}} valem {{payCents, money}}; por {{minutes, duration}}, são {{amountCents, money}}",
+      outside:
+        "{{minutes, duration}} fora do horário previsto. O que passa da duração do plantão só é pago como hora extra.",
       decided: "Registrado: {{minutes, duration}}. O valor segue o tempo que ficou acertado.",
     },
     flag: {
@@ -96,10 +107,12 @@ export default {
         title: "Relógio duvidoso",
         body: "O horário é anterior ao último contato do celular com o servidor.",
       },
-      off_site: {
-        title: "Fora da unidade",
-        body: "O check-out veio após o fim, longe da unidade ou sem posição utilizável.",
+      off_site: { title: "Fora da unidade", body: "O check-out veio após o fim, longe da unidade." },
+      no_position: {
+        title: "Localização não confirmada",
+        body: "No check-out o celular não soube dizer onde estava, o que é comum em lugar fechado.",
       },
+      shortened: { title: "Mais curto que o previsto", body: "Faltam mais de {{minutes, duration}} do plantão." },
       auto_closed: {
         title: "Sem check-out",
         body: "Não houve check-out, então as horas foram fechadas no fim previsto.",
@@ -111,6 +124,7 @@ export default {
     },
     timeline: {
       title: "Linha do tempo",
+      offline: "Ela carrega quando você tiver sinal.",
       automatic: "Automático",
       arrived: "Chegou ao servidor em {{moment}}",
       distance: "A {{distanceM, distance}} da unidade",

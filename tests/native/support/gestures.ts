@@ -27,11 +27,12 @@ Object.assign(AppState, {
   },
 });
 
-export const moveAppTo = (state: "active" | "background") =>
-  act(async () => {
-    AppState.currentState = state;
-    for (const listener of [...appStateListeners]) listener(state);
-  });
+export function setAppState(state) {
+  AppState.currentState = state;
+  for (const listener of [...appStateListeners]) listener(state);
+}
+
+export const moveAppTo = (state: "active" | "background") => act(async () => setAppState(state));
 
 /** The native views of one type that are mounted now. */
 export const nativeViews = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);

@@ -1,6 +1,7 @@
 // Replaces native modules, and nothing else. Jest runs each factory only when the app asks for that module.
 /* eslint-disable @typescript-eslint/no-require-imports */
 import { configure } from "@testing-library/react-native";
+import "./modules/notifee";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -21,7 +22,13 @@ jest.mock("expo-file-system", () => require("./modules/file-system"));
 jest.mock("expo-file-system/legacy", () => require("./modules/file-system"));
 jest.mock("expo-image-picker", () => require("./modules/images"));
 jest.mock("expo-image-manipulator", () => require("./modules/images"));
-jest.mock("@notifee/react-native", () => require("./modules/notifee"));
+jest.mock("expo-task-manager/build/ExpoTaskManager", () => require("./modules/background-task").taskManager);
+jest.mock(
+  "expo-background-task/build/ExpoBackgroundTaskModule",
+  () => require("./modules/background-task").backgroundTask,
+);
+// The tests draw the router themselves.
+jest.mock("expo-router/entry", () => ({}));
 jest.mock("@bugsnag/expo", () => {
   const client = { start: () => client, notify: jest.fn() };
   return client;

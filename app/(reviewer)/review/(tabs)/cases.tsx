@@ -2,23 +2,22 @@ import { router } from "expo-router";
 import Scale from "lucide-react-native/icons/scale";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CaseCard } from "@/components/cases/case-card";
+import { CaseCard, CaseRow } from "@/components/cases/case-card";
 import { CasePage } from "@/components/cases/case-page";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { Chips } from "@/components/ui/chips";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SplitView } from "@/components/ui/split-view";
-import { useIsWide } from "@/components/ui/use-is-wide";
+import { useChosen } from "@/components/ui/use-chosen";
 import { useCases } from "@/hooks/cases";
 
 const views = ["open", "hours", "payouts", "closed"] as const;
 
 export default function Cases(): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const [view, setView] = useState<(typeof views)[number]>("open");
-  const [chosenId, setChosenId] = useState<string>();
   const cases = useCases(view === "open" || view === "closed" ? { status: view } : { about: view });
+  const { isWide, chosen, choose } = useChosen(cases.items);
   const list = (
     <ListScreen
       title={t("cases.title")}
@@ -34,20 +33,20 @@ export default function Cases(): ReactElement {
         />
       }
       query={cases}
-      renderItem={(matter) => (
-        <CaseCard
-          matter={matter}
-          chosen={isWide && matter.id === chosenId}
-          onPress={() => (isWide ? setChosenId(matter.id) : router.push(`/review/case/${matter.id}`))}
-        />
-      )}
+      renderItem={(matter) =>
+        isWide ? (
+          <CaseRow matter={matter} chosen={matter === chosen} onPress={() => choose(matter.id)} />
+        ) : (
+          <CaseCard matter={matter} onPress={() => router.push(`/review/case/${matter.id}`)} />
+        )
+      }
       empty={{ icon: Scale, title: t("cases.empty.title"), text: t("cases.empty.body") }}
     />
   );
   return (
     <SplitView
       list={list}
-      detail={chosenId && <CasePage key={chosenId} id={chosenId} />}
+      detail={chosen && <CasePage key={chosen.id} id={chosen.id} />}
       placeholder={{ icon: Scale, title: t("cases.choose.title"), text: t("cases.choose.body") }}
     />
   );

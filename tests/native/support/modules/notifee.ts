@@ -1,23 +1,83 @@
-export const AndroidImportance = { HIGH: 4 };
-export const AuthorizationStatus = { DENIED: 0, AUTHORIZED: 1 };
-export const EventType = { PRESS: 1 };
-export const TriggerType = { TIMESTAMP: 0 };
+// Notifee's native half. Its own JavaScript runs above this, and validates every channel, notification and trigger.
+import { AppRegistry, AppState, DeviceEventEmitter, NativeModules, Platform } from "react-native";
 
-/** The system's side: what it shows, what it will show, and who hears of a tap. */
-export const tray = { allowed: true, shown: [], scheduled: [], listener: undefined };
+const [press, actionPress] = [1, 2];
+const exactAlarmTypes = [2, 3, 4];
 
-export const tapNotification = (notification) => tray.listener({ type: EventType.PRESS, detail: { notification } });
+const usual = () => ({
+  allowed: true,
+  exactAlarms: true,
+  batterySaving: false,
+  channels: new Map(),
+  /** Everything displayed, in order, so that an alert shown twice is here twice. */
+  shown: [],
+  scheduled: [],
+  /** The notification of the foreground service, while that runs. */
+  service: undefined,
+  launchedBy: undefined,
+});
 
-const notifee = {
-  onForegroundEvent: () => undefined,
-  onBackgroundEvent: (listener) => (tray.listener = listener),
-  getInitialNotification: async () => null,
-  getNotificationSettings: async () => ({ authorizationStatus: Number(tray.allowed) }),
-  requestPermission: jest.fn(async () => void (tray.allowed = true)),
-  createChannel: async ({ id }) => id,
-  displayNotification: async (notification) => void tray.shown.push(notification),
-  createTriggerNotification: async (notification, trigger) => void tray.scheduled.push({ ...notification, trigger }),
+/** The system's side: its settings, what it shows and what it will show. */
+export const tray = usual();
+export const resetTray = () => Object.assign(tray, usual());
+
+/** What the running app has registered for Android to start with no screen. */
+export const headlessTasks = new Map();
+AppRegistry.registerHeadlessTask = (name, provider) => void headlessTasks.set(name, provider);
+const runHeadless = (name, data) => headlessTasks.get(name)()(data);
+
+async function report(event) {
+  const name = "app.notifee.notification-event";
+  if (AppState.currentState === "active") DeviceEventEmitter.emit(name, event);
+  else if (Platform.OS === "ios") DeviceEventEmitter.emit(`${name}-background`, event);
+  else await runHeadless(name, event);
+}
+
+export const tapNotification = (notification) => report({ type: press, detail: { notification } });
+
+export function tapAction(notification, title) {
+  const { pressAction } = notification.android.actions.find((action) => action.title === title);
+  return report({ type: actionPress, detail: { notification, pressAction } });
+}
+
+const settings = async () => ({
+  authorizationStatus: Number(tray.allowed),
+  android: { alarm: Number(tray.exactAlarms) },
+});
+
+export const nativeNotifee = (NativeModules.NotifeeApiModule = {
+  ANDROID_API_LEVEL: 35,
+  addListener() {},
+  removeListeners() {},
+  getNotificationSettings: settings,
+  requestPermission() {
+    tray.allowed = true;
+    return settings();
+  },
+  async getInitialNotification() {
+    const notification = tray.launchedBy;
+    tray.launchedBy = undefined;
+    return notification ? { notification } : null;
+  },
+  // Android keeps a channel as it was first made.
+  createChannel: async (channel) => void tray.channels.set(channel.id, tray.channels.get(channel.id) ?? channel),
+  deleteChannel: async (id) => void tray.channels.delete(id),
+  isChannelBlocked: async (id) => tray.channels.get(id)?.importance === 0,
+  async displayNotification(notification) {
+    if (!notification.android?.asForegroundService) return void tray.shown.push(notification);
+    const starting = !tray.service;
+    tray.service = notification;
+    if (starting) void runHeadless("app.notifee.foreground-service-headless-task", { notification });
+  },
+  stopForegroundService: async () => void (tray.service = undefined),
+  async createTriggerNotification(notification, trigger) {
+    const dropped =
+      Platform.OS === "android" && !tray.exactAlarms && exactAlarmTypes.includes(trigger.alarmManager?.type);
+    if (!dropped) tray.scheduled.push({ ...notification, trigger });
+  },
   cancelTriggerNotifications: async () => void (tray.scheduled = []),
   cancelAllNotifications: async () => void Object.assign(tray, { shown: [], scheduled: [] }),
-};
-export default notifee;
+  isBatteryOptimizationEnabled: async () => tray.batterySaving,
+  openBatteryOptimizationSettings: jest.fn(async () => undefined),
+  openAlarmPermissionSettings: jest.fn(async () => undefined),
+});

@@ -1,0 +1,3 @@
+import type { Scheduler } from "@/lib/device/scheduler-types";
+
+export const scheduler: Scheduler | undefined = undefined;
