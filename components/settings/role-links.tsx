@@ -2,6 +2,9 @@ import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Building from "lucide-react-native/icons/building";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import ContactRound from "lucide-react-native/icons/contact-round";
+import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Users from "lucide-react-native/icons/users";
@@ -31,6 +34,9 @@ export function ProfessionalLinks({ profile }: { profile: ProfessionalProfile })
           description={`${specialtyNames(t, profile.specialties)} · ${profile.radiusKm}\u00a0km`}
           onPress={() => router.push("/work-preferences")}
         />
+        <LinkRow icon={CalendarOff} label={t("busy.title")} onPress={() => router.push("/busy-hours")} />
+        <LinkRow icon={Users} label={t("teams.mine.title")} onPress={() => router.push("/teams")} />
+        <LinkRow icon={Mail} label={t("cover.offers.title")} onPress={() => router.push("/offers")} />
         <LinkRow
           icon={Wallet}
           label={t("settings.links.pixKey")}
@@ -56,6 +62,7 @@ export function OrganisationLinks({ cnpj }: { cnpj: string }): ReactElement {
             description={`${t("organisations.cnpj")} ${formatCnpj(cnpj)}`}
             onPress={() => router.push("/settings/organisation")}
           />
+          <LinkRow icon={ContactRound} label={t("teams.title")} onPress={() => router.push("/org/team")} />
           <LinkRow icon={MapPin} label={t("settings.links.sites")} onPress={() => router.push("/org/sites")} />
           <LinkRow icon={Users} label={t("settings.links.managers")} onPress={() => router.push("/org/managers")} />
           <LinkRow

@@ -119,7 +119,8 @@ export function readStamp(text: string): Stamp {
   const category = onlyOne(categories);
   const categoryCouncil = category && (councilCategories.COREN.includes(category) ? "COREN" : "OTHER");
   const councilType = council?.councilType ?? categoryCouncil;
-  const councilUf = onlyOne(states.filter((state) => councilType || state !== "TO"));
+  const mayBeTherapist = !councilType && !/tocantins/i.test(text);
+  const councilUf = onlyOne(states.filter((state) => !(state === "TO" && mayBeTherapist)));
   return { ...(councilType && { councilType }), ...(councilUf && { councilUf }), ...(category && { category }) };
 }
 

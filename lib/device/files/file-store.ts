@@ -11,6 +11,15 @@ export async function keepFile(id: string, uri: string): Promise<number> {
   return kept.size;
 }
 
+/** Keeps text as a file, and answers its size in bytes. */
+export async function keepText(id: string, text: string): Promise<number> {
+  folder().create({ idempotent: true });
+  const kept = new File(folder(), id);
+  kept.create();
+  kept.write(text);
+  return kept.size;
+}
+
 /** An address that an image or a transfer can read, unless the file is gone. */
 export async function keptFileUri(id: string): Promise<string | undefined> {
   const kept = new File(folder(), id);

@@ -30,3 +30,8 @@ export async function forgetEveryFile(): Promise<void> {
   await Promise.all([...addresses.keys()].map(forgetFile));
   await clear().catch(withoutStorage);
 }
+
+export function keepText(id: string, text: string): Promise<number> {
+  const uri = URL.createObjectURL(new Blob([text]));
+  return keepFile(id, uri).finally(() => URL.revokeObjectURL(uri));
+}

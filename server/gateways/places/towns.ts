@@ -50,8 +50,8 @@ export async function searchTowns(typed: string, limit: number): Promise<Town[]>
   const inState = state?.before.join(" ") ?? "";
   const closestFirst: (() => Town[])[] = [
     () => named(key).filter((town) => town.key === key),
-    () => named(key),
     () => named(inState).filter((town) => town.uf === state?.uf),
+    () => named(key),
     () => towns.filter((town) => town.key.startsWith(key)),
     () => towns.filter((town) => town.key.includes(` ${key}`)),
     () => towns.filter((town) => town.uf === state?.uf && town.key.startsWith(inState)),
