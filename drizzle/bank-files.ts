@@ -1,8 +1,8 @@
-import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { instant, primaryId } from "@/drizzle/columns";
 import { organisations } from "@/drizzle/organisations";
-import { payoutAttempts } from "@/drizzle/payouts";
+import { transferAttempts } from "@/drizzle/transfers";
 import type { BankAccount, Payer } from "@/shared/rules/bank-account";
 
 export const bankDetails = pgTable("bank_details", {
@@ -29,9 +29,14 @@ export const bankFiles = pgTable(
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** Its first download, which fixes the date inside it. */
+    downloadedAt: instant(),
+    /** Null with a date for a file from before downloads were recorded, which may have been sent. */
+    downloadedBy: uuid().references(() => users.id),
     /** When a return first spoke of it, which proves that it was sent. */
     answeredAt: instant(),
     voidedAt: instant(),
+    cancelledAtBank: boolean().notNull().default(false),
   },
   (t) => [index().on(t.orgId, t.createdAt, t.id)],
 );
@@ -42,7 +47,7 @@ export const bankFileLines = pgTable(
   {
     attemptId: text()
       .primaryKey()
-      .references(() => payoutAttempts.id),
+      .references(() => transferAttempts.id),
     fileId: uuid()
       .notNull()
       .references(() => bankFiles.id),

@@ -17,6 +17,12 @@ export function useBankDetails(): UseQueryResult<Answer<typeof contracts.readBan
   return useRead(contracts.readBankDetails, "payouts", {});
 }
 
+/** No account was given yet, or the one given cannot make a file. */
+export function useNeedsBankDetails(): boolean {
+  const { data } = useBankDetails();
+  return data !== undefined && data.details?.problem !== null;
+}
+
 export function useSaveBankDetails(): Write<typeof contracts.saveBankDetails> {
   return useWrite(contracts.saveBankDetails, { refreshes: ["payouts"] });
 }
@@ -37,10 +43,14 @@ export function useVoidBankFile(): Write<typeof contracts.voidBankFile> {
   return useWrite(contracts.voidBankFile, moneyMoves);
 }
 
+export function useReplaceBankFile(): Write<typeof contracts.replaceBankFile> {
+  return useWrite(contracts.replaceBankFile, moneyMoves);
+}
+
 export interface ReturnUpload {
   fileName?: string;
   /** What each line would do, or did once `applied`. */
-  lines?: contracts.ReturnLine[];
+  report?: contracts.ReturnReport;
   applied: boolean;
   reading: boolean;
   applying: boolean;
@@ -89,7 +99,7 @@ export function useReturnUpload(): ReturnUpload {
   const error = picker.error ?? apply.error ?? preview.error;
   return {
     fileName: file?.name,
-    lines: (apply.data ?? preview.data)?.lines,
+    report: apply.data ?? preview.data,
     applied: apply.isSuccess,
     reading: preview.isPending,
     applying: apply.isPending,

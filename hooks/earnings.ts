@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useNow } from "@/hooks/now";
 import { useRead } from "@/hooks/requests";
 import type { Answer } from "@/lib/api/call";
-import { listStatements, readEarnings, type Earnings } from "@/shared/contracts/earnings";
+import { listStatements, readClosing, readEarnings, type Closing, type Earnings } from "@/shared/contracts/earnings";
 import { siteDate } from "@/shared/rules/schedule";
 
 export function useEarnings({ enabled = true } = {}): UseQueryResult<Earnings> {
@@ -12,6 +12,10 @@ export function useEarnings({ enabled = true } = {}): UseQueryResult<Earnings> {
 
 export function useStatements(year: number): UseQueryResult<Answer<typeof listStatements>> {
   return useRead(listStatements, "earnings", { query: { year } }, { offline: true });
+}
+
+export function useClosing(month: string): UseQueryResult<Closing> {
+  return useRead(readClosing, "earnings", { query: { month } });
 }
 
 /** `YYYY-MM-DD` by the server's clock, in the phone's zone. */

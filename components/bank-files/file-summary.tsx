@@ -13,17 +13,25 @@ import { formatMoney } from "@/shared/locales/format";
 import { bankTimeZone } from "@/shared/rules/bank-account";
 
 const tones = {
+  unsent: "waiting",
   waiting: "underway",
   paid: "good",
   closed: "waiting",
   voided: "neutral",
+  cancelled: "neutral",
 } satisfies Record<string, StatusTone>;
+
+export function standingOf(file: BankFile): keyof typeof tones {
+  if (file.paidCount === file.count) return "paid";
+  if (file.cancelledAtBank) return "cancelled";
+  return file.status === "waiting" && !file.downloadedAt && !file.answeredAt ? "unsent" : file.status;
+}
 
 export function FileSummary({ file, onPress }: { file: BankFile; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { count, paidCount, number } = file;
-  const standing = paidCount === count ? "paid" : file.status;
+  const standing = standingOf(file);
   const made = {
     moment: format.moment(file.createdAt, bankTimeZone),
     name: file.createdByName ?? t("common.deletedPerson"),

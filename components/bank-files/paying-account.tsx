@@ -11,12 +11,20 @@ export function PayingAccount(): ReactElement | null {
   const { data } = useBankDetails();
   if (!data) return null;
   const { details } = data;
+
+  function describe(): string {
+    if (!details) return t("bank.details.missing");
+    if (details.problem) return t(`bank.details.${details.problem}`);
+    const branch = details.branch && t("bank.details.branchIs", details);
+    return [branch, t("bank.details.accountIs", details)].filter(Boolean).join(" · ");
+  }
+
   return (
     <LinkRows>
       <LinkRow
         icon={Landmark}
         label={details ? [details.bankCode, details.bankName].filter(Boolean).join(" · ") : t("bank.details.title")}
-        description={details ? t("bank.details.summary", details) : t("bank.details.missing")}
+        description={describe()}
         onPress={() => router.push("/org/bank-details")}
       />
     </LinkRows>

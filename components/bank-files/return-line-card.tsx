@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BankCodes } from "@/components/bank-files/bank-codes";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -13,6 +14,8 @@ const tones: Record<ReturnLine["result"], StatusTone> = {
   rejects: "bad",
   paid_twice: "bad",
   amount_differs: "bad",
+  contradicts: "bad",
+  unclear: "waiting",
   waits: "underway",
   known: "neutral",
   not_ours: "neutral",
@@ -22,13 +25,11 @@ const stepsAfterRefusal = ["pay", "send", "correct_key", "review"] as const;
 
 export function ReturnLineCard({ line }: { line: ReturnLine }): ReactElement {
   const { t } = useTranslation();
-  const { result, payout, rejection } = line;
+  const { result, payout } = line;
   const step = stepsAfterRefusal.find((candidate) => candidate === payout?.step);
   const amounts = { paidCents: line.amountCents, owedCents: payout?.amountCents };
-  const sentences =
-    result === "rejects"
-      ? [rejection && t(`payouts.reason.${rejection}`), step && t(`bank.return.then.${step}`)]
-      : [t(`bank.return.effect.${result}`, amounts)];
+  const effect =
+    result === "rejects" ? step && t(`bank.return.then.${step}`) : t(`bank.return.effect.${result}`, amounts);
   return (
     <Card stripe={tones[result]} testID="return-line">
       <CardHeading
@@ -36,9 +37,10 @@ export function ReturnLineCard({ line }: { line: ReturnLine }): ReactElement {
         subtitle={formatMoney(line.amountCents)}
         aside={<Badge label={t(`bank.return.result.${result}`)} tone={tones[result]} />}
       />
-      <Text>{sentences.filter(Boolean).join(" ")}</Text>
+      <BankCodes meanings={line.meanings} />
+      {effect && <Text>{effect}</Text>}
       <Text variant="detail" tone="quiet">
-        {t("bank.return.source", { line: line.line, count: line.codes.length, codes: line.codes.join(" ") })}
+        {t("bank.return.source", { line: line.line })}
       </Text>
     </Card>
   );

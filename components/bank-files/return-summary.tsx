@@ -1,14 +1,40 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useCodeWords } from "@/components/bank-files/bank-codes";
 import { Note } from "@/components/ui/note";
 import { Tiles } from "@/components/ui/tiles";
-import type { ReturnLine } from "@/shared/contracts/bank-files";
+import type { ReturnLine, ReturnReport } from "@/shared/contracts/bank-files";
 
-export function ReturnSummary({ lines, applied }: { lines: ReturnLine[]; applied: boolean }): ReactElement {
+const tiles = ["paid", "refused", "cases", "waiting"] as const;
+
+/** Each line counts once at most. */
+function tileOf({ result, forReviewer }: ReturnLine): (typeof tiles)[number] | undefined {
+  if (forReviewer) return "cases";
+  if (result === "settles") return "paid";
+  if (result === "rejects") return "refused";
+  return result === "waits" ? "waiting" : undefined;
+}
+
+export function BatchNotes({ batches }: Pick<ReturnReport, "batches">): ReactElement {
   const { t } = useTranslation();
-  const count = (...results: ReturnLine["result"][]): number =>
-    lines.filter(({ result }) => results.includes(result)).length;
-  const unchanged = count("waits", "known", "not_ours");
+  const words = useCodeWords();
+  return (
+    <>
+      {batches.map(({ line, meanings, fileNumber: number }) => (
+        <Note
+          key={line}
+          tone="error"
+          title={number ? t("bank.return.wholeFile", { number }) : t("bank.return.wholeBatch")}
+          text={number ? words(meanings) : `${words(meanings)}\n${t("bank.return.whichFile")}`}
+        />
+      ))}
+    </>
+  );
+}
+
+export function ReturnSummary({ report, applied }: { report: ReturnReport; applied: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { lines, batches } = report;
   return (
     <>
       {applied ? (
@@ -16,13 +42,12 @@ export function ReturnSummary({ lines, applied }: { lines: ReturnLine[]; applied
       ) : (
         <Note text={t(hasNews(lines) ? "bank.return.preview" : "bank.return.nothingNew")} />
       )}
+      <BatchNotes batches={batches} />
       <Tiles
-        tiles={[
-          { label: t("bank.return.tiles.paid"), value: count("settles") },
-          { label: t("bank.return.tiles.refused"), value: count("rejects") },
-          { label: t("bank.return.tiles.cases"), value: count("paid_twice", "amount_differs") },
-          { label: t("bank.return.tiles.unchanged"), value: unchanged },
-        ]}
+        tiles={tiles.map((tile) => ({
+          label: t(`bank.return.tiles.${tile}`),
+          value: lines.filter((line) => tileOf(line) === tile).length,
+        }))}
       />
     </>
   );

@@ -11,13 +11,14 @@ import { Tiles } from "@/components/ui/tiles";
 import { useFormat } from "@/hooks/format";
 import type { Earnings, Period, Periods } from "@/shared/contracts/earnings";
 import { formatDuration, formatMoney } from "@/shared/locales/format";
-import { owedCents, undecidedCents, type Figures } from "@/shared/rules/earnings";
+import { toReceiveCents, undecidedCents, type Figures } from "@/shared/rules/earnings";
 import { yearOf } from "@/shared/rules/months";
 import { hourlyCents } from "@/shared/rules/pay";
 
 function Debt({ figures }: { figures: Figures }): ReactElement {
   const { t } = useTranslation();
-  const [owed, undecided] = [owedCents(figures), undecidedCents(figures)];
+  const { onTheWayCents, overdueCents } = figures;
+  const [owed, undecided] = [figures.owedCents + figures.failedCents, undecidedCents(figures)];
   return (
     <>
       {owed > 0 && (
@@ -25,8 +26,14 @@ function Debt({ figures }: { figures: Figures }): ReactElement {
           {t("earnings.organisations.owes", { cents: owed })}
         </Text>
       )}
+      {onTheWayCents > 0 && <Text tone="quiet">{t("earnings.organisations.onTheWay", { cents: onTheWayCents })}</Text>}
+      {overdueCents > 0 && (
+        <Text variant="label" tone="bad">
+          {t("earnings.overdue", { cents: overdueCents })}
+        </Text>
+      )}
       {undecided > 0 && <Text tone="quiet">{t("earnings.organisations.undecided", { cents: undecided })}</Text>}
-      {owed + undecided === 0 && <Text tone="quiet">{t("earnings.organisations.settled")}</Text>}
+      {toReceiveCents(figures) === 0 && <Text tone="quiet">{t("earnings.organisations.settled")}</Text>}
     </>
   );
 }
@@ -36,7 +43,7 @@ function Organisations({ all, period }: { all: Earnings["organisations"]; period
   const { t } = useTranslation();
   const listed = all
     .map((one) => ({ ...one, shareCents: period.organisations.find(({ id }) => id === one.id)?.totalCents ?? 0 }))
-    .filter((one) => one.shareCents > 0 || one.paidCents < one.totalCents)
+    .filter((one) => one.shareCents > 0 || toReceiveCents(one) > 0)
     .sort((a, b) => b.shareCents - a.shareCents);
   if (listed.length === 0) return null;
   return (

@@ -16,6 +16,7 @@ import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
 import type { Period, Periods } from "@/shared/contracts/earnings";
 import { formatMoney, formatMonthName } from "@/shared/locales/format";
+import { toReceiveCents } from "@/shared/rules/earnings";
 import { monthsAfter, monthsBetween, yearOf } from "@/shared/rules/months";
 
 const height = 112;
@@ -36,7 +37,7 @@ function Bar({ period, mostCents }: { period: Period; mostCents: number }): Reac
         fill={colors.page}
         stroke={period.totalCents > 0 ? colors.accent : colors.hairline}
       />
-      {period.paidCents > 0 && <Rect {...box(period.paidCents)} fill={colors.accent} />}
+      {period.paidCents > 0 && <Rect {...box(period.totalCents - toReceiveCents(period))} fill={colors.accent} />}
     </Svg>
   );
 }
@@ -96,7 +97,7 @@ export function MonthChart({ periods, month, firstMonth, lastMonth, onChoose }: 
             key={name}
             role="radio"
             aria-checked={name === month}
-            aria-label={t(period.paidCents < period.totalCents ? "earnings.chart.barUnpaid" : "earnings.chart.bar", {
+            aria-label={t(toReceiveCents(period) > 0 ? "earnings.chart.barUnpaid" : "earnings.chart.bar", {
               month: format.month(name),
               totalCents: period.totalCents,
               paidCents: period.paidCents,

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/format";
 import type { Period, Periods } from "@/shared/contracts/earnings";
 import { formatMoney } from "@/shared/locales/format";
-import type { Basis } from "@/shared/rules/earnings";
+import { toReceiveCents, type Basis } from "@/shared/rules/earnings";
 import { yearOf } from "@/shared/rules/months";
 import { Card } from "@/components/ui/card";
 import { Rows } from "@/components/ui/rows";
@@ -28,9 +28,14 @@ export function MonthList({
   const months = periods.months.filter(({ month }) => yearOf(month) === year);
   if (months.length === 0) return null;
 
-  function standing({ shifts, totalCents, paidCents }: Period): string {
-    const cents = totalCents - paidCents;
-    return `${t("earnings.shifts", { count: shifts })} · ${cents > 0 ? t("earnings.months.toReceive", { cents }) : t("earnings.months.allPaid")}`;
+  function standing(period: Period): string {
+    const cents = toReceiveCents(period);
+    const facts = [
+      t("earnings.shifts", { count: period.shifts }),
+      cents > 0 ? t("earnings.months.toReceive", { cents }) : t("earnings.months.allPaid"),
+      period.overdueCents > 0 && t("earnings.overdue", { cents: period.overdueCents }),
+    ];
+    return facts.filter(Boolean).join(" · ");
   }
 
   return (

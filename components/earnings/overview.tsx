@@ -17,16 +17,15 @@ import { Tiles } from "@/components/ui/tiles";
 import { useToday } from "@/hooks/earnings";
 import type { Earnings } from "@/shared/contracts/earnings";
 import { formatMoney } from "@/shared/locales/format";
-import { addUp, bases, type Basis } from "@/shared/rules/earnings";
+import { addUp, bases, toReceiveCents, type Basis } from "@/shared/rules/earnings";
 import { yearOf } from "@/shared/rules/months";
 
 function StillToCome({ earnings: { years, expected } }: { earnings: Earnings }): ReactElement {
   const { t } = useTranslation();
-  const { totalCents, paidCents } = addUp(years);
   return (
     <Tiles
       tiles={[
-        { label: t("earnings.toReceive"), value: formatMoney(totalCents - paidCents) },
+        { label: t("earnings.toReceive"), value: formatMoney(toReceiveCents(addUp(years))) },
         {
           label: expected.shifts > 0 ? t("earnings.expected", { count: expected.shifts }) : t("earnings.expectedNone"),
           value: formatMoney(expected.cents),

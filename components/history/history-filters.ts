@@ -9,6 +9,14 @@ export interface HistoryFilters {
   to?: string;
 }
 
+/** The lists that a month's closing page leads to. */
+export const closingLists = {
+  unfinished: { status: "confirmed,checked_in" },
+  cases: { withOpenCase: "true" },
+  overpaid: { overpaid: "true" },
+} as const;
+export type ClosingList = keyof typeof closingLists;
+
 export const pastStatuses = ["paid", "approved", "checked_out", "disputed", "no_show", "cancelled"] as const;
 
 /** A period counts once, whichever of its ends are set. */

@@ -1,4 +1,5 @@
 import { serve } from "@/server/http/serve";
+import { readClosing } from "@/server/services/earnings/closing";
 import * as documents from "@/server/services/earnings/documents";
 import {
   countDays,
@@ -14,11 +15,13 @@ import * as history from "@/shared/contracts/history";
 export const earningsRoutes = [
   serve(earnings.readEarnings, ({ ctx, actor }) => readEarnings(ctx, actor)),
   serve(earnings.listStatements, ({ ctx, actor, query }) => listStatements(ctx, actor, query.year)),
+  serve(earnings.readClosing, ({ ctx, actor, query }) => readClosing(ctx, actor, query.month)),
 
   serve(earnings.exportEarnings, (call) => documents.exportEarnings(call, call.query)),
   serve(earnings.exportMonthStatement, (call) => documents.exportMonthStatement(call, call.query.month)),
   serve(earnings.exportYearSummary, (call) => documents.exportYearSummary(call, call.query.year)),
   serve(earnings.exportReceipt, (call) => documents.exportReceipt(call, call.params.id)),
+  serve(earnings.exportTransferReceipt, (call) => documents.exportTransferReceipt(call, call.params.id)),
   serve(earnings.exportStatement, (call) => documents.exportStatement(call, call.query)),
 
   serve(history.readCalendar, async ({ ctx, actor, query }) => ({ days: await countDays(ctx, actor, query) })),

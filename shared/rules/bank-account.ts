@@ -1,7 +1,10 @@
 import type { Reading } from "@/shared/rules/refusal";
 import { visibleText } from "@/shared/rules/typed-text";
 
-/** The account that an organisation pays from. `branch` is `1234` or `1234-5`, and `account` is `12345-6`. */
+/**
+ * The account that an organisation pays from. `branch` is `1234` or `1234-5`, and `account` is `12345-6`. What its
+ * bank does not ask for is empty.
+ */
 export interface BankAccount {
   bankCode: string;
   branch: string;
@@ -10,7 +13,6 @@ export interface BankAccount {
 }
 
 export interface Payer extends BankAccount {
-  bankName: string;
   legalName: string;
   cnpj: string;
 }

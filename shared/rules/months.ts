@@ -13,6 +13,11 @@ export function monthsBetween(earlier: string, later: string): number {
   return monthIndex(later) - monthIndex(earlier);
 }
 
+/** In the first half of a month, a manager is still closing the one before. */
+export function monthToClose(today: string): string {
+  return monthsAfter(today, Number(today.slice(8)) <= 15 ? -1 : 0);
+}
+
 /** Calendar dates, both included. */
 export interface DateRange {
   from: string;

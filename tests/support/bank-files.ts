@@ -1,4 +1,4 @@
-import { playBank, type BankReply } from "@/server/demo/bank-return";
+import { playBank, type BankReply } from "@/server/demo/pretend-bank";
 import { formWith, usualShift } from "./cast";
 import { approved } from "./payouts";
 
@@ -27,7 +27,7 @@ export async function makeFile(manager, payouts) {
 
 /** The bank's return, with one reply for each payment: its codes, or its codes and another amount. */
 export function returnOf(remittance: string, ...replies: (string | BankReply)[]) {
-  return playBank(remittance, (index) => {
+  return playBank(remittance, ({ index }) => {
     const reply = replies[index];
     return typeof reply === "string" ? { codes: reply } : reply;
   });

@@ -7,6 +7,6 @@ import { useBankDetails } from "@/hooks/bank-files";
 export default function BankDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useBankDetails();
-  if (query.data) return <BankDetailsForm details={query.data.details} />;
+  if (query.data) return <BankDetailsForm {...query.data} />;
   return <PendingScreen back title={t("bank.details.title")} subtitle={t("bank.details.subtitle")} query={query} />;
 }

@@ -3,28 +3,47 @@ import { eq } from "drizzle-orm";
 import { bankDetails } from "@/drizzle/bank-files";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
+import type { Dialect } from "@/server/services/bank-files/dialect";
+import { checkAccount, dialectOf, dialects } from "@/server/services/bank-files/dialects";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
+import { conflict, Refused } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
-import type { BankDetails } from "@/shared/contracts/bank-files";
+import type { Bank, BankDetails } from "@/shared/contracts/bank-files";
 import type { BankAccount } from "@/shared/rules/bank-account";
 
 type Row = typeof bankDetails.$inferSelect;
 
 export function bankNameOf(bankCode: string): string | null {
-  return getBankByCode(bankCode)?.name ?? null;
+  return dialectOf(bankCode)?.name ?? getBankByCode(bankCode)?.name ?? null;
 }
 
 function shown({ account, nextFileNumber }: Row): BankDetails {
-  return { ...account, bankName: bankNameOf(account.bankCode), nextFileNumber };
+  const { refusals } = checkAccount(account);
+  const problem = refusals ? (refusals.bankCode ? "unsupported" : "incomplete") : null;
+  return { ...account, bankName: bankNameOf(account.bankCode), nextFileNumber, problem };
 }
 
-export async function readBankDetails(ctx: Context, actor: Actor): Promise<{ details: BankDetails | null }> {
+export function usableAccount(stored: BankAccount): { dialect: Dialect; account: BankAccount } {
+  const checked = checkAccount(stored);
+  if (checked.refusals) throw conflict(checked.refusals.bankCode ? "bank_not_supported" : "bank_details_needed");
+  return checked;
+}
+
+const banks: Bank[] = dialects.map(({ code, name, service, branch = null, agreement }) => ({
+  ...{ code, name, service, branch },
+  agreement: agreement ? { term: agreement.term, length: agreement.length } : null,
+}));
+
+export async function readBankDetails(
+  ctx: Context,
+  actor: Actor,
+): Promise<{ details: BankDetails | null; banks: Bank[] }> {
   const [row] = await ctx.db
     .select()
     .from(bankDetails)
     .where(eq(bankDetails.orgId, orgIdOf(actor)));
-  return { details: row ? shown(row) : null };
+  return { details: row ? shown(row) : null, banks };
 }
 
 /** Taken before any payout's lock, so that an organisation's files are made, voided and answered one at a time. */
@@ -37,9 +56,12 @@ export async function lockBankDetails(tx: Transaction, orgId: string): Promise<R
 export function saveBankDetails(
   ctx: Context,
   actor: Actor,
-  { nextFileNumber, ...account }: BankAccount & { nextFileNumber?: number },
+  { nextFileNumber, ...typed }: BankAccount & { nextFileNumber?: number },
 ): Promise<BankDetails> {
   const orgId = orgIdOf(actor);
+  const checked = checkAccount(typed);
+  if (checked.refusals) throw new Refused(422, { code: "invalid" }, checked.refusals);
+  const { account } = checked;
   return transact(ctx, async (tx) => {
     const saved = await tx.db
       .insert(bankDetails)

@@ -2,17 +2,22 @@ import { removeAccents } from "@brazilian-utils/brazilian-utils/remove-accents";
 
 export const lineLength = 240;
 
-/** A `9` is zero-filled on the left, an `X` is capitals space-filled on the right, and a `key` keeps its case. */
-type Picture = "9" | "X" | "key";
+/**
+ * A `9` is zero-filled on the left, and so is a `document`, which may be a CNPJ with letters. An `X` is capitals
+ * space-filled on the right, and a `key` keeps its case.
+ */
+type Picture = "9" | "document" | "X" | "key";
 
 /** Positions count from 1 and include both ends, as in the banks' manuals. */
-type Field = readonly [from: number, to: number, picture: Picture, constant?: string];
+export type Field = readonly [from: number, to: number, picture: Picture, constant?: string];
+
+type Fields = Record<string, Field>;
 
 const start = { bankCode: [1, 3, "9"], batch: [4, 7, "9", "1"] } as const;
 
 const payer = {
-  documentType: [18, 18, "9", "2"],
-  cnpj: [19, 32, "X"],
+  payerType: [18, 18, "9", "2"],
+  cnpj: [19, 32, "document"],
   agreement: [33, 52, "X"],
   branch: [53, 57, "9"],
   branchDigit: [58, 58, "X"],
@@ -25,19 +30,20 @@ const detail = { ...start, type: [8, 8, "9", "3"], sequence: [9, 13, "9"] } as c
 
 const codes = [231, 240, "X"] as const;
 
-/** FEBRABAN's CNAB 240 for Pix transfers by key. A position that no field names is a space. */
-export const layout = {
+/**
+ * What banks' CNAB 240 layouts for Pix by key have in common. Each file in `banks/` says where one bank differs.
+ * A field takes its constant, or the writer's value of the same name. A position that no field names is a space.
+ */
+export const standard = {
   fileHeader: {
     ...start,
     batch: [4, 7, "9", "0"],
     type: [8, 8, "9", "0"],
     ...payer,
-    bankName: [103, 132, "X"],
     direction: [143, 143, "9", "1"],
     date: [144, 151, "9"],
     time: [152, 157, "9"],
     fileNumber: [158, 163, "9"],
-    version: [164, 166, "9", "107"],
     density: [167, 171, "9"],
   },
   batchHeader: {
@@ -46,10 +52,9 @@ export const layout = {
     operation: [9, 9, "X", "C"],
     service: [10, 11, "9", "20"],
     method: [12, 13, "9", "45"],
-    version: [14, 16, "9", "046"],
     ...payer,
     streetNumber: [173, 177, "9"],
-    postcode: [213, 217, "9"],
+    postcode: [213, 220, "9"],
     codes,
   },
   segmentA: {
@@ -75,12 +80,13 @@ export const layout = {
     ...detail,
     segment: [14, 14, "X", "B"],
     keyType: [15, 16, "9"],
-    documentType: [18, 18, "9", "1"],
-    payeeCpf: [19, 32, "9"],
-    message: [63, 127, "X", "PAGAMENTO DE PLANTAO"],
+    payeeType: [18, 18, "9"],
+    payeeDocument: [19, 32, "document"],
+    message: [68, 127, "X"],
     pixKey: [128, 226, "key"],
-    payeeInstitution: [227, 240, "9"],
   },
+  /** Only in returns, after a payment that was made. */
+  segmentZ: { ...detail, segment: [14, 14, "X", "Z"], authentication: [15, 78, "key"] },
   batchTrailer: {
     ...start,
     type: [8, 8, "9", "5"],
@@ -98,9 +104,21 @@ export const layout = {
     records: [24, 29, "9"],
     accounts: [30, 35, "9"],
   },
-} as const satisfies Record<string, Record<string, Field>>;
+} as const satisfies Record<string, Fields>;
 
-type Values<Fields> = Partial<Record<keyof Fields, string | number>>;
+export type RecordName = keyof typeof standard;
+
+/** Fields that a bank adds or moves, and as `null` those that it leaves blank. */
+export type Differences = Partial<Record<RecordName, Record<string, Field | null>>>;
+
+export function fieldsOf(record: RecordName, differences: Differences): Fields {
+  const merged = Object.entries({ ...standard[record], ...differences[record] });
+  return Object.fromEntries(merged.filter(([, field]) => field));
+}
+
+export type Values = Record<string, string | number | undefined>;
+
+const allowed = { "9": /^\d*$/, document: /^[A-Z\d]*$/, key: /^[!-~]*$/ };
 
 /** Text is cut to fit. A number or a key never is: that would pay another amount or person. */
 function fitted(value: string, [from, to, picture]: Field): string {
@@ -111,27 +129,24 @@ function fitted(value: string, [from, to, picture]: Field): string {
       .replace(/[^A-Z\d]+/g, " ");
     return plain.trim().slice(0, width).padEnd(width);
   }
-  const allowed = picture === "9" ? /^\d*$/ : /^[!-~]*$/;
-  if (value.length > width || !allowed.test(value)) throw new Error(`A value does not fit positions ${from}-${to}`);
-  return picture === "9" ? value.padStart(width, "0") : value.padEnd(width);
+  if (value.length > width || !allowed[picture].test(value)) {
+    throw new Error(`A value does not fit positions ${from}-${to}`);
+  }
+  return picture === "key" ? value.padEnd(width) : value.padStart(width, "0");
 }
 
-/** `line` with these fields written over it. */
-export function withFields<Fields extends Record<string, Field>>(
-  line: string,
-  record: Fields,
-  values: Values<Fields>,
-): string {
-  return Object.entries(record).reduce((written, [name, field]) => {
+/** `line` with these values written over it. */
+export function withFields(line: string, fields: Fields, values: Values): string {
+  return Object.entries(fields).reduce((written, [name, field]) => {
     if (values[name] === undefined) return written;
     return written.slice(0, field[0] - 1) + fitted(String(values[name]), field) + written.slice(field[1]);
   }, line);
 }
 
-/** One whole line. A field with no value takes its constant, or is left empty. */
-export function writeLine<Fields extends Record<string, Field>>(record: Fields, values: Values<Fields>): string {
-  const all = Object.entries(record).map(([name, field]) => [name, values[name] ?? field[3] ?? ""]);
-  return withFields(" ".repeat(lineLength), record, Object.fromEntries(all) as Values<Fields>);
+/** One whole line. A field with neither constant nor value is zeros or spaces. */
+export function writeLine(fields: Fields, values: Values): string {
+  const all = Object.entries(fields).map(([name, field]) => [name, field[3] ?? values[name] ?? ""] as const);
+  return withFields(" ".repeat(lineLength), fields, Object.fromEntries(all));
 }
 
 /** Without its blanks, so that a line whose end was trimmed reads the same. */

@@ -1,133 +1,133 @@
-import { fieldOf, isRecord, layout, lineLength } from "@/server/services/bank-files/layout";
-import { badValue, type Refused } from "@/server/services/refused";
-import { formatCnpj } from "@/shared/rules/cnpj";
-import { rejectionOf, type Outcome, type Rejection } from "@/shared/rules/payouts";
-import type { RefusalCode, RefusalDetails } from "@/shared/rules/refusal";
+import { isExists } from "date-fns/isExists";
+import { dialectOf, readCodes } from "@/server/services/bank-files/dialects";
+import { fieldOf, isRecord, standard } from "@/server/services/bank-files/layout";
+import { refuseLine, returnLines, type Line } from "@/server/services/bank-files/return-lines";
+import { isRefusal, outcomeOfCodes, type ReadCode } from "@/shared/rules/bank-codes";
+import { readEndToEndId } from "@/shared/rules/end-to-end-id";
+import { groupedBy } from "@/shared/rules/grouped";
+import type { Outcome } from "@/shared/rules/outcomes";
 
 /** What the bank says of one payment. */
 export interface BankAnswer {
   line: number;
   reference: string;
-  codes: string[];
+  codes: ReadCode[];
   amountCents: number;
   outcome: Outcome;
 }
 
-interface Line {
-  number: number;
-  text: string;
+/** What it says of a batch, or of the whole file, whose payments it does not list. */
+export interface BatchAnswer {
+  line: number;
+  codes: ReadCode[];
+  /** Zero if the bank does not repeat it. */
+  totalCents: number;
 }
 
-const { fileHeader, batchHeader, segmentA, batchTrailer, fileTrailer } = layout;
-const paidCode = "00";
-const acceptedCode = "BD";
+export interface BankReturn {
+  bankCode: string;
+  /** Without its check digit. */
+  account: number;
+  fileNumber: number;
+  stamp: string;
+  answers: BankAnswer[];
+  batches: BatchAnswer[];
+}
+
+// Every dialect keeps the fields that are read here at their standard positions.
+const { fileHeader, batchHeader, segmentA, segmentZ, batchTrailer } = standard;
 const largestCents = 2 ** 31 - 1;
 
-/** Where a line has several refusals, the first of these decides, so that a key is never blamed for a lack of funds. */
-const gravestFirst: Rejection[] = ["other_refusal", "no_funds", "refused_key", "passing_fault"];
+/** The first digit of a movement that reverses or deletes a payment. Its `00` says that the undoing worked. */
+const undoing = /^[39]/;
 
-function refuse(code: RefusalCode, line: number, details?: RefusalDetails): Refused {
-  return badValue({ code, details: { line, ...details } });
-}
-
-function linesOf(bytes: Uint8Array): Line[] {
-  // Each Latin-1 letter decodes to one replacement character, so the columns hold in either encoding.
-  return new TextDecoder()
-    .decode(bytes)
-    .replaceAll("\x1a", " ")
-    .split(/\r\n|\r|\n/)
-    .map((text, index) => ({ number: index + 1, text: text.trimEnd() }))
-    .filter(({ text }) => text !== "");
-}
-
-function checkHeader({ number, text }: Line, cnpj: string): void {
-  if (!/^\d{3}0{5}/.test(text) || text.length > lineLength) throw refuse("return_not_cnab", number);
-  const direction = fieldOf(text, fileHeader.direction);
-  if (direction === "") throw refuse("return_cut_short", number);
-  if (direction === "1") throw refuse("return_is_remittance", number);
-  if (direction !== "2") throw refuse("return_not_cnab", number);
-  const theirs = fieldOf(text, fileHeader.cnpj).toUpperCase();
-  if (theirs !== cnpj) throw refuse("return_for_another", number, { cnpj: formatCnpj(theirs) });
-}
-
-function checkWhole(lines: Line[], last: Line): void {
-  const end = lines.findIndex(({ text }) => isRecord(text, fileTrailer));
-  const extra = end === -1 ? undefined : lines[end + 1];
-  if (extra) throw refuse("return_after_end", extra.number);
-  const declared = fieldOf(last.text, fileTrailer.records);
-  if (end === -1 || !/^\d{6}$/.test(declared)) throw refuse("return_cut_short", last.number);
-  // Some banks leave headers and trailers out of their counts, so only a shortfall shows damage.
-  if (Number(declared) > lines.length) {
-    throw refuse("return_lines_missing", last.number, { declared: Number(declared), found: lines.length });
-  }
-  for (const { number, text } of lines.slice(1)) {
-    if (text.length > lineLength) throw refuse("return_line_too_long", number, { length: text.length });
-    if (!/^\d{7}[1359]/.test(text)) throw refuse("return_line_unreadable", number);
-  }
-}
-
-function codesOf({ number, text }: Line): string[] {
+function codesOf(bankCode: string, { number, text }: Line): ReadCode[] {
   const field = text.slice(segmentA.codes[0] - 1).toUpperCase();
-  if (!/^([A-Z\d]{2}| {2})*$/.test(field)) throw refuse("return_bad_codes", number);
-  // Zeros that fill the field after a code are padding, and must not read as "paid".
-  const unpadded = field.length === 10 ? field.replace(/^((?:..)+?)(?:00)+$/, "$1") : field;
-  return unpadded.match(/\w\w/g) ?? [];
+  if (!/^([A-Z\d]{2}| {2})*$/.test(field)) throw refuseLine("return_bad_codes", number);
+  const codes = readCodes(bankCode, field.match(/\w\w/g) ?? []);
+  const said = codes.slice(0, Math.max(1, codes.findLastIndex(({ code }) => code !== "00") + 1));
+  // Zeros after a code are padding, and must not read as "paid". A lone 00 after "scheduled" is the exception.
+  const thenPaid = codes.length === said.length + 1 && field.length < 10 && !said.some(isRefusal);
+  return thenPaid ? codes : said;
 }
 
-const refusalsAmong = (codes: string[]): string[] => codes.filter((code) => code !== paidCode && code !== acceptedCode);
-
-/** Only the codes decide: a refused line can still carry a date and an amount paid. */
-function outcomeOf(codes: string[], paid: Outcome): Outcome {
-  const refusals = refusalsAmong(codes);
-  const reasons = refusals.map(rejectionOf);
-  const bankCode = codes.join(" ");
-  if (codes.includes(paidCode)) {
-    // An unknown code beside "paid" is a remark. A known refusal contradicts it, which is for a person to judge.
-    const contradicted = reasons.some((reason) => reason !== "other_refusal");
-    return contradicted ? { type: "rejected", reason: "other_refusal", bankCode } : paid;
-  }
-  const reason = gravestFirst.find((candidate) => reasons.includes(candidate));
-  return reason ? { type: "rejected", reason, bankCode } : { type: "processing" };
+/** `31122027` as `2027-12-31`. Zeros give nothing. */
+function dateOf(field: string): string | undefined {
+  const [day, month, year] = [field.slice(0, 2), field.slice(2, 4), field.slice(4)];
+  return /^\d{8}$/.test(field) && isExists(+year, +month - 1, +day) ? `${year}-${month}-${day}` : undefined;
 }
 
-function answerOf(line: Line, batchRefusals: string[]): BankAnswer {
+function paymentOf({ text }: Line, amountCents: number, proof: Line | undefined): Outcome {
+  const bankReference = fieldOf(text, segmentA.bankReference).replace(/[^ -~]/g, "");
+  return {
+    type: "paid",
+    amountCents,
+    paidOn: dateOf(fieldOf(text, segmentA.datePaid)) ?? dateOf(fieldOf(text, segmentA.date)),
+    bankReference: /[^0]/.test(bankReference) ? bankReference : undefined,
+    providerRef: proof && readEndToEndId(fieldOf(proof.text, segmentZ.authentication)).value,
+  };
+}
+
+function answerOf(line: Line, codes: ReadCode[], proof: Line | undefined): BankAnswer {
   const { number, text } = line;
   const ordered = fieldOf(text, segmentA.amountCents);
   const moved = fieldOf(text, segmentA.paidCents);
   const amountCents = Number(moved) || Number(ordered);
   if (!/^\d{15}$/.test(ordered) || !/^(\d{15})?$/.test(moved) || amountCents > largestCents) {
-    throw refuse("return_bad_amount", number);
+    throw refuseLine("return_bad_amount", number);
   }
-  const own = codesOf(line);
-  const codes = own.length > 0 ? own : batchRefusals;
-  const providerRef = fieldOf(text, segmentA.bankReference).replace(/[^ -~]/g, "") || undefined;
-  return {
-    line: number,
-    reference: fieldOf(text, segmentA.reference)
-      .replace(/[^ -~]/g, "?")
-      .toUpperCase(),
-    codes,
-    amountCents,
-    outcome: outcomeOf(codes, { type: "paid", providerRef, amountCents }),
-  };
+  const reference = fieldOf(text, segmentA.reference)
+    .replace(/[^ -~]/g, "?")
+    .toUpperCase();
+  // Only the codes decide: a refused line can still carry a date and an amount paid.
+  let outcome = outcomeOfCodes(codes);
+  if (outcome.type === "paid") {
+    const undone = undoing.test(fieldOf(text, segmentA.movement));
+    outcome = undone
+      ? { type: "unclear", bankCode: codes.map(({ code }) => code).join(" ") }
+      : paymentOf(line, amountCents, proof);
+  }
+  return { line: number, reference, codes, amountCents, outcome };
 }
 
-/** Reads a return addressed to this CNPJ, or refuses it whole, naming the cause and the line. */
-export function readReturn(bytes: Uint8Array, cnpj: string): BankAnswer[] {
-  const lines = linesOf(bytes);
-  const [first, last] = [lines[0], lines.at(-1)];
-  if (!first || !last) throw refuse("return_empty", 1);
-  checkHeader(first, cnpj);
-  checkWhole(lines, last);
+/** A header's "paid" or "scheduled" says only that the batch was read, and nothing of any payment in it. */
+const complaintsOn = (bankCode: string, line: Line): ReadCode[] =>
+  codesOf(bankCode, line).filter((code) => code.meaning === null || isRefusal(code));
 
-  // A batch that is refused whole may say so once, in its header or its trailer.
-  const batchRefusals = new Map<string, string[]>();
-  for (const line of lines) {
-    if (!isRecord(line.text, batchHeader) && !isRecord(line.text, batchTrailer)) continue;
-    const refusals = refusalsAmong(codesOf(line));
-    if (refusals.length > 0) batchRefusals.set(fieldOf(line.text, batchHeader.batch), refusals);
+/** Reads a return addressed to this CNPJ by its own bank's codes, or refuses it whole, naming the cause and the line. */
+export function readReturn(bytes: Uint8Array, cnpj: string): BankReturn {
+  const [header, ...lines] = returnLines(bytes, cnpj);
+  const bankCode = fieldOf(header.text, fileHeader.bankCode);
+  const ofFile = dialectOf(bankCode)?.differences.fileHeader?.codes ? complaintsOn(bankCode, header) : [];
+  const answers: BankAnswer[] = [];
+  const batches: BatchAnswer[] = [];
+
+  const byBatch = groupedBy(lines.slice(0, -1), ({ text }) => fieldOf(text, batchHeader.batch));
+  for (const batch of byBatch.length > 0 ? byBatch : [[]]) {
+    const [opening, closing] = [batchHeader, batchTrailer].map((end) => batch.find(({ text }) => isRecord(text, end)));
+    const said = [...ofFile, ...[opening, closing].flatMap((end) => (end ? complaintsOn(bankCode, end) : []))];
+    const complaints = [...new Map(said.map((one) => [one.code, one])).values()];
+
+    const details = batch.filter(({ text }) => isRecord(text, segmentA) || isRecord(text, segmentZ));
+    for (const [index, line] of details.entries()) {
+      if (!isRecord(line.text, segmentA)) continue;
+      const own = codesOf(bankCode, line);
+      const next = details[index + 1];
+      answers.push(
+        answerOf(line, own.length > 0 ? own : complaints, next && isRecord(next.text, segmentZ) ? next : undefined),
+      );
+    }
+    if (details.length === 0 && complaints.length > 0) {
+      const totalCents = Number(closing && fieldOf(closing.text, batchTrailer.totalCents)) || 0;
+      batches.push({ line: (opening ?? header).number, codes: complaints, totalCents });
+    }
   }
-  return lines
-    .filter(({ text }) => isRecord(text, segmentA))
-    .map((line) => answerOf(line, batchRefusals.get(fieldOf(line.text, segmentA.batch)) ?? []));
+  return {
+    bankCode,
+    account: Number(fieldOf(header.text, fileHeader.account)),
+    fileNumber: Number(fieldOf(header.text, fileHeader.fileNumber)) || 0,
+    stamp: fieldOf(header.text, fileHeader.date) + fieldOf(header.text, fileHeader.time),
+    answers,
+    batches,
+  };
 }

@@ -1,53 +1,69 @@
 import { tz } from "@date-fns/tz";
 import { format } from "date-fns/format";
-import { joinLines, layout, writeLine } from "@/server/services/bank-files/layout";
+import type { Dialect } from "@/server/services/bank-files/dialect";
+import { fieldsOf, joinLines, writeLine, type RecordName, type Values } from "@/server/services/bank-files/layout";
 import { bankTimeZone, type Payer } from "@/shared/rules/bank-account";
-import type { PixKeyType } from "@/shared/rules/vocabulary";
+import type { PayeeKeyType } from "@/shared/rules/pix-key";
 
 export interface Payment {
   reference: string;
   amountCents: number;
   payeeName: string;
-  payeeCpf: string;
-  pixKeyType: PixKeyType;
+  /** A CPF or a CNPJ. */
+  payeeDocument: string;
+  pixKeyType: PayeeKeyType;
   pixKey: string;
 }
 
-const keyTypes: Record<PixKeyType, string> = { phone: "01", email: "02", cpf: "03", random: "04" };
+const keyTypes: Record<PayeeKeyType, number> = { phone: 1, email: 2, cpf: 3, cnpj: 3, random: 4 };
 
-const bankTime = { in: tz(bankTimeZone) };
+/** A file header's date and time. */
+export const stampOf = (at: Date): string => format(at, "ddMMyyyyHHmmss", { in: tz(bankTimeZone) });
 
-/** One batch of Pix transfers, to be paid on the day that the file was made. */
-export function writeRemittance(file: { number: number; payer: Payer; createdAt: Date }, payments: Payment[]): string {
-  const { bankCode } = file.payer;
-  const [branch, branchDigit] = file.payer.branch.split("-");
-  const [account, accountDigit] = file.payer.account.split("-");
-  const payer = { ...file.payer, branch, branchDigit, account, accountDigit };
-  const date = format(file.createdAt, "ddMMyyyy", bankTime);
-  const time = format(file.createdAt, "HHmmss", bankTime);
+function valuesOf(payment: Payment, index: number): Values {
+  const { payeeName, payeeDocument, pixKeyType, pixKey } = payment;
+  const keyIsDocument = pixKeyType === "cpf" || pixKeyType === "cnpj";
+  return {
+    ...payment,
+    // The field is required, and the bank goes by the key and the document.
+    payeeName: /[a-z]/i.test(payeeName) ? payeeName : "Profissional",
+    payeeType: payeeDocument.length === 11 ? 1 : 2,
+    keyType: keyTypes[pixKeyType],
+    documentKey: keyIsDocument ? pixKey.padStart(14, "0") : "",
+    keyUnlessDocument: keyIsDocument ? "" : pixKey,
+    message: "PAGAMENTO DE PLANTAO",
+    paymentNumber: index + 1,
+  };
+}
 
-  const details = payments.flatMap((payment, index) => [
-    writeLine(layout.segmentA, {
-      ...payment,
-      // The field is required, and the bank goes by the key and the CPF.
-      payeeName: /[a-z]/i.test(payment.payeeName) ? payment.payeeName : "Profissional",
-      bankCode,
-      sequence: 2 * index + 1,
-      date,
-    }),
-    writeLine(layout.segmentB, {
-      ...payment,
-      bankCode,
-      sequence: 2 * index + 2,
-      keyType: keyTypes[payment.pixKeyType],
-    }),
-  ]);
+/** One batch of Pix transfers, to be paid on the day of `datedAt`. */
+export function writeRemittance(
+  { differences }: Dialect,
+  { number, payer, datedAt }: { number: number; payer: Payer; datedAt: Date },
+  payments: Payment[],
+): string {
+  const [branch, branchDigit] = payer.branch.split("-");
+  const [account, accountDigit] = payer.account.split("-");
+  const stamp = stampOf(datedAt);
+  const ofFile = {
+    ...{ ...payer, branch, branchDigit, account, accountDigit, agreementBranch: branch },
+    ...{ fileNumber: number, date: stamp.slice(0, 8), time: stamp.slice(8) },
+  };
+  const line = (record: RecordName, values: Values = {}): string =>
+    writeLine(fieldsOf(record, differences), { ...ofFile, ...values });
+
+  const details = payments
+    .map(valuesOf)
+    .flatMap((values, index) => [
+      line("segmentA", { ...values, sequence: 2 * index + 1 }),
+      line("segmentB", { ...values, sequence: 2 * index + 2 }),
+    ]);
   const totalCents = payments.reduce((sum, { amountCents }) => sum + amountCents, 0);
   return joinLines([
-    writeLine(layout.fileHeader, { ...payer, date, time, fileNumber: file.number }),
-    writeLine(layout.batchHeader, payer),
+    line("fileHeader"),
+    line("batchHeader"),
     ...details,
-    writeLine(layout.batchTrailer, { bankCode, records: details.length + 2, totalCents }),
-    writeLine(layout.fileTrailer, { bankCode, records: details.length + 4 }),
+    line("batchTrailer", { records: details.length + 2, totalCents }),
+    line("fileTrailer", { records: details.length + 4 }),
   ]);
 }

@@ -1,71 +1,113 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
+import { awardLines, type AwardLineRow } from "@/drizzle/awards";
 import { organisations, sites } from "@/drizzle/organisations";
 import { payouts } from "@/drizzle/payouts";
+import { transferLines, transfers } from "@/drizzle/transfers";
+import { amongGivenIds } from "@/server/db/by-ids";
+import { nestedRows } from "@/server/db/nested-rows";
+import { statement, type Given } from "@/server/db/statement";
 import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import { allocationFigures, hasAmount } from "@/server/services/earnings/figures";
+import { readInBatches } from "@/server/services/earnings/batches";
+import { allocationFigures, hasAmount, payoutSums } from "@/server/services/earnings/figures";
+import {
+  isPaidTransfer,
+  paymentColumns,
+  shareOf,
+  type Parties,
+  type Payment,
+} from "@/server/services/earnings/payments";
+import { siteOfAllocation, siteSeenBy, type SeenSite } from "@/server/services/visibility/site";
 import type { Figures } from "@/shared/rules/earnings";
 import type { AllocationStatus, Specialty } from "@/shared/rules/vocabulary";
 
-interface Payment {
-  date: string;
-  amountCents: number;
-  reference: string | null;
-}
+export type Line = Pick<AwardLineRow, "kind" | "amountCents" | "minutes" | "awardedAt">;
 
-/** A worked allocation, as documents list it. */
-export interface Entry extends Figures {
+/** An allocation with an amount, as documents list it. */
+export interface Entry extends Figures, Parties {
   id: string;
   status: AllocationStatus;
   siteDate: string;
+  payDate: string | null;
   startsAt: Date;
   endsAt: Date;
   checkInAt: Date | null;
   checkOutAt: Date | null;
   specialty: Specialty;
   payCents: number;
-  site: { id: string; name: string; address: string; timeZone: string };
-  organisation: { legalName: string; cnpj: string };
-  /** The name is empty once the account is deleted. */
-  professional: { id: string; name: string };
+  site: SeenSite;
+  lines: Line[];
+  /** Its share of each transfer that paid it. */
   payments: Payment[];
 }
 
-export type Received = Payment & { entry: Entry };
+const { id, kind, amountCents, minutes, awardedAt } = awardLines;
+const itsLines = nestedRows(
+  { id, kind, amountCents, minutes, awardedAt },
+  sql`${awardLines} where ${awardLines.allocationId} = ${allocations.id}`,
+);
 
-const isPaid = and(eq(payouts.allocationId, allocations.id), eq(payouts.status, "paid"));
+const wholeTransfer = sql.join(
+  Object.entries(paymentColumns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`),
+  sql`, `,
+);
 
-/** Oldest first. One query, so that a payment made meanwhile cannot leave a document at odds with itself. */
-export function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined): Promise<Entry[]> {
-  const { id, status, specialty, siteDate, startsAt, endsAt, payCents, checkInAt, checkOutAt } = allocations;
-  return ctx.db
+const coveredBefore = sql`case when ${transfers.netCents} = ${transfers.grossCents} then 0
+  else (select coalesce(sum(${transferLines.amountCents}), 0) from ${transferLines}
+    where ${transferLines.transferId} = ${transfers.id} and ${transferLines.payoutId} < ${payouts.id}) end`;
+
+const itsShares = sql<Parameters<typeof shareOf>[]>`(select coalesce(json_agg(
+    json_build_array(json_build_object(${wholeTransfer}), ${coveredBefore}, ${payouts.amountCents})
+    order by ${transfers.paidOn}, ${payouts.id}), '[]')
+  from ${payouts} join ${transfers} on ${transfers.id} = ${payouts.transferId}
+  where ${payouts.allocationId} = ${allocations.id} and ${isPaidTransfer})`;
+
+const entryRows = statement((db, given: Given<{ ids: string[]; now: string }>) => {
+  const { status, specialty, siteDate, payDate, startsAt, endsAt, payCents, checkInAt, checkOutAt } = allocations;
+  return db
     .select({
-      ...{ id, status, specialty, siteDate, startsAt, endsAt, payCents, checkInAt, checkOutAt },
+      id: allocations.id,
+      ...{ status, specialty, siteDate, payDate, startsAt, endsAt, payCents, checkInAt, checkOutAt },
       ...allocationFigures,
-      site: { id: sites.id, name: sites.name, address: sites.address, timeZone: sites.timeZone },
+      site: siteOfAllocation,
       organisation: { legalName: organisations.legalName, cnpj: organisations.cnpj },
       professional: { id: users.id, name: users.name },
-      payments: sql<Payment[]>`(select coalesce(json_agg(json_build_object('date', ${payouts.paidOn},
-        'amountCents', ${payouts.amountCents}, 'reference', ${payouts.providerRef})
-        order by ${payouts.paidAt}, ${payouts.createdAt}), '[]') from ${payouts} where ${isPaid})`,
+      lines: itsLines,
+      payments: itsShares,
     })
     .from(allocations)
     .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .where(and(allocationsVisibleTo(actor), hasAmount, where))
-    .orderBy(allocations.startsAt, allocations.id);
+    .crossJoinLateral(payoutSums(given("now")))
+    .where(amongGivenIds(allocations.id));
+});
+
+/**
+ * Allocations that the caller has found the actor may see. Each is read whole in one statement, and documents add up
+ * only what they list, so a payment made meanwhile cannot leave one at odds with itself.
+ */
+export function readEntries(ctx: Context, actor: Actor, allIds: string[]): Promise<Entry[]> {
+  const now = ctx.clock.now().toISOString();
+  return readInBatches(allIds, async (ids) =>
+    (await entryRows(ctx.db, { ids, now })).map((row) => ({
+      ...row,
+      site: siteSeenBy(actor, row.site),
+      payments: row.payments.map((share) => shareOf(...share)),
+    })),
+  );
 }
 
-/** The payments made in a year, or ever, oldest first, whenever the work was done. */
-export async function selectReceived(ctx: Context, actor: Actor, year?: number): Promise<Received[]> {
-  const prefix = String(year ?? "");
-  const paidThen = sql`exists (select from ${payouts} where ${isPaid} and starts_with(${payouts.paidOn}::text, ${prefix}))`;
-  return (await selectEntries(ctx, actor, paidThen))
-    .flatMap((entry) => entry.payments.map((payment) => ({ ...payment, entry })))
-    .filter(({ date }) => date.startsWith(prefix))
-    .sort((a, b) => a.date.localeCompare(b.date));
+/** The actor's own, oldest first. */
+export async function selectEntries(ctx: Context, actor: Actor, where: SQL | undefined): Promise<Entry[]> {
+  const [picked] = await ctx.db
+    .select({
+      ids: sql<string[] | null>`json_agg(${allocations.id} order by ${allocations.startsAt}, ${allocations.id})`,
+    })
+    .from(allocations)
+    .where(and(allocationsVisibleTo(actor), hasAmount, where));
+  return readEntries(ctx, actor, picked?.ids ?? []);
 }

@@ -1,10 +1,11 @@
-import { and, eq, inArray, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, notInArray } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
 import { ratings } from "@/drizzle/ratings";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { allocationsMatching, allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
+import { countOf } from "@/server/services/earnings/figures";
 import { listPayouts, type PayoutView } from "@/server/services/payouts/queries";
 import { notFound } from "@/server/services/refused";
 import type { Page } from "@/shared/contracts/fields";
@@ -15,8 +16,6 @@ import type { AllocationStatus } from "@/shared/rules/vocabulary";
 
 const ahead: AllocationStatus[] = ["confirmed", "checked_in"];
 const missed: AllocationStatus[] = ["no_show", "cancelled"];
-
-const countOf = (which: SQL): SQL<number> => sql`(count(*) filter (where ${which}))::int`;
 
 export function countDays(
   ctx: Context,
@@ -54,7 +53,7 @@ async function refuseUnlessVisible(ctx: Context, actor: Actor, allocationId: str
   if ((await ctx.db.$count(allocations, visible)) === 0) throw notFound();
 }
 
-/** One page holds them all: an allocation has an agreed part and a final one. */
+/** One page holds them all: an allocation has one for its hours, and one for each rise or extra. */
 export async function readAllocationPayouts(
   ctx: Context,
   actor: Actor,

@@ -4,21 +4,12 @@ import { sites } from "@/drizzle/organisations";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import { workedBetween } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
-import {
-  allocationFigures,
-  eachFigure,
-  groupsOf,
-  hasAmount,
-  monthName,
-  monthOfWork,
-  total,
-} from "@/server/services/earnings/figures";
+import { hasAmount, monthName, monthOfWork, payoutSums, summedFigures } from "@/server/services/earnings/figures";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp } from "@/shared/rules/earnings";
+import { groupedBy } from "@/shared/rules/grouped";
 import { yearOf, yearRange } from "@/shared/rules/months";
-
-const summedFigures = eachFigure((name) => total(allocationFigures[name]));
 
 export async function listStatements(
   ctx: Context,
@@ -30,6 +21,7 @@ export async function listStatements(
   const cells = await ctx.db
     .select({ month: monthName(monthOfWork), id: allocations.siteId, name, ...summedFigures })
     .from(allocations)
+    .crossJoinLateral(payoutSums(ctx.clock.now().toISOString()))
     .where(and(worked, workedBetween(yearRange(year))))
     .groupBy(monthOfWork, allocations.siteId)
     .orderBy(desc(monthOfWork), name, allocations.siteId);
@@ -40,7 +32,7 @@ export async function listStatements(
     .orderBy(allocations.startsAt)
     .limit(1);
   return {
-    months: groupsOf(cells, (cell) => cell.month).map(([month, own]) => ({ month, ...addUp(own), sites: own })),
+    months: groupedBy(cells, (cell) => cell.month).map((own) => ({ month: own[0].month, ...addUp(own), sites: own })),
     firstYear: first ? yearOf(first.date) : null,
   };
 }

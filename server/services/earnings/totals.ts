@@ -1,37 +1,38 @@
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { organisations, sites } from "@/drizzle/organisations";
-import { payouts } from "@/drizzle/payouts";
-import { given, onlyRow, prepared } from "@/server/db/database";
-import { givenViewer, type Actor } from "@/server/services/actor";
-import { allocationsVisibleTo } from "@/server/services/allocations/queries";
+import { transfers } from "@/drizzle/transfers";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
+import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import {
   allocationFigures,
   eachFigure,
-  groupsOf,
   hasAmount,
   monthName,
   monthOf,
   monthOfWork,
+  payoutSums,
   total,
 } from "@/server/services/earnings/figures";
+import { isPaidTransfer } from "@/server/services/earnings/payments";
 import type * as contracts from "@/shared/contracts/earnings";
 import type { Written } from "@/shared/contracts/route";
 import { addUp } from "@/shared/rules/earnings";
+import { groupedBy } from "@/shared/rules/grouped";
 import { yearOf } from "@/shared/rules/months";
 
 type Earnings = Written<typeof contracts.readEarnings, "output">;
 type Months = contracts.Periods["months"];
 type Shares = contracts.Period["organisations"];
-
-const ownAllocation = allocationsVisibleTo(givenViewer("professional"));
+type Hers = Pick<Actor, "userId">;
 
 const sharesOf = (orgId: SQLWrapper, cents: SQLWrapper): SQL<Shares> =>
   sql`json_agg(json_build_object('id', ${orgId}, 'totalCents', ${cents}))`;
 
 /** By month and by organisation in one statement, so that the two agree. */
-const workTotals = prepared((db) => {
+const workTotals = statement((db, given: Given<Hers & { now: string }>) => {
   const cells = db.$with("cells").as(
     db
       .select({
@@ -40,7 +41,8 @@ const workTotals = prepared((db) => {
         ...eachFigure((name) => total(allocationFigures[name]).as(name)),
       })
       .from(allocations)
-      .where(and(ownAllocation, hasAmount))
+      .crossJoinLateral(payoutSums(given("now")))
+      .where(and(eq(allocations.professionalId, given("userId")), hasAmount))
       .groupBy(monthOfWork, allocations.orgId),
   );
   const figures = eachFigure((name) => total(cells[name]).as(name));
@@ -68,21 +70,23 @@ const workTotals = prepared((db) => {
     .from(sql`(select) as once`);
 });
 
-const paymentTotals = prepared((db) => {
+const paymentTotals = statement((db, given: Given<Hers>) => {
   const cells = db
     .select({
-      month: monthOf(payouts.paidOn).as("month"),
-      orgId: payouts.orgId,
-      cents: total(payouts.amountCents).as("cents"),
+      month: monthOf(transfers.paidOn).as("month"),
+      orgId: transfers.orgId,
+      cents: total(transfers.grossCents).as("cents"),
+      withheld: total(sql`${transfers.grossCents} - ${transfers.netCents}`).as("withheld"),
     })
-    .from(payouts)
-    .where(and(eq(payouts.professionalId, given("userId")), sql`${payouts.status} = 'paid'`))
-    .groupBy(monthOf(payouts.paidOn), payouts.orgId)
+    .from(transfers)
+    .where(and(eq(transfers.professionalId, given("userId")), isPaidTransfer))
+    .groupBy(monthOf(transfers.paidOn), transfers.orgId)
     .as("cells");
   return db
     .select({
       month: monthName(cells.month),
       totalCents: total(cells.cents),
+      withheldCents: total(cells.withheld),
       organisations: sharesOf(cells.orgId, cells.cents),
     })
     .from(cells)
@@ -90,7 +94,7 @@ const paymentTotals = prepared((db) => {
     .orderBy(desc(sql`cells.month`));
 });
 
-const nextApprovals = prepared((db) =>
+const nextApprovals = statement((db, given: Given<Hers>) =>
   db
     .selectDistinctOn([monthOfWork], {
       month: monthName(monthOfWork),
@@ -99,37 +103,41 @@ const nextApprovals = prepared((db) =>
     })
     .from(allocations)
     .innerJoin(sites, eq(sites.id, allocations.siteId))
-    .where(and(ownAllocation, sql`${allocations.status} = 'checked_out'`))
+    .where(and(eq(allocations.professionalId, given("userId")), sql`${allocations.status} = 'checked_out'`))
     .orderBy(monthOfWork, allocations.autoApproveAt),
 );
 
-const expectedPay = prepared((db) =>
+const expectedPay = statement((db, given: Given<Hers>) =>
   db
     .select({
       cents: sql<number>`coalesce(sum(${allocations.payCents}), 0)::float8`,
       shifts: sql<number>`count(*)::int`,
     })
     .from(allocations)
-    .where(and(ownAllocation, sql`${allocations.status} in ('confirmed', 'checked_in')`)),
+    .where(
+      and(eq(allocations.professionalId, given("userId")), sql`${allocations.status} in ('confirmed', 'checked_in')`),
+    ),
 );
 
 function withYears(months: Months): contracts.Periods {
-  const years = groupsOf(months, ({ month }) => yearOf(month)).map(([year, own]) => {
-    const shares = groupsOf(
+  const years = groupedBy(months, ({ month }) => month.slice(0, 4)).map((own) => {
+    const shares = groupedBy(
       own.flatMap((month) => month.organisations),
       ({ id }) => id,
-    ).map(([id, parts]) => ({ id, totalCents: parts.reduce((sum, part) => sum + part.totalCents, 0) }));
-    return { year, organisations: shares, ...addUp(own) };
+    ).map((parts) => ({ id: parts[0].id, totalCents: parts.reduce((sum, part) => sum + part.totalCents, 0) }));
+    const withheld = own.flatMap(({ withheldCents }) => withheldCents ?? []);
+    const withheldCents = withheld.length > 0 ? withheld.reduce((sum, cents) => sum + cents) : undefined;
+    return { year: yearOf(own[0].month), organisations: shares, withheldCents, ...addUp(own) };
   });
   return { months, years };
 }
 
-export async function readEarnings({ db }: Context, { userId }: Actor): Promise<Earnings> {
+export async function readEarnings({ db, clock }: Context, { userId }: Actor): Promise<Earnings> {
   const [work, payments, approvals, expected] = await Promise.all([
-    workTotals(db).execute({ userId }).then(onlyRow),
-    paymentTotals(db).execute({ userId }),
-    nextApprovals(db).execute({ userId }),
-    expectedPay(db).execute({ userId }).then(onlyRow),
+    workTotals(db, { userId, now: clock.now().toISOString() }).then(onlyRow),
+    paymentTotals(db, { userId }),
+    nextApprovals(db, { userId }),
+    expectedPay(db, { userId }).then(onlyRow),
   ]);
   const nothing = addUp([]);
   return {

@@ -8,13 +8,13 @@ import { FileSummary } from "@/components/bank-files/file-summary";
 import { PayingAccount } from "@/components/bank-files/paying-account";
 import { Button } from "@/components/ui/button";
 import { ListScreen } from "@/components/ui/list-screen";
-import { useBankDetails, useBankFiles } from "@/hooks/bank-files";
+import { useBankFiles, useNeedsBankDetails } from "@/hooks/bank-files";
 import { refreshTopics } from "@/hooks/requests";
 
 export default function BankFilesScreen(): ReactElement {
   const { t } = useTranslation();
   const files = useBankFiles();
-  const needsDetails = useBankDetails().data?.details === null;
+  const needsDetails = useNeedsBankDetails();
   return (
     <ListScreen
       back

@@ -1,95 +1,92 @@
 import { router } from "expo-router";
 import Wallet from "lucide-react-native/icons/wallet";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FileSummary, standingOf } from "@/components/bank-files/file-summary";
+import { PayeeChoice } from "@/components/bank-files/payee-choice";
 import { PayingAccount } from "@/components/bank-files/paying-account";
+import { useFileChoice } from "@/components/bank-files/use-file-choice";
 import { Button } from "@/components/ui/button";
-import { ChoiceRow } from "@/components/ui/choice-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Note } from "@/components/ui/note";
-import { useCreateBankFile } from "@/hooks/bank-files";
-import { useFormat } from "@/hooks/format";
-import { usePayouts } from "@/hooks/payouts";
-import { maxPayoutsInFile } from "@/shared/contracts/bank-files";
-import type { Payout } from "@/shared/contracts/payouts";
-import { formatMoney } from "@/shared/locales/format";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useBankFiles, useCreateBankFile, useNeedsBankDetails } from "@/hooks/bank-files";
+import { refreshTopics } from "@/hooks/requests";
+import { maxPayeesInFile } from "@/shared/contracts/bank-files";
+
+const openFile = ({ id }: { id: string }): void => router.replace(`/org/bank-files/${id}`);
 
 export default function NewBankFileScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const payouts = usePayouts({ status: "pending", order: "asc", limit: maxPayoutsInFile });
+  const choice = useFileChoice();
+  const { offered, chosen } = choice;
   const create = useCreateBankFile();
-  const [ticked, setTicked] = useState<string[]>([]);
+  const needsDetails = useNeedsBankDetails();
+  const unsent = useBankFiles().items.filter((file) => standingOf(file) === "unsent");
+  const totalCents = chosen.reduce((sum, { netCents }) => sum + netCents, 0);
 
-  // One that a colleague pays meanwhile leaves the list, and so the choice.
-  const chosen = payouts.items.filter(({ id }) => ticked.includes(id));
-  const payoutIds = chosen.map(({ id }) => id);
-  const oldest = payouts.items.slice(0, maxPayoutsInFile).map(({ id }) => id);
-  const full = chosen.length === oldest.length;
-  const totalCents = chosen.reduce((sum, { amountCents }) => sum + amountCents, 0);
-
-  function renderPayout({ id, payee, amountCents, shift, overdue, failureReason }: Payout): ReactElement {
-    const checked = payoutIds.includes(id);
-    const facts = [shift.site.name, format.day(shift.startsAt, shift.site.timeZone), overdue && t("payouts.overdue")];
-    const lines = [facts.filter(Boolean).join(" · "), failureReason && t(`payouts.reason.${failureReason}`)];
-    return (
-      <ChoiceRow
-        label={`${payee.name ?? t("common.deletedPerson")} · ${formatMoney(amountCents)}`}
-        description={lines.filter(Boolean).join("\n")}
-        checked={checked}
-        disabled={full && !checked}
-        onPress={() => setTicked(checked ? payoutIds.filter((other) => other !== id) : [...payoutIds, id])}
-      />
-    );
-  }
-
+  // The file may have been made although its reply was lost. Reloading then shows it among the unsent.
   const make = (): void =>
-    create.mutate({ body: { payoutIds } }, { onSuccess: ({ id }) => router.replace(`/org/bank-files/${id}`) });
+    create.mutate(
+      { body: { payoutIds: chosen.flatMap(({ payoutIds }) => payoutIds) } },
+      { onSuccess: openFile, onError: () => void refreshTopics(["payouts"]) },
+    );
+
+  const footer = needsDetails ? (
+    <Button label={t("bank.details.enter")} onPress={() => router.push("/org/bank-details")} />
+  ) : (
+    offered.length > 0 && (
+      <>
+        {create.error && <Note tone="error" text={create.error.message} />}
+        <Button
+          label={t("bank.new.make", { count: chosen.length, totalCents })}
+          busy={create.isPending || choice.loading}
+          disabled={chosen.length === 0}
+          disabledReason={t("bank.new.chooseOne")}
+          onPress={make}
+        />
+      </>
+    )
+  );
+  const [made] = unsent;
+  const empty = made
+    ? {
+        title: t("bank.new.made", made),
+        text: t("bank.new.madeText"),
+        action: { label: t("bank.new.open"), onPress: () => openFile(made) },
+      }
+    : { title: t("bank.new.nobody"), text: t(choice.hasLater ? "bank.new.nobodyYet" : "bank.new.nobodyText") };
 
   return (
     <ListScreen
       back
       title={t("bank.new.title")}
       subtitle={t("bank.new.subtitle")}
-      query={payouts}
+      query={{ ...choice.query, items: offered }}
       header={
         <>
+          {unsent.map((file) => (
+            <FileSummary key={file.id} file={file} onPress={() => openFile(file)} />
+          ))}
           <PayingAccount />
-          {(payouts.hasNextPage || payouts.items.length > maxPayoutsInFile) && (
-            <Note text={t("bank.new.limit", { maximum: maxPayoutsInFile })} />
-          )}
-          {oldest.length > 1 && (
+          {choice.hasLater && <SwitchRow label={t("bank.new.early")} value={choice.early} onChange={choice.setEarly} />}
+          {offered.length > maxPayeesInFile && <Note text={t("bank.new.limit", { maximum: maxPayeesInFile })} />}
+          {offered.length > 1 && (
             <Button
               small
               variant="link"
               className="self-start"
-              label={full ? t("bank.new.none") : t("bank.new.all", { count: oldest.length })}
-              onPress={() => setTicked(full ? [] : oldest)}
+              label={choice.full ? t("bank.new.none") : t("bank.new.all")}
+              onPress={choice.toggleAll}
             />
           )}
         </>
       }
-      renderItem={renderPayout}
-      empty={{
-        icon: Wallet,
-        title: t("payments.empty.pending.title"),
-        text: t("payments.empty.pending.text"),
-        action: { label: t("payments.empty.action"), onPress: () => router.navigate("/org/hours") },
-      }}
-      footer={
-        (oldest.length > 0 || create.error) && (
-          <>
-            {create.error && <Note tone="error" text={create.error.message} />}
-            <Button
-              label={t("bank.new.make", { count: chosen.length, totalCents })}
-              busy={create.isPending}
-              disabled={chosen.length === 0}
-              disabledReason={t("bank.new.chooseOne")}
-              onPress={make}
-            />
-          </>
-        )
-      }
+      renderItem={(line) => (
+        <PayeeChoice line={line} checked={chosen.includes(line)} onPress={() => choice.toggle(line.id)} />
+      )}
+      empty={{ icon: Wallet, ...empty }}
+      footer={footer}
     />
   );
 }

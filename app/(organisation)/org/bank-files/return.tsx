@@ -3,7 +3,7 @@ import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ReturnLineCard } from "@/components/bank-files/return-line-card";
-import { hasNews, ReturnSummary } from "@/components/bank-files/return-summary";
+import { BatchNotes, hasNews, ReturnSummary } from "@/components/bank-files/return-summary";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -14,13 +14,13 @@ import { useReturnUpload } from "@/hooks/bank-files";
 
 export default function BankReturnScreen(): ReactElement {
   const { t } = useTranslation();
-  const { fileName, lines, applied, reading, applying, problem, choose, previewAgain, apply } = useReturnUpload();
-  const canApply = !applied && hasNews(lines ?? []);
+  const { fileName, report, applied, reading, applying, problem, choose, previewAgain, apply } = useReturnUpload();
+  const canApply = !applied && hasNews(report?.lines ?? []);
   const footer = (
     <>
-      {lines && problem && <Note tone="error" text={problem} />}
+      {report && problem && <Note tone="error" text={problem} />}
       {canApply && <Button label={t("bank.return.apply")} busy={applying} onPress={apply} />}
-      {applied && <Button label={t("bank.return.done")} onPress={() => router.dismissTo("/org/bank-files")} />}
+      {applied && <Button label={t("bank.return.done")} onPress={() => router.dismissTo("/org/payments")} />}
       <Button
         label={t(fileName ? "bank.return.chooseAnother" : "bank.return.choose")}
         variant={canApply || applied ? "secondary" : "primary"}
@@ -32,7 +32,7 @@ export default function BankReturnScreen(): ReactElement {
   );
   const frame = { back: true, title: t("bank.return.title"), subtitle: fileName, footer };
 
-  if (!lines) {
+  if (!report) {
     return (
       <Screen {...frame}>
         {problem && <Note tone="error" title={t("bank.return.refused")} text={problem} />}
@@ -44,12 +44,19 @@ export default function BankReturnScreen(): ReactElement {
       </Screen>
     );
   }
-  const items = lines.map((line) => ({ ...line, id: String(line.line) }));
+  if (report.lines.length === 0 && report.batches.length > 0) {
+    return (
+      <Screen {...frame}>
+        <BatchNotes batches={report.batches} />
+      </Screen>
+    );
+  }
+  const items = report.lines.map((line) => ({ ...line, id: `${line.line} ${line.reference}` }));
   return (
     <ListScreen
       {...frame}
       query={{ items, isPending: false, error: null, refetch: previewAgain }}
-      header={items.length > 0 && <ReturnSummary lines={lines} applied={applied} />}
+      header={items.length > 0 && <ReturnSummary report={report} applied={applied} />}
       renderItem={(line) => <ReturnLineCard line={line} />}
       empty={{ icon: FileUp, title: t("bank.return.noPayments"), text: t("bank.return.noPaymentsText") }}
     />
