@@ -1,11 +1,13 @@
 import { type Pages, usePages, useWrite, type Write } from "@/hooks/requests";
+import { noteApplication } from "@/lib/offline/saved-shifts";
 import * as contracts from "@/shared/contracts/applications";
 import type { ApplicationStatus } from "@/shared/rules/vocabulary";
 
 const refreshes = ["applications", "shifts", "allocations"] as const;
 
-export function useApplications(statuses: ApplicationStatus[]): Pages<typeof contracts.listApplications> {
-  const query = { status: statuses.join(",") };
+/** Hers that wait or were declined, for shifts that are not over. */
+export function useOpenApplications(): Pages<typeof contracts.listApplications> {
+  const query = { status: "applied,declined", current: true, limit: 100 };
   return usePages(contracts.listApplications, "applications", { query }, { offline: true });
 }
 
@@ -14,12 +16,27 @@ export function useApplicants(shiftId: string, statuses: ApplicationStatus[]): P
   return usePages(contracts.listApplicants, "applications", input);
 }
 
+type OwnWrite = typeof contracts.applyToShift | typeof contracts.withdrawApplication;
+
+function useOwnApplicationWrite<C extends OwnWrite>(contract: C): Write<C> {
+  const write = useWrite(contract, { refreshes });
+  const mutate: Write<C>["mutate"] = (input, callbacks) =>
+    write.mutate(input, {
+      ...callbacks,
+      onSuccess: (application) => {
+        noteApplication(application as contracts.Application);
+        callbacks?.onSuccess?.(application);
+      },
+    });
+  return { ...write, mutate };
+}
+
 export function useApply(): Write<typeof contracts.applyToShift> {
-  return useWrite(contracts.applyToShift, { refreshes });
+  return useOwnApplicationWrite(contracts.applyToShift);
 }
 
 export function useWithdraw(): Write<typeof contracts.withdrawApplication> {
-  return useWrite(contracts.withdrawApplication, { refreshes });
+  return useOwnApplicationWrite(contracts.withdrawApplication);
 }
 
 export function useConfirmApplicant(): Write<typeof contracts.confirmApplication> {
@@ -28,8 +45,4 @@ export function useConfirmApplicant(): Write<typeof contracts.confirmApplication
 
 export function useDeclineApplicant(): Write<typeof contracts.declineApplication> {
   return useWrite(contracts.declineApplication, { refreshes });
-}
-
-export function useRelease(): Write<typeof contracts.releaseAllocation> {
-  return useWrite(contracts.releaseAllocation, { refreshes });
 }

@@ -8,7 +8,6 @@ import { showToast } from "@/components/ui/toast";
 import { useConfirmApplicant, useDeclineApplicant } from "@/hooks/applications";
 import { useOnline } from "@/hooks/connection";
 import type { Applicant } from "@/shared/contracts/applications";
-import type { RefusalCode } from "@/shared/rules/refusal";
 
 export function ApplicantDecision({ applicant, name }: { applicant: Applicant; name: string }): ReactElement {
   const { t } = useTranslation();
@@ -17,13 +16,7 @@ export function ApplicantDecision({ applicant, name }: { applicant: Applicant; n
   const decline = useDeclineApplicant();
   const [asking, setAsking] = useState(false);
   const input = { params: { id: applicant.id } };
-  const code = applicant.refusal?.code;
-
-  // The API words these two for the professional.
-  const explain = (refused: RefusalCode): string =>
-    refused === "not_verified" || refused === "credential_mismatch"
-      ? t(`applications.blocked.${refused}`)
-      : t(`refusals.${refused}`, { replace: {} });
+  const { code, details } = applicant.refusal ?? {};
 
   function confirmNow(): void {
     confirm.mutate(input, {
@@ -34,7 +27,7 @@ export function ApplicantDecision({ applicant, name }: { applicant: Applicant; n
 
   return (
     <>
-      {code && <Fact icon={CircleAlert} text={explain(code)} />}
+      {code && <Fact icon={CircleAlert} text={t(`refusals.${code}`, { ...details })} />}
       {code !== "shift_ended" && code !== "shift_cancelled" && (
         <DecisionPair
           objection={{

@@ -1,14 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
-import { useState, type ReactElement } from "react";
+import { useContext, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApplicantCard } from "@/components/applications/applicant-card";
+import { ShiftReach } from "@/components/cover/shift-reach";
 import { ShiftOverview } from "@/components/shifts/shift-overview";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
+import { InDetailPane } from "@/components/ui/split-view";
 import { useApplicants } from "@/hooks/applications";
 import { useNow } from "@/hooks/now";
 import type { Shift } from "@/shared/contracts/shifts";
@@ -20,6 +22,7 @@ const tabs = ["waiting", "past"] as const;
 /** A published shift with its people: those confirmed, then those who applied. */
 export function ApplicantsPage({ shift, refetch }: { shift: Shift } & Pick<UseQueryResult, "refetch">): ReactElement {
   const { t } = useTranslation();
+  const inDetailPane = useContext(InDetailPane);
   const hiring = isHiring({ ...shift, ...scheduleOf(shift) }, useNow());
   const [tab, setTab] = useState<(typeof tabs)[number]>("waiting");
   const confirmed = useApplicants(shift.id, ["confirmed"]);
@@ -40,6 +43,7 @@ export function ApplicantsPage({ shift, refetch }: { shift: Shift } & Pick<UseQu
           </Loaded>
         </Section>
       )}
+      <ShiftReach shift={shift} />
       <Section title={t("applications.title")} link={hiring ? findProfessionals : undefined}>
         <Segmented
           label={t("applications.title")}
@@ -52,7 +56,7 @@ export function ApplicantsPage({ shift, refetch }: { shift: Shift } & Pick<UseQu
   );
   return (
     <ListScreen
-      back
+      back={!inDetailPane}
       title={t(`common.specialty.${shift.specialty}`)}
       header={header}
       query={others}

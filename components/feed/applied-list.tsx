@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Bed from "lucide-react-native/icons/bed";
 import Calendar from "lucide-react-native/icons/calendar";
 import Send from "lucide-react-native/icons/send";
 import type { ReactElement } from "react";
@@ -11,11 +12,11 @@ import { Card } from "@/components/ui/card";
 import { Fact } from "@/components/ui/fact";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
-import { useApplications } from "@/hooks/applications";
+import { useOpenApplications } from "@/hooks/applications";
 import { useFormat } from "@/hooks/format";
 import type { Application } from "@/shared/contracts/applications";
 
-function ApplicationCard({ application }: { application: Application }): ReactElement {
+export function ApplicationCard({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, shift, status, available, refusal } = application;
@@ -34,12 +35,13 @@ function ApplicationCard({ application }: { application: Application }): ReactEl
         <StatusBadge status={status} label={waiting ? t("feed.mine.waiting") : undefined} />
       )}
       {waiting && refusal && <Text tone="quiet">{t(`refusals.${refusal.code}`, { ...refusal.details })}</Text>}
+      {waiting && application.longRun && <Fact icon={Bed} tone="waiting" text={t("feed.fit.longRunIfConfirmed")} />}
     </Card>
   );
 }
 
 export function AppliedList(props: MyShiftsTabProps): ReactElement {
-  const query = useApplications(["applied", "declined"]);
+  const query = useOpenApplications();
   return (
     <MyShiftsList {...props} icon={Send} query={query} renderItem={(item) => <ApplicationCard application={item} />} />
   );

@@ -4,6 +4,8 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { UncoveredBadge } from "@/components/credentials/uncovered-warning";
+import { AddToCalendar } from "@/components/feed/add-to-calendar";
 import { CheckInButton } from "@/components/feed/confirmed-panel";
 import { MyShiftsList, type MyShiftsTabProps } from "@/components/feed/my-shifts-list";
 import { ShiftHeading } from "@/components/feed/shift-heading";
@@ -17,22 +19,32 @@ import { View } from "@/components/ui/view";
 import { useCurrentAllocations, type CurrentAllocation } from "@/hooks/attendance";
 import { useFormat } from "@/hooks/format";
 import { useNow } from "@/hooks/now";
+import type { Allocation } from "@/shared/contracts/allocations";
 import { checkInOpensAt } from "@/shared/rules/check-in";
 
-function ConfirmedCard({ allocation, now }: { allocation: CurrentAllocation; now: Date }): ReactElement {
+interface ConfirmedCardProps {
+  allocation: Allocation & Partial<Pick<CurrentAllocation, "unsent">>;
+  now: Date;
+}
+
+export function ConfirmedCard({ allocation, now }: ConfirmedCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, shift, status, unsent } = allocation;
+  const isWorked = allocation.checkOutAt !== null && !unsent;
   const due = !allocation.checkOutAt && now >= checkInOpensAt({ startsAt: new Date(shift.startsAt) });
   return (
     <Card
       stripe={statusTone(status)}
-      onPress={() => router.push(`/check-in/${id}`)}
+      onPress={() => router.push(isWorked ? `/allocations/${id}` : `/check-in/${id}`)}
       footer={
-        <>
-          {due && <CheckInButton small allocation={allocation} />}
-          <SiteContact allocation={allocation} />
-        </>
+        !isWorked && (
+          <>
+            {due && <CheckInButton small allocation={allocation} />}
+            <SiteContact allocation={allocation} />
+            {status === "confirmed" && !due && <AddToCalendar allocation={allocation} />}
+          </>
+        )
       }
     >
       <ShiftHeading shift={shift} />
@@ -42,6 +54,7 @@ function ConfirmedCard({ allocation, now }: { allocation: CurrentAllocation; now
       </View>
       <View className="flex-row flex-wrap gap-2">
         <StatusBadge status={status} />
+        {!allocation.covered && <UncoveredBadge />}
         {unsent && <Badge tone="waiting" label={t("feed.confirmed.unsent")} />}
       </View>
     </Card>

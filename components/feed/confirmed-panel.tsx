@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { UncoveredWarning } from "@/components/credentials/uncovered-warning";
+import { AddToCalendar } from "@/components/feed/add-to-calendar";
 import { SiteContact } from "@/components/feed/site-contact";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -22,7 +24,9 @@ export function ConfirmedPanel({ allocation }: { allocation: Allocation }): Reac
         subtitle={status === "confirmed" ? t("feed.confirmed.opensAt", { moment }) : undefined}
         aside={<StatusBadge status={status} />}
       />
+      {!allocation.covered && <UncoveredWarning viewer="professional" />}
       <SiteContact allocation={allocation} />
+      {status === "confirmed" && <AddToCalendar allocation={allocation} />}
     </Card>
   );
 }

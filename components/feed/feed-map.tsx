@@ -36,11 +36,14 @@ export function FeedMap({ feed, now, siteIds, onChoose }: FeedMapProps): ReactEl
     const here = items.filter((shift) => shift.siteId === site.id);
     const urgent = here.some((shift) => shiftTerms(shift, now).urgent);
     const label = t("feed.map.pin", { site: site.name, count: here.length });
+    const bestPayCents = Math.max(...here.map((shift) => shift.payCents));
     return {
       id: site.id,
       point: site.point,
       label: urgent ? `${label}. ${t("feed.card.urgent")}` : label,
-      tag: formatMoney(Math.max(...here.map((shift) => shift.payCents))).replace(/,00$/, ""),
+      value: bestPayCents,
+      place: site.neighbourhood ?? site.town,
+      tag: formatMoney(bestPayCents).replace(/,00$/, ""),
       ...(urgent && { tone: "urgent", icon: Zap }),
     };
   }

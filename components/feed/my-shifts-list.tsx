@@ -1,10 +1,12 @@
 import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import type { EmptyStateProps } from "@/components/ui/empty-state";
 import type { Glyph } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { PagedListProps } from "@/components/ui/paged-list";
 import { Segmented } from "@/components/ui/segmented";
@@ -33,7 +35,12 @@ export function MyShiftsList<Item extends { id: string }>({
     <ListScreen<Item>
       {...list}
       title={t("feed.mine.title")}
-      actions={<InboxButton />}
+      actions={
+        <>
+          <IconButton icon={CalendarDays} label={t("calendar.showMonth")} onPress={() => router.push("/my-month")} />
+          <InboxButton />
+        </>
+      }
       header={
         <>
           <Segmented label={t("feed.mine.title")} options={options} value={tab} onChange={onTab} />

@@ -17,7 +17,7 @@ export function ShiftHeading({ shift }: { shift: ShiftSummary }): ReactElement {
   return (
     <CardHeading
       title={shift.site.name}
-      subtitle={t(`common.specialty.${shift.specialty}`)}
+      subtitle={t(`feed.card.work.${shift.site.kind}`, { work: t(`common.specialty.${shift.specialty}`) })}
       aside={
         <View className={cramped ? "gap-1" : "items-end gap-1"}>
           <PayTag cents={shift.payCents} />

@@ -2,6 +2,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { PayDate } from "@/components/feed/pay-date";
 import { ShiftBadges } from "@/components/feed/shift-badges";
 import { shiftTerms } from "@/components/feed/shift-terms";
 import { Fact } from "@/components/ui/fact";
@@ -25,7 +26,7 @@ export function ShiftHero({ shift }: { shift: OfferedShift }): ReactElement {
         <View className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
             <Text variant="caps" tone="quiet">
-              {t(`common.specialty.${shift.specialty}`)}
+              {t(`feed.card.work.${shift.site.kind}`, { work: t(`common.specialty.${shift.specialty}`) })}
             </Text>
             <ShiftBadges urgent={urgent} started={started} />
           </View>
@@ -35,6 +36,7 @@ export function ShiftHero({ shift }: { shift: OfferedShift }): ReactElement {
         </View>
         <HeroPanel>
           <Fact icon={Calendar} tone="ink" text={format.schedule(shift, shift.site.timeZone)} />
+          <PayDate date={shift.payDate} tone="ink" />
           {freeSlots > 0 && <Fact icon={Users} tone="ink" text={t("feed.detail.slots", { count: freeSlots })} />}
         </HeroPanel>
       </Hero>

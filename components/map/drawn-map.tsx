@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type Frame, frameFor, groupPins, pointOf, scaleBarM, spotOf } from "@/components/map/geometry";
+import { type Frame, frameFor, groupPins, placedSize, pointOf, scaleBarM, spotOf } from "@/components/map/geometry";
 import type { Ring, SizedMapProps } from "@/components/map/map-types";
 import { PinMarker } from "@/components/map/pin-marker";
 import { barText } from "@/components/ui/bar-text";
@@ -51,6 +51,22 @@ function Ground({ frame, stepWidth, ring }: { frame: Frame; stepWidth: number; r
   );
 }
 
+function PlaceName({ name }: { name: string }): ReactElement {
+  return (
+    <View pointerEvents="none" className="absolute top-[38px] items-center" style={{ width: placedSize.width }}>
+      <Text
+        variant="detail"
+        center
+        numberOfLines={2}
+        {...barText}
+        className={classes(barText.className, "bg-card px-0.5 font-semibold")}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+}
+
 /** The same pins as the street map, by bearing and distance, for when there is no token or no tiles. */
 export function DrawnMap({ size, ...content }: SizedMapProps): ReactElement {
   const { t, i18n } = useTranslation();
@@ -79,6 +95,7 @@ export function DrawnMap({ size, ...content }: SizedMapProps): ReactElement {
           className="absolute items-center justify-center"
           style={{ ...markerBox, left: spot.x - markerBox.width / 2, top: spot.y - markerBox.height / 2 }}
         >
+          {here[0].place ? <PlaceName name={here[0].place} /> : null}
           <PinMarker pins={here} selectedId={selectedId} onPinPress={onPinPress} />
         </View>
       ))}

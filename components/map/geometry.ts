@@ -25,6 +25,9 @@ const edgeMargin = 30;
 const touchSize = 44;
 const taggedWidth = 88;
 
+/** A pin with the name of its place under it. */
+export const placedSize = { width: 108, height: 50 };
+
 /** The frame that shows every pin and the whole ring, unless a reach is given. */
 export function frameFor({ center, pins, ring, reachM }: MapContent, size: Size): Frame {
   const ringReachM = ring ? distanceM(center, ring.center ?? center) + ring.radiusM : 0;
@@ -48,12 +51,16 @@ export function pointOf(frame: Frame, { x, y }: Spot): Point {
   );
 }
 
+function roomFor({ tag, place }: Pin): Size {
+  return place ? placedSize : { width: tag ? taggedWidth : touchSize, height: touchSize };
+}
+
 /** Joins pins that would cover each other, so that each can be reached. The viewer's dot stays apart. */
 export function groupPins(frame: Frame, pins: readonly Pin[], mergeNeighbours = true): PinGroup[] {
   const groups: PinGroup[] = [];
-  for (const pin of pins) {
+  for (const pin of [...pins].sort((a, b) => (b.value ?? 0) - (a.value ?? 0))) {
     const spot = spotOf(frame, pin.point);
-    const [width, height] = mergeNeighbours ? [pin.tag ? taggedWidth : touchSize, touchSize] : [0, 0];
+    const { width, height } = mergeNeighbours ? roomFor(pin) : { width: 0, height: 0 };
     const covering = groups.find(
       (group) =>
         pin.tone !== "self" &&

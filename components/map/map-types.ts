@@ -8,6 +8,10 @@ export interface Pin {
   label: string;
   /** A few characters shown on the pin, such as the pay. */
   tag?: string;
+  /** Of pins that are joined, the one with the highest value shows its tag. */
+  value?: number;
+  /** The neighbourhood, written under the pin where there are no streets to tell by. */
+  place?: string;
   /** Says by shape what the tone says by colour. */
   icon?: Glyph;
   /** `self` is the viewer's own dot, which cannot be pressed. */

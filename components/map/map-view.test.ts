@@ -54,6 +54,13 @@ test("with no token, Mapbox is left alone and taps step through pins that share 
   expect(setAccessToken).not.toHaveBeenCalled();
 });
 
+test("joined pins show the best pay and its neighbourhood, also beside an urgent one", async () => {
+  const low = { ...pins[0], tag: "R$ 200", value: 200, place: "Sumaré", tone: "urgent" };
+  const high = { ...pins[1], tag: "R$ 500", value: 500, place: "Pinheiros" };
+  const words = (await show({ pins: [low, high] })).findAllByType("Text").map(({ props }) => props.children);
+  expect(words).toEqual(expect.arrayContaining(["R$ 500 +1", "Pinheiros"]));
+});
+
 test("Mapbox gets the token, no telemetry, the camera, the ring and the pins", async () => {
   vi.stubEnv("EXPO_PUBLIC_MAPBOX_TOKEN", "pk.test");
   const onPick = vi.fn();

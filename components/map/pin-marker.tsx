@@ -19,8 +19,11 @@ interface PinMarkerProps extends Pick<MapContent, "selectedId" | "onPinPress"> {
 export function PinMarker({ pins, selectedId, onPinPress }: PinMarkerProps): ReactElement {
   const { t } = useTranslation();
   const selectedAt = pins.findIndex((pin) => pin.id === selectedId);
-  const shown = pins[selectedAt] ?? pins.find((pin) => pin.tone === "urgent") ?? pins[0];
-  const { tone = "brand", tag, icon } = shown;
+  const pressing = pins[selectedAt] ?? pins.find((pin) => pin.tone === "urgent") ?? pins[0];
+  // The group keeps an urgent member's colour, even where it shows another's higher value.
+  const shown = pins[0].value === undefined ? pressing : pins[0];
+  const { tone = "brand", icon } = pressing;
+  const { tag } = shown;
 
   if (tone === "self") {
     return (

@@ -3,7 +3,6 @@ import { applyToShift } from "@/server/services/applications/apply";
 import { calendarEvent } from "@/server/services/applications/calendar-event";
 import { confirmApplication, declineApplication, withdrawApplication } from "@/server/services/applications/commands";
 import { listApplicants, listApplications } from "@/server/services/applications/queries";
-import { releaseAllocation } from "@/server/services/allocations/release";
 import * as contracts from "@/shared/contracts/applications";
 
 export const applicationRoutes = [
@@ -15,8 +14,5 @@ export const applicationRoutes = [
   serve(contracts.withdrawApplication, ({ ctx, actor, params }) => withdrawApplication(ctx, actor, params.id)),
   serve(contracts.readCalendarEvent, ({ ctx, actor, params, language }) =>
     calendarEvent(ctx, actor, params.id, language),
-  ),
-  serve(contracts.releaseAllocation, ({ ctx, actor, params, body }) =>
-    releaseAllocation(ctx, actor, params.id, body.reason),
   ),
 ];

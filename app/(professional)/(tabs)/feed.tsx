@@ -3,6 +3,7 @@ import Radar from "lucide-react-native/icons/radar";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ReadyShiftCard } from "@/components/attendance/ready-shift-card";
+import { OffersNote } from "@/components/cover/offers-note";
 import { useDayHeading } from "@/components/feed/day-heading";
 import { FeedCard } from "@/components/feed/feed-card";
 import { FeedMap } from "@/components/feed/feed-map";
@@ -14,25 +15,31 @@ import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
-import { useFeed, type FeedFilters } from "@/hooks/feed";
+import { useFeed } from "@/hooks/feed";
+import { useFeedChoices } from "@/hooks/feed-choices";
 import { useNow } from "@/hooks/now";
 
 export default function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const [filters, setFilters] = useState<FeedFilters>({});
+  const chosen = useFeedChoices();
+  const byStart = chosen.choices.sort === undefined;
   const [mapShown, setMapShown] = useState(false);
   const [tappedSiteIds, setTappedSiteIds] = useState<string[]>([]);
   const [choosingRadius, setChoosingRadius] = useState(false);
-  const feed = useFeed(filters, now);
+  const feed = useFeed(chosen.choices, now);
   const dayHeading = useDayHeading(now);
 
   const { radiusKm } = feed;
   const chooseRadius = useCallback(() => setChoosingRadius(true), []);
   const atTappedSites = mapShown ? feed.items.filter((shift) => tappedSiteIds.includes(shift.siteId)) : [];
   const narrowed = atTappedSites.length > 0;
-  const nextStep = Object.values(filters).some(Boolean)
-    ? { text: t("feed.empty.filteredText"), action: { label: t("feed.empty.clear"), onPress: () => setFilters({}) } }
+  const nextStep = chosen.isFiltered
+    ? {
+        title: t("feed.empty.filteredTitle"),
+        text: t("feed.empty.filteredText"),
+        action: { label: t("feed.empty.clear"), onPress: chosen.clearFilters },
+      }
     : { text: t("feed.empty.text"), action: { label: t("feed.empty.widen"), onPress: chooseRadius } };
 
   // Each page that arrives draws this screen again, in the middle of a scroll.
@@ -55,10 +62,11 @@ export default function FeedScreen(): ReactElement {
       <>
         <ReadyShiftCard />
         <VerificationNote />
-        <FilterBar filters={filters} onChange={setFilters} radiusKm={radiusKm} onRadiusPress={chooseRadius} now={now} />
+        <OffersNote />
+        <FilterBar {...chosen} radiusKm={radiusKm} onRadiusPress={chooseRadius} now={now} />
       </>
     ),
-    [filters, radiusKm, chooseRadius, now],
+    [chosen, radiusKm, chooseRadius, now],
   );
 
   return (
@@ -78,10 +86,10 @@ export default function FeedScreen(): ReactElement {
         query={narrowed ? { ...feed, items: atTappedSites, hasNextPage: false } : feed}
         onRefresh={feed.refresh}
         recycled
-        groupOf={dayHeading}
+        groupOf={byStart ? dayHeading : undefined}
         renderItem={(shift) => (
           <>
-            <FeedCard shift={shift} {...shiftTerms(shift, now)} />
+            <FeedCard shift={shift} namesDay={!byStart} {...shiftTerms(shift, now)} />
             {/* Under the first shift, so that it never pushes that one off a small screen. */}
             {shift.id === feed.items[0]?.id && <AlertsPrompt />}
           </>

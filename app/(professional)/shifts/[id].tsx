@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { InvitationNote } from "@/components/cover/invitation-note";
 import { ApplyBar } from "@/components/feed/apply-bar";
 import { CheckInButton, ConfirmedPanel } from "@/components/feed/confirmed-panel";
 import { ShiftDetails } from "@/components/feed/shift-details";
@@ -22,7 +23,7 @@ export default function ShiftScreen(): ReactElement {
     if (current && !current.checkOutAt) return <CheckInButton allocation={current} />;
     if (!query.data) return undefined;
     const { allocationId } = query.data;
-    if (!allocationId) return <ApplyBar shift={query.data} />;
+    if (!allocationId) return <ApplyBar key={id} shift={query.data} />;
     return <Button label={t("feed.confirmed.record")} onPress={() => router.push(`/allocations/${allocationId}`)} />;
   }
 
@@ -32,6 +33,7 @@ export default function ShiftScreen(): ReactElement {
         {(shift) => (
           <>
             <ShiftHero shift={shift} />
+            <InvitationNote shift={shift} />
             {current && <ConfirmedPanel allocation={current} />}
             <ShiftDetails shift={shift} />
             <PaymentRecord orgId={shift.orgId} />

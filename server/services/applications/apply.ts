@@ -82,7 +82,6 @@ export function applyToShift(
     if (earlier?.status === "applied" && !managerId) return answer(earlier);
 
     const refusal = candidacyRefusal(candidacy, held, actor.role, tx.now);
-    if (managerId && refusal?.code === "shift_full") throw conflict("shift_full", { context: "offer" });
     await refuseUnseenTerms(tx, shift, version);
     if (refusal && (managerId || refusal.code !== "overlap")) throw refuseSlot(refusal);
     const { orgId } = shift;

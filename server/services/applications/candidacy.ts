@@ -63,14 +63,15 @@ export async function readCandidacy(ctx: Context, shiftId: string, professionalI
 
 /** Why she could not be confirmed now, worded for her or for a manager. She is never told of a block. */
 export function candidacyRefusal(
-  { shift, hours, team }: CandidacyRow,
+  { shift, hours, team, invitation }: CandidacyRow & Partial<Pick<Candidacy, "invitation">>,
   held: HeldCredential[],
   reader: Role,
   now: Date,
 ): Refusal | undefined {
   const overlap = fitOf(shift, hours).clash === "confirmed" ? ({ code: "overlap" } as const) : undefined;
   const refusal = slotRefusal(shift, held, now) ?? overlap;
-  if (reader === "professional") return refusal;
+  const lostOffer = refusal?.code === "shift_full" && invitation === "pre_confirmed";
+  if (reader === "professional") return lostOffer ? { ...refusal, details: { context: "offer" } } : refusal;
   if (team === "blocked") return { code: "applicant_blocked" };
   return refusal && { code: refusal.code, details: { context: "applicant" } };
 }

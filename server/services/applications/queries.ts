@@ -75,15 +75,15 @@ export function toApplication(
   held: HeldCredential[],
   actor: Actor,
   now: Date,
-): ApplicationView & Pick<ApplicantView, "credential" | "team"> {
-  const { application, allocation, team } = row;
+): ApplicationView & Pick<ApplicantView, "credential"> {
+  const { application, allocation } = row;
   const shift = toShiftSummary(row, actor);
   if (allocation && application.status === "confirmed") shift.payDate = allocation.payDate;
   const waiting = application.status === "applied";
   const refusal = waiting ? candidacyRefusal(row, held, actor.role, now) : undefined;
   const available = waiting ? !refusal : application.status === "confirmed";
   const longRun = available && now < shift.endsAt && fitOf(shift, row.hours).longRunMinutes !== null;
-  const standing = { allocation, team, available, longRun, refusal: refusal ?? null };
+  const standing = { allocation, available, longRun, refusal: refusal ?? null };
   return { ...application, ...standing, shift, ...workedUnder(shift, held) };
 }
 
