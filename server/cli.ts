@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import { startWorkers } from "@/server/cluster/primary";
 import { workerNumber } from "@/server/cluster/shared-limits";
 import { checkPixRail } from "@/server/gateways/pix/check-command";
+import type { RestoreOptions } from "@/server/live/restore-commands";
 import { createLog, describeError } from "@/server/log";
 import { readSettings, requireSettings, settingsHelp, StartupError } from "@/server/settings";
 
@@ -90,6 +91,37 @@ program
   .action(async (email: string) => {
     const { resetCode } = await import("@/server/live/commands");
     console.log(await resetCode(readSettings("live", process.env), email));
+  });
+
+program
+  .command("restore")
+  .description("load a backup into an empty database, and hold payments until they are reconciled")
+  .argument("[dump]", "a file made by pg_dump --format=custom")
+  .option("--in-place", "the backup has been loaded by other means")
+  .option("--log <files...>", "the server's logs since the backup, which say whose accounts were deleted")
+  .option("--no-log", "those logs are lost")
+  .option("--sheet <file>", "a new file, for the list of what may have been paid since", "payments.csv")
+  .action(async (dump: string | undefined, options: RestoreOptions) => {
+    const { restore } = await import("@/server/live/restore-commands");
+    console.log(await restore(readSettings("live", process.env), dump, options));
+  });
+
+program
+  .command("reconcile")
+  .description("after a restore, record what the banks have paid since the backup, and let payments go on")
+  .argument("<sheet>", "the list that restore wrote, filled in")
+  .action(async (sheet: string) => {
+    const { reconcileFrom } = await import("@/server/live/restore-commands");
+    console.log(await reconcileFrom(readSettings("live", process.env), sheet));
+  });
+
+program
+  .command("delete-again")
+  .description("after a restore, delete the accounts that these logs show as deleted")
+  .argument("<logs...>", "the server's logs since the backup")
+  .action(async (logs: string[]) => {
+    const { deleteAgainFrom } = await import("@/server/live/restore-commands");
+    console.log(await deleteAgainFrom(readSettings("live", process.env), logs));
   });
 
 program

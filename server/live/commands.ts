@@ -13,14 +13,14 @@ import { requireSettings, StartupError, type Settings } from "@/server/settings"
 import { email, newPassword, personName } from "@/shared/contracts/accounts";
 import type { RefusalBody } from "@/shared/contracts/fields";
 
-function inWords(refused: Refused): string {
+export function inWords(refused: Refused): string {
   const { message, fields } = refusalAnswer(refused, "en").body as RefusalBody;
   const reasons = Object.entries(fields ?? {}).map(([field, reason]) => `${field}: ${reason}`);
   return reasons.join("\n") || message;
 }
 
 /** Runs one act on the live database, beside any servers that are using it. */
-async function onLiveDatabase(settings: Settings, act: (ctx: Context) => Promise<string>): Promise<string> {
+export async function onLiveDatabase(settings: Settings, act: (ctx: Context) => Promise<string>): Promise<string> {
   const { ctx, connection } = await assembleLive({ ...settings, pixRailModule: undefined });
   try {
     return await act(ctx);

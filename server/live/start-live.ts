@@ -1,8 +1,11 @@
 import { systemClock } from "@/server/clock";
+import { workerNumber } from "@/server/cluster/shared-limits";
 import { connect } from "@/server/db/connect";
 import type { Serving } from "@/server/db/postgres";
 import { openGateways } from "@/server/gateways/gateways";
 import { createLog } from "@/server/log";
+import { paymentsHeld } from "@/server/services/payment-hold";
+import { noticeRestoredCopy } from "@/server/services/restore/hold";
 import { requireSettings, type Settings } from "@/server/settings";
 import { startServer, type Assembly, type RunningServer } from "@/server/start";
 
@@ -16,10 +19,18 @@ export async function assembleLive(settings: Settings, serving?: Serving): Promi
   const log = createLog(settings.logLevel);
   const gateways = await openGateways(settings, log);
   const connection = await connect({ url: databaseUrl, use: "live", serving }, log);
-  return { settings, connection, ctx: { db: connection.db, clock: systemClock, gateways, secret, log } };
+  const ctx = { db: connection.db, clock: systemClock, gateways, secret, log };
+  await noticeRestoredCopy(ctx);
+  return { settings, connection, ctx };
 }
 
 export async function startLive(settings: Settings): Promise<RunningServer> {
   const poolSize = Math.min(largestPool, Math.floor(connectionsInAll / settings.workers) - 1);
-  return startServer(await assembleLive(settings, { poolSize }));
+  const assembly = await assembleLive(settings, { poolSize });
+  if (!workerNumber && (await paymentsHeld(assembly.ctx))) {
+    assembly.ctx.log.error(
+      "This database is a restored backup: payments are held, and accounts deleted since may be back. Run `plantonista restore --in-place` unless `restore` made it, and then `plantonista reconcile`.",
+    );
+  }
+  return startServer(assembly);
 }

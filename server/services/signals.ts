@@ -23,7 +23,7 @@ export type Signal =
   /** Sent by the shifts_signal_listing trigger. */
   | ({ type: "listed" } & ListedNews)
   | { type: "work_due" }
-  /** Raised locally after a break in which signals may have been missed. */
+  /** Signals may have been missed, as after a break in the connection or a restore. */
   | { type: "resumed" };
 
 export function signal(tx: Transaction, message: Signal): void {

@@ -1,4 +1,7 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { unfinishedDeletions } from "@/drizzle/accounts";
+import { notifications } from "@/drizzle/notifications";
 import { fixAt, metresFromHospital, password, usualShift } from "@/tests/support/cast";
 import { withStandIn } from "@/tests/support/stand-in";
 import { routesShowing, tablesHolding } from "@/tests/support/traces";
@@ -80,7 +83,7 @@ describe("a professional", () => {
 
     expect((await professional.send("delete", "/me", { password }, keyed("delete"))).status).toBe(204);
 
-    expect(await tablesHolding(ctx, traces)).toEqual(["payout_attempts", "payouts"]);
+    expect(await tablesHolding(ctx, traces)).toEqual(["payouts", "transfers"]);
     expect(await tablesHolding(ctx, pointsAndDocuments)).toEqual([]);
     const colleague = await cast.professional({ name: "Bia Reis" });
     expect(await routesShowing(manager, traces, ids, everyFilter)).toEqual([]);
@@ -166,7 +169,7 @@ describe("a professional", () => {
       payee: { name: null },
     });
     expect((await openCode()).body.code).toBe("already_done");
-    expect(await tablesHolding(ctx, professional.traces)).toEqual(["payout_attempts", "payouts"]);
+    expect(await tablesHolding(ctx, professional.traces)).toEqual(["payouts", "transfers"]);
   });
 
   test("is paid for an arrival that the manager confirms only afterwards", async () => {
@@ -212,6 +215,23 @@ describe("a professional", () => {
     expect(JSON.stringify((await reviewer.get(`/review/credentials/${back.credential.id}`)).warnings)).toContain(
       "suspended",
     );
+  });
+
+  test("keeps her words while her case is open, and loses a notice that was sent as she left", async () => {
+    const { cast, ctx } = world;
+    const [professional, reviewer] = [await zuleica(), await cast.reviewer()];
+    const { allocation } = await cast.worked({ professional, minutes: 600 });
+    await professional.post(`/allocations/${allocation.id}/contest`, { reason: "own words" });
+    const [notice] = await ctx.db.select().from(notifications).where(eq(notifications.userId, professional.id));
+    await professional.delete("/me", { password });
+    await ctx.db.insert(notifications).values(notice);
+    await runSweeps();
+    expect(await tablesHolding(ctx, ["own words", notice.id])).toEqual(["cases", "history"]);
+
+    await reviewer.post(`/review/disputes/${allocation.id}/resolve`, { minutes: 720, reason: "The gate's log" });
+    await cast.setClock(usualShift.endsAt);
+    expect(await tablesHolding(ctx, ["own words"])).toEqual([]);
+    expect(await ctx.db.$count(unfinishedDeletions)).toBe(0);
   });
 
   test("racing a confirmation holds no slot", async () => {
@@ -264,6 +284,13 @@ describe("a manager", () => {
       expect(await leaver.get("/me/deletion")).toMatchObject({ blocker: null, closesOrganisation: false });
       await leaver.delete("/me", { password });
 
+      const reviewer = await cast.reviewer();
+      await runSweeps();
+      expect((await reviewer.get("/review/cases")).items).toMatchObject([{ reason: "own words" }]);
+      expect(await tablesHolding(ctx, ["Zuleica", "Quintanilha"])).toEqual([]);
+      await reviewer.post(`/review/disputes/${allocation.id}/resolve`, { minutes: 720, reason: "The gate's log" });
+      await runSweeps();
+
       const traces = ["Zuleica", "Quintanilha", "99911", leaver.email, "own words"];
       expect(await tablesHolding(ctx, traces)).toEqual([]);
       expect(await routesShowing(professional, traces, [allocation.id, shift.id, first.organisation.id])).toEqual([]);
@@ -293,6 +320,33 @@ describe("a manager", () => {
     expect((await professional.get(`/allocations/${ahead.allocation.id}`)).status).toBe("cancelled");
     expect((await professional.get("/payouts")).items).toMatchObject([{ status: "paid" }]);
     await (await cast.newcomer("org_manager")).post("/organisations", manager.organisation);
+  });
+
+  test("who is the last waits for someone who worked with no signal, who is then owed", async () => {
+    const { cast } = world;
+    const { manager, professional, allocation, shift } = await cast.confirmed();
+    const leave = () => manager.refusal("delete", "/me", { password });
+    for (const now of [shift.startsAt, shift.endsAt]) {
+      await cast.setClock(now);
+      expect(await leave()).toMatchObject({ status: 409, code: "no_show_open" });
+    }
+    const queued = (capturedAt) => fixAt(manager.site.point, { capturedAt, sentAt: shift.endsAt });
+    await professional.post(`/allocations/${allocation.id}/check-in`, queued(shift.startsAt));
+    await professional.post(`/allocations/${allocation.id}/check-out`, queued(shift.endsAt));
+    expect(await leave()).toMatchObject({ code: "organisation_owes", details: { owedCents: 24_000 } });
+  });
+
+  test("who is the last can leave once a no-show, released or not, can no longer be contested", async () => {
+    const { cast } = world;
+    const { manager, allocation } = await cast.confirmed();
+    await cast.setClock("2027-02-10T21:00:00-03:00");
+    await manager.post(`/allocations/${allocation.id}/release`, { reason: "Did not come" });
+    const { blockedUntil } = await manager.get("/me/deletion");
+    expect(new Date(blockedUntil)).toEqual(new Date("2027-02-18T07:00:00-03:00"));
+    await cast.setClock(blockedUntil);
+    expect((await manager.get("/me/deletion")).blocker).toBe("no_show_open");
+    await cast.setClock(Date.parse(blockedUntil) + 1);
+    await manager.delete("/me", { password });
   });
 
   test("and a colleague who leave at once cannot both escape a debt", async () => {

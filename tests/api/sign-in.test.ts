@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { issueResetCode } from "@/server/services/accounts/password-reset";
 import { dayBefore, password } from "@/tests/support/cast";
 import { withStandIn } from "@/tests/support/stand-in";
 
@@ -38,6 +39,43 @@ describe("signing up and in", () => {
     expect(await attempt({})).toMatchObject({ status: 429, code: "too_many_attempts" });
     await later(15 * 60);
     expect((await attempt({})).status).toBe(200);
+  });
+});
+
+describe("wrong guesses", () => {
+  const signIn = (fields, headers?) => world.cast.nobody.send("post", "/auth/sign-in", { ...ana, ...fields }, headers);
+  const statusesOf = async (count, fields, headersFor = (_index) => ({})) =>
+    (await Promise.all(Array.from({ length: count }, (_, index) => signIn(fields, headersFor(index))))).map(
+      ({ status }) => status,
+    );
+
+  test("of 200 sent at once 8 are checked, while right passwords sent at once all get in", async () => {
+    await world.cast.nobody.post("/auth/sign-up", ana);
+    expect(await statusesOf(12, {})).toEqual(Array(12).fill(200));
+    expect((await statusesOf(200, { password: "wrong" })).sort()).toEqual([
+      ...Array(8).fill(401),
+      ...Array(192).fill(429),
+    ]);
+  });
+
+  test("by a stranger keep the owner out of no device that she has used, and a reset clears them", async () => {
+    const { nobody } = world.cast;
+    const hers = (await nobody.post("/auth/sign-up", ana)).deviceToken;
+    const his = (await nobody.post("/auth/sign-up", { ...ana, email: "stranger@example.com" })).deviceToken;
+    await statusesOf(8, { password: "wrong" });
+    expect((await signIn({ deviceToken: his })).status).toBe(429);
+    expect((await signIn({ deviceToken: `${his} ${hers}` })).status).toBe(200);
+    expect((await statusesOf(9, { password: "wrong", deviceToken: hers })).sort().at(-1)).toBe(429);
+
+    await nobody.post("/auth/reset-password", { ...ana, ...(await issueResetCode(world.ctx, ana.email)) });
+    expect((await signIn({})).status).toBe(200);
+  });
+
+  test("behind a proxy that was not declared, are counted by the address that it added", async () => {
+    await world.cast.nobody.post("/auth/sign-up", ana);
+    const forged = (index) => ({ "x-forwarded-for": `198.51.100.${index}, 192.0.2.1` });
+    expect((await statusesOf(9, { password: "wrong" }, forged)).sort().at(-1)).toBe(429);
+    expect((await signIn({}, { "x-forwarded-for": "192.0.2.2" })).status).toBe(200);
   });
 });
 

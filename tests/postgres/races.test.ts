@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { fixAt, usualShift } from "../support/cast";
+import { fixAt, password, usualShift } from "../support/cast";
 import { withTwoServers } from "./two-servers";
 
 const world = withTwoServers();
@@ -202,4 +202,54 @@ test("one Idempotency-Key sent to both processes makes one shift", async () => {
 
   expect(answers[1].body).toEqual(answers[0].body);
   expect(await world.rows("select id from shifts")).toEqual([{ id: answers[0].body.id }]);
+});
+
+test.each([
+  ["change", "signIn"],
+  ["signIn", "change"],
+])("a sign-in with the old password does not outlast its change: %s, then %s", async (...order) => {
+  const { cast } = world;
+  const ana = await cast.newcomer("professional");
+
+  const { change } = await raceInOrder("users", order, {
+    change: () => ana.send("put", "/me/password", { password, newPassword: "outra-senha-boa-2" }),
+    signIn: post(cast.second.nobody, "/auth/sign-in", ana.account),
+  });
+
+  expect(change.status).toBe(204);
+  expect(await world.rows("select from sign_ins")).toHaveLength(1);
+});
+
+test.each([
+  ["deletion", "move", "rate", "apply"],
+  ["move", "rate", "apply", "deletion"],
+])("an account deleted among its own writes leaves nothing of them: %s first", async (...order) => {
+  const { cast } = world;
+  const { manager, professional, allocation } = await cast.worked();
+  const next = await cast.publishedShift(manager, {
+    startsAt: "2027-02-18T19:00:00-03:00",
+    endsAt: "2027-02-19T07:00:00-03:00",
+  });
+  const write = (person, method, path, body?) => () => person.sendOnce(method, path, body, { "idempotency-key": path });
+  const elsewhere = cast.elsewhere(professional);
+
+  const answers = await raceInOrder("users, professionals, shifts, allocations", order, {
+    deletion: write(professional, "delete", "/me", { password }),
+    move: write(elsewhere, "patch", "/me/professional", { homePoint: manager.site.point }),
+    rate: write(elsewhere, "post", `/allocations/${allocation.id}/ratings`, { stars: 4, comment: "own words" }),
+    apply: write(professional, "post", `/shifts/${next.id}/applications`),
+  });
+
+  expect(statusesOf(Object.values(answers))).toEqual(
+    order[0] === "deletion" ? [204, 401, 401, 401] : [200, 200, 200, 204],
+  );
+  const left = await world.rows(
+    `select 'point' from professionals where user_id = $1 and home_lat is not null
+     union all select 'words' from ratings where from_user_id = $1 and comment is not null
+     union all select 'application' from applications where professional_id = $1 and status = 'applied'
+     union all select 'notice' from notifications where user_id = $1
+     union all select 'key' from answered_writes where user_id = $1`,
+    professional.id,
+  );
+  expect(left).toEqual([]);
 });

@@ -1,43 +1,12 @@
-import pg from "pg";
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, test } from "vitest";
 import { connect } from "@/server/db/connect";
 import { createLog } from "@/server/log";
-import { bundleServer } from "../support/bundle";
-import { Cast, password } from "../support/cast";
+import { password } from "../support/cast";
 import { listen } from "../support/listener";
-import { launch, startProcess, strongSecret } from "../support/server-process";
-import { createTestDatabase, postgresUrl } from "../support/test-database";
+import { postgresUrl } from "../support/test-database";
+import { eventually, withLiveDatabase } from "./live-server";
 
-let bundle, live;
-beforeAll(async () => void (bundle = await bundleServer()));
-afterAll(() => bundle.remove());
-beforeEach(async () => {
-  const database = await createTestDatabase();
-  live = { DATABASE_URL: database.url, SECRET: strongSecret() };
-  return database.drop;
-});
-
-const run = (args, input?, settings?) => launch(bundle.cli, args, { ...live, ...settings }, input).ended;
-const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
-
-async function serve(settings = {}) {
-  const server = await startProcess(bundle.cli, ["serve"], { ...live, ...settings });
-  onTestFinished(async () => void (await server.stop()));
-  const lines = () =>
-    server
-      .output()
-      .trim()
-      .split("\n")
-      .map((line) => JSON.parse(line));
-  return { ...server, cast: new Cast(server.url), lines };
-}
-
-async function session(url = live.DATABASE_URL) {
-  const client = new pg.Client(url).on("error", () => undefined);
-  await client.connect();
-  onTestFinished(() => client.end());
-  return client;
-}
+const { live, run, serve, session } = withLiveDatabase();
 
 describe("commands", () => {
   test("migrate needs no secret, and can be run again", async () => {
@@ -50,7 +19,7 @@ describe("commands", () => {
   });
 
   test("a database that does not exist is refused with the fix", async () => {
-    const { code, output } = await run(["serve"], "", { DATABASE_URL: `${live.DATABASE_URL}_absent` });
+    const { code, output } = await run(["serve"], "", { DATABASE_URL: `${live.DATABASE_URL}_absent`, WORKERS: "2" });
     expect([code, output]).toEqual([1, expect.stringMatching(/does not exist\.\nCreate it with `createdb`/)]);
   });
 
@@ -181,7 +150,7 @@ describe("serve", () => {
   });
 
   test("on SIGTERM finishes the request in hand, closes live connections and exits with 0", async () => {
-    const { cast, url, stop, lines } = await serve();
+    const { cast, url, stop, lines } = await serve({ WORKERS: "2" });
     const person = await cast.newcomer("professional");
     const { socket } = await listen(url, person.accessToken);
     const [gate, watcher] = [await session(), await session()];
@@ -238,7 +207,7 @@ describe("rate limits", () => {
   });
 
   test("with no proxy counted, a forwarded address is not believed, and the operator is told once", async () => {
-    const { cast, lines } = await serve();
+    const { cast, lines } = await serve({ WORKERS: "2" });
 
     await exhaust(cast.nobody, "/me", (serial) => `192.0.2.${serial % 250}`);
 

@@ -70,6 +70,9 @@ export default {
       "You are the only manager, and someone who shows as absent may have worked with no signal. They have 7 days to say so. Wait until then, or invite another manager.",
     payments_held:
       "Payments are paused while the records are checked against the bank, after a backup was restored. Nothing owed is lost.",
+    paid_before_approval:
+      "Row {{id}} was paid, but nothing is approved for it here. Have its manager approve it again, then repeat this.",
+    reference_recorded: "The reference {{reference}} is already recorded for another payment.",
     server_busy: "Many files are being handled right now. Try again in a moment.",
     upload_stalled: "The file stopped arriving. Check your connection and send it again.",
     too_many_attempts: "Too many wrong attempts. Try again in {{minutes, duration}}.",

@@ -66,6 +66,7 @@ export default {
       earnings: "Earnings",
       profile: "Profile",
       dashboard: "Dashboard",
+      rota: "Rota",
       live: "Live",
       hours: "Approve",
       payments: "Payments",

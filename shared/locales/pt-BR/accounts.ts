@@ -75,6 +75,9 @@ export default {
       "Não há outro gestor, e alguém que aparece como ausente pode ter trabalhado sem sinal. Essa pessoa tem 7 dias para avisar. Aguarde o prazo ou convide outro gestor.",
     payments_held:
       "Os pagamentos estão pausados enquanto os registros são conferidos com o banco, após a restauração de um backup. Nenhum valor devido se perde.",
+    paid_before_approval:
+      "A linha {{id}} foi paga, mas aqui não há nada aprovado para ela. Peça ao gestor que aprove de novo e repita.",
+    reference_recorded: "A referência {{reference}} já está registrada em outro pagamento.",
     server_busy: "Há muitos arquivos sendo processados agora. Tente de novo em instantes.",
     upload_stalled: "O arquivo parou de chegar. Confira sua conexão e envie de novo.",
     too_many_attempts: "Muitas tentativas erradas. Tente de novo em {{minutes, duration}}.",

@@ -70,6 +70,7 @@ export default {
       earnings: "Ganhos",
       profile: "Perfil",
       dashboard: "Painel",
+      rota: "Escala",
       live: "Ao vivo",
       hours: "Aprovar",
       payments: "Pagar",
