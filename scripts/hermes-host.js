@@ -37,6 +37,9 @@
   }
   const cancel = (id) => timers.delete(id);
 
+  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  const safeArea = { frame: { x: 0, y: 0, ...size }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
+  let dispatch;
   let drawn = [];
   function printTexts(nodes) {
     for (const { name, props, children } of nodes) {
@@ -46,7 +49,11 @@
   }
   const cloned = (node, children, props) => ({ ...node, children, props: { ...node.props, ...props } });
   const renderer = {
-    createNode: (_tag, name, _root, props) => ({ name, props, children: [] }),
+    registerEventHandler: (handler) => (dispatch = handler),
+    createNode(_tag, name, _root, props, instance) {
+      if (name === "RNCSafeAreaProvider") schedule(() => dispatch(instance, "topInsetsChange", safeArea));
+      return { name, props, children: [] };
+    },
     cloneNodeWithNewChildren: (node) => cloned(node, []),
     cloneNodeWithNewProps: (node, props) => cloned(node, [...node.children], props),
     cloneNodeWithNewChildrenAndProps: (node, props) => cloned(node, [], props),
@@ -56,16 +63,14 @@
     completeRoot: (_root, set) => (drawn = set),
   };
 
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  /** Libraries look for these, which this app is not built with. */
+  const absent = /^(ExpoGo|ExpoUpdates|EXDevLauncher|PlatformLocalStorage|RNC_AsyncSQLiteDBStorage)$/;
   const withConstants = (constants) => ({ ...constants, getConstants: () => constants });
   const reactNativeModules = {
     PlatformConstants: withConstants({ reactNativeVersion: { major: 0, minor: 83 }, Version: 35, osVersion: "18.0" }),
     DeviceInfo: withConstants({ Dimensions: { window: size, screen: size } }),
     SourceCode: withConstants({ scriptURL: "file:///main.jsbundle" }),
     AppState: withConstants({ initialAppState: "active" }),
-    RNCSafeAreaContext: withConstants({
-      initialWindowMetrics: { frame: { x: 0, y: 0, ...size }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
-    }),
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => nowMs },
     LinkingManager: { getInitialURL: answers(null) },
@@ -74,8 +79,6 @@
     RNCNetInfo: { getCurrentState: answers({ type: "none", isConnected: false }) },
   };
   const expoModules = {
-    ExpoGo: undefined,
-    ExpoUpdates: undefined,
     ExponentConstants: { manifest: { scheme: "plantonista" }, executionEnvironment: "bare" },
     ExpoLinking: { getLinkingURL: () => null },
     ExpoLocalization: { getLocales: () => [{ languageCode: "pt" }] },
@@ -96,8 +99,8 @@
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
     RN$LegacyInterop_UIManager_getConstantsForViewManager: nothing,
     __nativeComponentRegistry__hasComponent: () => true,
-    nativeModuleProxy: orElse({ EXDevLauncher: undefined }, (name) =>
-      orElse({ getConstants: () => ({}), ...reactNativeModules[name] }, () => nothing),
+    nativeModuleProxy: orElse({}, (name) =>
+      absent.test(name) ? undefined : orElse({ getConstants: () => ({}), ...reactNativeModules[name] }, () => nothing),
     ),
     __workletsModuleProxy: orElse({}, () => () => ({})),
     __reanimatedModuleProxy: orElse({}, () => nothing),
@@ -108,7 +111,7 @@
       SharedRef: Emitter,
       getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
       modules: orElse({}, (name) =>
-        name in expoModules && !expoModules[name]
+        absent.test(name)
           ? undefined
           : orElse(Object.assign(new Emitter(), expoModules[name]), (member) =>
               /^[A-Z]/.test(member) ? function NativeClass() {} : never,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { UncoveredBadge } from "@/components/credentials/uncovered-warning";
+import { StandingBadge } from "@/components/history/standing-badge";
 import { Badge } from "@/components/ui/badge";
-import { StatusBadge } from "@/components/ui/status-badge";
 import { waitingRequests } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 
@@ -13,5 +13,5 @@ export function AllocationBadge({ allocation }: { allocation: Allocation & { uns
   if (unsent && status !== "cancelled") return <Badge tone="waiting" label={t("attendance.clock.unsent")} />;
   if (waitingRequests(allocation).length > 0) return <Badge tone="waiting" label={t("attendance.request.badge")} />;
   if (status === "confirmed" && !allocation.covered) return <UncoveredBadge />;
-  return <StatusBadge status={status} />;
+  return <StandingBadge allocation={allocation} />;
 }

@@ -123,10 +123,13 @@ it.each([500, 503, 429, 408, 401])("drops nothing on a %i", async (status) => {
   expect(await job.read()).toMatchObject({ status: "checked_out", amountCents: 24_000 });
 });
 
-it("after the secure store throws, sends the queue once the same user signs in, and for nobody else", async () => {
+it("waits while the secure store throws, and after it is emptied sends for the same user only", async () => {
   const { job } = await checkedInWithoutSignal();
   await regainSignal();
   device.keychainBroken = true;
+  expect((await start()).events()).toHaveLength(1);
+  device.keychainBroken = false;
+  device.keychain.clear();
   expect((await start()).useSession.getState()).toMatchObject({ account: undefined, endedBy: "expired" });
   expect((await start(await world.cast.professional())).events()).toEqual([]);
   expect((await job.read()).status).toBe("confirmed");

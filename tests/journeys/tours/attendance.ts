@@ -1,5 +1,10 @@
 import { openFirst, tap, type Tour } from "../support/tour";
 
+const askedIn =
+  (list, screen = "allocations") =>
+  async ({ client }) =>
+    `/${screen}/${(await client.get(list)).items[0].allocationId}`;
+
 export const tours: Tour[] = [
   {
     who: "a professional",
@@ -28,7 +33,38 @@ export const tours: Tour[] = [
     stops: [
       { route: "/org/live" },
       { route: "/org/hours", views: { dispute: tap("approvals.dispute.action") } },
+      {
+        route: "/allocations/[id]",
+        from: askedIn("/time-requests"),
+        views: { decline: tap("attendance.request.decline") },
+      },
       { route: "/settings/notifications" },
+    ],
+  },
+  {
+    who: "a manager at a desk",
+    account: "marcos.lima",
+    atDesk: true,
+    stops: [
+      { route: "/org/live" },
+      { route: "/org/hours" },
+      {
+        route: "/allocations/[id]",
+        from: askedIn("/extras"),
+        views: { "another amount": tap("extras.anotherAmount"), extra: tap("extras.award.title") },
+      },
+    ],
+  },
+  {
+    who: "a professional who has asked for a time",
+    account: "camila.duarte",
+    stops: [
+      {
+        route: "/check-in/[id]",
+        from: askedIn("/time-requests", "check-in"),
+        views: { withdraw: tap("attendance.ask.withdraw") },
+      },
+      { route: "/allocations/[id]", from: askedIn("/time-requests") },
     ],
   },
   {
