@@ -46,7 +46,8 @@ export function useInbox(language: string): { waiting: Messages; rest: Messages 
 }
 
 export function useUnreadCount(): number {
-  const cards = useRead(contracts.countUnread, "notifications", {}, { offline: true }).data?.cards ?? 0;
+  const cards =
+    useRead(contracts.countUnread, "notifications", { query: { folded: true } }, { offline: true }).data?.count ?? 0;
   useFollowAnswers(cards > 0);
   return cards;
 }

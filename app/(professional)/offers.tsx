@@ -26,7 +26,7 @@ export default function OffersScreen(): ReactElement {
   useMarkOpened(idsOf(offers.items));
 
   // Ticked once, so that an offer which arrives while she is looking is never taken unseen.
-  const freeIds = idsOf(offers.items.filter(({ free }) => free));
+  const freeIds = idsOf(offers.items.filter(({ clash, longRunMinutes }) => !clash && !longRunMinutes));
   if (!tickedIds && offers.data && !offers.isFetching) setTickedIds(freeIds);
   const chosen = offers.items.filter(({ id }) => tickedIds?.includes(id)).slice(0, offersAtOnce);
   const chosenIds = idsOf(chosen);

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FitBadges } from "@/components/feed/shift-badges";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { View } from "@/components/ui/view";
@@ -24,18 +25,18 @@ export function OfferRow({ offer, chosen, onToggle }: Props): ReactElement {
     : formatMoney(offer.payCents);
   const lines = [
     `${offer.site.name} · ${t(`common.specialty.${offer.specialty}`)}`,
-    !offer.free && t("cover.offers.notFree"),
     offer.invitation === "plain" && t("cover.offers.managerDecides"),
   ];
   return (
     <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+      <View className="flex-1 gap-1.5">
         <ChoiceRow
           label={`${schedule}\n${pay}`}
           description={lines.filter(Boolean).join("\n")}
           checked={chosen}
           onPress={onToggle}
         />
+        <FitBadges fit={offer} />
       </View>
       <IconButton
         icon={ChevronRight}

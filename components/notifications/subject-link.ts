@@ -28,7 +28,12 @@ export function subjectLink(role: Role, { kind, recordType, recordId: id }: Subj
       payout: `/org/pay/${id}`,
       transfer: `/org/transfer/${id}`,
     },
-    reviewer: { credential: `/review/credentials/${id}`, allocation, case: `/review/case/${id}` },
+    reviewer: {
+      credential: `/review/credentials/${id}`,
+      allocation,
+      case: `/review/case/${id}`,
+      organisation: "/review/directory?show=suspended-organisations",
+    },
   };
   return links[role][recordType];
 }

@@ -8,7 +8,7 @@ export const notificationRoutes = [
   serve(contracts.listNotifications, ({ ctx, actor, query, language }) =>
     listNotifications(ctx, actor, query, language),
   ),
-  serve(contracts.countUnread, ({ ctx, actor }) => countUnread(ctx, actor)),
+  serve(contracts.countUnread, ({ ctx, actor, query }) => countUnread(ctx, actor, query.folded)),
   serve(contracts.markRead, ({ ctx, actor, body }) => markRead(ctx, actor, body)),
   serve(contracts.readNotificationChoices, ({ ctx, actor }) => readChoices(ctx, actor)),
   serve(contracts.saveNotificationChoices, ({ ctx, actor, body }) => saveChoices(ctx, actor, body)),

@@ -41,11 +41,11 @@ export const countUnread = route({
   path: "/notifications/unread",
   summary: "How many of my messages are unread, counting up to 100",
   role: "signed_in",
-  output: z.object({
-    count: z.int(),
-    /** The same, with many messages of one notice counted as one. */
-    cards: z.int(),
+  query: z.object({
+    /** Counts many messages of one notice as one, as the app's inbox folds them. */
+    folded: flag.default(false),
   }),
+  output: z.object({ count: z.int() }),
 });
 
 export const markRead = route({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { id, instant, pageOf, pageQuery } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
+import { shiftFit } from "@/shared/contracts/shift-standing";
 import { shiftSummary } from "@/shared/contracts/shift-summary";
 import { expectedRefusal } from "@/shared/contracts/shifts";
 import { invitationKinds, shiftStandings } from "@/shared/rules/team";
@@ -10,8 +11,7 @@ export const offersAtOnce = 100;
 const offer = shiftSummary.extend({
   version: z.int(),
   invitation: z.enum(invitationKinds),
-  /** False once I am confirmed elsewhere for those hours, or have marked them as busy. */
-  free: z.boolean(),
+  ...shiftFit.shape,
 });
 export type OfferedShift = z.output<typeof offer>;
 export type OfferedShiftView = z.input<typeof offer>;

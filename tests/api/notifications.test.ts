@@ -1,14 +1,21 @@
 import { randomUUID } from "node:crypto";
+import { addDays } from "date-fns/addDays";
+import { addSeconds } from "date-fns/addSeconds";
 import { eq } from "drizzle-orm";
-import { describe, expect, it } from "vitest";
+import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { users } from "@/drizzle/accounts";
 import { shifts } from "@/drizzle/shifts";
 import { transact } from "@/server/services/context";
 import { sendNotice } from "@/server/services/notifications/send-notice";
+import english from "@/shared/locales/en";
 import { dayBefore, metresFromHospital } from "../support/cast";
+import { upgradedRelease } from "../support/released";
+import { startSmtp } from "../support/smtp";
 import { withStandIn } from "../support/stand-in";
 
-const world = withStandIn();
+const smtp = await startSmtp();
+afterAll(() => smtp.close());
+const world = withStandIn({ SMTP_URL: smtp.url, MAIL_FROM: "avisos@example.com", PUBLIC_URL: "https://app.example/" });
 
 async function alertedShifts(person) {
   const { items } = await person.get("/notifications?limit=100");
@@ -105,10 +112,10 @@ describe("the inbox", () => {
       (await nurse.send("get", "/notifications", undefined, { "accept-language": language })).body.items[0];
 
     expect(await read("en")).toMatchObject({
-      title: "Urgent shift: Nursing",
+      title: `Urgent shift: ${english.common.specialty.nursing}`,
       body: `${name} needs someone on Wed 10 Feb, 19:00, for R$\u00a0240,00.`,
     });
-    expect((await read("pt-BR")).title).toBe("Plantão urgente: Enfermagem");
+    expect((await read("pt-BR")).title).toBe("Plantão urgente: Enfermeiro(a)");
   });
 
   it("reads an unknown notice as its kind", async () => {
@@ -137,6 +144,48 @@ describe("the inbox", () => {
     expect(await other.get("/notifications/unread")).toEqual({ count: 1 });
   });
 
+  it("keeps a question waiting until anyone deals with it, read or not, and only its latest telling", async () => {
+    const { cast } = world;
+    const { manager, professional, allocation, shift } = await cast.confirmed({ slots: 2 });
+    const waiting = async () =>
+      (await manager.get("/notifications?needsAnswer=true")).items.map(({ notice }) => notice);
+    const applications = [];
+    for (const _ of [1, 2])
+      applications.push(await (await cast.professional()).post(`/shifts/${shift.id}/applications`));
+    await cast.setClock(shift.startsAt);
+    const asked = { kind: "check_in", at: shift.startsAt, reason: "No GPS" };
+    const request = await professional.post(`/allocations/${allocation.id}/time-requests`, asked);
+    expect(await manager.get("/notifications/unread")).toEqual({ count: 2 });
+    await manager.post("/notifications/read");
+    expect(await waiting()).toEqual(["check_in_asked", "application_received"]);
+
+    await manager.post(`/time-requests/${request.id}/confirm`);
+    await manager.post(`/applications/${applications[0].id}/decline`);
+    expect(await waiting()).toEqual(["application_received"]);
+    await manager.post(`/applications/${applications[1].id}/confirm`);
+    expect(await waiting()).toEqual([]);
+  });
+
+  it("counts many alike as one for the bell, and forgets messages after 90 days", async () => {
+    const person = await world.cast.newcomer("professional");
+    for (const n of [1, 2, 3, 4, 5]) await send(person, { payload: { n } });
+    expect(await person.get("/notifications/unread?folded=true")).toEqual({ count: 1 });
+    await world.cast.setClock(addDays(dayBefore, 90));
+    await send(person, { payload: { n: 6 } });
+    expect((await person.get("/notifications")).items).toHaveLength(6);
+    await world.cast.setClock(addDays(dayBefore, 91));
+    expect((await person.get("/notifications")).items).toMatchObject([{ payload: { n: 6 } }]);
+  });
+
+  it("opens as the first release left it, with the questions that are still open first", async () => {
+    const { manager } = (await upgradedRelease()).people;
+    const { items } = await manager.get("/notifications?needsAnswer=true&limit=100");
+    const counted = (wanted) => items.filter(({ notice }) => notice === wanted).length;
+    expect([counted("check_in_asked") > 0, counted("application_received")]).toEqual([true, 1]);
+    const { items: rest } = await manager.get("/notifications?needsAnswer=false");
+    expect(rest).toContainEqual(expect.objectContaining({ title: "New applicant", readAt: expect.any(String) }));
+  }, 60_000);
+
   it("keeps the push token and the muted kinds, and refuses a kind that does not exist", async () => {
     const person = await world.cast.newcomer("professional");
     await person.put("/me/push-token", { pushToken: "live:1" });
@@ -148,5 +197,48 @@ describe("the inbox", () => {
     expect(await world.ctx.db.select().from(users).where(eq(users.id, person.id))).toMatchObject([
       { pushToken: "live:1" },
     ]);
+  });
+});
+
+describe("alerts by e-mail", () => {
+  beforeEach(() => void Object.assign(smtp, { mails: [], refuses: false }));
+  const later = (seconds) => world.cast.setClock(addSeconds(world.ctx.clock.now(), seconds));
+
+  async function asking() {
+    const person = await world.cast.professional();
+    await person.send("put", "/me/mail-alerts", { on: true }, { "accept-language": "pt-BR" });
+    return person;
+  }
+
+  it("go once to those who asked and have not read or muted them, in their language and within the cap", async () => {
+    const [manager, away, reading, muted] = [
+      await world.cast.manager(),
+      await asking(),
+      await asking(),
+      await asking(),
+    ];
+    await world.cast.professional();
+    await muted.put("/me/notification-choices", { mutedKinds: ["urgent_shift"] });
+    for (let published = 0; published < 11; published++) await publish(manager);
+    await reading.post("/notifications/read");
+    await later(30);
+    await later(600);
+
+    expect(smtp.mails.map(({ to }) => to)).toEqual(Array(10).fill(away.email));
+    const [{ batchId }] = (await away.get("/notifications")).items;
+    const { text } = smtp.mails.find((mail) => mail.text.includes(`https://app.example/inbox?open=${batchId}`));
+    expect(text).toContain("Hospital Aurora precisa de alguém");
+  });
+
+  it("are tried again after a failure, unless the shift has gone meanwhile or she has stopped them", async () => {
+    const [manager, nurse, stopping] = [await world.cast.manager(), await asking(), await asking()];
+    smtp.refuses = true;
+    const [, cancelled] = [await publish(manager), await publish(manager)];
+    await later(30);
+    await manager.post(`/shifts/${cancelled.id}/cancel`);
+    expect(await stopping.put("/me/mail-alerts", { on: false })).toEqual({ available: true, on: false });
+    smtp.refuses = false;
+    await later(300);
+    expect(smtp.mails).toMatchObject([{ to: nurse.email }]);
   });
 });

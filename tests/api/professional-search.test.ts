@@ -40,7 +40,7 @@ describe("finding professionals", () => {
     await rated("Five", 5, 1);
     await rated("Four too", 4, 1);
     const first = await search(manager, "limit=2");
-    expect(first.items).toMatchObject([{ name: "Five", ratingAvg: 5 }, { name: "Four too" }]);
+    expect(first.items).toMatchObject([{ name: "Five", ratingAvg: 5 }, { name: "Four t." }]);
     expect(await search(manager, `limit=2&cursor=${first.nextCursor}`)).toMatchObject({
       items: [{ name: "Four" }, { name: "New", ratingAvg: null }],
       nextCursor: null,
@@ -66,6 +66,22 @@ describe("finding professionals", () => {
     ]);
     for (const secret of [profile.cpf, profile.pixKey, email, "98765", "document"])
       expect(JSON.stringify(found)).not.toContain(secret);
+  });
+
+  it("gives a first name and an initial until she applies, and nobody to a suspended organisation", async () => {
+    const { cast } = world;
+    const [manager, nurse] = [await cast.manager(), await cast.professional({ name: "Ana Beatriz Souza" })];
+    expect((await search(manager)).items).toMatchObject([
+      { name: "Ana S.", badges: [{ councilNumber: null, councilUf: "SP" }] },
+    ]);
+    await nurse.post(`/shifts/${(await cast.publishedShift(manager)).id}/applications`);
+    expect((await search(manager)).items).toMatchObject([
+      { name: "Ana Beatriz Souza", badges: [{ councilNumber: expect.any(String) }] },
+    ]);
+    await (
+      await cast.reviewer()
+    ).post(`/review/organisations/${manager.organisation.id}/suspend`, { reason: "Made up" });
+    expect(await search(manager)).toEqual({ items: [], nextCursor: null });
   });
 
   it("answers alike for opposite corners of one square, wherever the site is moved", async () => {
@@ -110,8 +126,10 @@ describe("inviting", () => {
     const invitations = (await nurse.get("/notifications")).items.filter(({ notice }) => notice === "invited_to_apply");
     expect(invitations).toMatchObject([{ payload: { shiftId: shift.id } }]);
     expect(await standing()).toBe("invited");
-    await nurse.post(`/shifts/${shift.id}/applications`);
+    const application = await nurse.post(`/shifts/${shift.id}/applications`);
     expect(await standing()).toBe("applied");
+    await manager.post(`/applications/${application.id}/decline`);
+    expect([await standing(), await invite()]).toEqual(["turned_down", { outcome: "turned_down" }]);
   });
 
   it("refuses a draft, a full or a rival's shift, and whoever is hidden or not covered", async () => {

@@ -1,24 +1,9 @@
 import type { Page } from "@playwright/test";
 import { metresFromHospital, usualShift } from "@/tests/support/cast";
+import { openConnected } from "./support/connected";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 const desk = { viewport: { width: 1280, height: 800 } };
-
-/** The app asks for what it missed each time that its live connection opens. */
-const connected = (page: Page) => page.waitForResponse(/\/notifications\?limit=/);
-
-async function openConnected(openAs, person, opening): Promise<Page> {
-  let connection;
-  const page = await openAs(person, {
-    ...opening,
-    async prepare(page) {
-      await opening.prepare?.(page);
-      connection = connected(page);
-    },
-  });
-  await connection;
-  return page;
-}
 
 /** A headless browser shows no notifications, so these are kept in `shown`. */
 function recordNotifications(page: Page) {
@@ -92,16 +77,16 @@ test("a manager finds a professional and invites them", async ({ cast, openAs })
   await cast.professional({ name: "Bia Distante", homePoint: metresFromHospital(40_000) });
   const shift = await cast.publishedShift(manager);
   const page = await openAs(manager, { path: "/org/professionals" });
-  await expect(page.getByText("Ana Souza")).toBeVisible();
-  await expect(page.getByText("Bia Distante")).toBeHidden();
+  await expect(page.getByText("Ana S.")).toBeVisible();
+  await expect(page.getByText("Bia D.")).toBeHidden();
   await expectAccessible(page);
 
   await page.getByRole("radio", { name: "4+ stars" }).click();
   await page.getByRole("button", { name: "Widen the search" }).click();
-  await expect(page.getByText("Bia Distante")).toBeVisible();
-  await page.getByRole("button", { name: "Invite to apply: Ana Souza" }).click();
+  await expect(page.getByText("Bia D.")).toBeVisible();
+  await page.getByRole("button", { name: "Invite to apply: Ana S." }).click();
   await page.getByRole("button", { name: /Wed 10 Feb/ }).click();
-  await expect(page.getByText("Invitation sent to Ana Souza.")).toBeVisible();
+  await expect(page.getByText("Invitation sent to Ana S.")).toBeVisible();
 
   await page.goto(`/org/professionals?shiftId=${shift.id}`);
   await expect(page.getByText("Invited", { exact: true })).toBeVisible();

@@ -1,27 +1,27 @@
 import { once } from "node:events";
-import { createServer } from "node:net";
-import { createInterface } from "node:readline";
+import { text } from "node:stream/consumers";
+import { SMTPServer } from "smtp-server";
+
+function bodyOf(message: string) {
+  const [headers, body] = [message.split("\r\n\r\n", 1)[0], message.slice(message.indexOf("\r\n\r\n") + 4)];
+  const unquoted = () => decodeURIComponent(body.replaceAll("=\r\n", "").replaceAll("%", "%25").replaceAll("=", "%"));
+  return (headers.includes("quoted-printable") ? unquoted() : body).replaceAll("\r\n", "\n");
+}
 
 /** A mail server on loopback that keeps what it is sent. Set `refuses` to have it turn every recipient away. */
 export async function startSmtp() {
   const smtp = { url: "", mails: [], refuses: false, close: () => server.close() };
-  const server = createServer((socket) => {
-    let mail, inData;
-    const reply = (line) => socket.write(`${line}\r\n`);
-    reply("220 test");
-    socket.on("error", () => socket.destroy());
-    createInterface({ input: socket, crlfDelay: Infinity }).on("line", (line) => {
-      if (inData && line !== ".") return (mail.text += line.endsWith("=") ? line.slice(0, -1) : `${line}\n`);
-      if (inData) smtp.mails.push(mail);
-      if (line.startsWith("RCPT")) {
-        if (smtp.refuses) return reply("550 no such mailbox");
-        mail = { to: /<(.*)>/.exec(line)[1], text: "" };
-      }
-      inData = line === "DATA";
-      return reply(inData ? "354 go on" : "250 ok");
-    });
+  const server = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onRcptTo: (_address, _session, answer) => answer(smtp.refuses ? new Error("No such mailbox") : undefined),
+    async onData(stream, { envelope }, answer) {
+      smtp.mails.push({ to: envelope.rcptTo[0].address, text: bodyOf(await text(stream)) });
+      answer();
+    },
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  smtp.url = `smtp://127.0.0.1:${server.address().port}`;
+  const listening = server.listen(0, "127.0.0.1");
+  await once(listening, "listening");
+  smtp.url = `smtp://127.0.0.1:${listening.address().port}`;
   return smtp;
 }

@@ -2,10 +2,12 @@ import { and, eq, gt, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import { notifications, shiftInvitations } from "@/drizzle/notifications";
 import { shifts } from "@/drizzle/shifts";
 import { idsOf } from "@/server/db/by-ids";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import type { Actor } from "@/server/services/actor";
 import { applyToShift } from "@/server/services/applications/apply";
 import { transact, type Context, type Transaction } from "@/server/services/context";
-import { isFreeFor } from "@/server/services/matching/free";
+import { fitOf, ownHours } from "@/server/services/matching/own-hours";
 import { awaitsInvitee } from "@/server/services/notifications/questions";
 import { cutPage, keyset } from "@/server/services/paging";
 import { Refused } from "@/server/services/refused";
@@ -14,20 +16,26 @@ import { refreshScreens } from "@/server/services/signals";
 import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type { OfferedShiftView, TakenOffer } from "@/shared/contracts/offers";
 
+const hoursFrom = statement((db, given: Given<{ userId: string; now: string }>) =>
+  db.select(ownHours(given("userId"), given("now"))).from(sql`(select) as one_row`),
+);
+
 export async function listOffers(ctx: Context, actor: Actor, page: PageQuery): Promise<Page<OfferedShiftView>> {
   const { after, order, limit } = keyset(page, "asc", shifts.startsAt, shifts.id);
   const now = ctx.clock.now();
   const held = await ctx.db
-    .select({ id: shifts.id, by: shiftInvitations.preConfirmedBy, free: isFreeFor(actor.userId, shifts) })
+    .select({ id: shifts.id, by: shiftInvitations.preConfirmedBy })
     .from(shiftInvitations)
     .innerJoin(shifts, eq(shifts.id, shiftInvitations.shiftId))
     .where(and(eq(shiftInvitations.professionalId, actor.userId), awaitsInvitee, gt(shifts.endsAt, now), after))
     .orderBy(...order)
     .limit(limit);
+  if (held.length === 0) return { items: [], nextCursor: null };
+  const hers = onlyRow(await hoursFrom(ctx.db, { userId: actor.userId, now: now.toISOString() }));
   const read = new Map((await readShifts(ctx, actor, idsOf(held))).map((shift) => [shift.id, shift]));
-  const offers = held.flatMap(({ id, by, free }): OfferedShiftView[] => {
+  const offers = held.flatMap(({ id, by }): OfferedShiftView[] => {
     const shift = read.get(id);
-    return shift ? [{ ...shift, free, invitation: by ? "pre_confirmed" : "plain" }] : [];
+    return shift ? [{ ...shift, ...fitOf(shift, hers), invitation: by ? "pre_confirmed" : "plain" }] : [];
   });
   return cutPage(offers, page.limit, (offer) => offer.startsAt);
 }

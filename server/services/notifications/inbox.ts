@@ -56,17 +56,11 @@ const unreadOfEachNotice = statement((db, given: Given<Pick<Actor, "userId">>) =
   return db.select({ alike: count() }).from(unread).groupBy(unread.notice);
 });
 
-export async function countUnread(
-  ctx: Context,
-  { userId }: Actor,
-): Promise<Read<typeof contracts.countUnread, "output">> {
+export async function countUnread(ctx: Context, { userId }: Actor, folded: boolean): Promise<{ count: number }> {
   await clearAnswered(ctx, userId);
   const notices = await unreadOfEachNotice(ctx.db, { userId });
-  const messages = notices.reduce((sum, { alike }) => sum + alike, 0);
-  return {
-    count: Math.min(messages, countedAtMost),
-    cards: notices.reduce((sum, { alike }) => sum + cardsFor(alike), 0),
-  };
+  const unread = notices.reduce((sum, { alike }) => sum + (folded ? cardsFor(alike) : alike), 0);
+  return { count: Math.min(unread, countedAtMost) };
 }
 
 export function markRead(

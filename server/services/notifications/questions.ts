@@ -21,6 +21,10 @@ const itsShift = (condition: SQL): SQL => sql`select from shifts where shifts.id
 const itsAllocation = (condition: SQL): SQL => sql`select from allocations where id = asked.record_id and ${condition}`;
 const ofItsAllocation = (table: SQL, condition: SQL): SQL =>
   sql`select from ${table} where allocation_id = asked.record_id and ${condition}`;
+const itsPayout = (condition: SQL): SQL =>
+  sql`select from payouts where id = coalesce((asked.payload ->> 'payoutId')::uuid, asked.record_id) and ${condition}`;
+const notAnsweredBy = (line: SQL): SQL =>
+  sql`not exists (select from history where record_id = cases.allocation_id and at >= asked.sent_at and ${line})`;
 const herInvitations = (condition: SQL): SQL =>
   sql`select from shift_invitations join shifts on shifts.id = shift_invitations.shift_id
     where shift_invitations.professional_id = asked.user_id and ${condition} and ${awaitsInvitee} and ${hiring}`;
@@ -62,12 +66,28 @@ const questions: [Notice[], SQL][] = [
     ["hours_disputed", "hours_contested"],
     ofItsAllocation(
       sql`cases`,
-      sql`kind in ('dispute', 'contest') and closed_at is null and not exists (select from history
-        where record_type = 'allocation' and record_id = asked.record_id
-        and actor_id = asked.user_id and action = 'case_answered' and at >= asked.sent_at)`,
+      sql`kind in ('dispute', 'contest') and closed_at is null
+        and ${notAnsweredBy(sql`action = 'case_answered' and actor_id is distinct from cases.opened_by`)}`,
     ),
   ],
   [["case_opened"], sql`select from cases where id = asked.record_id and closed_at is null`],
+  [
+    ["payout_to_pay", "pay_day", "payout_reminder", "payout_overdue"],
+    // It is about one payee when its record is a payout, and about all of them when that is the organisation.
+    itsPayout(sql`exists (select from payouts owed where owed.org_id = payouts.org_id and owed.status <> 'paid'
+      and (asked.record_type = 'organisation' or owed.professional_id = payouts.professional_id)
+      and owed.waiting_since is not null and greatest(owed.created_at, owed.pay_day_at) <= asked.sent_at)`),
+  ],
+  [["payout_no_funds", "payout_payer_fault"], itsPayout(sql`step = 'pay'`)],
+  [["payout_key_refused", "payout_key_refused_by_hand"], itsPayout(sql`step = 'correct_key'`)],
+  [["pix_code_withdrawn"], sql`select from transfers where id = asked.record_id and state = 'code_open'`],
+  [
+    ["payout_not_received", "withholding_challenged"],
+    sql`select from cases where transfer_id = asked.record_id and kind = asked.notice and closed_at is null
+      and ${notAnsweredBy(sql`action = 'payout_challenge_answered'`)}`,
+  ],
+  // Leaving things as they are is a fair answer to these, so reading them is enough.
+  [["pix_key_is_old_cpf", "organisation_appealed", "payout_do_not_pay"], sql`select where asked.read_at is null`],
 ];
 
 const asking = new Set(questions.flatMap(([notices]) => notices));

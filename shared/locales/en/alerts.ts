@@ -34,7 +34,7 @@ export default {
       not_free: "Not free",
     },
     outcome: {
-      sent: "Invitation sent to {{name}}.",
+      sent: "Invitation sent to {{name}}",
       invited: "{{name}} was already invited to this shift.",
       applied: "{{name}} has already applied for this shift.",
       confirmed: "{{name}} is already confirmed for this shift.",

@@ -85,7 +85,6 @@ export default {
       waiting_other: "{{count}} shifts are offered to you",
       invitedBy: "{{organisation}} invited you to this shift.",
       payOn: "{{payCents, money}}, paid on {{payDate, date}}",
-      notFree: "Clashes with another shift or your busy hours",
       managerDecides: "You apply, and a manager decides",
       details: "Details: {{schedule}}",
       tickAll: "Tick all",

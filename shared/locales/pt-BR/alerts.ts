@@ -38,7 +38,7 @@ export default {
       not_free: "Sem horário livre",
     },
     outcome: {
-      sent: "Convite enviado para {{name}}.",
+      sent: "Convite enviado para {{name}}",
       invited: "{{name}} já recebeu um convite para este plantão.",
       applied: "{{name}} já se candidatou a este plantão.",
       confirmed: "{{name}} já está na escala deste plantão.",

@@ -90,7 +90,6 @@ export default {
       waiting_other: "{{count}} plantões oferecidos a você",
       invitedBy: "{{organisation}} convidou você para este plantão.",
       payOn: "{{payCents, money}}, com pagamento em {{payDate, date}}",
-      notFree: "Coincide com outro plantão ou horário ocupado",
       managerDecides: "Você se candidata, e a coordenação decide",
       details: "Detalhes: {{schedule}}",
       tickAll: "Marcar todos",

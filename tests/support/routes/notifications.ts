@@ -1,4 +1,4 @@
-import { manager, on, signedIn, type RouteTable } from "../route-samples";
+import { eitherRole, manager, on, signedIn, type RouteTable } from "../route-samples";
 
 // prettier-ignore
 export const table: RouteTable = {
@@ -9,5 +9,7 @@ export const table: RouteTable = {
   "post /notifications/read": [signedIn],
   "get /me/notification-choices": [signedIn],
   "put /me/notification-choices": [signedIn, () => ({ body: { mutedKinds: ["case"] } })],
+  "get /me/mail-alerts": [eitherRole],
+  "put /me/mail-alerts": [eitherRole, () => ({ body: { on: false } })],
   "put /me/push-token": [signedIn, () => ({ body: { pushToken: "device-1" } })],
 };
