@@ -3,18 +3,14 @@ import { z } from "zod";
 import type { ContractForm } from "@/hooks/contract-form";
 import { calendarDate, reportRefusal, typed } from "@/shared/contracts/fields";
 import { issueRefusal } from "@/shared/contracts/issues";
-import { maxPayCents, maxSeriesLength, shiftTerms, type Shift, type ShiftTerms } from "@/shared/contracts/shifts";
+import { maxSeriesLength, shiftTerms, type Shift, type ShiftTerms } from "@/shared/contracts/shifts";
 import { readDate, readTime } from "@/shared/rules/calendar";
-import { moneyAsTyped, readMoney } from "@/shared/rules/money";
+import { moneyAsTyped } from "@/shared/rules/money";
 import type { Reading } from "@/shared/rules/refusal";
 import { repeatDates, repeatPatterns, scheduleAt, scheduleOf, siteTime, type Schedule } from "@/shared/rules/schedule";
+import { readPay } from "@/shared/rules/shift-terms";
 
 export const repeatChoices = ["none", ...repeatPatterns, "chosen"] as const;
-
-function readPay(text: string): Reading<number> {
-  const reading = readMoney(text);
-  return (reading.value ?? 0) > maxPayCents ? { refusal: { code: "pay_too_high", details: { maxPayCents } } } : reading;
-}
 
 function readCount(text: string): Reading<number> {
   return /^\d+$/.test(text) ? { value: Number(text) } : { refusal: { code: "not_a_count" } };

@@ -7,10 +7,10 @@ import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useIsCramped } from "@/components/ui/use-is-cramped";
 import { View } from "@/components/ui/view";
-import { maxShiftTextLength } from "@/shared/contracts/shifts";
 import { readMoney } from "@/shared/rules/money";
 import { hourlyCents } from "@/shared/rules/pay";
 import { scheduledMinutes } from "@/shared/rules/schedule";
+import { maxShiftTextLength } from "@/shared/rules/shift-terms";
 
 interface Props {
   form: EditorForm;

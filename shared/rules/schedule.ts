@@ -44,7 +44,7 @@ export function instantAt(date: string, time: string, timeZone: string): Date {
   return corrected(corrected(new Date(wantedMs)));
 }
 
-function daysAfter(date: string, days: number): string {
+export function daysAfter(date: string, days: number): string {
   return new Date(Date.parse(date) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
@@ -88,9 +88,19 @@ export function scheduleRefusal({ startsAt, endsAt }: Schedule): Refusal | undef
   return lengthMs > millisecondsInDay ? { code: "schedule_too_long" } : undefined;
 }
 
+/** Whether the start is so near that finding someone is urgent, and calling someone off costs them the day. */
+export function isShortNotice({ startsAt }: { startsAt: Date }, now: Date): boolean {
+  return startsAt.getTime() - now.getTime() <= urgentWithinMs;
+}
+
 /** The one meaning of "urgent", for the badge, the filter and the alerts. */
 export function isUrgent({ urgent, startsAt }: { urgent: boolean; startsAt: Date }, now: Date): boolean {
-  return urgent || startsAt.getTime() - now.getTime() <= urgentWithinMs;
+  return urgent || isShortNotice({ startsAt }, now);
+}
+
+/** Whether publishing should ask first. A shift that was set to start now has not lost any time to speak of. */
+export function isUnderWay({ startsAt, endsAt }: Schedule, now: Date): boolean {
+  return now.getTime() - startsAt.getTime() > 10 * millisecondsInMinute && now < endsAt;
 }
 
 /** The dates of a series of `count` shifts, beginning with `firstDate`. */

@@ -9,6 +9,8 @@ interface Terms extends Schedule {
   slots: number;
 }
 
+type Texts = Record<"description" | "requirements", string>;
+
 /** What a professional agrees to by applying, besides the pay. */
 const agreedTerms = ["siteId", "specialty", "startsAt", "endsAt"] as const;
 
@@ -19,6 +21,11 @@ function changedTerm(before: Terms, after: Terms): keyof Terms | undefined {
 /** Whether those who applied on the old terms must be asked again. */
 export function withdrawsApplicants(before: Terms, after: Terms): boolean {
   return changedTerm(before, after) !== undefined || after.payCents < before.payCents;
+}
+
+/** Whether the words that a professional prepares by have changed. */
+export function changesTexts(before: Texts, after: Texts): boolean {
+  return before.description !== after.description || before.requirements !== after.requirements;
 }
 
 /** The first change that a confirmed professional is protected from, and its field. */

@@ -98,6 +98,7 @@ describe("posting", () => {
       pixKey: professional.profile.pixKey,
       createdAt: new Date("2027-01-01"),
       waitingSince: new Date("2027-01-01"),
+      overdueAt: new Date("2027-01-15"),
       step: "pay",
     });
     const draft = await manager.post("/shifts", termsAt(manager));
@@ -137,6 +138,36 @@ describe("posting", () => {
 });
 
 describe("editing", () => {
+  it("tells someone confirmed that the requirements changed", async () => {
+    const { manager, professional, shift } = await world.cast.confirmed();
+    expect((await edit(manager, shift, { requirements: "Bring your own scrubs." })).body.confirmedNames).toEqual([
+      "Ana Souza",
+    ]);
+    expect(await notices(professional)).toContain("shift_texts_changed");
+  });
+
+  it("ends an invitation when the terms change, so that a new one can be sent", async () => {
+    const [manager, nurse] = await Promise.all([world.cast.manager(), world.cast.professional()]);
+    const shift = await world.cast.publishedShift(manager);
+    const invite = () =>
+      manager.post(`/shifts/${shift.id}/invitations`, { professionalId: nurse.id, preConfirmed: true });
+    await invite();
+    const raised = (await edit(manager, shift, { payCents: 30_000 })).body;
+    expect(await invite()).toEqual({ outcome: "invited" });
+    await edit(manager, raised, { payCents: 20_000 });
+    expect(await notices(nurse)).toContain("invitation_ended");
+    expect(await invite()).toEqual({ outcome: "sent" });
+  });
+
+  it("repeats a saved draft, and not a published shift", async () => {
+    const manager = await world.cast.manager();
+    const draft = await manager.post("/shifts", termsAt(manager));
+    const { body: open } = await edit(manager, draft, { alsoOn: ["2027-02-12", "2027-02-14"], publish: true });
+    expect((await edit(manager, open, { alsoOn: ["2027-02-16"] })).body.code).toBe("repeat_needs_draft");
+    const { items } = await manager.get("/organisation/shifts");
+    expect(items.map(({ siteDate }) => siteDate)).toEqual(["2027-02-10", "2027-02-12", "2027-02-14"]);
+  });
+
   it("refuses a stale save", async () => {
     const manager = await world.cast.manager();
     const shift = await world.cast.publishedShift(manager);
@@ -157,7 +188,8 @@ describe("editing", () => {
     [{ specialty: "nursing_technician" }, "withdrawn", ["shift_changed"]],
     [{ payCents: 23_999 }, "withdrawn", ["shift_changed"]],
     [{ payCents: 24_001 }, "applied", ["pay_raised"]],
-    [{ description: "Twelve beds.", slots: 2 }, "applied", []],
+    [{ description: "Twelve beds." }, "applied", ["shift_texts_changed"]],
+    [{ slots: 2 }, "applied", []],
   ])("with %o leaves an application %s", async (fields, status, told) => {
     const [manager, nurse] = await Promise.all([world.cast.manager(), world.cast.professional()]);
     const shift = await world.cast.publishedShift(manager);
@@ -195,6 +227,18 @@ describe("editing", () => {
 });
 
 describe("cancelling and ending", () => {
+  it.each([
+    ["2027-02-10T07:00:00-03:00", 12_000],
+    ["2027-02-10T06:59:00-03:00", 0],
+  ])("at %s, awards %i for the short notice, once", async (now, extraCents) => {
+    const { manager, professional, shift, allocation } = await world.cast.confirmed();
+    await world.cast.setClock(now);
+    const cancel = () =>
+      manager.post(`/shifts/${shift.id}/cancel`, { extra: { amountCents: 12_000, reason: "Ward closed" } });
+    await cancel().then(cancel);
+    expect(await professional.get(`/allocations/${allocation.id}`)).toMatchObject({ status: "cancelled", extraCents });
+  });
+
   it("cancels the allocations, frees their hours and tells everyone once", async () => {
     const { cast } = world;
     const { manager, professional, shift, allocation } = await cast.confirmed({ slots: 2 });
@@ -260,6 +304,7 @@ describe("the dashboard", () => {
     expect(await manager.get("/organisation/dashboard")).toEqual({
       applicantsWaiting: 1,
       unfilledSoon: 1,
+      uncovered: 0,
       activeAllocations: 1,
       checkedIn: 0,
       late: 1,

@@ -1,16 +1,17 @@
 import { addHours } from "date-fns/addHours";
 import { subMinutes } from "date-fns/subMinutes";
-import { and, count, eq, exists, gt, inArray, isNotNull, lte, ne, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, exists, gt, inArray, isNotNull, isNull, lte, ne, not, or, sql, type SQL } from "drizzle-orm";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { payouts } from "@/drizzle/payouts";
-import { isListed, shifts } from "@/drizzle/shifts";
+import { shifts } from "@/drizzle/shifts";
 import { idsOf } from "@/server/db/by-ids";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
+import { isCovered } from "@/server/services/credentials/covered";
 import { cutPage, keyset } from "@/server/services/paging";
-import { readShifts, waitingOnShift } from "@/server/services/shifts/queries";
+import { readShifts, stillHiring, waitingOnShift } from "@/server/services/shifts/queries";
 import type { Page } from "@/shared/contracts/fields";
 import {
   lateAfterMinutes,
@@ -21,15 +22,17 @@ import {
 } from "@/shared/contracts/shifts";
 
 const countWhere = (condition: SQL | undefined): SQL<number> => sql`(count(*) filter (where ${condition}))::int`;
-const stillHiring = (now: Date): SQL | undefined => and(isListed, gt(shifts.endsAt, now));
+const isActive = inArray(allocations.status, ["confirmed", "checked_in"]);
 const unfilledSoon = (now: Date): SQL | undefined =>
   and(stillHiring(now), lte(shifts.startsAt, addHours(now, unfilledSoonHours)));
 
 export async function listOwnShifts(ctx: Context, actor: Actor, query: OwnShiftsQuery): Promise<Page<ShiftView>> {
   const now = ctx.clock.now();
+  const uncovered = and(eq(allocations.orgId, orgIdOf(actor)), isActive, not(isCovered));
   const needs = {
     applicants: and(stillHiring(now), exists(ctx.db.select().from(applications).where(waitingOnShift))),
     unfilled: unfilledSoon(now),
+    uncovered: inArray(shifts.id, ctx.db.select({ id: allocations.shiftId }).from(allocations).where(uncovered)),
   };
   const isOver = !query.need && (query.status === "completed" || query.status === "cancelled");
   const page = keyset(query, isOver ? "desc" : "asc", shifts.startsAt, shifts.id);
@@ -64,7 +67,8 @@ export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboa
   const overdue = and(lte(allocations.startsAt, subMinutes(now, lateAfterMinutes)), gt(allocations.endsAt, now));
   const allocationCounts = ctx.db
     .select({
-      activeAllocations: countWhere(inArray(allocations.status, ["confirmed", "checked_in"])),
+      activeAllocations: countWhere(isActive),
+      uncovered: countWhere(not(isCovered)),
       checkedIn: countWhere(eq(allocations.status, "checked_in")),
       late: countWhere(and(awaited, overdue)),
       hoursToApprove: countWhere(eq(allocations.status, "checked_out")),
@@ -76,12 +80,16 @@ export async function readDashboard(ctx: Context, actor: Actor): Promise<Dashboa
         inArray(allocations.status, ["confirmed", "checked_in", "checked_out", "no_show"]),
       ),
     );
+  const isDue = or(isNull(payouts.payDayAt), lte(payouts.payDayAt, now));
   const [byStatus, soon, waiting, attendance, payoutsToPay] = await Promise.all([
     shiftCounts.then(onlyRow),
     ctx.db.$count(shifts, and(eq(shifts.orgId, orgId), unfilledSoon(now))),
     applicants.then(onlyRow),
     allocationCounts.then(onlyRow),
-    ctx.db.$count(payouts, and(eq(payouts.orgId, orgId), ne(payouts.status, "paid"), isNotNull(payouts.waitingSince))),
+    ctx.db.$count(
+      payouts,
+      and(eq(payouts.orgId, orgId), ne(payouts.status, "paid"), isNotNull(payouts.waitingSince), isDue),
+    ),
   ]);
   return { ...waiting, ...attendance, payoutsToPay, unfilledSoon: soon, shifts: byStatus };
 }

@@ -1,10 +1,14 @@
-import { and, eq, isNull } from "drizzle-orm";
-import { allocations } from "@/drizzle/allocations";
+import { and, eq } from "drizzle-orm";
 import { applications } from "@/drizzle/applications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import type { Actor } from "@/server/services/actor";
+import { changeAllocation, lockAllocation } from "@/server/services/allocations/changes";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { recordHistory } from "@/server/services/history/record";
+import { endInvitations } from "@/server/services/invitations/held";
+import { furtherShifts, insertDrafts } from "@/server/services/posting/post";
+import { callForAlerts, checkPublishable, publishAt } from "@/server/services/posting/publish";
+import { holdOpenSite, placedAt } from "@/server/services/posting/site";
 import { badValue, conflict } from "@/server/services/refused";
 import {
   refreshShiftScreens,
@@ -13,16 +17,24 @@ import {
   lockOwnShift,
   sendShiftNotice,
 } from "@/server/services/shifts/changes";
-import { callForAlerts, checkPublishable, holdSite, openDrafts, placedAt } from "@/server/services/posting/post";
-import { readShift } from "@/server/services/shifts/queries";
+import { holdersOf, readShift } from "@/server/services/shifts/queries";
 import { settleShiftStatus, updateShiftRow } from "@/server/services/shifts/status";
 import type { ShiftEdit, ShiftView } from "@/shared/contracts/shifts";
 import { isUrgent } from "@/shared/rules/schedule";
-import { editRefusal, withdrawsApplicants } from "@/shared/rules/shift-edit";
+import { changesTexts, editRefusal, withdrawsApplicants } from "@/shared/rules/shift-edit";
 import { closedRefusal } from "@/shared/rules/vacancy";
 
-function termsOnRecord({ siteId, specialty, startsAt, endsAt, payCents, slots }: ShiftRow): Record<string, unknown> {
-  return { siteId, specialty, startsAt, endsAt, payCents, slots };
+/** Applying reads these back, to show what has changed since the version that the professional saw. */
+function termsOnRecord(shift: ShiftRow): Record<string, unknown> {
+  const { siteId, specialty, startsAt, endsAt, payCents, slots, version } = shift;
+  return { siteId, specialty, startsAt, endsAt, payCents, slots, version };
+}
+
+async function raiseAgreedPay(tx: Transaction, actor: Actor, { id: shiftId, payCents }: ShiftRow): Promise<void> {
+  const act = { actorId: actor.userId, action: "pay_raised", facts: { amountCents: payCents } } as const;
+  for (const { id } of await holdersOf(tx.db, { shiftId })) {
+    await changeAllocation(tx, await lockAllocation(tx, id), { payCents }, act);
+  }
 }
 
 async function followPublishedEdit(tx: Transaction, actor: Actor, before: ShiftRow, after: ShiftRow): Promise<void> {
@@ -36,26 +48,28 @@ async function followPublishedEdit(tx: Transaction, actor: Actor, before: ShiftR
     await tx.db.update(applications).set({ status: "withdrawn" }).where(waiting);
     // By the old site and start, which are the ones they know it by.
     await sendShiftNotice(tx, before, { userIds }, "shift_changed");
+    await endInvitations(tx, before, userIds);
   } else if (after.payCents > before.payCents) {
-    const held = and(eq(allocations.shiftId, after.id), isNull(allocations.cancelledAt));
-    await tx.db.update(allocations).set({ payCents: after.payCents }).where(held);
+    await raiseAgreedPay(tx, actor, after);
     await sendShiftNotice(tx, after, { userIds }, "pay_raised");
   }
-  if (isUrgent(after, tx.now) && (isNewOffer || (after.urgent && !before.urgent))) await callForAlerts(tx, after.id);
+  if (!isNewOffer && changesTexts(before, after)) await sendShiftNotice(tx, after, { userIds }, "shift_texts_changed");
+  if (isUrgent(after, tx.now) && (isNewOffer || (after.urgent && !before.urgent))) await callForAlerts(tx, [after.id]);
   await refreshShiftScreens(tx, after, userIds);
 }
 
 export function updateShift(ctx: Context, actor: Actor, shiftId: string, edit: ShiftEdit): Promise<ShiftView> {
-  const { version, publish, ...terms } = edit;
+  const { version, publish, alsoOn, ...terms } = edit;
   return transact(ctx, async (tx) => {
     await holdActiveOrganisation(tx, actor);
-    const site = await holdSite(tx, actor, terms.siteId);
+    const site = await holdOpenSite(tx, actor, terms.siteId);
     const before = await lockOwnShift(tx, actor, shiftId);
     if (before.version !== version) throw conflict("shift_stale");
     const isDraft = before.status === "draft";
     if (!isDraft) {
       const closed = closedRefusal(before, tx.now);
       if (closed) throw conflict(closed.code);
+      if (alsoOn.length > 0) throw badValue({ code: "repeat_needs_draft" }, "alsoOn", 409);
       const refused = editRefusal(await readShift(tx, actor, shiftId), terms);
       if (refused) throw badValue(refused.refusal, refused.field, 409);
       checkPublishable(site, terms, tx.now);
@@ -64,7 +78,8 @@ export function updateShift(ctx: Context, actor: Actor, shiftId: string, edit: S
     const changes = { ...terms, ...placedAt(site, terms.startsAt), version: version + 1 };
     const after = await updateShiftRow(tx.db, shiftId, changes);
     if (isDraft) {
-      if (publish) await openDrafts(tx, actor, site, [after]);
+      const further = await insertDrafts(tx, site, furtherShifts({ ...terms, alsoOn, publish }, site, tx.now));
+      if (publish) await publishAt(tx, actor, site, [after, ...further]);
       await refreshShiftScreens(tx, after, []);
     } else {
       await followPublishedEdit(tx, actor, before, after);

@@ -3,13 +3,15 @@ import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import type { ShiftRow } from "@/drizzle/shifts";
 import { idsOf } from "@/server/db/by-ids";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { orgIdOf, type Actor } from "@/server/services/actor";
 import type { Transaction } from "@/server/services/context";
 import { sendNotice, type Message } from "@/server/services/notifications/send-notice";
 import { forbidden, notFound } from "@/server/services/refused";
 import { lockShift } from "@/server/services/shifts/status";
 import { refreshScreens, type Audience } from "@/server/services/signals";
+import { siteLabel, siteLabelColumns } from "@/server/services/visibility/site";
 import type { ApplicationStatus } from "@/shared/rules/vocabulary";
 
 const usersInOneSignal = 100;
@@ -20,7 +22,7 @@ export async function lockOwnShift(tx: Transaction, actor: Actor, shiftId: strin
   return shift;
 }
 
-const holdOrganisation = prepared((db) =>
+const holdOrganisation = statement((db, given: Given<{ orgId: string }>) =>
   db
     .select({ suspendedAt: organisations.suspendedAt })
     .from(organisations)
@@ -30,11 +32,11 @@ const holdOrganisation = prepared((db) =>
 
 /** Call it before locking a shift. A suspension then waits for this transaction, and so sees what it made. */
 export async function holdActiveOrganisation(tx: Transaction, actor: Actor): Promise<void> {
-  const { suspendedAt } = onlyRow(await holdOrganisation(tx.db).execute({ orgId: orgIdOf(actor) }));
+  const { suspendedAt } = onlyRow(await holdOrganisation(tx.db, { orgId: orgIdOf(actor) }));
   if (suspendedAt) throw forbidden("hiring_suspended");
 }
 
-const applicants = prepared((db) =>
+const applicants = statement((db, given: Given<{ shiftId: string; statuses: ApplicationStatus[] }>) =>
   db
     .select({ id: applications.professionalId })
     .from(applications)
@@ -42,7 +44,7 @@ const applicants = prepared((db) =>
 );
 
 export async function applicantIds(tx: Transaction, shiftId: string, statuses: ApplicationStatus[]): Promise<string[]> {
-  return idsOf(await applicants(tx.db).execute({ shiftId, statuses }));
+  return idsOf(await applicants(tx.db, { shiftId, statuses }));
 }
 
 /** Refreshes the screens of the shift's managers and of these professionals: by default, all who have a stake in it. */
@@ -54,18 +56,22 @@ export async function refreshShiftScreens(tx: Transaction, shift: ShiftRow, prof
   }
 }
 
-const siteById = prepared((db) =>
+const siteById = statement((db, given: Given<{ siteId: string }>) =>
   db
-    .select({ name: sites.name, timeZone: sites.timeZone })
+    .select({ ...siteLabelColumns, timeZone: sites.timeZone })
     .from(sites)
     .where(eq(sites.id, given("siteId"))),
 );
 
 /** A message's subject, for a notice that uses `{{site}}`, `{{specialty}}`, `{{startsAt, moment}}` or `{{payCents, money}}`. */
-export async function aboutShift(tx: Transaction, shift: ShiftRow): Promise<Omit<Message, "kind" | "notice">> {
-  const site = onlyRow(await siteById(tx.db).execute({ siteId: shift.siteId }));
+export async function aboutShift(
+  tx: Transaction,
+  shift: ShiftRow,
+  audience?: Audience,
+): Promise<Omit<Message, "kind" | "notice">> {
+  const site = onlyRow(await siteById(tx.db, { siteId: shift.siteId }));
   const { id: shiftId, specialty, startsAt, payCents } = shift;
-  const payload = { shiftId, site: site.name, specialty, startsAt, timeZone: site.timeZone, payCents };
+  const payload = { shiftId, site: siteLabel(site, audience), specialty, startsAt, timeZone: site.timeZone, payCents };
   return { recordType: "shift", recordId: shiftId, payload };
 }
 
@@ -75,5 +81,5 @@ export async function sendShiftNotice(
   audience: Audience,
   notice: Message["notice"],
 ): Promise<void> {
-  await sendNotice(tx, audience, { kind: "application_update", notice, ...(await aboutShift(tx, shift)) });
+  await sendNotice(tx, audience, { kind: "application_update", notice, ...(await aboutShift(tx, shift, audience)) });
 }

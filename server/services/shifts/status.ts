@@ -2,7 +2,8 @@ import { and, eq, isNull, type SQLWrapper } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
 import { allocations } from "@/drizzle/allocations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
-import { given, onlyRow, prepared } from "@/server/db/database";
+import { onlyRow } from "@/server/db/database";
+import { statement, type Given } from "@/server/db/statement";
 import { rowUpdater } from "@/server/db/update-row";
 import type { Transaction } from "@/server/services/context";
 import { found } from "@/server/services/refused";
@@ -13,15 +14,17 @@ export function lockingShift<Query extends PgSelect>(ofShifts: Query, shiftId: S
   return ofShifts.where(eq(shifts.id, shiftId)).for("no key update");
 }
 
-const lockById = prepared((db) => lockingShift(db.select().from(shifts).$dynamic(), given("shiftId")));
+const lockById = statement((db, given: Given<{ shiftId: string }>) =>
+  lockingShift(db.select().from(shifts).$dynamic(), given("shiftId")),
+);
 
 export async function lockShift(tx: Transaction, shiftId: string): Promise<ShiftRow> {
-  return found((await lockById(tx.db).execute({ shiftId }))[0]);
+  return found((await lockById(tx.db, { shiftId }))[0]);
 }
 
 export const updateShiftRow = rowUpdater(shifts);
 
-const shiftWithHolders = prepared((db) =>
+const shiftWithHolders = statement((db, given: Given<{ shiftId: string }>) =>
   db
     .select({
       shift: { status: shifts.status, slots: shifts.slots, endsAt: shifts.endsAt },
@@ -34,7 +37,7 @@ const shiftWithHolders = prepared((db) =>
 
 /** Brings a locked shift's status in line with its allocations, and answers whether it changed. */
 export async function settleShiftStatus(tx: Transaction, shiftId: string): Promise<boolean> {
-  const rows = await shiftWithHolders(tx.db).execute({ shiftId });
+  const rows = await shiftWithHolders(tx.db, { shiftId });
   const { shift } = onlyRow(rows);
   const holders = rows.flatMap(({ holder }) => holder ?? []);
   const status = shiftStatus(shift, holders, tx.now);
