@@ -1,8 +1,15 @@
 import { useState } from "react";
 import { copyText } from "@/lib/device/clipboard";
 
-/** `copied` turns true only once the device has taken the text. */
-export function useCopy(): { copy: (text: string) => void; copied: boolean } {
+export { pastedText } from "@/lib/device/clipboard";
+
+/** `copied` turns true, and `onCopied` runs, only once the device has taken the text. */
+export function useCopy(onCopied?: () => void): { copy: (text: string) => void; copied: boolean } {
   const [copied, setCopied] = useState(false);
-  return { copy: (text) => void copyText(text).then(setCopied), copied };
+  async function copy(text: string): Promise<void> {
+    const taken = await copyText(text);
+    setCopied(taken);
+    if (taken) onCopied?.();
+  }
+  return { copy: (text) => void copy(text), copied };
 }

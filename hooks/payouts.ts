@@ -42,24 +42,20 @@ export function useChangePixKey(): Write<typeof payouts.changePixKey> {
   return useWrite(payouts.changePixKey, { refreshes: ["me", "payouts"] });
 }
 
-export function useRetryPayout(): Write<typeof payouts.retryPayout> {
-  return useWrite(payouts.retryPayout, moneyMoves);
+export function usePayTerms(): UseQueryResult<Answer<typeof payments.readPayTerms>> {
+  return useRead(payments.readPayTerms, "payouts", {});
 }
 
-export function useOpenPixCode(): Write<typeof payments.openPixCode> {
-  return useWrite(payments.openPixCode, moneyMoves);
+export function useChoosePayTerms(): Write<typeof payments.choosePayTerms> {
+  return useWrite(payments.choosePayTerms, moneyMoves);
 }
 
-export function useRecordPixPayment(): Write<typeof payments.recordPixPayment> {
-  return useWrite(payments.recordPixPayment, moneyMoves);
+export function usePaidAs(): UseQueryResult<payouts.PaidAs> {
+  return useRead(payouts.readPaidAs, "me", {}, { offline: true });
 }
 
-export function useRecordPixRefusal(): Write<typeof payments.recordPixRefusal> {
-  return useWrite(payments.recordPixRefusal, moneyMoves);
-}
-
-export function useReportNotReceived(): Write<typeof payments.reportNotReceived> {
-  return useWrite(payments.reportNotReceived, moneyMoves);
+export function useChangePaidAs(): Write<typeof payouts.changePaidAs> {
+  return useWrite(payouts.changePaidAs, { refreshes: ["me", "payouts"] });
 }
 
 export function useDecidePayoutCase(): Write<typeof payments.decidePayoutCase> {

@@ -13,6 +13,12 @@ export function usePayees(
   return usePages(payments.listPayees, "payouts", { query }, options);
 }
 
+/** The next person by name who is due or has an open Pix code, and how many such people are left. */
+export function useDueAfter(payeeId: string | undefined): UseQueryResult<Answer<typeof payments.listPayees>> {
+  const query = { due: true, openCode: true, limit: 1, cursor: payeeId };
+  return useRead(payments.listPayees, "payouts", { query }, { staleTime: 0 });
+}
+
 export function usePayee(id: string): UseQueryResult<payments.Payee> {
   return useRead(payments.readPayee, "payouts", { params: { id } }, { staleTime: 0 });
 }

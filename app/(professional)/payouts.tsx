@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useState, type ReactElement } from "react";
@@ -10,13 +10,14 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Segmented } from "@/components/ui/segmented";
 import { usePayouts } from "@/hooks/payouts";
 
-const statuses = { all: undefined, owed: "pending,processing", paid: "paid", failed: "failed" };
+const statuses = { all: undefined, unpaid: "pending,processing,failed", paid: "paid", failed: "failed" };
 type Shown = keyof typeof statuses;
 
 export default function PayoutsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState<Shown>("all");
-  const [narrowing, setNarrowing] = useState<Narrowing>({});
+  const { show, orgId } = useLocalSearchParams<{ show?: Shown; orgId?: string }>();
+  const [shown, setShown] = useState<Shown>(show && show in statuses ? show : "all");
+  const [narrowing, setNarrowing] = useState<Narrowing>({ orgId });
   const [filtering, setFiltering] = useState(false);
   const payouts = usePayouts({ status: statuses[shown], ...narrowing });
   const narrowedBy = Object.values(narrowing).filter(Boolean).length;

@@ -1,31 +1,43 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
 import { FormText } from "@/components/forms/form-text";
 import { PixKeyCard } from "@/components/payouts/pix-key-card";
 import { PixKeyFields } from "@/components/payouts/pix-key-fields";
 import { Button } from "@/components/ui/button";
+import { ChipsField } from "@/components/ui/chips-field";
 import { Note } from "@/components/ui/note";
+import { PendingScreen } from "@/components/ui/pending-screen";
 import { Screen } from "@/components/ui/screen";
 import { leaveScreen } from "@/components/ui/screen-header";
 import { showToast } from "@/components/ui/toast";
-import { useMe } from "@/hooks/accounts";
 import { useContractForm } from "@/hooks/contract-form";
-import { useChangePixKey } from "@/hooks/payouts";
-import { changePixKey } from "@/shared/contracts/payouts";
+import { useChangePaidAs, usePaidAs } from "@/hooks/payouts";
+import { changePaidAs, type PaidAs } from "@/shared/contracts/payouts";
+import { formatCnpj } from "@/shared/rules/cnpj";
 
-export default function PixKeyScreen(): ReactElement {
+const companyKeyTypes = ["cnpj", "email", "phone", "random"] as const;
+
+function PaidAsForm({ current }: { current: PaidAs }): ReactElement {
   const { t } = useTranslation();
-  const { professional } = useMe();
-  const change = useChangePixKey();
-  const form = useContractForm(changePixKey.body, {
-    defaultValues: { pixKeyType: professional?.pixKeyType ?? "cpf", pixKey: "", password: "" },
+  const change = useChangePaidAs();
+  const ownCompany = current.company && { ...current.company, cnpj: formatCnpj(current.company.cnpj) };
+  const form = useContractForm(changePaidAs.body, {
+    defaultValues: { company: ownCompany, pixKeyType: current.pixKeyType, pixKey: "", password: "" },
   });
+  const [holder, setHolder] = useState<"person" | "company">(ownCompany ? "company" : "person");
   const save = form.submit(async (body) => {
     await change.mutateAsync({ body });
     showToast(t("payouts.key.saved"));
     leaveScreen("/payouts");
   });
+
+  function switchTo(chosen: typeof holder): void {
+    setHolder(chosen);
+    const company = chosen === "company" ? (ownCompany ?? { legalName: "", cnpj: "" }) : null;
+    form.reset({ ...form.getValues(), company, pixKeyType: company ? "cnpj" : "cpf" });
+  }
+
   return (
     <Screen
       back
@@ -34,7 +46,25 @@ export default function PixKeyScreen(): ReactElement {
       footer={<Button label={t("payouts.key.save")} busy={change.isPending} onPress={save} />}
     >
       <PixKeyCard readOnly />
-      <PixKeyFields form={form} />
+      <ChipsField
+        label={t("payouts.key.paidAs")}
+        options={(["person", "company"] as const).map((value) => ({ value, label: t(`payouts.key.holder.${value}`) }))}
+        value={holder}
+        onChange={switchTo}
+      />
+      {holder === "company" && (
+        <>
+          <FormText form={form} name="company.legalName" label={t("payouts.key.companyName")} maxLength={150} />
+          <FormText
+            form={form}
+            name="company.cnpj"
+            label={t("payouts.key.companyCnpj")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
+      <PixKeyFields form={form} types={holder === "company" ? companyKeyTypes : undefined} />
       <FormText
         form={form}
         name="password"
@@ -47,5 +77,15 @@ export default function PixKeyScreen(): ReactElement {
       <FormError form={form} />
       <Note tone="reassurance" text={t("payouts.key.inFlight")} />
     </Screen>
+  );
+}
+
+export default function PixKeyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = usePaidAs();
+  return query.data ? (
+    <PaidAsForm current={query.data} />
+  ) : (
+    <PendingScreen back title={t("payouts.key.title")} query={query} />
   );
 }

@@ -7,17 +7,19 @@ import { CardHeading } from "@/components/ui/card-heading";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/format";
-import type { PayoutDetail } from "@/shared/contracts/payouts";
+import type { Transfer } from "@/shared/contracts/transfers";
+import { siteDate } from "@/shared/rules/schedule";
 
-export function AttemptList({ payout }: { payout: PayoutDetail }): ReactElement | null {
+export function AttemptList({ transfer }: { transfer: Transfer }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  if (payout.attempts.length === 0) return null;
+  const timeZone = transfer.payouts[0]?.shift.site.timeZone;
+  if (!timeZone) return null;
   return (
     <Section title={t("payouts.attempts.title")}>
-      {payout.attempts.map(
+      {transfer.attempts.map(
         ({ id, rail, status, startedAt, startedByName: name, pixKey, rejection, bankCode, paidCents, providerRef }) => {
-          const moment = format.moment(startedAt, payout.shift.site.timeZone);
+          const moment = `${format.date(siteDate(startedAt, timeZone))}, ${format.time(startedAt, timeZone)}`;
           const facts = [
             name ? t("payouts.attempts.startedBy", { moment, name }) : t("payouts.attempts.started", { moment }),
             pixKey && t("payouts.attempts.key", { key: pixKey }),

@@ -5,15 +5,16 @@ import { FormField } from "@/components/forms/form-field";
 import { RadioRows } from "@/components/ui/choice-rows";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useContractForm } from "@/hooks/contract-form";
-import { useRecordPixRefusal } from "@/hooks/payouts";
-import { notPaidReasons, recordPixRefusal } from "@/shared/contracts/payments";
+import { useRecordRefusal } from "@/hooks/transfers";
+import { notPaidReasons } from "@/shared/contracts/payments";
+import { recordTransferRefusal } from "@/shared/contracts/transfers";
 
-type Props = { payoutId: string; attemptId: string; onClose: () => void };
+type Props = { transferId: string; onClose: () => void };
 
-export function NotPaidSheet({ payoutId, attemptId, onClose }: Props): ReactElement {
+export function NotPaidSheet({ transferId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const record = useRecordPixRefusal();
-  const form = useContractForm(recordPixRefusal.body, { defaultValues: { attemptId } });
+  const record = useRecordRefusal();
+  const form = useContractForm(recordTransferRefusal.body, { defaultValues: {} });
   const options = notPaidReasons.map((value) => ({ value, label: t(`payments.pay.reasons.${value}`) }));
   return (
     <ConfirmSheet
@@ -23,7 +24,7 @@ export function NotPaidSheet({ payoutId, attemptId, onClose }: Props): ReactElem
       text={t("payments.pay.notPaidText")}
       confirmLabel={t("payments.pay.notPaidSend")}
       busy={record.isPending}
-      onConfirm={form.submit((body) => record.mutateAsync({ params: { id: payoutId }, body }))}
+      onConfirm={form.submit((body) => record.mutateAsync({ params: { id: transferId }, body }))}
       onClose={onClose}
     >
       <FormField form={form} name="reason">

@@ -1,8 +1,10 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { payTermsWords } from "@/components/payouts/pay-terms-words";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -23,16 +25,28 @@ export function PaymentRecord({ orgId }: { orgId: string }): ReactElement {
       : t("payouts.record.days", { days: Math.ceil(hours / 24) });
   }
 
+  function punctuality(days: { count: number; lateCount: number; typicalDaysLate: number }): string {
+    const { count: total, lateCount, typicalDaysLate: count } = days;
+    return lateCount === 0 ? t("payouts.record.onTime") : t("payouts.record.late", { total, lateCount, count });
+  }
+
   return (
     <Loaded query={usePaymentRecord(orgId)}>
-      {({ typicalMinutes, sampleSize, overdueCount, voidedCount }) => (
+      {({ terms, payDays, typicalMinutes, sampleSize, overdueCount, voidedCount }) => (
         <Card>
           <CardHeading
             title={t("payouts.record.title")}
-            subtitle={typicalMinutes === null ? undefined : t("payouts.record.sample", { payouts: sampleSize })}
-            aside={typicalMinutes === null && <Badge tone="neutral" label={t("payouts.record.new")} />}
+            subtitle={
+              typicalMinutes === null && !payDays ? undefined : t("payouts.record.sample", { payouts: sampleSize })
+            }
+            aside={typicalMinutes === null && !payDays && <Badge tone="neutral" label={t("payouts.record.new")} />}
           />
-          <Fact icon={Timer} text={typicalMinutes === null ? t("payouts.record.newText") : pace(typicalMinutes)} />
+          <Fact icon={CalendarDays} text={t("payouts.record.terms", { when: payTermsWords(t, terms) })} />
+          {payDays && <Fact icon={Timer} text={punctuality(payDays)} />}
+          {typicalMinutes !== null && (terms.every === "approval" || !payDays) && (
+            <Fact icon={Timer} text={pace(typicalMinutes)} />
+          )}
+          {typicalMinutes === null && !payDays && <Fact icon={Timer} text={t("payouts.record.newText")} />}
           {overdueCount > 0 ? (
             <Fact icon={CircleAlert} tone="bad" text={t("payouts.record.overdue", { count: overdueCount })} />
           ) : (

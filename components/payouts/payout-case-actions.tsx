@@ -5,33 +5,41 @@ import { FormError } from "@/components/forms/form-error";
 import { FormField } from "@/components/forms/form-field";
 import { FormText } from "@/components/forms/form-text";
 import { AttemptList } from "@/components/payouts/attempt-list";
-import { PayoutCard } from "@/components/payouts/payout-card";
 import { PixKeyFields } from "@/components/payouts/pix-key-fields";
+import { TransferCases, TransferHero, TransferShifts, TransferStanding } from "@/components/payouts/transfer-details";
+import { typedAmounts, useWithholdingsForm, WithholdingFields } from "@/components/payouts/withholding-fields";
 import { Button } from "@/components/ui/button";
 import { RadioRows } from "@/components/ui/choice-rows";
 import { Loaded } from "@/components/ui/loaded";
 import { Section } from "@/components/ui/section";
 import { showToast } from "@/components/ui/toast";
 import { useContractForm } from "@/hooks/contract-form";
-import { useDecidePayoutCase, usePayout } from "@/hooks/payouts";
+import { useDecidePayoutCase } from "@/hooks/payouts";
+import { useTransferCase } from "@/hooks/transfers";
 import { decidePayoutCase } from "@/shared/contracts/payments";
 import { typedPixKey } from "@/shared/contracts/professional-profile";
-import { decisionsFor, type PayoutDecision } from "@/shared/rules/transfers";
-import type { CaseKind } from "@/shared/rules/vocabulary";
+import type { Transfer } from "@/shared/contracts/transfers";
+import type { PayoutDecision } from "@/shared/rules/transfers";
 
-function DecisionForm({ caseId, decisions }: { caseId: string; decisions: PayoutDecision[] }): ReactElement {
+type Props = { caseId: string; transfer: Transfer; decisions: PayoutDecision[] };
+
+function DecisionForm({ caseId, transfer, decisions }: Props): ReactElement {
   const { t } = useTranslation();
   const decide = useDecidePayoutCase();
-  const form = useContractForm(decidePayoutCase.body.omit({ key: true }), {
+  const form = useContractForm(decidePayoutCase.body.omit({ key: true, withholdings: true }), {
     defaultValues: { decision: decisions.length === 1 ? decisions[0] : undefined, reason: "" },
   });
   const keyForm = useContractForm(typedPixKey, { defaultValues: { pixKeyType: "cpf", pixKey: "" } });
-  const setsKey = useWatch({ control: form.control, name: "decision" }) === "set_key";
+  const amountsForm = useWithholdingsForm(transfer.withholdings);
+  const decision = useWatch({ control: form.control, name: "decision" });
+  const [setsKey, lowers] = [decision === "set_key", decision === "lower_withholdings"];
   const send = form.submit(async (body) => {
     if (setsKey && !(await keyForm.trigger())) return;
+    if (lowers && !(await amountsForm.trigger())) return;
+    const withholdings = lowers ? typedAmounts.parse(amountsForm.getValues()) : undefined;
     await decide.mutateAsync({
       params: { id: caseId },
-      body: { ...body, key: setsKey ? keyForm.getValues() : undefined },
+      body: { ...body, withholdings, key: setsKey ? keyForm.getValues() : undefined },
     });
     showToast(t("payouts.decide.sent"));
   });
@@ -46,6 +54,7 @@ function DecisionForm({ caseId, decisions }: { caseId: string; decisions: Payout
         {(field) => <RadioRows {...field} label={t("payouts.decide.decision")} options={options} />}
       </FormField>
       {setsKey && <PixKeyFields form={keyForm} />}
+      {lowers && <WithholdingFields form={amountsForm} />}
       <FormText form={form} name="reason" label={t("payouts.decide.reason")} multiline maxLength={500} />
       <FormError form={form} />
       <Button label={t("payouts.decide.send")} busy={decide.isPending} onPress={send} />
@@ -53,22 +62,19 @@ function DecisionForm({ caseId, decisions }: { caseId: string; decisions: Payout
   );
 }
 
-type Props = { caseId: string; kind: CaseKind; payoutId: string };
-
-/** The payout, its attempts, and the decisions that close its open case. */
-export function PayoutCaseActions({ caseId, kind, payoutId }: Props): ReactElement {
+/** The transfer that a case is about, what each side has said, and the decisions that close the case. */
+export function PayoutCaseActions({ caseId }: { caseId: string }): ReactElement {
   return (
-    <Loaded query={usePayout(payoutId)}>
-      {(payout) => (
+    <Loaded query={useTransferCase(caseId)}>
+      {({ transfer, decisions }) => (
         <>
-          <PayoutCard payout={payout} />
-          <AttemptList payout={payout} />
-          {payout.openCases.includes(kind) && (
-            <DecisionForm
-              key={caseId}
-              caseId={caseId}
-              decisions={decisionsFor(kind, payout.next?.step, payout.payee.deleted)}
-            />
+          <TransferHero transfer={transfer} />
+          <TransferStanding transfer={transfer} />
+          <TransferCases transfer={transfer} />
+          <TransferShifts transfer={transfer} />
+          <AttemptList transfer={transfer} />
+          {decisions.length > 0 && (
+            <DecisionForm key={caseId} caseId={caseId} transfer={transfer} decisions={decisions} />
           )}
         </>
       )}

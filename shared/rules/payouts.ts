@@ -93,4 +93,3 @@ export function deadlinesAt(
     waitedMinutes: Math.floor(waitedMs / millisecondsInMinute),
   };
 }
-export { attemptStatuses, rejectionOf, rejections } from "@/shared/rules/outcomes";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { formatPixKey, maskPixKey, readPixKey } from "@/shared/rules/pix-key";
+import { formatPixKey, maskPixKey, readPayeeKey, readPixKey } from "@/shared/rules/pix-key";
 
 const uuid = "123e4567-e89b-12d3-a456-426655440000";
 const emailOfLength = (length: number) => "@example.com".padStart(length, "a");
@@ -50,4 +50,15 @@ test.each([
 ] as const)("shows and masks a %s key", (type, key, shown, masked) => {
   expect(formatPixKey(type, key)).toBe(shown);
   expect(maskPixKey(type, key)).toBe(masked);
+});
+
+test.each([
+  ["cnpj", " 12.abc.345/01de-35", "12ABC34501DE35", { value: "12ABC34501DE35" }],
+  ["email", "Firma@Example.com", "12ABC34501DE35", { value: "firma@example.com" }],
+  ["cnpj", "12.ABC.345/01DE-36", "12ABC34501DE35", { refusal: { code: "cnpj_check_digits" } }],
+  ["cnpj", "11.222.333/0001-81", "12ABC34501DE35", { refusal: { code: "key_not_companys" } }],
+  ["cpf", "529.982.247-25", "12ABC34501DE35", { refusal: { code: "key_not_companys" } }],
+  ["cnpj", "11.222.333/0001-81", undefined, { refusal: { code: "cnpj_key_needs_company" } }],
+] as const)("a payee's %s key %s, with company %s", (type, typed, cnpj, reading) => {
+  expect(readPayeeKey(type, typed, cnpj)).toEqual(reading);
 });

@@ -1,13 +1,12 @@
 import { eq } from "drizzle-orm";
 import { afterEach, expect, test, vi } from "vitest";
 import { users } from "@/drizzle/accounts";
-import { payoutAttempts } from "@/drizzle/payouts";
+import { transferAttempts } from "@/drizzle/transfers";
 import { transact } from "@/server/services/context";
-import { startAttempt, voidAttempt } from "@/server/services/payouts/attempts";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
-import { lockPayout } from "@/server/services/payouts/lock";
+import { lockAttempt } from "@/server/services/payouts/lock";
 import { password } from "../support/cast";
-import { approved, endToEndId, transfers } from "../support/payouts";
+import { approved, endToEndId, transfers, voidedFile } from "../support/payouts";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -16,8 +15,8 @@ afterEach(() => {
 });
 
 const newKey = { pixKeyType: "email", pixKey: " Nova@Example.com ", password };
-const report = (payoutId, attemptId, outcome) =>
-  transact(world.ctx, async (tx) => applyOutcome(tx, await lockPayout(tx, payoutId), attemptId, outcome, null));
+const report = (attemptId, outcome) =>
+  transact(world.ctx, async (tx) => applyOutcome(tx, await lockAttempt(tx, attemptId), outcome, null));
 
 async function openCases() {
   const reviewer = await world.cast.reviewer();
@@ -33,13 +32,7 @@ async function openCases() {
 /** A payout whose bank-file attempt was called off. */
 async function withVoidedFile() {
   const job = await approved(world.cast, { rail: "bank_file" });
-  const filed = await transact(world.ctx, async (tx) => {
-    const locked = await lockPayout(tx, job.payout.id);
-    const attempt = await startAttempt(tx, locked, "bank_file", job.manager.id);
-    await voidAttempt(tx, locked, attempt.id, job.manager.id);
-    return attempt;
-  });
-  return { ...job, filed };
+  return { ...job, filed: await voidedFile(job.manager, [job.payout.id]) };
 }
 
 test("an approved amount is paid once, and each side sees its own view", async () => {
@@ -91,9 +84,11 @@ test("silence is never failure, and the database refuses a second live attempt",
   const { wait } = await approved(world.cast, { outcomes: ["processing"] });
   await wait(60);
   expect(await wait(30 * 1440)).toMatchObject({ status: "processing", overdue: false, attempts: [{ status: "live" }] });
-  const [live] = await world.ctx.db.select().from(payoutAttempts);
-  await expect(world.ctx.db.insert(payoutAttempts).values({ ...live, id: "SECOND", number: 2 })).rejects.toMatchObject({
-    cause: { constraint: "payout_attempts_one_live" },
+  const [live] = await world.ctx.db.select().from(transferAttempts);
+  await expect(
+    world.ctx.db.insert(transferAttempts).values({ ...live, id: "SECOND", number: 2 }),
+  ).rejects.toMatchObject({
+    cause: { constraint: "transfer_attempts_one_live" },
   });
 });
 
@@ -171,11 +166,11 @@ test("a deleted payee's refused key opens a case, and the payee is hidden once p
 });
 
 test("a voided file that comes back paid settles, calls off the open code, and no later message undoes it", async () => {
-  const { manager, path, payout, filed } = await withVoidedFile();
+  const { manager, path, filed } = await withVoidedFile();
   await manager.post(`${path}/pix-code`);
-  expect(await report(payout.id, filed.id, { type: "paid" })).toBe("settles");
-  expect(await report(payout.id, filed.id, { type: "paid" })).toBe("none");
-  expect(await report(payout.id, filed.id, { type: "rejected", reason: "refused_key" })).toBe("none");
+  expect(await report(filed.id, { type: "paid" })).toBe("settles");
+  expect(await report(filed.id, { type: "paid" })).toBe("none");
+  expect(await report(filed.id, { type: "rejected", reason: "refused_key" })).toBe("contradicts");
   expect(await manager.get(path)).toMatchObject({
     status: "paid",
     pixCode: null,
@@ -184,20 +179,20 @@ test("a voided file that comes back paid settles, calls off the open code, and n
 });
 
 test("a voided file that comes back paid after another payment opens a case", async () => {
-  const { manager, path, payout, filed } = await withVoidedFile();
+  const { manager, path, filed } = await withVoidedFile();
   const { attemptId } = (await manager.post(`${path}/pix-code`)).pixCode;
   await manager.post(`${path}/pix-code/payment`, { attemptId, endToEndId: endToEndId() });
-  expect(await report(payout.id, filed.id, { type: "paid" })).toBe("paid_twice");
+  expect(await report(filed.id, { type: "paid" })).toBe("paid_twice");
   const { kinds, decide } = await openCases();
   expect(kinds).toEqual(["payout_mismatch"]);
   await decide({ decision: "dismiss" });
-  expect(await report(payout.id, filed.id, { type: "paid" })).toBe("none");
+  expect(await report(filed.id, { type: "paid" })).toBe("none");
   expect(await manager.get(path)).toMatchObject({ status: "paid", openCases: [] });
 });
 
 test("an amount that differs holds the payout until a reviewer confirms it", async () => {
-  const { manager, path, payout, filed } = await withVoidedFile();
-  expect(await report(payout.id, filed.id, { type: "paid", amountCents: 23_900 })).toBe("amount_differs");
+  const { manager, path, filed } = await withVoidedFile();
+  expect(await report(filed.id, { type: "paid", amountCents: 23_900 })).toBe("amount_differs");
   expect((await manager.refusal("post", `${path}/pix-code`)).code).toBe("payout_is_failed");
   await (await openCases()).decide({ decision: "confirm" });
   expect(await manager.get(path)).toMatchObject({ status: "paid", openCases: [], attempts: [{ paidCents: 23_900 }] });

@@ -23,7 +23,7 @@ export async function audit(rows, ledger: Ledger, transfers: Transfer[]) {
     [],
   );
   await expectIds(
-    "select id from payout_attempts where status = 'paid'",
+    "select id from transfer_attempts where status = 'paid'",
     transfers.map(({ id }) => id),
   );
 
@@ -47,5 +47,6 @@ export async function audit(rows, ledger: Ledger, transfers: Transfer[]) {
       `money moved for allocation ${id}`,
     );
   }
-  assert.equal(transfers.length, sum(ledger.jobs.map(({ payouts }) => payouts)));
+  const [{ count }] = await rows("select count(*)::int from transfer_lines where live");
+  assert.equal(count, sum(ledger.jobs.map(({ payouts }) => payouts)));
 }

@@ -1,5 +1,5 @@
 import { addHours } from "date-fns/addHours";
-import { playBank } from "@/server/demo/bank-return";
+import { playBank } from "@/server/demo/pretend-bank";
 import { issueResetCode } from "@/server/services/accounts/password-reset";
 import type { Context } from "@/server/services/context";
 import { documentPhoto, fixAt, password, usualShift, type Cast } from "./cast";
@@ -29,13 +29,20 @@ async function pastWork(cast: Cast, pair) {
     return (await manager.get(`/payouts?allocationId=${allocation.id}`)).items[0];
   };
   const codeShown = async () => {
-    const { id, attempts } = await manager.post(`/payouts/${(await approved()).id}/pix-code`);
-    return { id, attemptId: attempts[0].id };
+    const { id } = await approved();
+    const withholdings = [{ kind: "iss", amountCents: 100 }];
+    const transfer = await manager.post("/transfers", { payoutIds: [id], withholdings });
+    return { id, transferId: transfer.id, attemptId: transfer.attempts[0].id };
   };
   const paidByCode = async (serial) => {
     const { id, attemptId } = await codeShown();
     return manager.post(`/payouts/${id}/pix-code/payment`, { attemptId, endToEndId: endToEndId(serial) });
   };
+
+  await cast.controls.post("/pix", { pixKey: professional.profile.pixKey, outcomes: ["processing"] });
+  const { id: silentId } = await approved();
+  await cast.setClock(addHours(start, 1));
+  const silentPayout = await manager.get(`/payouts/${silentId}`);
 
   await manager.put("/payments/rail", { rail: "pix_code" });
   const byCode = {
@@ -52,7 +59,7 @@ async function pastWork(cast: Cast, pair) {
 
   const pendingPayout = await approved();
   const disputed = await manager.post(`/allocations/${(await worked()).id}/dispute`, { reason });
-  return { ...byCode, bankFile, bankReturn, pendingPayout, disputed, checkedOut: await worked() };
+  return { ...byCode, silentPayout, bankFile, bankReturn, pendingPayout, disputed, checkedOut: await worked() };
 }
 
 /** Work under way at `sceneTime`, and shifts still to come. */

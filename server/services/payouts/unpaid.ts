@@ -90,7 +90,7 @@ export async function listPayees(
     const row = sums.find((one) => one.id === person.id);
     return row ? { ...row, ...person, withheldCents: sumCents(row.entered?.flat() ?? []) } : [];
   });
-  return { items, nextCursor: rest.length > page.length ? found(page.at(-1)).id : null };
+  return { items, remaining: rest.length, nextCursor: rest.length > page.length ? found(page.at(-1)).id : null };
 }
 
 /** Someone whom the organisation has ever owed. A deleted account's name is empty. */
