@@ -37,7 +37,6 @@ export default {
     choices: {
       title: "Notifications",
       subtitle: "Messages that you switch off still reach your inbox.",
-      openAppOnly: "Alerts arrive only while Plantonista is open. What you miss waits in the inbox.",
     },
     permission: {
       askTitle: "Turn on notifications",

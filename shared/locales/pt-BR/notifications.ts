@@ -40,7 +40,6 @@ export default {
     choices: {
       title: "Notificações",
       subtitle: "As mensagens que você desligar continuam chegando em Avisos.",
-      openAppOnly: "Os alertas só chegam com o Plantonista aberto. O que você perder fica em Avisos.",
     },
     permission: {
       askTitle: "Ative as notificações",
