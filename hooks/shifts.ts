@@ -16,7 +16,8 @@ export function useShift(id: string, position?: Point): UseQueryResult<contracts
 }
 
 export function useOwnShifts(filter: ShiftFilter): Pages<typeof contracts.listOwnShifts> {
-  const query = filter === "applicants" || filter === "unfilled" ? { need: filter } : { status: filter };
+  const query =
+    filter === "applicants" || filter === "unfilled" || filter === "uncovered" ? { need: filter } : { status: filter };
   return usePages(contracts.listOwnShifts, "shifts", { query }, { offline: true });
 }
 

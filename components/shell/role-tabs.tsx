@@ -6,14 +6,23 @@ import { TabBar } from "@/components/ui/tab-bar";
 import { useIsWide } from "@/components/ui/use-is-wide";
 import type english from "@/shared/locales/en/welcome";
 
-/** Route names, in order, with their icons. Each name has its title under `welcome.tabs`. */
-type Props = { tabs: [name: keyof typeof english.texts.tabs, icon: LucideIcon][] };
+type TabName = keyof typeof english.texts.tabs;
 
-export function RoleTabs({ tabs }: Props): ReactElement {
+interface Props {
+  /** Route names, in order, with their icons. Each name has its title under `welcome.tabs`. */
+  tabs: [name: TabName, icon: LucideIcon][];
+  /** Left out of a phone's bar, which holds five. Another screen must lead to them. */
+  railOnly?: TabName[];
+}
+
+export function RoleTabs({ tabs, railOnly }: Props): ReactElement {
   const { t } = useTranslation();
   const tabBarPosition = useIsWide() ? "left" : "bottom";
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} railOnly={railOnly} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
       {tabs.map(([name, TabIcon]) => (
         <Tabs.Screen
           key={name}

@@ -30,6 +30,13 @@ export function NeedsNow({ counts, onShow }: Props): ReactElement {
           action={{ label: t("shifts.dashboard.seeLate"), onPress: openLive }}
         />
       )}
+      {counts.uncovered > 0 && (
+        <Note
+          tone="error"
+          text={t("shifts.dashboard.uncovered", { count: counts.uncovered })}
+          action={{ label: t("shifts.dashboard.seeUncovered"), onPress: () => onShow("uncovered") }}
+        />
+      )}
       {counts.unfilledSoon > 0 && (
         <Note
           tone="waiting"

@@ -1,22 +1,25 @@
 import { router } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useState, type ReactElement } from "react";
+import { useContext, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CancelSheet } from "@/components/shifts/cancel-sheet";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { leaveScreen } from "@/components/ui/screen-header";
+import { InDetailPane } from "@/components/ui/split-view";
 import { showToast } from "@/components/ui/toast";
 import { View } from "@/components/ui/view";
 import { useOnline } from "@/hooks/connection";
 import { useNow } from "@/hooks/now";
 import { useCancelShift, useDeleteDraft } from "@/hooks/shifts";
-import type { Shift } from "@/shared/contracts/shifts";
-import { scheduleOf } from "@/shared/rules/schedule";
+import type { Cancellation, Shift } from "@/shared/contracts/shifts";
+import { isShortNotice, scheduleOf } from "@/shared/rules/schedule";
 import { closedRefusal } from "@/shared/rules/vacancy";
 
 export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const inDetailPane = useContext(InDetailPane);
   const now = useNow();
   const cancel = useCancelShift();
   const deleteDraft = useDeleteDraft();
@@ -28,7 +31,13 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
   function ended(): void {
     setAsking(false);
     showToast(t(isDraft ? "shifts.page.deleted" : "shifts.page.cancelled"), "success");
-    if (isDraft) router.dismissTo({ pathname: "/org/dashboard", params: { show: "draft" } });
+    if (isDraft && !inDetailPane) leaveScreen("/org/dashboard?show=draft");
+  }
+
+  function end(body: Cancellation): void {
+    const params = { id: shift.id };
+    if (isDraft) deleteDraft.mutate({ params }, { onSuccess: ended });
+    else cancel.mutate({ params, body }, { onSuccess: ended });
   }
 
   return (
@@ -61,18 +70,18 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
           onPress={() => setAsking(true)}
         />
       )}
-      <ConfirmSheet
-        visible={asking}
-        destructive
-        title={t(`shifts.page.${ending}Title`)}
-        text={t(`shifts.page.${ending}Text`)}
-        confirmLabel={t(`shifts.page.${ending}`)}
-        cancelLabel={t("shifts.page.keep")}
-        busy={write.isPending}
-        error={write.error?.message}
-        onConfirm={() => write.mutate({ params: { id: shift.id } }, { onSuccess: ended })}
-        onClose={() => setAsking(false)}
-      />
+      {asking && (
+        <CancelSheet
+          title={t(`shifts.page.${ending}Title`)}
+          text={t(`shifts.page.${ending}Text`)}
+          confirmLabel={t(`shifts.page.${ending}`)}
+          offersExtra={shift.taken > 0 && isShortNotice(scheduleOf(shift), now)}
+          busy={write.isPending}
+          error={write.error?.message}
+          send={end}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </View>
   );
 }

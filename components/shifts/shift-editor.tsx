@@ -7,6 +7,7 @@ import { editorSchema, furtherDates, typedTerms, type EditorValues } from "@/com
 import { NewerVersion } from "@/components/shifts/newer-version";
 import { OfferFields } from "@/components/shifts/offer-fields";
 import { PlaceFields } from "@/components/shifts/place-fields";
+import { usePublishGate } from "@/components/shifts/publish-gate";
 import { RepeatFields } from "@/components/shifts/repeat-fields";
 import { ScheduleFields } from "@/components/shifts/schedule-fields";
 import { ShiftFacts } from "@/components/shifts/shift-facts";
@@ -17,7 +18,6 @@ import { Note } from "@/components/ui/note";
 import { Screen } from "@/components/ui/screen";
 import { showToast } from "@/components/ui/toast";
 import { useContractForm } from "@/hooks/contract-form";
-import { useDraft } from "@/hooks/draft";
 import { useCreateSeries, useUpdateShift } from "@/hooks/shifts";
 import type { Site } from "@/shared/contracts/organisations";
 import type { Shift, ShiftTerms } from "@/shared/contracts/shifts";
@@ -39,13 +39,13 @@ export function ShiftEditor({ title, sites, initial, draftName, edited }: Props)
   const create = useCreateSeries();
   const update = useUpdateShift();
   const form = useContractForm(editorSchema, { defaultValues: initial, draft: draftName });
-  const [, , discardDraft] = useDraft(draftName, undefined);
   const [postponed, setPostponed] = useState(false);
   const values = useWatch({ control: form.control }) as EditorValues;
-  const timeZone = sites.find((site) => site.id === values.siteId)?.timeZone;
+  const site = sites.find(({ id }) => id === values.siteId);
+  const timeZone = site?.timeZone;
   const terms = timeZone ? typedTerms(values, timeZone, edited) : undefined;
-  const alsoOn = furtherDates(values);
   const isPublished = edited !== undefined && edited.status !== "draft";
+  const alsoOn = isPublished ? [] : furtherDates(values);
   const isFrozen = edited !== undefined && edited.taken > 0;
   const isStale = edited !== undefined && edited.version !== values.version && !update.isPending && !update.isSuccess;
   const withdraws = edited && terms && withdrawsApplicants({ ...edited, ...scheduleOf(edited) }, terms);
@@ -54,23 +54,24 @@ export function ShiftEditor({ title, sites, initial, draftName, edited }: Props)
   );
 
   async function send({ startsAt, endsAt, ...rest }: ShiftTerms, publish: boolean): Promise<void> {
-    const body = { ...rest, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString(), publish };
+    const body = { ...rest, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString(), publish, alsoOn };
     const done = t(publish ? "shifts.editor.published" : "shifts.editor.draftSaved", { count: alsoOn.length + 1 });
-    if (edited) {
-      await update.mutateAsync({ params: { id: edited.id }, body: { ...body, version: values.version } });
-      router.dismissTo(`/org/shifts/${edited.id}`);
-    } else {
-      const [first, second] = (await create.mutateAsync({ body: { ...body, alsoOn } })).items;
-      if (first && !second) router.replace(`/org/shifts/${first.id}`);
-      else router.dismissTo({ pathname: "/org/dashboard", params: { show: publish ? "open" : "draft" } });
-    }
+    const first = edited
+      ? await update.mutateAsync({ params: { id: edited.id }, body: { ...body, version: values.version } })
+      : (await create.mutateAsync({ body })).items[0];
+    if (first && alsoOn.length === 0) router[edited ? "dismissTo" : "replace"](`/org/shifts/${first.id}`);
+    else router.dismissTo({ pathname: "/org/dashboard", params: { show: publish ? "open" : "draft" } });
     showToast(isPublished ? t("shifts.editor.saved") : done, "success");
   }
 
   function save(publish: boolean): void {
     setPostponed(false);
+    // A restored form may name a site that has since been archived.
+    if (!site) form.setValue("siteId", "");
     if (!isStale) form.submit(async () => terms && send(terms, publish))();
   }
+
+  const gate = usePublishGate(site, terms, () => save(true));
 
   function keepMine(): void {
     form.setValue("version", initial.version);
@@ -79,7 +80,7 @@ export function ShiftEditor({ title, sites, initial, draftName, edited }: Props)
 
   function startOver(): void {
     form.reset(initial);
-    discardDraft();
+    form.discardDraft();
   }
 
   const footer = (
@@ -88,7 +89,7 @@ export function ShiftEditor({ title, sites, initial, draftName, edited }: Props)
       isPublished={isPublished}
       shiftCount={alsoOn.length + 1}
       withdrawn={withdraws ? (edited.applicantsWaiting ?? 0) : 0}
-      onSave={save}
+      onSave={(publish) => (publish ? gate.ask() : save(false))}
     />
   );
   return (
@@ -107,12 +108,13 @@ export function ShiftEditor({ title, sites, initial, draftName, edited }: Props)
           <ScheduleFields form={form} values={values} timeZone={timeZone} />
         </>
       )}
-      {!edited && <RepeatFields form={form} values={values} />}
+      {!isPublished && <RepeatFields form={form} values={values} />}
       <OfferFields form={form} values={values} timeZone={timeZone} payFixed={edited?.started} />
       {isTouched && <Button label={t("shifts.editor.discard")} variant="link" onPress={startOver} />}
       {isStale && !postponed && (
         <NewerVersion shift={edited} onLoad={startOver} onKeepMine={keepMine} onClose={() => setPostponed(true)} />
       )}
+      {gate.question}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export function ShiftBadges({ shift }: { shift: Shift }): ReactElement {
   const timed = { ...shift, ...scheduleOf(shift) };
   const hiring = isHiring(timed, now);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="max-w-full flex-row flex-wrap gap-2">
       {shift.status === "completed" && shift.taken === 0 ? (
         <Badge label={t("shifts.unfilled")} />
       ) : (
@@ -33,11 +33,6 @@ export function ShiftBadges({ shift }: { shift: Shift }): ReactElement {
       ) : null}
     </View>
   );
-}
-
-export function SlotsFact({ shift }: { shift: Shift }): ReactElement {
-  const { t } = useTranslation();
-  return <Fact icon={Users} text={t("shifts.slotsTaken", { taken: shift.taken, count: shift.slots })} />;
 }
 
 export function ShiftFacts({ shift }: { shift: Shift }): ReactElement {
@@ -53,7 +48,7 @@ export function ShiftFacts({ shift }: { shift: Shift }): ReactElement {
         icon={Banknote}
         text={t("shifts.payLine", { payCents, minutes, hourlyCents: hourlyCents(payCents, minutes) })}
       />
-      <SlotsFact shift={shift} />
+      <Fact icon={Users} text={t("shifts.slotsTaken", { taken: shift.taken, count: shift.slots })} />
     </>
   );
 }

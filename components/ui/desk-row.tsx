@@ -17,7 +17,8 @@ type Props = {
   children?: ReactNode;
   stripe?: Stripe;
   chosen?: boolean;
-  onPress: () => void;
+  /** Absent for a row that is only read. */
+  onPress?: () => void;
   /** A checkbox before the row, for acting on many. */
   tick?: { label: string; checked: boolean; onPress: () => void };
   testID?: string;
@@ -26,6 +27,23 @@ type Props = {
 /** A record in two or three lines, for the list of a `SplitView`. */
 export function DeskRow(props: Props): ReactElement {
   const { title, description, aside, children, stripe = "neutral", chosen, onPress, tick, testID } = props;
+  const body = classes("min-h-12 flex-1 justify-center gap-0.5 rounded-field py-1.5 pr-3", !tick && "pl-3");
+  const words = (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="shrink">
+          {title}
+        </Text>
+        {typeof aside === "string" ? <Text variant="strong">{aside}</Text> : aside}
+      </View>
+      {description ? (
+        <Text variant="detail" tone="quiet">
+          {description}
+        </Text>
+      ) : null}
+      {children ? <View className="flex-row flex-wrap items-center gap-1">{children}</View> : null}
+    </>
+  );
   return (
     <View
       testID={testID}
@@ -45,25 +63,13 @@ export function DeskRow(props: Props): ReactElement {
           <Tick checked={tick.checked} />
         </Touchable>
       )}
-      <Touchable
-        onPress={onPress}
-        className={classes("min-h-12 flex-1 justify-center gap-0.5 rounded-field py-1.5 pr-3", !tick && "pl-3")}
-        {...asDeskRow}
-        {...(chosen && { "aria-current": true })}
-      >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" className="shrink">
-            {title}
-          </Text>
-          {typeof aside === "string" ? <Text variant="strong">{aside}</Text> : aside}
-        </View>
-        {description ? (
-          <Text variant="detail" tone="quiet">
-            {description}
-          </Text>
-        ) : null}
-        {children ? <View className="flex-row flex-wrap items-center gap-1">{children}</View> : null}
-      </Touchable>
+      {onPress ? (
+        <Touchable onPress={onPress} className={body} {...asDeskRow} {...(chosen && { "aria-current": true })}>
+          {words}
+        </Touchable>
+      ) : (
+        <View className={body}>{words}</View>
+      )}
     </View>
   );
 }

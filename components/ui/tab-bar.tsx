@@ -60,10 +60,12 @@ function Tab({ state, descriptors, navigation, route, inRail }: TabProps): React
 }
 
 /** A bar on a phone and a rail on a desk, where the navigator's `tabBarPosition` must be "left". */
-export function TabBar({ insets, ...tabs }: BottomTabBarProps): ReactElement {
+export function TabBar({ insets, railOnly, ...tabs }: BottomTabBarProps & { railOnly?: string[] }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const items = tabs.state.routes.map((route) => <Tab key={route.key} {...tabs} route={route} inRail={isWide} />);
+  const items = tabs.state.routes
+    .filter(({ name }) => isWide || !railOnly?.includes(name))
+    .map((route) => <Tab key={route.key} {...tabs} route={route} inRail={isWide} />);
   if (!isWide) {
     return (
       <View

@@ -57,3 +57,26 @@ export function copiedDates(span: RotaSpan, date: string, rhythm: Rhythm): { sou
     return { target, source: daysAfter(period.from, sameTurn - cyclesBack * cycle) };
   });
 }
+
+interface Application {
+  professionalId: string;
+  available: boolean;
+  shift: { id: string; slots: number; taken: number; startsAt: string; endsAt: string };
+}
+
+/** The earliest applicants who could all be confirmed together: one for each free slot, and nobody in two places. */
+export function firstForEachSlot<Waiting extends Application>(waiting: readonly Waiting[]): Waiting[] {
+  const chosen: Waiting[] = [];
+  for (const application of waiting) {
+    const { professionalId, available, shift } = application;
+    const filled = chosen.filter((other) => other.shift.id === shift.id).length;
+    const clashes = chosen.some(
+      (other) =>
+        other.professionalId === professionalId &&
+        other.shift.startsAt < shift.endsAt &&
+        shift.startsAt < other.shift.endsAt,
+    );
+    if (available && !clashes && shift.taken + filled < shift.slots) chosen.push(application);
+  }
+  return chosen;
+}

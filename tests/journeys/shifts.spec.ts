@@ -174,3 +174,62 @@ test("a manager in São Paulo, at 00:30, posts 19:00 for a site in Manaus", asyn
     { startsAt: "2027-02-10T23:00:00.000Z", siteDate: "2027-02-10" },
   ]);
 });
+
+test("a shift that has started asks before it is published, and a draft can be repeated", async ({ cast, openAs }) => {
+  const manager = await cast.manager();
+  const today = { startsAt: "2027-02-10T08:00:00-03:00", endsAt: "2027-02-10T20:00:00-03:00" };
+  const draft = await manager.post("/shifts", { ...usualShift, ...today, siteId: manager.site.id });
+  await cast.setClock("2027-02-10T19:50:00-03:00");
+  const desk = await openAs(manager, { path: `/org/shifts/${draft.id}` });
+  await button(desk, "Publish").click();
+  await expect(desk.getByRole("dialog")).toContainText(/already started.*Only \d+\smin are left.*whole R\$\s240,00/);
+  await button(desk, "Not now").click();
+  expect(await shiftsOf(manager, "open")).toEqual([]);
+
+  await button(desk, "Edit").click();
+  await desk.getByRole("radio", { name: "Weekly" }).click();
+  await button(desk, "Publish 4 shifts").click();
+  await button(desk, "Publish anyway").click();
+  await expect(desk.getByRole("radio", { name: "Open · 4" })).toBeChecked();
+});
+
+test("a series whose reply was lost is not published again from the restored form", async ({ cast, openAs }) => {
+  const manager = await cast.manager();
+  const desk = await openAs(manager, { path: "/org/shifts/new" });
+  await fillNightShift(desk);
+  await desk.getByRole("radio", { name: "Daily" }).click();
+  await desk.route("**/shift-series", (route) => route.fetch().then(() => route.abort()));
+  const lost = desk.waitForEvent("requestfailed", (request) => request.url().endsWith("/shift-series"));
+  await button(desk, "Publish 4 shifts").click();
+  await lost;
+  await desk.unrouteAll({ behavior: "wait" });
+
+  await desk.reload();
+  await button(desk, "Publish 4 shifts").click();
+  await expect(desk.getByRole("radio", { name: "Open · 4" })).toBeChecked();
+  expect(await shiftsOf(manager, "open")).toHaveLength(4);
+});
+
+test("nothing is published at an old site until it is known whether it is a home", async ({ cast, openAs }) => {
+  const manager = await cast.manager();
+  // Only an upgrade leaves the question open, so the list is rewritten until the site has been saved.
+  const prepare = (page) =>
+    page.route("**/api/v1/sites?*", async (route) => {
+      const { items } = await (await route.fetch()).json();
+      await route.fulfill({
+        json: { items: items.map((site) => ({ ...site, kindUnanswered: site.kind !== "home" })), nextCursor: null },
+      });
+    });
+  const desk = await openAs(manager, { path: "/org/shifts/new", prepare });
+  const dialog = desk.getByRole("dialog");
+  await fillNightShift(desk);
+  await button(desk, "Publish").click();
+  await dialog.getByRole("radio", { name: /patient's home/i }).click();
+  await dialog.getByRole("textbox").fill("Pinheiros");
+  expect(await shiftsOf(manager, "open")).toEqual([]);
+  await desk.getByTestId("site-kind-question").getByRole("button").click();
+  await button(dialog, "Publish").click();
+  await expect(shown(desk, "No applicants waiting")).toBeVisible();
+  expect(await shiftsOf(manager, "open")).toMatchObject([{ site: { kind: "home" } }]);
+  await desk.unrouteAll({ behavior: "wait" });
+});

@@ -33,7 +33,7 @@ function outcomeOf(ids: string[], verdicts: Verdict[], language: Language, invit
   const t = textsIn(language);
   // Without the context, a refusal about a credential would speak to the manager as if it were hers.
   const word = ({ code, details }: Refusal): string =>
-    t(`refusals.${code}`, { replace: details, context: "applicant" as never });
+    t(`refusals.${code}`, { replace: details, context: "applicant", defaultValue: code });
   const judged = new Set(idsOf(verdicts));
   const absent = ids.filter((id) => !judged.has(id)).map((id): Verdict => ({ id, refusal: { code: "not_found" } }));
   return {

@@ -47,7 +47,7 @@ function linesOf(shift: ShiftOnRota, withSpecialty: boolean, t: TFunction): Line
     shift.status === "draft" && t("rota.draft"),
   ];
   const people = shift.people.map(
-    ({ name, standing }) => (name ?? t("rota.deleted")) + (standing === "confirmed" ? "" : " (?)"),
+    ({ name, standing }) => (name ?? t("common.deletedPerson")) + (standing === "confirmed" ? "" : " (?)"),
   );
   const free = shift.slots - shift.people.length;
   return [

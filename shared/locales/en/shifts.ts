@@ -25,6 +25,7 @@ export default {
       uncovered_other: "{{count}} confirmed slots are held by someone with no valid credential for the shift.",
       chooseTitle: "No shift chosen",
       chooseText: "Choose one in the list to see its people.",
+      seeUncovered: "See the shifts",
       seeUnfilled: "See which",
       shifts: "Shifts",
       filter: {
@@ -62,9 +63,8 @@ export default {
       cancel: "Cancel shift",
       cancelTitle: "Cancel this shift?",
       cancelText: "Everyone who is confirmed or has applied is told at once. This cannot be undone.",
-      extra: "Pay for the short notice",
+      extra: "Extra for each professional (optional)",
       extraHint: "Someone set these hours aside, and they start within 12 h.",
-      extraAmount: "Amount for each professional",
       extraReason: "Shift cancelled at short notice",
       keep: "Keep it",
       cancelled: "Shift cancelled",
@@ -115,7 +115,7 @@ export default {
       underWayText:
         "Only {{minutes, duration}} are left, so someone who arrived now would earn {{amountCents, money}}. The urgent alert would still show the whole {{payCents, money}}.",
       publishAnyway: "Publish anyway",
-      notYet: "Not yet",
+      readyTitle: "Ready to publish",
       kindTitle: "One question before you publish",
       staleTitle: "This shift changed while you were editing",
       keepMine: "Keep my version",

@@ -28,6 +28,7 @@ export default {
       uncovered_other: "{{count}} vagas confirmadas estão com alguém sem registro válido para o plantão.",
       chooseTitle: "Nenhum plantão escolhido",
       chooseText: "Escolha um na lista para ver quem está nele.",
+      seeUncovered: "Ver os plantões",
       seeUnfilled: "Ver quais",
       shifts: "Plantões",
       filter: {
@@ -65,9 +66,8 @@ export default {
       cancel: "Cancelar plantão",
       cancelTitle: "Cancelar este plantão?",
       cancelText: "Quem está confirmado ou se candidatou recebe o aviso na hora. Não dá para desfazer.",
-      extra: "Pagar pelo cancelamento em cima da hora",
+      extra: "Adicional por profissional (opcional)",
       extraHint: "Alguém reservou esse horário, e faltam menos de 12 h.",
-      extraAmount: "Valor por profissional",
       extraReason: "Plantão cancelado em cima da hora",
       keep: "Manter",
       cancelled: "Plantão cancelado",
@@ -126,7 +126,7 @@ export default {
       underWayText:
         "Restam só {{minutes, duration}}: quem chegasse agora receberia {{amountCents, money}}. O alerta urgente ainda mostraria o valor inteiro, {{payCents, money}}.",
       publishAnyway: "Publicar mesmo assim",
-      notYet: "Ainda não",
+      readyTitle: "Tudo pronto para publicar",
       kindTitle: "Uma pergunta antes de publicar",
       staleTitle: "Este plantão mudou enquanto você editava",
       keepMine: "Manter a minha",

@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 import { usualShift } from "@/tests/support/cast";
-import { tap, type Tour } from "../support/tour";
+import { tap, type Stop, type Tour } from "../support/tour";
 import { type Visitor } from "../support/visitor";
 
 async function newDraft({ client }: Visitor) {
@@ -9,7 +9,60 @@ async function newDraft({ client }: Visitor) {
   return `/org/shifts/${(await client.post("/shifts", { ...usualShift, ...schedule, siteId: site.id })).id}`;
 }
 
+/** Presses the button whose label is this text with any count in it. */
+const tapCounted =
+  (key: string) =>
+  async ({ page, t }: Visitor) =>
+    page
+      .getByRole("button", { name: new RegExp(`^${t(`${key}_other`).replace("{{count}}", "\\d+")}$`) })
+      .last()
+      .click();
+
+async function paste(visitor: Visitor) {
+  const cells = "Nome\tFunção\tValor\t1\t2\nZé Ramos\tAuxiliar\t\tD\tF\nAna Souza\tEnfermeira\ta combinar\tN\tF";
+  await visitor.tap("rota.import.startOver");
+  await visitor.page.getByRole("textbox").fill(cells);
+  await visitor.tap("rota.import.readPasted");
+  await visitor.page.getByText(visitor.t("rota.import.correctFirst")).waitFor();
+}
+
+async function answerSample(visitor: Visitor) {
+  const { page, t } = visitor;
+  await visitor.tap("rota.import.sample");
+  for (const key of ["shifts.editor.site", "shifts.editor.specialty"]) {
+    await page.getByRole("button", { name: t(key) }).click();
+    await page.getByRole("radio").first().click();
+  }
+  await page.getByRole("textbox").fill("320");
+  await page.getByTestId("rota-shift").first().waitFor({ state: "attached" });
+}
+
+const rotaStops: Stop[] = [
+  {
+    route: "/org/rota",
+    views: {
+      month: tap("rota.span.month", "rota.later.month"),
+      filter: tap("rota.filter.open"),
+      copy: tap("rota.copy.open"),
+      export: tap("rota.export.open"),
+      offer: tapCounted("rota.next.offer"),
+      selecting: tap("rota.select.start", "rota.select.all"),
+      cancel: tap("rota.select.cancel"),
+      week: tap("rota.select.start", "rota.span.week", "rota.later.week"),
+    },
+  },
+  { route: "/org/rota-import", views: { preview: answerSample, problems: paste } },
+  { route: "/org/applicants", views: { ticked: tap("rota.waiting.suggest") } },
+];
+
 export const tours: Tour[] = [
+  { who: "a coordinator", account: "marcos.lima", stops: rotaStops },
+  {
+    who: "a coordinator at a desk",
+    account: "marcos.lima",
+    atDesk: true,
+    stops: [{ route: "/org/dashboard" }, ...rotaStops],
+  },
   {
     who: "a manager",
     account: "marcos.lima",

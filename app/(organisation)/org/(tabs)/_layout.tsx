@@ -1,3 +1,4 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import LayoutDashboard from "lucide-react-native/icons/layout-dashboard";
 import Radio from "lucide-react-native/icons/radio";
@@ -11,11 +12,13 @@ export default function OrganisationTabs(): ReactElement {
     <RoleTabs
       tabs={[
         ["dashboard", LayoutDashboard],
+        ["rota", CalendarDays],
         ["live", Radio],
         ["hours", ClipboardCheck],
         ["payments", Wallet],
         ["profile", UserRound],
       ]}
+      railOnly={["rota"]}
     />
   );
 }
