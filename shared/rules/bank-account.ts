@@ -45,5 +45,5 @@ export function readAccount(text: string): Reading<string> {
 /** Leading zeros stay, because banks read this code by position. */
 export function readAgreement(text: string): Reading<string> {
   const value = withoutDots(text).replace(/[/-]/g, "");
-  return /^[A-Z\d ]{0,20}$/.test(value) ? { value } : { refusal: { code: "agreement_format" } };
+  return /^( *[A-Z\d]){0,20}$/.test(value) ? { value } : { refusal: { code: "agreement_format" } };
 }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { fixAt } from "../support/cast";
 import type { Client } from "../support/client";
-import { csvRows, pdfText, reais } from "../support/exports";
+import { csvRows, csvSum, pdfText, reais } from "../support/exports";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -20,17 +20,17 @@ const job = fc.record({
   zone: fc.constantFrom(...zones),
   time: fc.constantFrom("00:00", "19:00", "21:30", "23:59"),
   scheduled: fc.constantFrom(360, 500, 720),
-  payCents: fc.integer({ min: 1000, max: 10_000_000 }),
+  payCents: fc.integer({ min: 1000, max: 9_950_000 }),
   workedShare: fc.integer({ min: 30, max: 105 }),
   agreedShare: fc.integer({ min: 0, max: 100 }),
+  bonusCents: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 50_000 })),
   ending: fc.constantFrom("approved", "left_alone", "disputed", "accepted", "decided", "no_show"),
   bank: fc.constantFrom("paid", "paid", "paid", "processing", "refused_key"),
 });
 const history = fc.array(job, { minLength: days.length, maxLength: days.length });
 
 const sum = (rows, name) => rows.reduce((total, row) => total + row[name], 0);
-const csvSum = (rows, heading) => rows.reduce((total, row) => total + Number(row[heading].replace(",", "")), 0);
-const parts = ["paidCents", "onTheWayCents", "awaitingCents", "disputedCents", "failedCents"];
+const parts = ["paidCents", "onTheWayCents", "owedCents", "awaitingCents", "disputedCents", "failedCents"];
 
 /** Lives the history through the real routes, and keeps its own account of what each shift is worth. */
 async function live(jobs) {
@@ -43,7 +43,7 @@ async function live(jobs) {
     managers.set(zone, await cast.manager({ legalName: `${zone.name} Ltda`, site }));
   }
   const worked = [];
-  for (const [index, { zone, time, scheduled, payCents, ending, bank, ...shares }] of jobs.entries()) {
+  for (const [index, { zone, time, scheduled, payCents, bonusCents, ending, bank, ...shares }] of jobs.entries()) {
     const manager = managers.get(zone);
     const start = Date.parse(`${days[index]}T${time}Z`) - zone.offsetH * 60 * minute;
     const schedule = { startsAt: new Date(start), endsAt: new Date(start + scheduled * minute) };
@@ -66,8 +66,9 @@ async function live(jobs) {
     if (ending === "decided") {
       await reviewer.post(`/review/disputes/${allocation.id}/resolve`, { minutes: decided, reason: "Rota" });
     }
+    if (bonusCents) await manager.post(`${path}/extras`, { kind: "bonus", amountCents: bonusCents, reason: "Holiday" });
     const counted = Math.min(scheduled, { accepted: agreed, decided }[ending] ?? minutes);
-    const cents = Math.floor((2 * payCents * counted + scheduled) / (2 * scheduled));
+    const cents = Math.floor((2 * payCents * counted + scheduled) / (2 * scheduled)) + bonusCents;
     worked.push({ id: allocation.id, month: days[index].slice(0, 7), manager, cents });
   }
   await cast.setClock(Math.max(world.ctx.clock.now().getTime(), Date.parse("2028-04-02T00:00:00Z")));
@@ -87,12 +88,13 @@ async function checkMonth(figures, { professional, worked }, allocations, payout
     totalCents: sum(own, "cents"),
     shifts: own.length,
     paidCents: inPayouts("paid"),
-    onTheWayCents: inPayouts("pending", "processing"),
+    owedCents: inPayouts("pending"),
+    onTheWayCents: inPayouts("processing"),
     failedCents: inPayouts("failed"),
   });
   expect(parts.reduce((total, part) => total + figures[part], 0)).toBe(totalCents);
   expect(sum(figures.organisations, "totalCents")).toBe(totalCents);
-  expect(sum(inMonth(allocations), "amountCents")).toBe(totalCents);
+  expect(sum(inMonth(allocations), "amountCents") + sum(inMonth(allocations), "extraCents")).toBe(totalCents);
   const statement = await pdfText(await professional.get(`/earnings/statement?month=${month}`));
   expect(statement).toContain(`in the month ${reais(totalCents)} `);
   expect(statement).toContain(`Paid ${reais(paidCents)} `);
@@ -122,6 +124,7 @@ async function checkYear(year, professional, earnings, paid) {
   const rows = csvRows(await professional.get(`/earnings/export?year=${year}`));
   expect(rows).toHaveLength(sum(months, "shifts"));
   expect(csvSum(rows, "Gross amount")).toBe(sum(months, "totalCents"));
+  expect(csvSum(rows, "Pay for the hours") + csvSum(rows, "Bonus")).toBe(sum(months, "totalCents"));
   expect(csvSum(rows, "Paid")).toBe(sum(months, "paidCents"));
   expect(
     sum(

@@ -16,6 +16,9 @@ export function csvRows(bytes) {
   return parse<Record<string, string>>(bytes, { bom: true, delimiter: ";", columns: true });
 }
 
+/** A column of amounts, added up in cents. */
+export const csvSum = (rows, heading) => rows.reduce((total, row) => total + Number(row[heading].replace(",", "")), 0);
+
 /** `R$ 1.234,56`, worked out without the product's formatter. */
 export function reais(cents) {
   const whole = String(Math.floor(cents / 100)).replace(/\B(?=(\d{3})+$)/g, ".");

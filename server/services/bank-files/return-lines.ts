@@ -20,7 +20,7 @@ function linesOf(bytes: Uint8Array): Line[] {
     .decode(bytes)
     .normalize("NFC")
     .replaceAll("\x1a", " ")
-    .split(/\r\n|\r|\n/)
+    .split(/\r{0,2}\n|\r/)
     .map((text, index) => ({ number: index + 1, text: text.trimEnd() }))
     .filter(({ text }) => text !== "");
 }

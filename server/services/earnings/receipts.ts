@@ -45,7 +45,10 @@ export function allocationReceipt(
   const hours: Pair[] = [
     [t("earnings.column.checkIn"), moment(entry.checkInAt)],
     [t("earnings.column.checkOut"), moment(entry.checkOutAt)],
-    [t("earnings.column.forHours"), t("approvals.arithmetic.sum", arithmetic)],
+    [
+      t("earnings.column.forHours"),
+      t(minutes < scheduled ? "approvals.arithmetic.part" : "approvals.arithmetic.whole", arithmetic),
+    ],
   ];
   return {
     title: t(toReceiveCents(entry) > 0 ? "earnings.paper.partialReceipt" : "earnings.paper.receipt"),
