@@ -21,3 +21,12 @@ UPDATE "sites" SET "former_fences" = moved."fences" FROM (
   ) ORDER BY "at", "id") AS "fences"
   FROM "history" WHERE "action" = 'fence_changed' GROUP BY 1
 ) moved WHERE moved."site_id" = "sites"."id";
+--> statement-breakpoint
+UPDATE "credentials" SET
+  "valid_until" = (earlier."facts"->>'validUntil')::date,
+  "specialties" = ARRAY(SELECT jsonb_array_elements_text(earlier."facts"->'specialties'))
+FROM (
+  SELECT DISTINCT ON ("record_id") "record_id", "action", "facts" FROM "history"
+  WHERE "action" IN ('approved', 'corrected') AND "record_id" IN (SELECT "id" FROM "credentials" WHERE "status" = 'pending')
+  ORDER BY "record_id", "at" DESC, "id" DESC
+) earlier WHERE earlier."record_id" = "credentials"."id" AND earlier."action" = 'approved';

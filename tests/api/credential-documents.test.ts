@@ -1,10 +1,11 @@
 import { randomBytes } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { eq } from "drizzle-orm";
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import { history } from "@/drizzle/history";
 import { formWith } from "../support/cast";
-import { absurdPng, certificatePdf, handWrittenPdf, phonePhoto, plainPicture } from "../support/documents";
+import { absurdPng, certificatePdf, handWrittenPdf, inflatingPdf, phonePhoto, plainPicture } from "../support/documents";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -12,6 +13,7 @@ const registration = { councilType: "CRM", councilNumber: "CRM/SP 123456", counc
 const form = (...files) => formWith(registration, "document", ...files);
 const half = (file) => file.subarray(0, Math.floor(file.length / 2));
 const noise = () => sharp(randomBytes(300 * 300 * 3), { raw: { width: 300, height: 300, channels: 3 } });
+const sample = (name) => readFile(new URL(`../fixtures/documents/${name}`, import.meta.url));
 
 let owner;
 beforeEach(async () => {
@@ -28,6 +30,8 @@ describe("an ordinary file", () => {
     ["a PNG of one pixel", () => plainPicture(1, 1).png().toBuffer(), "image/png", 1],
     ["a WebP", () => noise().webp().toBuffer(), "image/jpeg", 1],
     ["a scanner's TIFF", () => noise().greyscale().tiff().toBuffer(), "image/jpeg", 1],
+    ["a TIFF of a card's two sides", () => sample("front-and-back.tiff"), "application/pdf", 2],
+    ["a PDF after a blank line", () => sample("blank-first-line.pdf"), "application/pdf", 1],
     ["a CMYK JPEG", () => noise().toColourspace("cmyk").jpeg().toBuffer(), "image/jpeg", 1],
   ])("%s is kept, and its last page can be drawn", async (_, file, contentType, pages) => {
     const credential = await owner.post("/credentials", form(await file()));
@@ -56,6 +60,19 @@ describe("an ordinary file", () => {
     expect([red.min < 50, red.max]).toEqual([true, 255]);
   });
 
+  test.each([
+    ["as its maker drew it", (pdf) => pdf],
+    ["when the viewer has to draw it", (pdf) => pdf.replace("/AP<</N 7 0 R>>", " ".repeat(15))],
+    ["when a merge has dropped the form around it", (pdf) => pdf.replace("/AcroForm", "/Leftover")],
+  ])("a form's filled field is shown %s", async (_, change) => {
+    const pdf = Buffer.from(change(`${await sample("filled-form.pdf")}`));
+    const credential = await owner.post("/credentials", form(pdf));
+    const [{ id }] = await documentsOf(credential);
+    const { dataUri } = await owner.get(`/credentials/${credential.id}/documents/${id}/page`);
+    const field = sharp(Buffer.from(dataUri.split(",")[1], "base64")).extract({ left: 150, top: 850, width: 1500, height: 150 });
+    expect((await field.greyscale().raw().toBuffer()).filter((shade) => shade < 80).length).toBeGreaterThan(5000);
+  });
+
   test("a photo is stored upright and without its location", async () => {
     const photo = await phonePhoto();
     expect((await sharp(photo).metadata()).exif).toBeDefined();
@@ -76,11 +93,20 @@ test.each([
   ["a PDF of 51 pages", () => certificatePdf({ pages: 51 }), 422, "file_too_many_pages"],
   ["half a JPEG", async () => half(await noise().jpeg().toBuffer()), 422, "file_damaged"],
   ["half a PNG", async () => half(await noise().png().toBuffer()), 422, "file_damaged"],
+  ["a PDF whose second page inflates hugely", () => inflatingPdf({ after: 1 }), 422, "file_too_heavy"],
+  ["a PDF that only a script can lay out", () => Buffer.from(`${handWrittenPdf}`.replace("/Catalog", "/Catalog/NeedsRendering true/AcroForm<</XFA[]>>")), 422, "file_scripted"],
   ["625 megapixels", () => absurdPng(), 422, "picture_too_big"],
 ])("%s is refused beside the field, and nothing is stored", async (_, file, status, code) => {
   const refusal = await owner.refusal("post", "/credentials", form(await phonePhoto(), await file()));
   expect(refusal).toMatchObject({ status, code, fields: { document: refusal.message } });
   expect((await owner.get("/credentials")).items).toHaveLength(1);
+});
+
+test("a refusal names the file, among several", async () => {
+  const body = form(await phonePhoto());
+  body.append("document", new Blob([half(handWrittenPdf)]), "Certidão {{x}}.pdf");
+  const { fields } = await owner.refusal("post", "/credentials", body);
+  expect(fields.document).toMatch(/^Certidão \{\{x\}\}\.pdf: This file is damaged/);
 });
 
 test("only the owner and reviewers read a document, and each reviewer's view is logged", async () => {

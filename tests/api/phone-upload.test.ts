@@ -48,7 +48,7 @@ vi.doMock("expo-image-picker", () => ({
   getPendingResultAsync: async () => camera.heldForNextStart,
 }));
 vi.doMock("expo-image-manipulator", () => ({}));
-vi.doMock("react-native", () => ({ Image: { getSize: (_uri, _known, unknown) => unknown() } }));
+vi.doMock("react-native", () => ({ Platform: { OS: "android" } }));
 
 beforeEach(() => {
   resetDevice();

@@ -7,10 +7,12 @@ const field = (page, name) => page.getByRole("textbox", { name });
 const press = (page, name) => page.getByRole("button", { name }).click();
 
 async function describeSite(page, name, address) {
+  await expect(page.getByRole("radio", { checked: true })).toHaveCount(0);
+  await page.getByRole("radio", { name: "Hospital, clinic or company" }).click();
   await field(page, "Site name").fill(name);
   await field(page, "Address").fill(address);
   await press(page, "Continue");
-  await expect(page.getByRole("heading", { name: "Confirm the point" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Mark the site on the map" })).toBeVisible();
 }
 
 test("a manager registers and places a site, though the app is killed at every step", async ({ cast, openAs }) => {
@@ -106,4 +108,33 @@ test("a second manager joins by invite, and is removed", async ({ cast, openAs }
   await expect(founder.getByText("Bia Prado")).toHaveCount(0);
   await colleague.goto(`${cast.url}/org/sites`);
   await expect(colleague.getByRole("heading", { name: "Your organisation" })).toBeVisible();
+});
+
+test("an abandoned draft does not undo a colleague's correction, and a closed site is archived", async ({ cast, openAs }) => {
+  const manager = await cast.manager();
+  const path = `/sites/${manager.site.id}`;
+  const page = await openAs(manager, { path: "/org/sites" });
+  await press(page, "Hospital Aurora");
+  await field(page, "Contact on site").fill("Recepção");
+  await press(page, "Back");
+  await manager.patch(path, { address: "Rua Augusta, 500, São Paulo - SP", point: { lat: -23.551, lng: -46.651 } });
+  await press(page, "Rua Augusta, 500");
+  await expect(page.getByRole("dialog")).toContainText("Rua Augusta, 500");
+  await expectAccessible(page);
+  await press(page, "Use this version");
+  await expect(field(page, "Address")).toHaveValue("Rua Augusta, 500, São Paulo - SP");
+  await field(page, "Site name").fill("Engano");
+  await press(page, "Discard what I typed");
+  await expect(field(page, "Site name")).toHaveValue("Hospital Aurora");
+
+  await field(page, "Address").fill("Rua Um, 5, Campinas - SP");
+  await press(page, "Save site");
+  await press(page, "Yes, mark the new place");
+  await expect(page.getByText("only the centre of the town")).toBeVisible();
+  await press(page, "Save site");
+  await press(page, "Campinas, SP · check-in");
+  await press(page, "Archive site");
+  await page.getByRole("dialog").getByRole("button", { name: "Archive" }).click();
+  await expect(page.getByText("This site is archived")).toBeVisible();
+  expect((await manager.get("/sites")).items).toEqual([]);
 });

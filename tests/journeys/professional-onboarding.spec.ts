@@ -101,7 +101,7 @@ test("a bad file is refused with its cause, and the form keeps its values", asyn
 
   await chooseFile(page, (await certificatePdf()).subarray(0, 600), pdf);
   await expect(page.getByText("crm.pdf")).toBeVisible();
-  for (const heading of ["Getting paid", "Where you work", "Check and send"]) {
+  for (const heading of ["Getting paid", "Where to look for shifts", "Check and send"]) {
     await next(page);
     await expect(page.getByRole("heading", { name: heading }).first()).toBeVisible();
   }

@@ -10,7 +10,7 @@ import sharp from "sharp";
 import { handWrittenPdf, phonePhoto } from "@/tests/support/documents";
 import { nativeViews, see, tap, type } from "./support/gestures";
 import { disk } from "./support/modules/file-system";
-import { launchCameraAsync, requestCameraPermissionsAsync } from "./support/modules/images";
+import { launchCameraAsync, photoAsset, requestCameraPermissionsAsync } from "./support/modules/images";
 import { keychain, setItemAsync } from "./support/modules/secure-store";
 import { withPhone } from "./support/phone";
 
@@ -41,8 +41,8 @@ test("onboarding sends a photo and a PDF, through a restart and a lost reply", a
   await tap("Take a photo");
   await see(/camera/i);
   expect(launchCameraAsync).not.toHaveBeenCalled();
-  disk.set("file:///camera/1", await phonePhoto(4000, 3000));
-  launchCameraAsync.mockResolvedValueOnce({ assets: [{ uri: "file:///camera/1", fileName: "frente.jpg" }] });
+  const front = await photoAsset("frente.jpg", await phonePhoto(4000, 3000));
+  launchCameraAsync.mockResolvedValueOnce({ assets: [front] });
   await tap("Take a photo");
   await see("frente.jpg");
   disk.set("file:///downloads/1", handWrittenPdf);
@@ -52,13 +52,17 @@ test("onboarding sends a photo and a PDF, through a restart and a lost reply", a
   await see("Certidão.pdf");
   await continueTo("Getting paid");
   await tap("Use my CPF");
-  await continueTo("Where you work");
+  await continueTo("Where to look for shifts");
   await tap("I am here");
   await see(/São Paulo/);
   await continueTo("Check and send");
 
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: /^Edit/ })[0]));
+  await type("CPF", "111.444.777-35");
+  await continueTo("Check and send");
+
   // The system empties the pickers' folders when it likes.
-  disk.delete("file:///camera/1");
+  disk.delete(front.uri);
   disk.delete("file:///downloads/1");
   await phone.relaunch();
   await see("Certidão.pdf");
@@ -68,6 +72,7 @@ test("onboarding sends a photo and a PDF, through a restart and a lost reply", a
   await tap("Send for review");
   await waitFor(() => expect(phone.path()).toBe("/feed"));
 
+  expect((await person.get("/me")).professional).toMatchObject({ cpf: "11144477735", pixKey: "11144477735" });
   const { items } = await person.get("/credentials");
   expect(items).toMatchObject([{ documents: [{ contentType: "image/jpeg" }, { contentType: "application/pdf" }] }]);
   const photo = await sharp(await person.get(`/credentials/${items[0].id}/document`)).metadata();

@@ -62,3 +62,18 @@ export const professionals = {
 export type ProfessionalKey = keyof typeof professionals;
 
 export const reviewer = person("Rita Campos");
+
+const fieldsOfWork: Record<Specialty, string[]> = {
+  nursing: ["UTI adulto e pronto-socorro. ACLS em dia", "clínica médica e centro cirúrgico", "pediatria e UTI neonatal"],
+  nursing_technician: ["enfermaria e pronto atendimento", "UTI e atendimento domiciliar"],
+  physiotherapy: ["fisioterapia respiratória em UTI"],
+  doctor: ["pronto atendimento adulto e enfermaria"],
+  elderly_caregiver: ["cuidado domiciliar de idosos, inclusive acamados"],
+  other: ["apoio hospitalar"],
+};
+
+/** Varied by name, so that applicants do not all read alike. */
+export function experienceOf({ name, specialties: [specialty = "other"] }: Professional): string {
+  const fields = fieldsOfWork[specialty];
+  return `${2 + (name.length % 9)} anos em ${fields[name.length % fields.length]}.`;
+}

@@ -35,6 +35,7 @@ const organisationOnboarding: Stop["views"] = {
     await visitor.type("organisations.legalName", "Associação Beneficente Nossa Senhora da Conceição");
     await visitor.type("organisations.cnpj", generateCnpj());
     await visitor.tap("organisations.next");
+    await visitor.tap("organisations.kind.facility");
     await visitor.type("organisations.site.name", "Pronto-Socorro Nossa Senhora da Conceição");
     await visitor.type("organisations.site.address", "Av. Doutor Arnaldo, 100, São Paulo - SP");
   },
@@ -68,7 +69,8 @@ export const tours: Tour[] = [
     account: "marcos.lima",
     stops: [
       { route: "/org/managers", views: { invite: tap("organisations.managers.invite") } },
-      { route: "/org/sites/[id]", from: "/sites" },
+      { route: "/org/sites/[id]", from: "/sites", views: { zone: tap("organisations.site.timeZone"), archive: tap("organisations.archive.action"), async moved(visitor) {
+await visitor.type("organisations.site.address", "Rua Um, 5, Campinas - SP"); await visitor.tap("organisations.sites.save"); } } },
       { route: "/org/sites" },
       { route: "/org/sites/new" },
       { route: "/settings/organisation" },

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import BookUser from "lucide-react-native/icons/book-user";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,12 +15,18 @@ import type { ListedOrganisation, ListedProfessional } from "@/shared/contracts/
 
 const kinds = ["professionals", "organisations"] as const;
 
+function showList(kind: (typeof kinds)[number], suspended: boolean): void {
+  router.setParams({ show: suspended ? `suspended-${kind}` : kind });
+}
+
 export default function Directory(): ReactElement {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<(typeof kinds)[number]>("professionals");
+  // In the address, so that a notice can open the suspended organisations.
+  const { show = "" } = useLocalSearchParams<{ show?: string }>();
+  const kind = kinds.find((each) => show.endsWith(each)) ?? "professionals";
+  const suspended = show.startsWith("suspended");
   const [typed, setTyped] = useState("");
   const search = useAfterTypingPause(typed) || undefined;
-  const [suspended, setSuspended] = useState(false);
   const ofPeople = kind === "professionals";
   const people = useFoundProfessionals({ search, suspended }, ofPeople);
   const organisations = useFoundOrganisations({ search, suspended }, !ofPeople);
@@ -31,7 +37,7 @@ export default function Directory(): ReactElement {
         label={t("review.directory")}
         options={kinds.map((value) => ({ value, label: t(`review.${value}`) }))}
         value={kind}
-        onChange={setKind}
+        onChange={(chosen) => showList(chosen, suspended)}
       />
       <SearchField
         placeholder={t(ofPeople ? "review.searchPeople" : "review.searchOrganisations")}
@@ -39,7 +45,7 @@ export default function Directory(): ReactElement {
         onChangeText={setTyped}
       />
       <ChipRow label={t("review.filters")}>
-        <Chip label={t("review.onlySuspended")} chosen={suspended} onPress={() => setSuspended(!suspended)} />
+        <Chip label={t("review.onlySuspended")} chosen={suspended} onPress={() => showList(kind, !suspended)} />
       </ChipRow>
     </>
   );
