@@ -12,7 +12,7 @@ export interface Registration {
   category?: Category | null;
 }
 
-export interface Coverage extends Partial<Registration> {
+export interface Coverage {
   status: CredentialStatus;
   specialties: readonly Specialty[];
   /** The last date covered, as `YYYY-MM-DD`. */
@@ -74,15 +74,7 @@ export function coverageRefusal(
   siteDate: string,
 ): Refusal | undefined {
   if (credentials.some((credential) => covers(credential, specialty, siteDate))) return undefined;
-  const approved = credentials.filter(({ status }) => status === "approved");
-  if (approved.length === 0) return { code: "not_verified" };
-  const code = "credential_mismatch";
-  const endsBefore = approved.find((credential) => grants(credential, specialty));
-  if (endsBefore) return { code, details: { cause: "date", validUntil: endsBefore.validUntil } };
-  const councilType = requiredCouncil[specialty];
-  const { category } = approved.find((credential) => credential.councilType === councilType) ?? {};
-  const byCategory = category && !qualifies({ councilType, category }, specialty);
-  return { code, details: byCategory ? { cause: "category", category, specialty } : { cause: "specialty", specialty } };
+  return { code: credentials.some(({ status }) => status === "approved") ? "credential_mismatch" : "not_verified" };
 }
 
 /** For a shift already confirmed. One that expired at midnight still covers the night that began on its last date. */

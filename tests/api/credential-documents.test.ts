@@ -5,7 +5,14 @@ import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import { history } from "@/drizzle/history";
 import { formWith } from "../support/cast";
-import { absurdPng, certificatePdf, handWrittenPdf, inflatingPdf, phonePhoto, plainPicture } from "../support/documents";
+import {
+  absurdPng,
+  certificatePdf,
+  handWrittenPdf,
+  inflatingPdf,
+  phonePhoto,
+  plainPicture,
+} from "../support/documents";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -69,7 +76,12 @@ describe("an ordinary file", () => {
     const credential = await owner.post("/credentials", form(pdf));
     const [{ id }] = await documentsOf(credential);
     const { dataUri } = await owner.get(`/credentials/${credential.id}/documents/${id}/page`);
-    const field = sharp(Buffer.from(dataUri.split(",")[1], "base64")).extract({ left: 150, top: 850, width: 1500, height: 150 });
+    const field = sharp(Buffer.from(dataUri.split(",")[1], "base64")).extract({
+      left: 150,
+      top: 850,
+      width: 1500,
+      height: 150,
+    });
     expect((await field.greyscale().raw().toBuffer()).filter((shade) => shade < 80).length).toBeGreaterThan(5000);
   });
 
@@ -94,7 +106,12 @@ test.each([
   ["half a JPEG", async () => half(await noise().jpeg().toBuffer()), 422, "file_damaged"],
   ["half a PNG", async () => half(await noise().png().toBuffer()), 422, "file_damaged"],
   ["a PDF whose second page inflates hugely", () => inflatingPdf({ after: 1 }), 422, "file_too_heavy"],
-  ["a PDF that only a script can lay out", () => Buffer.from(`${handWrittenPdf}`.replace("/Catalog", "/Catalog/NeedsRendering true/AcroForm<</XFA[]>>")), 422, "file_scripted"],
+  [
+    "a PDF that only a script can lay out",
+    () => Buffer.from(`${handWrittenPdf}`.replace("/Catalog", "/Catalog/NeedsRendering true/AcroForm<</XFA[]>>")),
+    422,
+    "file_scripted",
+  ],
   ["625 megapixels", () => absurdPng(), 422, "picture_too_big"],
 ])("%s is refused beside the field, and nothing is stored", async (_, file, status, code) => {
   const refusal = await owner.refusal("post", "/credentials", form(await phonePhoto(), await file()));

@@ -120,18 +120,28 @@ describe("a site with shifts", () => {
 
   test("tells those confirmed or applying of a new address, point or contact, once each", async () => {
     const { manager, professional } = await world.cast.confirmed();
-    const later = await world.cast.publishedShift(manager, { startsAt: "2027-02-17T07:00:00-03:00", endsAt: "2027-02-17T19:00:00-03:00" });
+    const later = await world.cast.publishedShift(manager, {
+      startsAt: "2027-02-17T07:00:00-03:00",
+      endsAt: "2027-02-17T19:00:00-03:00",
+    });
     const applicant = await world.cast.professional();
     for (const person of [professional, applicant]) await person.post(`/shifts/${later.id}/applications`);
     const change = (fields) => manager.patch(`/sites/${manager.site.id}`, fields);
 
     expect((await change({ name: "Aurora", address: manager.site.address.toUpperCase() })).pointConfirmed).toBe(true);
     expect((await change({ address: "Rua Um, 5, Campinas - SP" })).pointConfirmed).toBe(false);
-    expect(await change({ point: { lat: -22.9, lng: -47.06 } })).toMatchObject({ pointConfirmed: true, town: "Campinas" });
+    expect(await change({ point: { lat: -22.9, lng: -47.06 } })).toMatchObject({
+      pointConfirmed: true,
+      town: "Campinas",
+    });
     await change({ contactPhone: "(19) 3000-1000" });
     for (const person of [professional, applicant]) {
       const notices = (await person.get("/notifications")).items.map(({ notice }) => notice);
-      expect(notices.filter((notice) => notice.startsWith("site_")).sort()).toEqual(["site_address_changed", "site_contact_changed", "site_point_changed"]);
+      expect(notices.filter((notice) => notice.startsWith("site_")).sort()).toEqual([
+        "site_address_changed",
+        "site_contact_changed",
+        "site_point_changed",
+      ]);
     }
   });
 
@@ -139,7 +149,10 @@ describe("a site with shifts", () => {
     const { manager, professional, allocation } = await world.cast.confirmed();
     await world.cast.setClock(usualShift.startsAt);
     await professional.post(`/allocations/${allocation.id}/check-in`, fixAt());
-    expect(await manager.refusal("patch", `/sites/${manager.site.id}`, { point: nextDoor })).toMatchObject({ status: 409, code: "site_point_in_use" });
+    expect(await manager.refusal("patch", `/sites/${manager.site.id}`, { point: nextDoor })).toMatchObject({
+      status: 409,
+      code: "site_point_in_use",
+    });
   });
 
   test("a corrected time zone stands, and drafts keep the hours typed for them", async () => {
@@ -150,21 +163,31 @@ describe("a site with shifts", () => {
     const draft = await manager.post("/shifts", { ...usualShift, ...hours, siteId: manager.site.id });
     await manager.patch(path, { timeZone: "America/Rio_Branco" });
     expect((await manager.patch(path, { point: { ...tabatinga, lat: -4.231 } })).timeZone).toBe("America/Rio_Branco");
-    expect(await manager.post(`/shifts/${draft.id}/publish`)).toMatchObject({ startsAt: "2027-02-11T00:00:00.000Z", endsAt: "2027-02-11T12:00:00.000Z" });
-    expect(await manager.refusal("patch", path, { timeZone: "America/Manaus" })).toMatchObject({ code: "site_zone_in_use" });
+    expect(await manager.post(`/shifts/${draft.id}/publish`)).toMatchObject({
+      startsAt: "2027-02-11T00:00:00.000Z",
+      endsAt: "2027-02-11T12:00:00.000Z",
+    });
+    expect(await manager.refusal("patch", path, { timeZone: "America/Manaus" })).toMatchObject({
+      code: "site_zone_in_use",
+    });
     expect(await manager.refusal("patch", path, { timeZone: "Europe/Lisbon" })).toMatchObject({ status: 422 });
   });
 
   test("is archived once nothing is published there, keeps its history and can reopen", async () => {
     const { manager, shift, allocation } = await world.cast.confirmed();
     const path = `/sites/${manager.site.id}`;
-    expect(await manager.refusal("patch", path, { archived: true })).toMatchObject({ status: 409, code: "site_has_shifts" });
+    expect(await manager.refusal("patch", path, { archived: true })).toMatchObject({
+      status: 409,
+      code: "site_has_shifts",
+    });
     await manager.post(`/shifts/${shift.id}/cancel`);
     await manager.patch(path, { archived: true });
     expect((await manager.get("/sites")).items).toEqual([]);
     expect((await manager.get("/sites?archived=true")).items).toMatchObject([{ archivedAt: expect.any(String) }]);
     expect((await manager.get(`/allocations/${allocation.id}`)).shift.site.name).toBe("Hospital Aurora");
-    expect(await manager.refusal("post", "/shifts", { ...usualShift, siteId: manager.site.id })).toMatchObject({ code: "site_archived" });
+    expect(await manager.refusal("post", "/shifts", { ...usualShift, siteId: manager.site.id })).toMatchObject({
+      code: "site_archived",
+    });
     await manager.patch(path, { archived: false });
     expect((await world.cast.publishedShift(manager)).status).toBe("open");
   });
@@ -174,8 +197,15 @@ test("a save from an older version is refused, and one that names no version is 
   const manager = await world.cast.manager();
   const { id, version } = manager.site;
   await manager.patch(`/sites/${id}`, { name: "Aurora Centro", version });
-  expect(await manager.refusal("patch", `/sites/${id}`, { name: "Aurora", version })).toMatchObject({ status: 409, code: "site_stale" });
-  expect(await manager.patch(`/sites/${id}`, { geofenceM: 300 })).toMatchObject({ name: "Aurora Centro", kind: "facility", kindUnanswered: false });
+  expect(await manager.refusal("patch", `/sites/${id}`, { name: "Aurora", version })).toMatchObject({
+    status: 409,
+    code: "site_stale",
+  });
+  expect(await manager.patch(`/sites/${id}`, { geofenceM: 300 })).toMatchObject({
+    name: "Aurora Centro",
+    kind: "facility",
+    kindUnanswered: false,
+  });
 });
 
 test("the upgrade asks whether each site is a home, and recovers moved fences and dates under a new check", async () => {

@@ -198,5 +198,9 @@ test("a mistyped CPF is corrected in Profile, with the Pix key that was that CPF
   await expectAccessible(phone);
   await button(phone, /^Save and/).click();
   await expect(phone).not.toHaveURL(/details/);
-  expect((await person.get("/me")).professional).toMatchObject({ cpf: "11144477735", pixKey: "11144477735", verification: "pending" });
+  expect((await person.get("/me")).professional).toMatchObject({
+    cpf: "11144477735",
+    pixKey: "11144477735",
+    verification: "pending",
+  });
 });

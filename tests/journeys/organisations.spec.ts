@@ -110,7 +110,10 @@ test("a second manager joins by invite, and is removed", async ({ cast, openAs }
   await expect(colleague.getByRole("heading", { name: "Your organisation" })).toBeVisible();
 });
 
-test("an abandoned draft does not undo a colleague's correction, and a closed site is archived", async ({ cast, openAs }) => {
+test("an abandoned draft does not undo a colleague's correction, and a closed site is archived", async ({
+  cast,
+  openAs,
+}) => {
   const manager = await cast.manager();
   const path = `/sites/${manager.site.id}`;
   const page = await openAs(manager, { path: "/org/sites" });

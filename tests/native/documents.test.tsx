@@ -4,7 +4,13 @@ import { Platform } from "react-native";
 import { handWrittenPdf, phonePhoto, plainPicture } from "@/tests/support/documents";
 import { see, systemEvent, tap, type } from "./support/gestures";
 import { disk } from "./support/modules/file-system";
-import { decoded, getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync, photoAsset } from "./support/modules/images";
+import {
+  decoded,
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  photoAsset,
+} from "./support/modules/images";
 import { withPhone } from "./support/phone";
 
 // The sample documents import it, and its build for React Native does not load here.

@@ -64,7 +64,11 @@ export type ProfessionalKey = keyof typeof professionals;
 export const reviewer = person("Rita Campos");
 
 const fieldsOfWork: Record<Specialty, string[]> = {
-  nursing: ["UTI adulto e pronto-socorro. ACLS em dia", "clínica médica e centro cirúrgico", "pediatria e UTI neonatal"],
+  nursing: [
+    "UTI adulto e pronto-socorro. ACLS em dia",
+    "clínica médica e centro cirúrgico",
+    "pediatria e UTI neonatal",
+  ],
   nursing_technician: ["enfermaria e pronto atendimento", "UTI e atendimento domiciliar"],
   physiotherapy: ["fisioterapia respiratória em UTI"],
   doctor: ["pronto atendimento adulto e enfermaria"],

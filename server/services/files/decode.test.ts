@@ -1,12 +1,14 @@
 import { expect, test } from "vitest";
 import { decode } from "@/server/services/files/decode";
 
-const module = new URL(`data:text/javascript,${encodeURIComponent(`
+const module = new URL(
+  `data:text/javascript,${encodeURIComponent(`
   const kept = [];
   export const keep = (megabytes) => { while (megabytes-- > 0) kept.push(Buffer.alloc(2 ** 20, 1)); return "kept"; };
   export const fail = () => { throw new Error("unreadable"); };
   export const settings = () => Object.keys(process.env);
-`)}`);
+`)}`,
+);
 
 const run = (name: string, input?: number) => decode({ module, name, input });
 

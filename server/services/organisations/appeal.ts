@@ -18,7 +18,8 @@ export function appealSuspension(ctx: Context, actor: Actor, orgId: string, reas
     const { legalName, suspendedAt, appealedAt } = onlyRow(
       await tx.db.select().from(organisations).where(thisOne).for("no key update"),
     );
-    if (!suspendedAt) throw conflict("not_suspended");
+    // The suspension may have ended while the manager was typing, which is what she was asking for.
+    if (!suspendedAt) return;
     if (appealedAt && tx.now.getTime() - appealedAt.getTime() < betweenAppealsMs) throw conflict("already_appealed");
     await tx.db.update(organisations).set({ appealedAt: tx.now }).where(thisOne);
     await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "appealed", note: reason });

@@ -1,12 +1,5 @@
 export default {
-  texts: {
-    mismatch: {
-      category:
-        "The category $t(credentials.category.{{category}}) does not cover this shift, which is for $t(common.specialty.{{specialty}}).",
-      specialty: "No approved credential covers this shift, which is for $t(common.specialty.{{specialty}}).",
-      date: "The credential is valid only until {{validUntil, date}}. It must be renewed for this shift.",
-    },
-  },
+  texts: {},
   refusals: {
     phone_format: "Type the area code and the number, such as (11) 98765-4321.",
     phone_foreign: "This number is from another country. Use a Brazilian phone.",
@@ -51,7 +44,7 @@ export default {
     schedule_too_short: "A shift lasts at least one minute. Set a later end.",
     schedule_too_long: "A shift lasts at most 24 hours. Split it into two.",
     not_verified: "Shifts need an approved credential. See its status under Profile.",
-    credential_mismatch: "$t(typed.mismatch.{{cause}})",
+    credential_mismatch: "None of your approved credentials covers this specialty. Add one under Profile.",
     too_early: "Check-in opens {{minutes}} minutes before the start. Try again then.",
     too_late: "This shift has ended, so check-in is closed. If you worked it, ask the manager to confirm your times.",
     poor_accuracy:

@@ -2,14 +2,7 @@ import type english from "@/shared/locales/en/typed";
 import type { Translation } from "@/shared/locales/translation";
 
 export default {
-  texts: {
-    mismatch: {
-      category:
-        "A categoria $t(credentials.category.{{category}}) não cobre este plantão, que é para $t(common.specialty.{{specialty}}).",
-      specialty: "Nenhum registro aprovado cobre este plantão, que é para $t(common.specialty.{{specialty}}).",
-      date: "O registro vale só até {{validUntil, date}}. É preciso renová-lo para este plantão.",
-    },
-  },
+  texts: {},
   refusals: {
     phone_format: "Digite o DDD e o número, como (11) 98765-4321.",
     phone_foreign: "Este número é de outro país. Use um telefone do Brasil.",
@@ -55,7 +48,7 @@ export default {
     schedule_too_short: "Um plantão dura pelo menos um minuto. Escolha um término mais tarde.",
     schedule_too_long: "Um plantão dura no máximo 24 horas. Divida-o em dois.",
     not_verified: "Para pegar plantões é preciso ter um registro aprovado. Veja a situação no Perfil.",
-    credential_mismatch: "$t(typed.mismatch.{{cause}})",
+    credential_mismatch: "Nenhum registro aprovado seu cobre esta especialidade. Adicione um no Perfil.",
     too_early: "O check-in abre {{minutes}} minutos antes do início. Tente de novo nesse horário.",
     too_late:
       "Este plantão já terminou e o check-in fechou. Se você trabalhou, peça à gestão que confirme seus horários.",

@@ -69,8 +69,18 @@ export const tours: Tour[] = [
     account: "marcos.lima",
     stops: [
       { route: "/org/managers", views: { invite: tap("organisations.managers.invite") } },
-      { route: "/org/sites/[id]", from: "/sites", views: { zone: tap("organisations.site.timeZone"), archive: tap("organisations.archive.action"), async moved(visitor) {
-await visitor.type("organisations.site.address", "Rua Um, 5, Campinas - SP"); await visitor.tap("organisations.sites.save"); } } },
+      {
+        route: "/org/sites/[id]",
+        from: "/sites",
+        views: {
+          zone: tap("organisations.site.timeZone"),
+          archive: tap("organisations.archive.action"),
+          async moved(visitor) {
+            await visitor.type("organisations.site.address", "Rua Um, 5, Campinas - SP");
+            await visitor.tap("organisations.sites.save");
+          },
+        },
+      },
       { route: "/org/sites" },
       { route: "/org/sites/new" },
       { route: "/settings/organisation" },

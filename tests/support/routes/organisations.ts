@@ -41,7 +41,7 @@ export const table: RouteTable = {
   "post /review/organisations/:id/reinstate": [reviewer, (s) => on(s.suspended.manager.organisation, { reason })],
   "post /organisations": [anyManager.toReversed(), () => ({ body: { legalName: "Casa Serena Ltda", cnpj: generateCnpj() } })],
   "patch /organisations/:id": [manager, (s) => on(s.manager.organisation, { legalName: "Hospital Aurora SA" })],
-  "post /organisations/:id/appeal": [["suspendedManager"], (s) => on(s.suspended.manager.organisation, { reason })],
+  "post /organisations/:id/appeal": [manager, (s) => on(s.manager.organisation, { reason })],
   "post /sites": [anyManager, () => ({ body: site })],
   "get /sites": [anyManager],
   "get /sites/:id": [manager, (s) => on(s.manager.site)],
