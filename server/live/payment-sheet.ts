@@ -23,7 +23,8 @@ export function writeSheet(doubts: Doubt[]): string {
 }
 
 function readRow(record: Record<string, string>): PaidSince {
-  const amounts = validated(withheld, Object.fromEntries(withholdingKinds.map((kind) => [kind, record[kind] || "0"])));
+  const entered = withholdingKinds.filter((kind) => !/^[0.,]*$/.test(record[kind] ?? ""));
+  const amounts = validated(withheld, Object.fromEntries(entered.map((kind) => [kind, record[kind]])));
   const withholdings = withholdingKinds.map((kind) => ({ kind, amountCents: amounts[kind] ?? 0 }));
   return { ...validated(paidRow, record), withholdings };
 }

@@ -124,10 +124,16 @@ test.each([
   });
   await cast.setClock(allocation.autoApproveAt);
 
-  // An approval that follows a dispute withdraws it, so the whole amount is due in every order.
+  // Whichever comes first stands, and a dispute is withdrawn only by asking for that.
+  expect([approve.status, dispute.status]).toEqual(
+    ["approve", "dispute"].map((name) => (name === order[0] ? 200 : 409)),
+  );
+  if (order[0] === "dispute") {
+    await manager.post(`${path}/approve`, { withdrawDispute: true });
+    await cast.setClock(allocation.autoApproveAt);
+  }
   const approvals = await world.rows("select action from history where action like 'hours_approved%'");
-  expect(approvals).toEqual([{ action: approve.status === 200 ? "hours_approved" : "hours_approved_automatically" }]);
-  expect([approve, dispute].filter(({ status }) => status !== 200 && status !== 409)).toEqual([]);
+  expect(approvals).toEqual([{ action: order[0] === "timer" ? "hours_approved_automatically" : "hours_approved" }]);
   const amounts = (await cast.transfers()).map(({ amountCents }) => amountCents);
   expect(amounts).toEqual(dispute.status === 200 ? [12_000, 12_000] : [24_000]);
   expect(await manager.get(path)).toMatchObject({ status: "paid", amountCents: 24_000 });

@@ -4,6 +4,7 @@ import { resetCodes, unfinishedDeletions } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { mailRequests, notifications, shiftInvitations, urgentAlertDays } from "@/drizzle/notifications";
 import { answeredWrites } from "@/drizzle/requests";
+import { plannedPeople } from "@/drizzle/rota";
 import { busyHours, teamStandings } from "@/drizzle/teams";
 import { idsOf } from "@/server/db/by-ids";
 import { eraseAnswersMentioning } from "@/server/services/accounts/stored-answers";
@@ -37,6 +38,7 @@ async function eraseAddressedTo(tx: Transaction, userId: string): Promise<void> 
     shiftInvitations.professionalId,
     teamStandings.professionalId,
     busyHours.professionalId,
+    plannedPeople.professionalId,
     resetCodes.userId,
     answeredWrites.userId,
   ];
