@@ -1,3 +1,5 @@
+const { refuseEmptiedImports } = require("./metro.unused");
+
 module.exports = (api) => {
   const underJest = api.env("test");
   return {
@@ -6,6 +8,7 @@ module.exports = (api) => {
       ["babel-preset-expo", { jsxImportSource: "nativewind", unstable_transformImportMeta: true }],
       "nativewind/babel",
     ],
+    plugins: [refuseEmptiedImports],
     overrides: underJest ? [{ exclude: /node_modules/, plugins: ["./tests/native/support/inline-imports"] }] : [],
   };
 };

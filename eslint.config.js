@@ -157,6 +157,20 @@ module.exports = defineConfig([
     ignores: [...testFiles, "**/*.web.*"],
     rules: { "no-restricted-properties": ["error", ...missingOnHermes] },
   },
+  {
+    files: ["server/**"],
+    ignores: ["server/services/allocations/changes.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression:matches([callee.property.name=update], [callee.name=rowUpdater])[arguments.0.name=allocations]",
+          message: "An allocation changes only through changeAllocation.",
+        },
+      ],
+    },
+  },
   Object.entries(importTable).map(([files, patterns]) => ({
     files: [files],
     ignores: testFiles,

@@ -1,9 +1,15 @@
+const { readFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
-const { isUnused } = require("./metro.unused");
+const { isUnused, refuseStaleNames } = require("./metro.unused");
+
+refuseStaleNames();
 
 const config = getDefaultConfig(__dirname);
+
+// Our files are checked against this list as they are compiled, so a change to it compiles them again.
+config.cacheVersion += readFileSync(require.resolve("./metro.unused"), "utf8");
 
 // These are written into the compiled files, and Metro's cache would otherwise hand back an earlier build's values.
 config.cacheVersion += Object.entries(process.env)

@@ -1,63 +1,109 @@
 // Files that our libraries import and our app never runs. Metro would bundle them all the same, and Expo's tree shaking
-// finds a fiftieth of the script where this finds a fifth. Each is a folder of node_modules, with names in it that are
-// replaced by an empty module. Take a name out before using what it holds: the journeys fail if one was needed.
+// finds a fiftieth of the script where this finds a fifth. A row earns its place by saving 3 kB or more.
+//
+// `files` are names in that `folder` of node_modules, which become empty modules. `gone` are the exports of `from` that
+// stop working. The build fails if our code uses one of those, or if a name matches no file.
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
 
-const everywhere = {
+const everywhere = [
   // 17 MB of symbol fonts.
-  "expo-symbols": ["build"],
+  { folder: "expo-symbols", files: ["build"], gone: ["SymbolView"] },
   // Messages in forty languages, and the conversion of schemas to and from other forms.
-  "zod/v4": ["locales/index", "compile", "serialize", "deserialize", "from-json-schema", "json-schema-generator"],
-};
+  {
+    folder: "zod/v4",
+    files: ["locales/index", "compile", "serialize", "from-json-schema"],
+    from: "zod",
+    gone: ["locales", "compile", "serialize", "deserialize", "fromJSONSchema"],
+  },
+];
 
-const onTheWeb = {
-  ...everywhere,
-  // Only the server turns schemas into JSON Schema.
-  zod: ["json-schema-processors", "to-json-schema", "deep-partial", "in-out"],
+const onTheWeb = [
+  { folder: "zod", files: ["json-schema-processors", "to-json-schema"], gone: ["toJSONSchema"] },
   // It sends by XMLHttpRequest.
-  axios: ["adapters/fetch"],
-  "react-i18next": [
-    "Trans",
-    "TransWithoutContext",
-    "IcuTrans",
-    "IcuTransWithoutContext",
-    "withTranslation",
-    "withSSR",
-    "useSSR",
-  ],
-  "@tanstack/query-core": ["queriesObserver", "streamedQuery"],
-  "expo-crypto": ["aes"],
+  { folder: "axios", files: ["adapters/fetch"], gone: ["getAdapter"] },
+  {
+    folder: "react-i18next",
+    files: ["TransWithoutContext", "IcuTransWithoutContext"],
+    gone: ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext"],
+  },
   // Screens draw their own headers, links, tab bar and errors.
-  "expo-router/build": [
-    ...["views/Sitemap", "views/ErrorBoundary", "views/Toast", "toolbar", "StackSearchBar", "color"],
-    ...["link/ExpoLink", "link/elements", "link-apple-zoom", "link-apple-zoom-target"],
-  ],
-  "@react-navigation/elements": [
-    ...["Header/Header", "HeaderBackButton", "HeaderBackground", "HeaderButton", "HeaderTitle"],
-    ...["Badge", "Button", "Label/Label", "PlatformPressable"],
-  ],
-  "@react-navigation/bottom-tabs": ["BottomTabItem"],
-  // The router has its own container and linking.
-  "@react-navigation/native": ["NavigationContainer", "createStaticNavigation", "Link"],
-  "react-native-screens": ["ScreenStackItem"],
+  {
+    folder: "expo-router/build",
+    files: ["views/Sitemap", "views/ErrorBoundary", "toolbar", "color", "link/ExpoLink", "link/elements"],
+    from: "expo-router",
+    gone: ["Sitemap", "ErrorBoundary", "Toolbar", "Color", "Link"],
+  },
+  {
+    folder: "@react-navigation/elements",
+    files: ["Header/Header", "HeaderBackButton", "PlatformPressable"],
+    gone: ["Header", "HeaderBackButton", "HeaderButton", "Button", "PlatformPressable"],
+  },
+  { folder: "@react-navigation/bottom-tabs", files: ["BottomTabItem"], gone: ["BottomTabBar"] },
+  {
+    folder: "react-native-screens/lib",
+    files: ["ScreenStackItem"],
+    from: "react-native-screens",
+    gone: ["ScreenStackItem"],
+  },
   // Our lists are FlashLists, our controls are Pressables, and the tabs' one animation is a timing.
-  "react-native-web": [
-    ...["FlatList", "SectionList", "VirtualizedList", "AnimatedFlatList", "AnimatedSectionList"],
-    ...["Touchable", "TouchableHighlight", "TouchableOpacity", "TouchableWithoutFeedback", "PanResponder"],
-    ...["Button", "CheckBox", "Picker", "ProgressBar", "Switch", "ImageBackground", "LayoutAnimation"],
-    ...["AnimatedMock", "SpringAnimation", "DecayAnimation", "StyleSheet/validate"],
-  ],
+  ...[
+    ["FlatList", "SectionList", "VirtualizedList"],
+    ["Touchable", "TouchableHighlight", "TouchableOpacity", "TouchableWithoutFeedback", "Button"],
+    ["PanResponder", "CheckBox", "Switch"],
+  ].map((files) => ({ folder: "react-native-web/dist/exports", files, from: "react-native", gone: files })),
+  {
+    folder: "react-native-web/dist/vendor",
+    files: ["AnimatedFlatList", "AnimatedSectionList", "SpringAnimation"],
+    from: "react-native",
+    gone: ["spring"],
+  },
   // With no token there is no street map, and Expo would still link its stylesheet from the page.
-  ...(!process.env.EXPO_PUBLIC_MAPBOX_TOKEN && { "@rnmapbox/maps": ["lib"] }),
-};
+  ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [] : [{ folder: "@rnmapbox/maps", files: ["lib"], gone: [] }]),
+];
 
-function patternOf(table) {
-  const folders = Object.entries(table).map(([folder, names]) => `${folder}/(.*/)?(${names.join("|")})(/|\\.m?js$)`);
-  return new RegExp(`/node_modules/(${folders.join("|")})`);
-}
-
-const unusedOnTheWeb = patternOf(onTheWeb);
-const unusedEverywhere = patternOf(everywhere);
+const patternOf = (folder, name) => `/node_modules/${folder}/(.*/)?${name}(/|\\.m?js$)`;
+const withSlashes = (path) => path.replaceAll("\\", "/");
 
 /** While developing, the libraries also run their checks and draw their own notices. */
-exports.isUnused = (file, platform, developing) =>
-  (platform === "web" && !developing ? unusedOnTheWeb : unusedEverywhere).test(file.replaceAll("\\", "/"));
+exports.isUnused = (() => {
+  const [always, released] = [everywhere, [...everywhere, ...onTheWeb]].map(
+    (rows) => new RegExp(rows.flatMap(({ folder, files }) => files.map((name) => patternOf(folder, name))).join("|")),
+  );
+  return (file, platform, developing) =>
+    (platform === "web" && !developing ? released : always).test(withSlashes(file));
+})();
+
+exports.refuseStaleNames = (rows = [...everywhere, ...onTheWeb]) => {
+  for (const { folder, files } of rows) {
+    const installed = readdirSync(join(__dirname, "node_modules", folder), { recursive: true });
+    const paths = installed.map((path) => `/node_modules/${folder}/${withSlashes(path)}`).join("\n");
+    const stale = files.find((name) => !new RegExp(patternOf(folder, name), "m").test(paths));
+    if (stale) throw new Error(`metro.unused.js names ${stale}, which ${folder} no longer has. Take it off the list.`);
+  }
+};
+
+/** A Babel plugin for our own files. It sees named imports, and members such as `Animated.spring`. */
+exports.refuseEmptiedImports = () => ({
+  visitor: {
+    Program(program, { filename = "" }) {
+      if (filename.includes("node_modules")) return;
+      for (const declaration of program.get("body").filter((node) => node.isImportDeclaration())) {
+        const source = declaration.node.source.value;
+        const gone = [...everywhere, ...onTheWeb].flatMap((row) =>
+          (row.from ?? row.folder) === source ? row.gone : [],
+        );
+        for (const { imported, local } of declaration.node.specifiers) {
+          const members = (program.scope.getBinding(local.name)?.referencePaths ?? []).map(
+            ({ parent }) => parent.property?.name,
+          );
+          const used = [imported?.name, ...members].find((name) => gone.includes(name));
+          if (used)
+            throw declaration.buildCodeFrameError(
+              `metro.unused.js empties ${used} of ${source}. Take it off that list to use it.`,
+            );
+        }
+      }
+    },
+  },
+});

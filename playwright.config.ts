@@ -12,11 +12,8 @@ export const launchOptions = { executablePath: process.env.CHROMIUM_PATH || inst
 
 export default defineConfig({
   testDir: "tests/journeys",
-  globalSetup: "./tests/journeys/support/global-setup.mjs",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A journey that passes only the second time is still reported, as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

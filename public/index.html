@@ -2,9 +2,14 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="description" content="Plantões de saúde perto de você, com check-in por GPS e pagamento por Pix." />
     <meta name="color-scheme" content="light dark" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,
@@ -22,7 +27,9 @@
       #root:empty::before {
         content: "Plantonista";
         margin: auto;
-        font: 800 28px system-ui, sans-serif;
+        font:
+          800 28px system-ui,
+          sans-serif;
         opacity: 0.6;
       }
     </style>

@@ -4,6 +4,7 @@ import { readFile, rename, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
+import { buildManifest } from "./build-manifest.mjs";
 import { buildServiceWorker } from "./build-service-worker.mjs";
 import { expoEnvironment, root, run } from "./run.mjs";
 
@@ -37,8 +38,15 @@ function fingerprint() {
 async function nameScriptsAfter(build) {
   const renamed = (text) => text.replace(/-([0-9a-f]{16})[0-9a-f]{16}\.js/g, `-$1${build.slice(0, 16)}.js`);
   for (const file of filesUnder(output).filter((path) => /\.(js|html)$/.test(path))) {
+    if (file.endsWith(".js") && renamed(file) === file)
+      throw new Error(`Expo named ${file} in a way that this build does not know.`);
     await writeFile(file, renamed(await readFile(file, "utf8")));
     await rename(file, renamed(file));
+  }
+  for (const file of filesUnder(output).filter((path) => /\.(js|html)$/.test(path))) {
+    const wanted = (await readFile(file, "utf8")).match(/\/_expo\/static\/js\/[\w/-]+\.js/g) ?? [];
+    const missing = wanted.find((script) => !existsSync(join(output, script)));
+    if (missing) throw new Error(`After renaming, ${file} still asks for ${missing}.`);
   }
 }
 
@@ -63,6 +71,7 @@ export async function buildWeb() {
   run("npx expo export --platform web --output-dir dist/web", { ...expoEnvironment, EXPO_UNSTABLE_LIVE_BINDINGS: "0" });
   await nameScriptsAfter(current);
   await compileEntryEarly();
+  await buildManifest(output);
   await buildServiceWorker();
   console.log("Compressing...");
   await Promise.all(

@@ -13,7 +13,7 @@ type Merged<Union> = (Union extends unknown ? (part: Union) => void : never) ext
   ? All
   : never;
 
-type Catalogue<Subjects extends Record<string, SubjectTexts>> = {
+export type Catalogue<Subjects extends Record<string, SubjectTexts>> = {
   [Name in keyof Subjects]: Subjects[Name]["texts"];
 } & {
   refusals: Merged<Subjects[keyof Subjects]["refusals"]>;

@@ -1,10 +1,10 @@
 import { createInstance, type i18n, type Resource } from "i18next";
-import type english from "@/shared/locales/en";
 import { formatDate, formatDistance, formatDuration, formatMoney, formatSiteMoment } from "@/shared/locales/format";
+import type { KnownTexts } from "@/shared/locales/known-texts";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof english };
+    resources: { translation: KnownTexts };
   }
 }
 

@@ -10,8 +10,14 @@ import { loadFixture, upgradedRelease } from "../support/released";
 const log = createLog("error");
 const rowsOf = async (db, statement) => (await db.execute(sql.raw(statement))).rows;
 
-/** What a migration rewrites or moves on purpose. Each subject's own upgrade test shows that its meaning is kept. */
-const rewritten = ["attendance_events.outcome", "time_requests.status"];
+/** What a migration rewrites on purpose. Each subject's own upgrade test shows that its meaning is kept. */
+const rewritten = ["attendance_events.outcome", "time_requests.status", "payouts.due_at"];
+
+/** Attempts now belong to transfers. This puts them together again as they were stored. */
+const payoutAttempts = `create view payout_attempts as
+  select a.id, payout_id, number, a.rail, status, pix_key_type, pix_key, payee_document as payee_cpf, started_at, started_by,
+    ended_at, coalesce(a.provider_ref, bank_reference) as provider_ref, paid_cents, rejection, bank_code
+  from transfer_attempts a join transfers t on t.id = a.transfer_id join transfer_lines l on l.transfer_id = t.id`;
 
 /** Each table's rows, with the query that read them. */
 async function everythingIn(db) {
@@ -42,6 +48,7 @@ test.for(["first-schema", "release-6ba0c28"])(
 
     const { db, close } = await connect({ ...place, use: "live" }, log);
     onTestFinished(close);
+    await rowsOf(db, payoutAttempts);
     expect(seen.tables.length).toBeGreaterThan(20);
     for (const { query, rows } of seen.tables) expect.soft(await rowsOf(db, query), query).toEqual(rows);
   },

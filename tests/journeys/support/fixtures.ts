@@ -22,7 +22,7 @@ interface Opening extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  /** This test's own empty stand-in, with its clock held at `dayBefore`. */
+  /** The worker's stand-in, emptied for this test, with its clock held at `dayBefore`. */
   cast: Cast;
   /** Opens the app on a phone of that person's own, signed in. With nobody, it opens signed out. */
   openAs: (person: Person | undefined, opening?: Opening) => Promise<Page>;
@@ -30,18 +30,23 @@ interface Fixtures {
   watch: (context: BrowserContext) => Promise<void>;
 }
 
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  cast: async ({}, provide, testInfo) => {
-    const server = await startServer("stand-in");
-    try {
-      const cast = new Cast(server.url);
-      await cast.setClock(dayBefore);
-      await provide(cast);
-      if (testInfo.status !== testInfo.expectedStatus) await testInfo.attach("server", { body: server.output() });
-    } finally {
+export const test = base.extend<Fixtures, { standIn: Awaited<ReturnType<typeof startServer>> }>({
+  standIn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startServer("stand-in");
+      await provide(server);
       await server.stop();
-    }
+    },
+    { scope: "worker", timeout: 120_000 },
+  ],
+
+  cast: async ({ standIn }, provide, testInfo) => {
+    const cast = new Cast(standIn.url);
+    await cast.controls.delete("/data");
+    await cast.setClock(dayBefore);
+    await provide(cast);
+    if (testInfo.status !== testInfo.expectedStatus) await testInfo.attach("server", { body: standIn.output() });
   },
 
   baseURL: ({ cast }, provide) => provide(cast.url),

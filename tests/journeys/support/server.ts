@@ -1,8 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdir, mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { lock } from "proper-lockfile";
 
 const cli = join(__dirname, "../../../dist/server/cli.mjs");
 
@@ -25,16 +26,30 @@ export async function startServer(command: "stand-in" | "demo", environment = {}
   return {
     url,
     output: () => output,
-    async stop() {
-      child.kill("SIGKILL");
+    async stop(signal: NodeJS.Signals = "SIGKILL") {
+      child.kill(signal);
       await exited;
     },
   };
 }
 
-/** A newly seeded demo, whose data goes when it stops. */
+/** Seeding is slow, so a run does it once, in Playwright's output folder, which the next run empties. */
+async function seededFolder() {
+  const folder = join(__dirname, "../../../test-results/seeded-demo");
+  await mkdir(folder, { recursive: true });
+  const unlock = await lock(folder, { stale: 60_000, retries: { retries: 400, factor: 1, minTimeout: 500 } });
+  try {
+    if ((await readdir(folder)).length === 0) await (await startServer("demo", { DATA_DIR: folder })).stop("SIGTERM");
+  } finally {
+    await unlock();
+  }
+  return folder;
+}
+
+/** A demo that nobody has used, whose data goes when it stops. */
 export async function startFreshDemo() {
   const folder = await mkdtemp(join(tmpdir(), "plantonista-demo-"));
+  await cp(await seededFolder(), folder, { recursive: true });
   const server = await startServer("demo", { DATA_DIR: folder });
   return { url: server.url, stop: () => server.stop().then(() => rm(folder, { recursive: true })) };
 }
