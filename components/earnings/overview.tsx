@@ -9,6 +9,7 @@ import { MonthChart } from "@/components/earnings/month-chart";
 import { MonthHero } from "@/components/earnings/month-hero";
 import { MonthList } from "@/components/earnings/month-list";
 import { monthIn } from "@/components/earnings/period";
+import { NextPayments } from "@/components/payouts/next-payments";
 import { PixKeyCard } from "@/components/payouts/pix-key-card";
 import { Afterwards } from "@/components/ui/afterwards";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -65,6 +66,7 @@ export function Overview({ earnings }: { earnings: Earnings }): ReactElement {
     <>
       {hero}
       <StillToCome earnings={earnings} />
+      <NextPayments />
       <MonthChart periods={periods} month={month} firstMonth={firstMonth} lastMonth={lastMonth} onChoose={setChosen} />
       <Segmented label={t("earnings.basis.label")} options={options} value={basis} onChange={setBasis} />
       <Afterwards>

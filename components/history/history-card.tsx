@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AllocationBadge } from "@/components/allocations/allocation-badge";
 import { Arithmetic } from "@/components/allocations/arithmetic";
-import { StandingBadge, standingOf, standingTone } from "@/components/history/standing-badge";
+import { standingOf, standingTone } from "@/components/history/standing-badge";
 import { RateButton } from "@/components/ratings/rate-button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -34,7 +35,7 @@ export const HistoryCard = memo(function HistoryCard({
   const format = useFormat();
   const isOwn = useMe().user.role === "professional";
   const { id, shift, status, amountCents, extraCents, awardedCents, overpaidCents, payDate, professional } = allocation;
-  const badge = <StandingBadge allocation={allocation} />;
+  const badge = <AllocationBadge allocation={allocation} />;
   const hasAmount = amountCents !== null || extraCents > 0;
   const totalCents = (amountCents ?? 0) + extraCents;
   return (

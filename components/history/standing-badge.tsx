@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AllocationBadge } from "@/components/allocations/allocation-badge";
 import { Badge } from "@/components/ui/badge";
+import { StatusBadge } from "@/components/ui/status-badge";
 import { statusTone, type StatusTone } from "@/components/ui/status-tone";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { payStandingOf, type PayStanding } from "@/shared/rules/earnings";
@@ -27,6 +27,6 @@ export function standingTone(allocation: Allocation): StatusTone {
 export function StandingBadge({ allocation }: { allocation: Allocation }): ReactElement {
   const { t } = useTranslation();
   const standing = standingOf(allocation);
-  if (!standing) return <AllocationBadge allocation={allocation} />;
+  if (!standing) return <StatusBadge status={allocation.status} />;
   return <Badge label={t(`earnings.standing.${standing}`)} tone={tones[standing]} />;
 }

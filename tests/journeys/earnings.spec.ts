@@ -39,7 +39,8 @@ test("A disputed shift comes first, and its record leads to a receipt, online an
   await expect(page.getByText("R$ 180,00 paid so far")).toBeVisible();
   await expect(page.getByText("Careful work")).toBeVisible();
   await expectAccessible(page);
-  expect((await downloaded(page, "Get the receipt (PDF)")).name).toMatch(/^plantonista-receipt-2027-02-10-.*\.pdf$/);
+  await page.getByTestId("payout").filter({ visible: true }).click();
+  expect((await downloaded(page, "Download receipt")).name).toMatch(/^plantonista-receipt-2027-02-11-.*\.pdf$/);
 
   await page.goto("/history");
   await expect(entries(page)).toHaveCount(1);
@@ -104,7 +105,11 @@ veteran.describe(() => {
     await button(desk, "Previous year").click();
     await expect(button(desk, /^December 2026/)).toContainText("R$ 7.000,00");
     await expectAccessible(desk);
+    await button(desk, "Closing and export for December 2026").click();
+    await expect(desk.getByText("The month is closed")).toBeVisible();
     expect(csvRows((await downloaded(desk, "CSV for December 2026")).bytes)).toHaveLength(20);
+    await expect(desk.getByText(/CSV, month of work: Marcos Lima/)).toBeVisible();
+    await button(desk, "Back").click();
     await button(desk, /^December 2026/).click();
     await expect(entries(desk).first()).toContainText("Ana Souza");
   });

@@ -3,7 +3,7 @@ import { users } from "@/drizzle/accounts";
 import { organisations } from "@/drizzle/organisations";
 import { transfers } from "@/drizzle/transfers";
 import { amongGivenIds } from "@/server/db/by-ids";
-import { statement, type Given } from "@/server/db/statement";
+import { statement } from "@/server/db/statement";
 import type { Context } from "@/server/services/context";
 import { readInBatches } from "@/server/services/earnings/batches";
 import type { DateRange } from "@/shared/rules/months";
@@ -68,7 +68,7 @@ export const paymentColumns = {
   withholdings: transfers.withholdings,
 };
 
-const transferRows = statement((db, _: Given<{ ids: string[] }>) =>
+const transferRows = statement<{ ids: string[] }, PaidTransfer[]>((db) =>
   db
     .select({
       id: sql<string>`${transfers.id}`,

@@ -194,7 +194,8 @@ export async function* writePdf(paper: Paper): AsyncGenerator<Buffer> {
     info: { Title: paper.title, Creator: paper.brand, CreationDate: paper.issuedAt },
   });
   pdf.registerFont("plain", fontFile("DejaVuSansCondensed")).registerFont("bold", fontFile("DejaVuSansCondensed-Bold"));
-  for await (const _ of inSteps(new Printer(pdf, paper).draw())) {
+  const rows = inSteps(new Printer(pdf, paper).draw());
+  while (!(await rows.next()).done) {
     const drawn = pdf.read() as Buffer | null;
     if (drawn) yield drawn;
   }

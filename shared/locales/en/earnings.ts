@@ -70,7 +70,7 @@ export default {
       title: "Payouts",
       all: "See all",
       allSpoken: "See all payouts",
-      none: "A payout appears here once your hours are approved.",
+      none: "Each Pix appears here once it is paid, with its receipt.",
     },
     stats: {
       title: "In detail",
@@ -133,7 +133,6 @@ export default {
       paidSoFar: "{{cents, money}} paid so far",
       scheduled: "Scheduled",
       cancelled: "This allocation was cancelled",
-      receipt: "Get the receipt (PDF)",
       ratings: "Ratings",
       ratingBy: {
         organisation: "From the professional",

@@ -73,7 +73,7 @@ export default {
       title: "Pagamentos",
       all: "Ver todos",
       allSpoken: "Ver todos os pagamentos",
-      none: "O pagamento aparece aqui quando suas horas são aprovadas.",
+      none: "Cada Pix aparece aqui quando é pago, com o recibo.",
     },
     stats: {
       title: "Em detalhe",
@@ -136,7 +136,6 @@ export default {
       paidSoFar: "{{cents, money}} pagos até agora",
       scheduled: "Previsto",
       cancelled: "Esta escala foi cancelada",
-      receipt: "Obter recibo (PDF)",
       ratings: "Avaliações",
       ratingBy: {
         organisation: "Do profissional",

@@ -3,8 +3,10 @@
 import { randomUUID } from "node:crypto";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
+import { awardLines } from "@/drizzle/awards";
 import { payouts } from "@/drizzle/payouts";
 import { shifts } from "@/drizzle/shifts";
+import { transferAttempts, transferLines, transfers } from "@/drizzle/transfers";
 import { readSettings } from "@/server/settings";
 import { startStandIn } from "@/server/stand-in/start-stand-in";
 import { scheduleAt } from "@/shared/rules/schedule";
@@ -39,6 +41,16 @@ function night(professional, { site, organisation }, month, day) {
   };
   const { cpf: payeeCpf, pixKeyType, pixKey } = professional.profile;
   const payee = { payeeName: professional.name, payeeCpf, pixKeyType, pixKey };
+  const payment = {
+    ...common,
+    ...payee,
+    ...{ id: allocationId, allocationId, transferId: allocationId, payoutId: allocationId },
+    status: "paid",
+    rail: "automatic",
+    providerRef: `E${allocationId.replaceAll("-", "").slice(1)}`,
+    paidAt,
+    paidOn: paidAt.toISOString().slice(0, 10),
+  };
   return {
     shift: {
       ...usualShift,
@@ -57,16 +69,18 @@ function night(professional, { site, organisation }, month, day) {
       confirmedAt: startsAt,
       approvedAt: paidAt,
     },
-    payout: {
-      ...common,
-      ...payee,
-      allocationId,
-      status: "paid",
-      rail: "automatic",
-      providerRef: `E${allocationId.replaceAll("-", "").slice(1)}`,
-      paidAt,
-      paidOn: paidAt.toISOString().slice(0, 10),
+    awardLine: { ...common, allocationId, kind: "hours", minutes: 720, awardedAt: startsAt },
+    transfer: {
+      ...payment,
+      state: "paid",
+      payeeDocument: payeeCpf,
+      grossCents: cents,
+      netCents: cents,
+      withholdings: [],
     },
+    payout: payment,
+    transferLine: payment,
+    attempt: { ...payment, id: payment.providerRef.slice(-20).toUpperCase(), number: 1, startedAt: paidAt },
   };
 }
 
@@ -85,7 +99,11 @@ async function start() {
       shift: shifts,
       application: applications,
       allocation: allocations,
+      awardLine: awardLines,
+      transfer: transfers,
       payout: payouts,
+      transferLine: transferLines,
+      attempt: transferAttempts,
     })) {
       await ctx.db.insert(table).values(nights.map((one) => one[name]));
     }

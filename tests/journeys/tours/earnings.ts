@@ -37,12 +37,14 @@ export const tours: Tour[] = [
       { route: "/allocations/[id]", from: "/allocations?status=disputed" },
       { route: "/org/history" },
       { route: "/org/statements" },
+      { route: "/org/closing" },
     ],
   },
   {
     who: "a manager who pays by file",
     account: "renato.queiroz",
     stops: [
+      { route: "/org/bank-files/new" },
       {
         route: "/org/bank-files/[id]",
         from: async (visitor) => `/org/bank-files/${(await waitingBankFile(visitor)).id}`,
@@ -50,7 +52,6 @@ export const tours: Tour[] = [
       },
       { route: "/org/bank-files/return", views: { preview: previewReturn } },
       { route: "/org/bank-files" },
-      { route: "/org/bank-files/new" },
       { route: "/org/bank-details" },
     ],
   },
