@@ -20,7 +20,7 @@ function Closing({ matter }: { matter: ReviewCase }): ReactElement {
   const { t } = useTranslation();
   if (matter.decision) return <Note tone="good" title={t("cases.decision")} text={matter.decision} />;
   if (matter.closedAt) return <Note text={t("cases.settledItself")} />;
-  if (matter.payoutId) return <PayoutCaseActions caseId={matter.id} kind={matter.kind} payoutId={matter.payoutId} />;
+  if (matter.payoutId) return <PayoutCaseActions caseId={matter.id} />;
   if (matter.kind === "unanswered_extra") return <OvertimeQuestion allocation={matter.allocation} />;
   return <AwardForm allocation={matter.allocation} />;
 }

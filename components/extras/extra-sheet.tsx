@@ -15,10 +15,10 @@ import { maxReasonLength } from "@/shared/contracts/approvals";
 import { addExtra } from "@/shared/contracts/extras";
 import { typed } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { overtimeOf, type ExtraKind } from "@/shared/rules/extras";
 import { moneyAsTyped, readMoney } from "@/shared/rules/money";
 import type { Reading } from "@/shared/rules/refusal";
+import { maxPayCents } from "@/shared/rules/shift-terms";
 
 function readAmount(text: string): Reading<number> {
   const reading = readMoney(text);

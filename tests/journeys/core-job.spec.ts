@@ -36,6 +36,7 @@ test("from an empty server, both sides sign up and see one shift through, by tap
     await field(desk, "Legal name").fill("Hospital Aurora Ltda");
     await field(desk, "CNPJ").fill("12.ABC.345/01DE-35");
     await next(desk);
+    await desk.getByRole("radio", { name: "Hospital, clinic or company" }).click();
     await field(desk, "Site name").fill("Hospital Aurora");
     await field(desk, "Address").fill("Av. Doutor Arnaldo, 100, São Paulo - SP");
     await next(desk);

@@ -132,6 +132,9 @@ test("the settings say what reaches this phone when the app is closed", async ()
 });
 
 if (isAndroid) {
+  const realSetTimeout = setTimeout;
+  afterEach(() => void (globalThis.setTimeout = realSetTimeout));
+
   async function switchOn(hours) {
     await tap("Available now", "switch");
     await tap(`${hours} hours`);
@@ -151,11 +154,10 @@ if (isAndroid) {
     await rings(await postUrgent());
 
     // A sleeping phone runs no timers, so the connection's own retry never comes.
-    const later = setTimeout;
-    const timers = jest.spyOn(globalThis, "setTimeout");
-    timers.mockImplementation((task, ...rest) => later(task.name === "connect" ? () => undefined : task, ...rest));
+    let retries = 0;
+    globalThis.setTimeout = (task, ...rest) => (task.name === "connect" ? ++retries : realSetTimeout(task, ...rest));
     phone.signal.lose();
-    await waitFor(() => expect(timers.mock.calls.map(([task]) => task.name)).toContain("connect"));
+    await waitFor(() => expect(retries).toBe(1));
     const duringTheBreak = await postUrgent();
     await inInbox(duringTheBreak);
     phone.signal.regain();
@@ -164,7 +166,6 @@ if (isAndroid) {
 
     await phone.setClock("2027-02-09T10:00:00-03:00");
     await rings(await postUrgent());
-    timers.mockRestore();
 
     await phone.setClock("2027-02-09T11:05:00-03:00");
     await runBackgroundTask();

@@ -27,6 +27,8 @@ jest.mock(
   "expo-background-task/build/ExpoBackgroundTaskModule",
   () => require("./modules/background-task").backgroundTask,
 );
+// jest-expo plays Expo Go, which runs no background task.
+jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: () => false }));
 // The tests draw the router themselves.
 jest.mock("expo-router/entry", () => ({}));
 jest.mock("@bugsnag/expo", () => {
