@@ -1,5 +1,5 @@
 // What is unpaid, grouped for each side: by person for the organisation, and by organisation and day for her.
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { organisations } from "@/drizzle/organisations";

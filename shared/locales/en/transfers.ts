@@ -11,6 +11,7 @@ export default {
     pays: "What this Pix pays",
     gross: "Gross",
     net: "Amount of the Pix",
+    withheld: "{{cents, money}} withheld from {{grossCents, money}}",
     netOf: "{{netCents, money}} net",
     paidOn: "Date of payment",
     receipt: "Download receipt",

@@ -14,6 +14,7 @@ export default {
     pays: "O que este Pix paga",
     gross: "Bruto",
     net: "Valor do Pix",
+    withheld: "{{cents, money}} retidos de {{grossCents, money}}",
     netOf: "{{netCents, money}} líquidos",
     paidOn: "Data do pagamento",
     receipt: "Baixar recibo",
