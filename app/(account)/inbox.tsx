@@ -2,7 +2,7 @@ import { millisecondsInWeek } from "date-fns/constants";
 import { router, useLocalSearchParams } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { FoldCard } from "@/components/notifications/fold-card";
@@ -39,21 +39,25 @@ export default function InboxScreen(): ReactElement {
     return t(recent ? "notifications.sections.week" : "notifications.sections.earlier");
   }
 
-  function open(message: Notification): void {
-    if (!message.readAt) markRead.mutate({ body: { batchId: message.batchId } });
-    const link = subjectLink(user.role, message);
-    if (link) router.push(link);
-  }
+  const { mutateAsync: saveAsRead } = markRead;
+  const open = useCallback(
+    (message: Notification) => {
+      // With no connection it stays unread, and its subject opens all the same.
+      if (!message.readAt) saveAsRead({ body: { batchId: message.batchId } }).catch(() => undefined);
+      const link = subjectLink(user.role, message);
+      if (link) router.push(link);
+    },
+    [saveAsRead, user.role],
+  );
 
   // An e-mail's link names the message that it was sent for.
   const linkedBatchId = useLocalSearchParams<{ open?: string }>().open;
   const linked = [...waiting.items, ...rest.items].find(({ batchId }) => batchId === linkedBatchId);
-  const openLinked = useEffectEvent(() => {
+  useEffect(() => {
     if (!linked) return;
     router.setParams({ open: undefined });
     open(linked);
-  });
-  useEffect(() => openLinked(), [linked?.id]);
+  }, [linked, open]);
 
   function toggle({ id, messages }: InboxRow): void {
     setUnfoldedIds(unfoldedIds.includes(id) ? unfoldedIds.filter((other) => other !== id) : [...unfoldedIds, id]);

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect, useEffectEvent, useId, type ReactElement } from "react";
+import { useEffect, useId, useRef, type ReactElement } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -110,10 +110,11 @@ export function SheetToast({ onClose }: { onClose: () => void }): ReactElement {
   const id = useId();
   const { toast, sheets } = useToast();
   const { top } = useSafeAreaInsets();
-  const closeSheet = useEffectEvent(onClose);
+  const latestClose = useRef(onClose);
+  useEffect(() => void (latestClose.current = onClose), [onClose]);
 
   useEffect(() => {
-    useToast.setState((state) => ({ sheets: [...state.sheets, { id, close: () => closeSheet() }] }));
+    useToast.setState((state) => ({ sheets: [...state.sheets, { id, close: () => latestClose.current() }] }));
     return () => useToast.setState((state) => ({ sheets: state.sheets.filter((sheet) => sheet.id !== id) }));
   }, [id]);
 

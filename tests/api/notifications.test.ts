@@ -150,8 +150,8 @@ describe("the inbox", () => {
     const waiting = async () =>
       (await manager.get("/notifications?needsAnswer=true")).items.map(({ notice }) => notice);
     const applications = [];
-    for (const _ of [1, 2])
-      applications.push(await (await cast.professional()).post(`/shifts/${shift.id}/applications`));
+    for (const applicant of [await cast.professional(), await cast.professional()])
+      applications.push(await applicant.post(`/shifts/${shift.id}/applications`));
     await cast.setClock(shift.startsAt);
     const asked = { kind: "check_in", at: shift.startsAt, reason: "No GPS" };
     const request = await professional.post(`/allocations/${allocation.id}/time-requests`, asked);
