@@ -1,114 +1,118 @@
+import { generateCnpj } from "@brazilian-utils/brazilian-utils/generate-cnpj";
 import { v7 } from "uuid";
 import { professionals, users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
-import { organisations, sites } from "@/drizzle/organisations";
+import { organisations, orgMembers, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
+import { perform } from "@/server/demo/perform";
+import { sampleAccounts } from "@/server/demo/pretend-bank";
 import { hashPassword } from "@/server/services/accounts/passwords";
+import { saveBankDetails } from "@/shared/contracts/bank-files";
+import { chooseRail } from "@/shared/contracts/payments";
+import { payDateOf } from "@/shared/rules/pay-terms";
 import { hospitalPoint, password } from "../support/cast";
 
-const allocationsEach = 20;
+const allocationsEach = 8;
 const dayMs = 86_400_000;
+const timeZone = "America/Sao_Paulo";
+
+const payTerms = [{ every: "approval" }, { every: "week", weekday: 5 }, { every: "month", day: 5 }];
+const payers = [
+  ...payTerms.map(() => ({ rail: "automatic" })),
+  { rail: "pix_code" },
+  { rail: "pix_code" },
+  ...Object.values(sampleAccounts).map((account) => ({ rail: "bank_file", account })),
+];
 
 /** Checked-out allocations, written straight to the tables: the simulation is about what follows them. */
 export async function seedWorkedShifts(ctx, count, random) {
   const createdAt = ctx.clock.now();
-  const insert = async (table, rows) => {
-    for (let from = 0; from < rows.length; from += 500) await ctx.db.insert(table).values(rows.slice(from, from + 500));
+  const insert = async (table, rows, toRow = (row) => row) => {
+    for (let from = 0; from < rows.length; from += 500)
+      await ctx.db.insert(table).values(rows.slice(from, from + 500).map(toRow));
   };
-  const passwordHash = await hashPassword(password);
-  const account = (role, id = v7()) => ({
-    id,
-    role,
-    authSubject: `${id}@example.com`,
-    passwordHash,
-    name: role,
-    phone: "",
-    createdAt,
-  });
-  const people = Array.from({ length: Math.ceil(count / allocationsEach) }, () => account("professional"));
-  const [manager, reviewer] = [account("org_manager"), account("reviewer")];
-  const [orgId, siteId] = [v7(), v7()];
-  const timeZone = "America/Sao_Paulo";
+  const actor = (role, orgId = null, userId = v7()) => ({ userId, role, signInId: userId, orgId });
+  const people = Array.from({ length: Math.ceil(count / allocationsEach) }, () => actor("professional"));
+  const reviewer = actor("reviewer");
+  const employers = payers.map((payer, index) => ({
+    ...payer,
+    manager: actor("org_manager", v7()),
+    siteId: v7(),
+    terms: payTerms[index % payTerms.length],
+  }));
+  const managers = employers.map(({ manager }) => manager);
 
-  await insert(users, [...people, manager, reviewer]);
-  await insert(
-    professionals,
-    people.map(({ id }) => ({
-      userId: id,
-      cpf: "52998224725",
-      specialties: ["nursing"],
-      pixKeyType: "email",
-      pixKey: `${id}@example.com`,
-      radiusKm: 10,
-      homeTimeZone: timeZone,
-    })),
-  );
-  await insert(organisations, [{ id: orgId, legalName: "Hospital Aurora Ltda", cnpj: "12ABC34501DE35", createdAt }]);
-  await insert(sites, [
-    {
-      id: siteId,
-      orgId,
-      name: "Hospital Aurora",
-      address: "São Paulo",
-      ...hospitalPoint,
-      pointConfirmed: true,
-      town: "São Paulo",
-      uf: "SP",
-      timeZone,
-      createdAt,
-    },
-  ]);
+  const passwordHash = await hashPassword(password);
+  await insert(users, [...people, ...managers, reviewer], ({ userId: id, role }) => {
+    return { id, role, authSubject: `${id}@example.com`, passwordHash, name: role, phone: "", createdAt };
+  });
+  const profile = { cpf: "52998224725", specialties: ["nursing"], radiusKm: 10, homeTimeZone: timeZone };
+  await insert(professionals, people, ({ userId }) => ({
+    ...profile,
+    userId,
+    pixKeyType: "email",
+    pixKey: `${userId}@example.com`,
+  }));
+  await insert(organisations, managers, ({ orgId: id }) => ({
+    id,
+    legalName: "Hospital Aurora Ltda",
+    cnpj: generateCnpj(),
+    createdAt,
+  }));
+  await insert(orgMembers, managers, ({ userId, orgId }) => ({ userId, orgId, joinedAt: createdAt }));
+  const place = {
+    ...hospitalPoint,
+    name: "Hospital Aurora",
+    address: "São Paulo",
+    town: "São Paulo",
+    uf: "SP",
+    timeZone,
+  };
+  await insert(sites, employers, ({ siteId: id, manager: { orgId } }) => ({
+    ...place,
+    id,
+    orgId,
+    pointConfirmed: true,
+    createdAt,
+  }));
+  for (const { manager, rail, account } of employers) {
+    await perform(ctx, manager, chooseRail, { body: { rail } });
+    if (account) await perform(ctx, manager, saveBankDetails, { body: account });
+  }
 
   const jobs = Array.from({ length: count }, (_, index) => {
-    const startsAt = new Date(createdAt - (1 + (index % allocationsEach)) * dayMs);
-    const times = { startsAt, endsAt: new Date(+startsAt + dayMs / 2), siteDate: startsAt.toISOString().slice(0, 10) };
+    const [person, daysAgo] = [Math.floor(index / allocationsEach), 1 + (index % allocationsEach)];
+    // Each person works for two organisations.
+    const { manager, siteId, terms } = employers[(person + (daysAgo > 5 ? 1 : 0)) % employers.length];
+    const startsAt = new Date(createdAt - daysAgo * dayMs);
+    const siteDate = startsAt.toISOString().slice(0, 10);
     return {
-      ...times,
       id: v7(),
-      shiftId: v7(),
-      applicationId: v7(),
-      orgId,
+      orgId: manager.orgId,
       siteId,
+      professionalId: people[person].userId,
       specialty: "nursing",
+      startsAt,
+      endsAt: new Date(+startsAt + dayMs / 2),
+      siteDate,
+      payDate: payDateOf(terms, siteDate),
       payCents: 10_000 + Math.floor(random() * 200_000),
       createdAt,
-      professionalId: people[Math.floor(index / allocationsEach)].id,
     };
   });
-  const terms = {
-    ...hospitalPoint,
-    slots: 1,
-    description: "",
-    requirements: "",
-    urgent: false,
-    status: "completed",
-  };
-  await insert(
-    shifts,
-    jobs.map((job) => ({ ...job, ...terms, id: job.shiftId })),
-  );
-  await insert(
-    applications,
-    jobs.map((job) => ({ ...job, id: job.applicationId, status: "confirmed" })),
-  );
-  await insert(
-    allocations,
-    jobs.map((job) => ({
-      ...job,
-      status: "checked_out",
-      confirmedAt: job.startsAt,
-      checkInAt: job.startsAt,
-      checkOutAt: job.endsAt,
-      minutesWorked: 720,
-    })),
-  );
-
-  const actor = ({ id, role }, org = null) => ({ userId: id, role, signInId: id, orgId: org });
-  return {
-    allocationIds: jobs.map(({ id }) => id),
-    people: people.map((person) => actor(person)),
-    manager: actor(manager, orgId),
-    reviewer: actor(reviewer),
-  };
+  const offer = { ...hospitalPoint, slots: 1, description: "", requirements: "", urgent: false, status: "completed" };
+  await insert(shifts, jobs, (job) => ({ ...job, ...offer }));
+  await insert(applications, jobs, (job) => ({ ...job, shiftId: job.id, status: "confirmed" }));
+  await insert(allocations, jobs, (job) => ({
+    ...job,
+    shiftId: job.id,
+    applicationId: job.id,
+    status: "checked_out",
+    confirmedAt: job.startsAt,
+    checkInAt: job.startsAt,
+    checkOutAt: job.endsAt,
+    minutesWorked: 720,
+  }));
+  return { allocationIds: jobs.map(({ id }) => id), people, employers, reviewer };
 }

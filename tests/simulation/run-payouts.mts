@@ -6,4 +6,6 @@ const { values } = parseArgs({
 });
 
 console.table(await simulatePayouts({ count: Number(values.count), seed: values.seed }));
-console.log("For every allocation, the money moved equals the money recorded as paid, and the award.");
+console.log(
+  "For every allocation, money moved plus withheld equals money recorded as paid, and the award plus anything overpaid.",
+);
