@@ -12,7 +12,7 @@ const everywhere = [
   // Messages in forty languages, and the conversion of schemas to and from other forms.
   {
     folder: "zod/v4",
-    files: ["locales/index", "compile", "serialize", "from-json-schema"],
+    files: ["locales/index", "compile", "serialize", "deserialize", "from-json-schema", "json-schema-generator"],
     from: "zod",
     gone: ["locales", "compile", "serialize", "deserialize", "fromJSONSchema"],
   },
@@ -27,17 +27,46 @@ const onTheWeb = [
     files: ["TransWithoutContext", "IcuTransWithoutContext"],
     gone: ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext"],
   },
+  {
+    folder: "@tanstack",
+    files: ["queriesObserver"],
+    from: "@tanstack/react-query",
+    gone: ["useQueries", "useSuspenseQueries", "QueriesObserver"],
+  },
+  {
+    folder: "expo-crypto",
+    files: ["aes"],
+    gone: ["AESEncryptionKey", "AESSealedData", "aesEncryptAsync", "aesDecryptAsync"],
+  },
+  // The router has its own container and linking.
+  {
+    folder: "@react-navigation/native",
+    files: ["NavigationContainer", "createStaticNavigation"],
+    gone: ["NavigationContainer", "createStaticNavigation"],
+  },
   // Screens draw their own headers, links, tab bar and errors.
   {
     folder: "expo-router/build",
-    files: ["views/Sitemap", "views/ErrorBoundary", "toolbar", "color", "link/ExpoLink", "link/elements"],
+    files: [
+      "views/Sitemap",
+      "views/ErrorBoundary",
+      "views/Toast",
+      "views/Unmatched",
+      "toolbar",
+      "StackSearchBar",
+      "color",
+      "link/ExpoLink",
+      "link/elements",
+      "link-apple-zoom",
+      "link-apple-zoom-target",
+    ],
     from: "expo-router",
-    gone: ["Sitemap", "ErrorBoundary", "Toolbar", "Color", "Link"],
+    gone: ["Sitemap", "ErrorBoundary", "Unmatched", "Toolbar", "SearchBar", "Color", "Link"],
   },
   {
     folder: "@react-navigation/elements",
-    files: ["Header/Header", "HeaderBackButton", "PlatformPressable"],
-    gone: ["Header", "HeaderBackButton", "HeaderButton", "Button", "PlatformPressable"],
+    files: ["Header/Header", "HeaderBackButton", "HeaderButton", "Badge", "Button", "PlatformPressable"],
+    gone: ["Header", "HeaderBackButton", "HeaderButton", "Badge", "Button", "PlatformPressable"],
   },
   { folder: "@react-navigation/bottom-tabs", files: ["BottomTabItem"], gone: ["BottomTabBar"] },
   {
@@ -50,13 +79,13 @@ const onTheWeb = [
   ...[
     ["FlatList", "SectionList", "VirtualizedList"],
     ["Touchable", "TouchableHighlight", "TouchableOpacity", "TouchableWithoutFeedback", "Button"],
-    ["PanResponder", "CheckBox", "Switch"],
+    ["PanResponder", "CheckBox", "Switch", "Picker", "ProgressBar", "LayoutAnimation"],
   ].map((files) => ({ folder: "react-native-web/dist/exports", files, from: "react-native", gone: files })),
   {
     folder: "react-native-web/dist/vendor",
-    files: ["AnimatedFlatList", "AnimatedSectionList", "SpringAnimation"],
+    files: ["AnimatedFlatList", "AnimatedSectionList", "AnimatedMock", "SpringAnimation", "DecayAnimation"],
     from: "react-native",
-    gone: ["spring"],
+    gone: ["spring", "decay"],
   },
   // With no token there is no street map, and Expo would still link its stylesheet from the page.
   ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [] : [{ folder: "@rnmapbox/maps", files: ["lib"], gone: [] }]),
