@@ -1,8 +1,8 @@
 import { millisecondsInWeek } from "date-fns/constants";
-import { router, useLocalSearchParams } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
 import { FoldCard } from "@/components/notifications/fold-card";
@@ -20,6 +20,14 @@ import { readersZone } from "@/hooks/readers-zone";
 import type { Notification } from "@/shared/contracts/notifications";
 import { instantAt, siteDate } from "@/shared/rules/schedule";
 
+/** An e-mail's link names its message, and goes on to that message's subject. */
+function FromMail({ message }: { message: Notification }): ReactElement {
+  const { mutateAsync: markRead } = useMarkRead();
+  const { batchId } = message;
+  useEffect(() => void markRead({ body: { batchId } }).catch(() => undefined), [markRead, batchId]);
+  return <Redirect href={subjectLink(useMe().user.role, message) ?? "/inbox"} />;
+}
+
 export default function InboxScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const format = useFormat();
@@ -30,6 +38,10 @@ export default function InboxScreen(): ReactElement {
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
   const [zone] = useState(readersZone);
   const midnightMs = instantAt(siteDate(useNow(60_000), zone), "00:00", zone).getTime();
+  const mailedBatchId = useLocalSearchParams<{ open?: string }>().open;
+  const mailed = [...waiting.items, ...rest.items].find(({ batchId }) => batchId === mailedBatchId);
+  if (mailed) return <FromMail message={mailed} />;
+
   const isToday = ({ sentAt }: Notification): boolean => Date.parse(sentAt) >= midnightMs;
 
   function sectionOf(message: Notification): string {
@@ -39,25 +51,11 @@ export default function InboxScreen(): ReactElement {
     return t(recent ? "notifications.sections.week" : "notifications.sections.earlier");
   }
 
-  const { mutateAsync: saveAsRead } = markRead;
-  const open = useCallback(
-    (message: Notification) => {
-      // With no connection it stays unread, and its subject opens all the same.
-      if (!message.readAt) saveAsRead({ body: { batchId: message.batchId } }).catch(() => undefined);
-      const link = subjectLink(user.role, message);
-      if (link) router.push(link);
-    },
-    [saveAsRead, user.role],
-  );
-
-  // An e-mail's link names the message that it was sent for.
-  const linkedBatchId = useLocalSearchParams<{ open?: string }>().open;
-  const linked = [...waiting.items, ...rest.items].find(({ batchId }) => batchId === linkedBatchId);
-  useEffect(() => {
-    if (!linked) return;
-    router.setParams({ open: undefined });
-    open(linked);
-  }, [linked, open]);
+  function open(message: Notification): void {
+    if (!message.readAt) markRead.mutate({ body: { batchId: message.batchId } });
+    const link = subjectLink(user.role, message);
+    if (link) router.push(link);
+  }
 
   function toggle({ id, messages }: InboxRow): void {
     setUnfoldedIds(unfoldedIds.includes(id) ? unfoldedIds.filter((other) => other !== id) : [...unfoldedIds, id]);

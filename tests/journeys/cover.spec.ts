@@ -1,9 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
 import { addDays } from "date-fns/addDays";
-import { password, usualShift } from "@/tests/support/cast";
-import { Client } from "@/tests/support/client";
+import { documentPhoto, password, usualShift } from "@/tests/support/cast";
 import { openConnected } from "./support/connected";
+import { chooseFile } from "./support/credentials";
 import { expect, expectAccessible, keptForOffline, test } from "./support/fixtures";
+import { pickTown } from "./support/places";
 
 const button = (page: Page | Locator, name) => page.getByRole("button", { name, exact: true });
 const shown = (page: Page, text) => page.getByText(text).filter({ visible: true });
@@ -76,11 +77,23 @@ test("a shared link survives a reload, sign-up and onboarding, and opens the shi
   await button(page, "Create professional account").click();
   await expect(page).toHaveURL(/onboarding/);
 
-  const person = new Client(`${cast.url}/api/v1`, { email: "nova@example.com", password });
-  const profile = { cpf: "52998224725", specialties: ["nursing"], radiusKm: 5, homePoint: manager.site.point };
-  await person.post("/me/professional", { ...profile, pixKeyType: "email", pixKey: "nova@example.com" });
-  await cast.submitCredential(person);
-  await page.goto("/");
+  const steps = [
+    () => page.getByRole("textbox", { name: "CPF", exact: true }).fill("529.982.247-25"),
+    () => page.getByRole("checkbox", { name: /^Nursing technician/ }).click(),
+    () => page.getByRole("textbox", { name: "Council number" }).fill("COREN-SP 123.456-TE"),
+    async () => {
+      await chooseFile(page, await documentPhoto(), { name: "frente.jpg" });
+      await expect(page.getByText("frente.jpg")).toBeVisible();
+      await page.reload();
+    },
+    () => button(page, "Use my CPF").click(),
+    () => pickTown(page, "São Paulo"),
+  ];
+  for (const step of steps) {
+    await step();
+    await button(page, "Continue").click();
+  }
+  await button(page, "Send for review").click();
   await expect(page).toHaveURL(new RegExp(`/shifts/${shift.id}`));
   await button(page, "Back").click();
   await expect(page).toHaveURL(/feed/);
@@ -152,6 +165,7 @@ test("the inbox puts a question above the folded rest, and is kept for when ther
   await expect(page.getByRole("button", { name: "Eva Sá Not opened" })).toBeVisible();
   expect(await manager.get(`/allocations/${allocation.id}`)).toMatchObject({ extraCents: 6000 });
   await button(page, "Back").click();
+  await button(page, "Inbox: 1").click();
   await expect(shown(page, "Show all 4")).toBeVisible();
   await expect(shown(page, "Needs your answer")).toBeHidden();
 });

@@ -42,9 +42,11 @@ export async function namesForRecipient(ctx: Context, row: Row): Promise<Names> 
 export function word({ kind, notice, payload, personId }: Row, names: Names, language: Language): Wording {
   const t = textsIn(language);
   const replace = { ...payload, person: (personId && names.get(personId)) || t("notifications.someone") };
+  // With `replace`, i18next takes the plural from here and not from the values.
+  const count = payload.count as number | undefined;
   const unknownTitle = t(`notifications.kinds.${kind}`, { defaultValue: t("common.appName") });
   return {
-    title: t(`notices.${notice}.title`, { replace, defaultValue: unknownTitle }),
-    body: t(`notices.${notice}.body`, { replace, defaultValue: t("notifications.unknownNotice") }),
+    title: t(`notices.${notice}.title`, { replace, count, defaultValue: unknownTitle }),
+    body: t(`notices.${notice}.body`, { replace, count, defaultValue: t("notifications.unknownNotice") }),
   };
 }
