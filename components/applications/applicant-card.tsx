@@ -21,11 +21,12 @@ import type { Uf } from "@/shared/rules/vocabulary";
 export function ApplicantCard({ applicant, siteUf }: { applicant: Applicant; siteUf: Uf }): ReactElement {
   const { t } = useTranslation();
   const { status, allocation, credential, refusal, workedHere, noShows, experience } = applicant;
-  const isExpected = allocation?.status === "confirmed" || allocation?.status === "checked_in";
+  const isUncovered = allocation?.covered === false;
   const name = applicant.name ?? t("common.deletedPerson");
 
   function standing(): ReactElement | undefined {
     if (status === "applied") return refusal ? <Badge label={t("applications.unavailable")} /> : undefined;
+    if (isUncovered) return undefined;
     return <StatusBadge status={status === "declined" ? status : (allocation?.status ?? status)} />;
   }
 
@@ -44,7 +45,7 @@ export function ApplicantCard({ applicant, siteUf }: { applicant: Applicant; sit
       )}
       {experience ? <Text selectable>{t("applications.experience", { experience })}</Text> : null}
       {applicant.longRun && <Note tone="waiting" icon={Bed} text={t("applications.longRun")} />}
-      {isExpected && !credential && <UncoveredWarning viewer="manager" name={applicant.name} />}
+      {isUncovered && <UncoveredWarning viewer="manager" name={applicant.name} />}
       {credential && <CredentialBadge badge={credential} siteUf={siteUf} />}
       {applicant.ratingCount > 0 ? (
         <RatingsLink {...applicant} target="professional" id={applicant.professionalId} />

@@ -7,23 +7,16 @@ import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { TextField } from "@/components/ui/text-field";
 import type { ChosenFeed } from "@/hooks/feed-choices";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { feedSorts, periods } from "@/shared/rules/feed";
-import { moneyAsTyped, readMoney } from "@/shared/rules/money";
-import type { Reading } from "@/shared/rules/refusal";
-
-function readLeastPay(typed: string): Reading<number | undefined> {
-  if (!typed.trim()) return { value: undefined };
-  const reading = readMoney(typed);
-  return (reading.value ?? 0) > maxPayCents ? { refusal: { code: "money_too_large" } } : reading;
-}
+import { moneyAsTyped } from "@/shared/rules/money";
+import { readPay } from "@/shared/rules/shift-terms";
 
 /** Each choice applies as it is made, and the typed pay when the sheet closes. */
 export function ChoicesSheet({ choices, change, onClose }: ChosenFeed & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [typedPay, setTypedPay] = useState(choices.minPayCents ? moneyAsTyped(choices.minPayCents) : "");
   const [checked, setChecked] = useState(false);
-  const { value: minPayCents, refusal } = readLeastPay(typedPay);
+  const { value: minPayCents, refusal } = typedPay.trim() ? readPay(typedPay) : {};
 
   function close(): void {
     if (!refusal) change({ minPayCents });

@@ -3,17 +3,14 @@ import Calendar from "lucide-react-native/icons/calendar";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { UncoveredBadge } from "@/components/credentials/uncovered-warning";
+import { AllocationBadge } from "@/components/allocations/allocation-badge";
 import { AddToCalendar } from "@/components/feed/add-to-calendar";
 import { CheckInButton } from "@/components/feed/confirmed-panel";
 import { MyShiftsList, type MyShiftsTabProps } from "@/components/feed/my-shifts-list";
 import { ShiftHeading } from "@/components/feed/shift-heading";
 import { SiteContact } from "@/components/feed/site-contact";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Fact } from "@/components/ui/fact";
-import { StatusBadge } from "@/components/ui/status-badge";
 import { statusTone } from "@/components/ui/status-tone";
 import { View } from "@/components/ui/view";
 import { useCurrentAllocations, type CurrentAllocation } from "@/hooks/attendance";
@@ -28,7 +25,6 @@ interface ConfirmedCardProps {
 }
 
 export function ConfirmedCard({ allocation, now }: ConfirmedCardProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const { id, shift, status, unsent } = allocation;
   const isWorked = allocation.checkOutAt !== null && !unsent;
@@ -52,11 +48,7 @@ export function ConfirmedCard({ allocation, now }: ConfirmedCardProps): ReactEle
         <Fact icon={Calendar} tone="ink" text={format.schedule(shift, shift.site.timeZone)} />
         <Fact icon={MapPin} text={shift.site.address} />
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <StatusBadge status={status} />
-        {!allocation.covered && <UncoveredBadge />}
-        {unsent && <Badge tone="waiting" label={t("feed.confirmed.unsent")} />}
-      </View>
+      <AllocationBadge allocation={allocation} />
     </Card>
   );
 }

@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AllocationBadge } from "@/components/allocations/allocation-badge";
 import { UncoveredWarning } from "@/components/credentials/uncovered-warning";
 import { AddToCalendar } from "@/components/feed/add-to-calendar";
 import { SiteContact } from "@/components/feed/site-contact";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
-import { StatusBadge } from "@/components/ui/status-badge";
 import { useFormat } from "@/hooks/format";
+import { claimedArrival } from "@/lib/allocation-times";
 import type { Allocation } from "@/shared/contracts/allocations";
 import { checkInOpensAt } from "@/shared/rules/check-in";
 
@@ -22,7 +23,7 @@ export function ConfirmedPanel({ allocation }: { allocation: Allocation }): Reac
       <CardHeading
         title={t("feed.confirmed.title")}
         subtitle={status === "confirmed" ? t("feed.confirmed.opensAt", { moment }) : undefined}
-        aside={<StatusBadge status={status} />}
+        aside={allocation.covered && <AllocationBadge allocation={allocation} />}
       />
       {!allocation.covered && <UncoveredWarning viewer="professional" />}
       <SiteContact allocation={allocation} />
@@ -36,7 +37,7 @@ export function CheckInButton({ allocation, small }: { allocation: Allocation; s
   return (
     <Button
       small={small}
-      label={t(allocation.checkInAt ? "feed.confirmed.checkOut" : "feed.confirmed.checkIn")}
+      label={t(claimedArrival(allocation) ? "feed.confirmed.checkOut" : "feed.confirmed.checkIn")}
       onPress={() => router.push(`/check-in/${allocation.id}`)}
     />
   );

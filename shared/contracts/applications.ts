@@ -19,7 +19,7 @@ const applicationRecord = z.object({
   /** Why a waiting application cannot be confirmed now. */
   refusal: expectedRefusal.nullable(),
   /** Its latest allocation, which a release leaves `cancelled`. */
-  allocation: z.object({ id, status: z.enum(allocationStatuses) }).nullable(),
+  allocation: z.object({ id, status: z.enum(allocationStatuses), covered: z.boolean() }).nullable(),
   otherStateUf,
   /** Whether the shift would make more than 24 h of work in a row for her. It blocks nothing. */
   longRun: z.boolean(),

@@ -4,8 +4,8 @@ import { radiusLimitsKm } from "@/shared/contracts/professional-profile";
 import { route } from "@/shared/contracts/route";
 import { shiftFit } from "@/shared/contracts/shift-standing";
 import { shiftSummary } from "@/shared/contracts/shift-summary";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { feedSorts, periods } from "@/shared/rules/feed";
+import { maxPayCents } from "@/shared/rules/shift-terms";
 import { applicationStatuses, specialties, type Point, type Specialty } from "@/shared/rules/vocabulary";
 
 /** Carries the texts too, so that a shift can be read in full from a feed saved on the phone. */

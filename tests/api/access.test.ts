@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { listedRoutes, sendSample, servedRoutes, withScene } from "../support/every-route";
 import { routeTable } from "../support/route-table";
+import { fieldsIn, onlookers, sees } from "../support/routes/visibility";
 import type { Scene } from "../support/scene";
 
 const stage = withScene();
@@ -36,12 +37,23 @@ test("the access table lists every route, and no other", () => {
   expect(Object.keys(routeTable).sort()).toEqual(servedRoutes.map(({ name }) => name).sort());
 });
 
-test.each(listedRoutes)("$name", async ({ contract, admitted, sampleIn }) => {
+/** For each route, the marked fields that each viewer got. */
+const fieldsGot: Record<string, Record<string, Set<string>>> = {};
+
+test.each(listedRoutes)("$name", async ({ name: route, contract, admitted, sampleIn }) => {
   const { scene } = stage;
   const sendAs = (name) => sendSample(scene.people[name], contract, sampleIn(scene));
-  const expectNoLeak = (name, answer) => {
-    // An open route answers to the password or token in the request, whoever sends it.
-    if (contract.role === "anyone") return;
+  const { marked } = scene as any;
+  const got = (fieldsGot[route] = {});
+  const expectNoLeak = async (name, answer) => {
+    // Signing in answers to the password or token in the request, whoever sends it.
+    if (contract.path.startsWith("/auth/")) return;
+    const fields = await fieldsIn(answer);
+    expect(
+      fields.filter((field) => !sees[name]?.includes(field)),
+      `shown to ${name}`,
+    ).toEqual([]);
+    got[name] = new Set([...(got[name] ?? []), ...fields]);
     const hidden = outsiders.includes(name) ? privateValues(scene) : [];
     if (roles[name] === "org_manager") hidden.push(`${scene.professional.profile.homePoint.lng}`);
     expect(
@@ -50,11 +62,17 @@ test.each(listedRoutes)("$name", async ({ contract, admitted, sampleIn }) => {
     ).toEqual([]);
   };
 
+  const undoWrite = async () => {
+    if (contract.method === "get") return;
+    expect(await fieldsIn({ body: await marked.professionalsNotices() }), "sent in a notice").toEqual([]);
+    await stage.reset();
+  };
+
   const before = await stage.hashes();
   for (const name of Object.keys(scene.people).filter((person) => !admitted.some((one) => one === person))) {
     const answer = await sendAs(name);
     expect(refusalsDueTo(name, contract), `${name}: ${textOf(answer)}`).toContain(answer.status);
-    expectNoLeak(name, answer);
+    await expectNoLeak(name, answer);
   }
   expect(await stage.hashes()).toEqual(before);
 
@@ -64,7 +82,31 @@ test.each(listedRoutes)("$name", async ({ contract, admitted, sampleIn }) => {
     const fitting =
       name === admitted[0] ? [200, 204] : [200, 204, 409, 422, ...(name.startsWith("new") ? [403, 404] : [])];
     expect(fitting, `${name}: ${textOf(answer)}`).toContain(answer.status);
-    expectNoLeak(name, answer);
-    if (contract.method !== "get") await stage.reset();
+    await expectNoLeak(name, answer);
+    await undoWrite();
   }
+
+  // The same request about each marked record, from everyone who may know only a part of it. Most are refused.
+  for (const [name, role] of Object.entries(onlookers)) {
+    if (![contract.role].flat().some((wanted) => [role, "signed_in", "anyone"].includes(wanted))) continue;
+    for (const sample of marked.samplesLike(contract, sampleIn(scene))) {
+      const answer = await sendSample(marked.people[name], contract, sample);
+      await expectNoLeak(name, answer);
+      if (answer.status < 300) await undoWrite();
+    }
+  }
+});
+
+// A route that begins to carry a field changes the file, and so is looked at in review. `vitest -u` writes it.
+test("what each viewer gets from each route is as written down", async ({ skip }) => {
+  skip(Object.keys(fieldsGot).length < listedRoutes.length, "It needs every route's test to have run.");
+  const lines = Object.keys(fieldsGot)
+    .sort()
+    .flatMap((route) => [
+      route,
+      ...Object.entries(fieldsGot[route]).flatMap(([name, fields]) =>
+        fields.size > 0 ? `  ${name}: ${[...fields].sort().join(", ")}` : [],
+      ),
+    ]);
+  await expect(`${lines.join("\n")}\n`).toMatchFileSnapshot("../support/routes/fields-by-route.txt");
 });

@@ -1,10 +1,11 @@
 import { sql } from "drizzle-orm";
 import fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { cellsAround, shiftCell } from "@/drizzle/grid";
 import { pointAt } from "@/shared/rules/distance";
 import { arrangeFeed, feedSorts } from "@/shared/rules/feed";
 import { dayBefore, hospitalPoint, metresFromHospital, usualShift } from "../support/cast";
+import { listen } from "../support/listener";
 import { withStandIn } from "../support/stand-in";
 
 const world = withStandIn();
@@ -286,6 +287,25 @@ describe("sorts", () => {
       expect(paged, JSON.stringify(choices)).toEqual(arrangeFeed(whole, choices, new Date(dayBefore)));
     }
   });
+});
+
+test("an open feed hears at once of a shift that enters or leaves it, and of no other", async () => {
+  const { cast } = world;
+  const [manager, professional] = [await cast.manager(), await cast.professional()];
+  const faraway = await cast.manager({ site: { point: metresFromHospital(-30_000) } });
+  const { socket } = await listen(world.url, professional.accessToken);
+  const onListed = vi.fn();
+  socket.on("listed", onListed).emit("watch", "nonsense");
+  socket.emit("watch", { origin: hospitalPoint, radiusKm: 20, specialties: ["nursing"] });
+  await cast.publishedShift(faraway);
+  await cast.publishedShift(manager, { specialty: "doctor" });
+  const shift = await cast.publishedShift(manager);
+  const { id } = await professional.post(`/shifts/${shift.id}/applications`);
+  // News arrives in order, so once this last message is here no other is on its way.
+  const confirmed = new Promise((resolve) => socket.once("notified", resolve));
+  await manager.post(`/applications/${id}/confirm`);
+  await confirmed;
+  expect(onListed).toHaveBeenCalledTimes(2);
 });
 
 test("the feed is for professionals with a profile", async () => {

@@ -12,6 +12,7 @@ import { RadiusSheet } from "@/components/feed/radius-sheet";
 import { shiftTerms } from "@/components/feed/shift-terms";
 import { VerificationNote } from "@/components/feed/verification-note";
 import { AlertsPrompt } from "@/components/notifications/alerts-prompt";
+import { AvailableNow } from "@/components/notifications/available-now";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -61,6 +62,7 @@ export default function FeedScreen(): ReactElement {
     () => (
       <>
         <ReadyShiftCard />
+        <AvailableNow />
         <VerificationNote />
         <OffersNote />
         <FilterBar {...chosen} radiusKm={radiusKm} onRadiusPress={chooseRadius} now={now} />

@@ -1,12 +1,13 @@
 import { and, eq, sql, type SQLWrapper } from "drizzle-orm";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { professionals } from "@/drizzle/accounts";
-import type { AllocationRow } from "@/drizzle/allocations";
+import { allocations, type AllocationRow } from "@/drizzle/allocations";
 import { applications } from "@/drizzle/applications";
 import { organisations, sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { statement, type Given } from "@/server/db/statement";
 import type { Context } from "@/server/services/context";
+import { isCovered } from "@/server/services/credentials/covered";
 import type { HeldCredential } from "@/server/services/credentials/held";
 import { invitationHeld } from "@/server/services/invitations/held";
 import { fitOf, ownHours } from "@/server/services/matching/own-hours";
@@ -17,10 +18,12 @@ import { teamStandingOf } from "@/server/services/teams/standing";
 import type { Refusal } from "@/shared/rules/refusal";
 import type { Role } from "@/shared/rules/vocabulary";
 
-const latestAllocation = sql<Pick<AllocationRow, "id" | "status" | "payDate"> | null>`(
-  select json_build_object('id', own.id, 'status', own.status, 'payDate', own.pay_date) from allocations own
-  where own.shift_id = ${applications.shiftId} and own.application_id = ${applications.id}
-  order by own.cancelled_at desc nulls first limit 1)`;
+const latestAllocation = sql<(Pick<AllocationRow, "id" | "status" | "payDate"> & { covered: boolean }) | null>`(
+  select json_build_object('id', ${allocations.id}, 'status', ${allocations.status}, 'payDate', ${allocations.payDate},
+    'covered', ${isCovered})
+  from ${allocations}
+  where ${allocations.shiftId} = ${applications.shiftId} and ${allocations.applicationId} = ${applications.id}
+  order by ${allocations.cancelledAt} desc nulls first limit 1)`;
 
 /** Where a professional stands with a shift, for a query that joins it to its site, organisation and her application. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers the rows from these.

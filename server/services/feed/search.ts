@@ -6,11 +6,11 @@ import { cellsAround } from "@/drizzle/grid";
 import type { OwnHours } from "@/server/services/matching/own-hours";
 import { badValue } from "@/server/services/refused";
 import { id, sentInstant, type PageQuery } from "@/shared/contracts/fields";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { busyWithin } from "@/shared/rules/busy-hours";
 import { boundingBox, type BoundingBox } from "@/shared/rules/distance";
 import type { FeedFilters, FeedSort } from "@/shared/rules/feed";
 import { urgentWithinMs } from "@/shared/rules/schedule";
+import { maxPayCents } from "@/shared/rules/shift-terms";
 import type { Point, Specialty } from "@/shared/rules/vocabulary";
 
 /** A request for the feed, with the profile's defaults filled in. */

@@ -133,7 +133,6 @@ export default {
       checkIn: "Go to check-in",
       checkOut: "Go to check-out",
       record: "See hours and pay",
-      unsent: "Saved on this phone",
       contact: "Contact: {{name}}.",
       call: "Call {{phone}}",
     },

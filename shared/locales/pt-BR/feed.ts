@@ -141,7 +141,6 @@ export default {
       checkIn: "Ir para o check-in",
       checkOut: "Ir para o check-out",
       record: "Ver horas e valor",
-      unsent: "Salvo neste celular",
       contact: "Contato: {{name}}.",
       call: "Ligar para {{phone}}",
     },

@@ -7,10 +7,19 @@ export const tours: Tour[] = [
     stops: [
       {
         route: "/feed",
-        views: { radius: openFirst(/^\d+ km$/), date: tap("feed.filters.date"), map: tap("feed.showMap") },
+        views: {
+          choices: tap("feed.filters.more"),
+          radius: openFirst(/^\d+ km$/),
+          date: tap("feed.filters.date"),
+          map: tap("feed.showMap"),
+          nights: async (visitor) => {
+            for (const key of ["hideMap", "filters.period.night", "filters.sort.pay"]) await visitor.tap(`feed.${key}`);
+          },
+        },
       },
       { route: "/shifts/[id]", from: "/shifts" },
       { route: "/my-shifts", views: { applied: tap("feed.mine.applied") } },
+      { route: "/my-month" },
     ],
   },
   {
