@@ -3,8 +3,8 @@ import { allocation, extraOfAllocation } from "@/shared/contracts/allocations";
 import { reason } from "@/shared/contracts/approvals";
 import { pageOf, pageQuery } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { extraKinds } from "@/shared/rules/extras";
+import { maxPayCents } from "@/shared/rules/shift-terms";
 
 const amountCents = z.int().min(1).max(maxPayCents);
 

@@ -46,12 +46,14 @@ export function withScene() {
       await restore();
     },
   };
+  let setting;
+  async function set() {
+    stage.scene = await setWholeScene(world);
+    await world.cast.setClock(sceneTime);
+    restore = await saveTables(world.ctx.db);
+  }
   beforeEach(async () => {
-    if (!restore) {
-      stage.scene = await setWholeScene(world);
-      await world.cast.setClock(sceneTime);
-      restore = await saveTables(world.ctx.db);
-    }
+    await (setting ??= set());
     await stage.reset();
   });
   return stage;

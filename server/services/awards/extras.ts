@@ -28,9 +28,9 @@ import { sweepBatch, sweepEach } from "@/server/services/sweep-each";
 import type * as contracts from "@/shared/contracts/extras";
 import type { Page, PageQuery } from "@/shared/contracts/fields";
 import type { Read } from "@/shared/contracts/route";
-import { maxPayCents } from "@/shared/contracts/shifts";
 import { requestAnswerHours } from "@/shared/rules/attendance";
 import { extraAwardRefusal, overtimeAskRefusal } from "@/shared/rules/extras";
+import { maxPayCents } from "@/shared/rules/shift-terms";
 
 type ExtraView = z.input<typeof contracts.extra>;
 type NewExtra = Read<typeof contracts.addExtra, "body">;
