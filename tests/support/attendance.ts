@@ -7,7 +7,7 @@ import { fixAt } from "./cast";
 export async function attending({ cast, ctx }, fields = {}) {
   const job = await cast.confirmed(fields);
   const { professional, allocation } = job;
-  const path = `/allocations/${allocation.id}`;
+  const path = `/allocations/${allocation.id}` as const;
   return {
     ...job,
     path,

@@ -146,7 +146,7 @@ export class Cast {
   async worked({ minutes = undefined, ...fields } = {}) {
     const job = await this.confirmed(fields);
     const { professional, manager, shift } = job;
-    const path = `/allocations/${job.allocation.id}`;
+    const path = `/allocations/${job.allocation.id}` as const;
     await this.setClock(shift.startsAt);
     await professional.post(`${path}/check-in`, fixAt(manager.site.point));
     await this.setClock(minutes === undefined ? shift.endsAt : Date.parse(shift.startsAt) + minutes * 60_000);

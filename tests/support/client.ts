@@ -1,3 +1,5 @@
+import type { AnswerTo } from "./answers";
+
 /** Speaks HTTP as one person. `get`, `post`... answer the body and throw on a refusal; `send` answers whatever came. */
 export class Client {
   accessToken = "";
@@ -38,7 +40,11 @@ export class Client {
     return status === 200 ? body.user : undefined;
   }
 
-  async succeed(method, path, body?) {
+  async succeed<Method extends string, Path extends string>(
+    method: Method,
+    path: Path,
+    body?,
+  ): Promise<AnswerTo<Method, Path>> {
     const answer = await this.send(method, path, body);
     if (answer.status >= 300) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
     return answer.body;
@@ -50,9 +56,9 @@ export class Client {
     return { ...answer.body, status: answer.status };
   }
 
-  get = (path) => this.succeed("get", path);
-  post = (path, body?) => this.succeed("post", path, body);
-  put = (path, body?) => this.succeed("put", path, body);
-  patch = (path, body?) => this.succeed("patch", path, body);
-  delete = (path, body?) => this.succeed("delete", path, body);
+  get = <Path extends string>(path: Path) => this.succeed("get", path);
+  post = <Path extends string>(path: Path, body?) => this.succeed("post", path, body);
+  put = <Path extends string>(path: Path, body?) => this.succeed("put", path, body);
+  patch = <Path extends string>(path: Path, body?) => this.succeed("patch", path, body);
+  delete = <Path extends string>(path: Path, body?) => this.succeed("delete", path, body);
 }
