@@ -9,6 +9,7 @@ import { lastKnownContact } from "@/server/services/attendance/last-contact";
 import { reworkHours } from "@/server/services/attendance/rework";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { badValue, conflict, type Refused } from "@/server/services/refused";
+import { isVeiledAfterRelease } from "@/server/services/visibility/released";
 import type { SentEvent } from "@/shared/contracts/attendance";
 import { judgeEvent } from "@/shared/rules/attendance";
 import { distanceToSiteM, fenceFor, isOffSite } from "@/shared/rules/check-in";
@@ -42,13 +43,17 @@ async function judgeAndStore(
 
   const arrivalAsked = requests.some((request) => request.kind === "check_in");
   const event = { kind, fix: sent, at, queued: flags.includes("offline") };
+  const { outcome, refusal } = judgeEvent({ ...allocation, arrivalAsked }, fence, event, receivedAt);
+  // Three distances would give away a home that she may no longer see.
+  const veiled = isVeiledAfterRelease(site, allocation);
   return insertEvent(tx.db, {
     ...sent,
-    ...judgeEvent({ ...allocation, arrivalAsked }, fence, event, receivedAt),
+    outcome,
+    refusal: veiled && refusal ? { code: "attendance_cancelled" } : refusal,
     id: v7(),
     allocationId: allocation.id,
     happenedAt: at,
-    distanceM: sent.point && distanceToSiteM(fence, sent.point),
+    distanceM: veiled ? null : sent.point && distanceToSiteM(fence, sent.point),
     flags,
   });
 }
