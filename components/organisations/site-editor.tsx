@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useReducer, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormError } from "@/components/forms/form-error";
@@ -25,25 +25,35 @@ import type { Site } from "@/shared/contracts/organisations";
 import { samePoint } from "@/shared/rules/coordinates";
 import { sameWords } from "@/shared/rules/plain-words";
 
-export function SiteEditor({ site, onSaved }: { site: Site; onSaved: () => void }): ReactElement {
+interface Props {
+  site: Site;
+  onSaved: () => void;
+}
+
+function SiteForm({ site, onSaved, reopen }: Props & { reopen: () => void }): ReactElement {
   const { t } = useTranslation();
   const update = useUpdateSite();
   const propose = useProposePoint();
   const draft = `site-${site.id}`;
-  const [restored, , discardDraft] = useDraft<object | undefined>(draft, undefined);
-  const current = valuesOf(site);
+  const [restored] = useDraft<object | undefined>(draft, undefined);
+  const [opened] = useState(() => valuesOf(site));
   // A draft that does not say which version it was typed on is taken as stale.
-  const form = useContractForm(siteForm, { defaultValues: { ...current, ...(restored && { version: 0 }) }, draft });
-  const values = useWatch({ control: form.control }) as typeof current;
+  const form = useContractForm(siteForm, { defaultValues: { ...opened, ...(restored && { version: 0 }) }, draft });
+  const values = useWatch({ control: form.control }) as typeof opened;
   const [postponed, setPostponed] = useState(false);
   const [askingForPoint, setAskingForPoint] = useState(false);
 
   const isStale = values.version !== site.version && !update.isPending && !update.isSuccess;
-  const isTouched = Object.entries(current).some(
-    ([name, value]) => JSON.stringify(values[name as keyof typeof current]) !== JSON.stringify(value),
+  const isTouched = Object.entries(opened).some(
+    ([name, value]) => JSON.stringify(values[name as keyof typeof opened]) !== JSON.stringify(value),
   );
   const pointStaysBehind =
     !sameWords(values.address, site.address) && samePoint(values.point ?? site.point, site.point);
+
+  // With nothing typed there is nothing to ask about.
+  useEffect(() => {
+    if (isStale && !isTouched) reopen();
+  }, [isStale, isTouched, reopen]);
 
   const send = form.submit(async (body) => {
     await update.mutateAsync({ params: { id: site.id }, body });
@@ -76,9 +86,8 @@ export function SiteEditor({ site, onSaved }: { site: Site; onSaved: () => void 
   }
 
   function startOver(): void {
-    form.reset(current);
-    propose.reset();
-    discardDraft();
+    form.discardDraft();
+    reopen();
   }
 
   return (
@@ -111,7 +120,7 @@ export function SiteEditor({ site, onSaved }: { site: Site; onSaved: () => void 
         <Text tone="quiet">{t("organisations.sites.movedText", { town: site.town, uf: site.uf })}</Text>
       </Sheet>
       <Sheet
-        visible={isStale && !postponed}
+        visible={isStale && isTouched && !postponed}
         title={t("organisations.sites.staleTitle")}
         onClose={() => setPostponed(true)}
         footer={
@@ -127,4 +136,9 @@ export function SiteEditor({ site, onSaved }: { site: Site; onSaved: () => void 
       </Sheet>
     </>
   );
+}
+
+export function SiteEditor(props: Props): ReactElement {
+  const [opening, reopen] = useReducer((count: number) => count + 1, 0);
+  return <SiteForm key={opening} {...props} reopen={reopen} />;
 }

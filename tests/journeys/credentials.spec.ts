@@ -12,7 +12,7 @@ test("a credential is rejected, sent again and approved", async ({ cast, openAs 
   await expect(shown(phone, "Verification pending")).toBeVisible();
 
   const queue = await openAs(await cast.reviewer(), desk);
-  await button(queue, /^Ana Souza COREN-SP 123456-ENF/).click();
+  await button(queue, /^Ana Souza.* COREN-SP 123456-ENF/).click();
   await button(queue, "Reject").click();
   await button(queue, "Reject credential").click();
   await expect(shown(queue, "Fill this in.")).toBeVisible();
@@ -129,7 +129,7 @@ test("a reviewer clears cases by keyboard, and starts over on one that changed",
   await expect(button(page, "Open the oldest")).toBeVisible();
   await page.keyboard.press("j");
   await expect(button(page, "Look up at COREN")).toBeVisible();
-  await button(page, /^Ana Souza COREN/).focus();
+  await button(page, /^Ana Souza.* COREN/).focus();
   await page.keyboard.press("ArrowDown");
   await expect(page.getByRole("heading", { name: "Bruno Dias" })).toBeVisible();
   await page.keyboard.press("ArrowUp");
