@@ -55,7 +55,8 @@ function Entry({
   selection,
 }: Props & { shift: ShownShift; day: string }): ReactElement {
   const { t } = useTranslation();
-  const { heading, site, people, marks } = wordsFor(shift, labels, t, !roomy);
+  const words = wordsFor(shift, labels, t, !roomy);
+  const { heading, site, people, marks } = words;
   const tone = toneOf(shift);
   const checked = selection?.ids.has(shift.id);
   const box = classes(
@@ -101,7 +102,7 @@ function Entry({
       testID="rota-shift"
       role={selection ? "checkbox" : "button"}
       aria-checked={checked}
-      aria-label={spokenFor(shift, day, labels, t)}
+      aria-label={spokenFor(shift, day, words, t)}
       onPress={() => (selection ? selection.toggle([shift]) : onOpen(shift))}
       className={box}
     >

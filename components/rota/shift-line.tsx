@@ -23,9 +23,10 @@ export function ShiftLine({
 }: Pressing & { shift: ShownShift; labels: Labels }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { heading, site, people, marks } = wordsFor(shift, { ...labels, specialties: true }, t);
+  const words = wordsFor(shift, { ...labels, specialties: true }, t);
+  const { heading, site, people, marks } = words;
   const tick = selection && {
-    label: spokenFor(shift, format.day(shift.siteDate, "UTC"), labels, t),
+    label: spokenFor(shift, format.day(shift.siteDate, "UTC"), words, t),
     checked: selection.ids.has(shift.id),
     onPress: () => selection.toggle([shift]),
   };

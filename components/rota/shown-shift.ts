@@ -72,10 +72,14 @@ export function wordsFor(shift: ShownShift, labels: Labels, t: TFunction, brief 
 }
 
 /** The whole of it in one sentence, for a screen reader. */
-export function spokenFor(shift: ShownShift, day: string, labels: Labels, t: TFunction): string {
-  const { heading, site, people, marks } = wordsFor(shift, labels, t);
+export function spokenFor(
+  shift: ShownShift,
+  day: string,
+  { heading, site, people, marks }: Words,
+  t: TFunction,
+): string {
   const draft = shift.status === "draft" && t("rota.draft");
-  return [day, heading, site, ...people, ...marks.map(({ label }) => label), draft].filter(Boolean).join(", ");
+  return [day, heading, ...people, ...marks.map(({ label }) => label), site, draft].filter(Boolean).join(", ");
 }
 
 /** What a press on a shift does. The import's preview has neither. */

@@ -18,7 +18,6 @@ import { scheduleRefusal, type Schedule } from "@/shared/rules/schedule";
 import { maxPayCents, maxShiftTextLength, maxSlots } from "@/shared/rules/shift-terms";
 import { applicationStatuses, shiftStatuses, specialties, ufs } from "@/shared/rules/vocabulary";
 
-export { maxPayCents };
 export const maxSeriesLength = 31;
 
 /** A shift with a free slot that starts within this many hours needs its manager. */

@@ -215,8 +215,10 @@ test("nothing is published at an old site until it is known whether it is a home
   // Only an upgrade leaves the question open, so the list is rewritten until the site has been saved.
   const prepare = (page) =>
     page.route("**/api/v1/sites?*", async (route) => {
-      const { items } = await (await route.fetch()).json();
+      const response = await route.fetch();
+      const { items } = await response.json();
       await route.fulfill({
+        response,
         json: { items: items.map((site) => ({ ...site, kindUnanswered: site.kind !== "home" })), nextCursor: null },
       });
     });

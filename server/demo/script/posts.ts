@@ -91,7 +91,7 @@ export const posts = {
     minutes: 720,
     payCents: 18_000,
     slots: 2,
-    description: "Acompanhamento noturno de seis residentes: higiene, mudança de decúbito e companhia.",
+    description: "Acompanhamento noturno de uma idosa acamada: higiene, mudança de decúbito e companhia.",
     requirements: "Curso de cuidador. Paciência com pessoas com demência.",
   },
   reception: {
