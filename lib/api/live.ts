@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { io, type Socket } from "socket.io-client";
 import { serverOrigin } from "@/lib/api/address";
 import { onReconnect } from "@/lib/api/connection";
@@ -40,6 +41,8 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let connectedAtMs = 0;
+  /** A refused token is replaced at once, but only once between two connections. */
+  let renewed = false;
   let closed = false;
 
   async function connect(): Promise<void> {
@@ -65,18 +68,23 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
 
   socket.on("changed", changed).on("notified", notified).on("moved", catchUp);
   socket.on("disconnect", (reason) => {
-    // The server ends a connection when its token expires. Answering at once needs no timer, and so no waking phone.
-    if (reason === "io server disconnect" && Date.now() - connectedAtMs >= steadyAfterMs) void connect();
+    // The server ends a connection when its token expires. A phone in a pocket may be asleep again before a timer fires.
+    const cannotWait = AppState.currentState === "background" && Date.now() - connectedAtMs >= steadyAfterMs;
+    if (reason === "io server disconnect" && cannotWait) void connect();
     else connectLater();
   });
   socket.on("connect", () => {
     connectedAtMs = Date.now();
     failures = 0;
+    renewed = false;
     catchUp();
   });
   socket.on("connect_error", ({ message }) => {
-    if (message === "signed_out") rejected = token;
-    connectLater();
+    if (message !== "signed_out") return connectLater();
+    rejected = token;
+    if (renewed) return connectLater();
+    renewed = true;
+    void connect();
   });
   const hurry = (): void => void (retry && connect());
   const stopWatching = onReconnect(hurry);

@@ -164,6 +164,8 @@ if (isAndroid) {
     networkChanged({ isConnected: true });
     await rings(duringTheBreak);
 
+    // The phone's clock goes first, since the server ends the connection as soon as its own has moved.
+    Date.now = () => Date.parse("2027-02-09T10:00:00-03:00");
     await phone.setClock("2027-02-09T10:00:00-03:00");
     await rings(await postUrgent());
 
