@@ -43,7 +43,8 @@ export function PayForm({ payee, payable, frame, onSent, children }: Props): Rea
   const reasons = [...new Set(payable.flatMap(({ failureReason }) => failureReason ?? []))];
 
   function start(rail: "automatic" | "pix_code"): Pick<ButtonProps, "onPress" | "busy" | "disabled"> {
-    const body = { payoutIds: chosen.map(({ id }) => id), withholdings, rail };
+    // A colleague may have entered withholdings that this screen does not show yet.
+    const body = { payoutIds: chosen.map(({ id }) => id), asEntered: true, rail };
     const onSuccess = ({ pixCode }: Transfer): void => {
       if (pixCode) return copy(pixCode.payload);
       showToast(t("payments.pay.sent"));

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "./button";
@@ -39,11 +39,22 @@ export type PagedListProps<Item> = {
 // Otherwise an item that arrives at the top lands out of sight, above the one that was first.
 const followTop = { disabled: true };
 
+/**
+ * FlashList expects new items to be as tall as the last of their type. On a covered screen those measure nothing, and
+ * it would then draw no new one. So the items that follow an empty list are of a new type.
+ */
+function useItemType(isEmpty: boolean): number {
+  const [last, setLast] = useState({ isEmpty, type: 0 });
+  if (last.isEmpty !== isEmpty) setLast({ isEmpty, type: last.type + 1 });
+  return last.type;
+}
+
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
   const { query, renderItem, empty, header, groupOf, groupAside, onRefresh, wide, recycled } = props;
   const { t } = useTranslation();
   const { control, refresh, refreshing } = usePullToRefresh(onRefresh ?? query.refetch);
   const { items, error } = query;
+  const itemType = useItemType(items.length === 0);
   const drawDistance = useDrawDistance(items.length > 0);
 
   function loadMore(): void {
@@ -92,6 +103,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
+      getItemType={() => itemType}
       renderItem={renderCell}
       refreshControl={control}
       onEndReached={error ? undefined : loadMore}

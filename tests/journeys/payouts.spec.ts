@@ -142,6 +142,8 @@ test("At a desk, a manager withholds tax from a company's Pix, and she challenge
   await expect(shown(desk, /leave nothing of/)).toBeVisible();
   await desk.getByRole("textbox", { name: "ISS" }).fill("24,00");
   await desk.getByRole("button", { name: "Save withholdings" }).click();
+  await expect(desk.getByRole("dialog")).toBeHidden();
+  await expect(shown(desk, /− R\$.24,00/)).toBeVisible();
   await desk.getByRole("button", { name: "Show Pix code" }).click();
   await expect(desk.getByRole("img", { name: /Pix QR code.*456,00/ })).toBeVisible();
   await desk.getByRole("textbox", { name: /Transaction id/ }).fill(endToEndId());

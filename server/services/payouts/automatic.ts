@@ -11,10 +11,10 @@ import { callOff } from "@/server/services/payouts/call-off";
 import { atLastAttempt, lockAttempt, lockTransfer, lockUnpaid } from "@/server/services/payouts/lock";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { currentPayee } from "@/server/services/payouts/payee";
-import { announceDue } from "@/server/services/payouts/queue";
+import { sendDueNotice } from "@/server/services/payouts/queue";
 import { grossOf, orderFor, placeOrders, startAttempts, type Started } from "@/server/services/payouts/start-transfers";
 import { changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { refreshBothSides } from "@/server/services/payouts/tell";
+import { refreshBothSides } from "@/server/services/payouts/notices";
 import { sweepEach } from "@/server/services/sweep-each";
 import { rejectionOf, type Outcome } from "@/shared/rules/outcomes";
 import { isCnpj } from "@/shared/rules/pix-key";
@@ -59,7 +59,7 @@ async function claimPayee(tx: Transaction, pair: { orgId: string; professionalId
     return claim(tx, onlyRow(await placeOrders(tx, [order], "automatic", null)), true);
   }
   await changePayouts(tx, due, { move: "list" });
-  await announceDue(tx, due);
+  await sendDueNotice(tx, due);
   refreshBothSides(tx, due);
   return undefined;
 }

@@ -14,7 +14,7 @@ import { queuePayouts } from "@/server/services/payouts/queue";
 import { takeOffOverpaid } from "@/server/services/payouts/reduce";
 import { closeMootCases } from "@/server/services/payouts/referrals";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { noteOnPayouts } from "@/server/services/payouts/notices";
 import type { FailureReason } from "@/shared/rules/outcomes";
 import type { TransferState } from "@/shared/rules/transfers";
 

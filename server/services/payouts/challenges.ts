@@ -7,7 +7,7 @@ import { closeCases } from "@/server/services/cases/open-case";
 import { transact, type Context, type Transaction } from "@/server/services/context";
 import { lockTransfer, type LockedTransfer } from "@/server/services/payouts/lock";
 import { openTransferCase } from "@/server/services/payouts/referrals";
-import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
 import { caseKindsOf } from "@/server/services/payouts/transfer-queries";
 import { conflict } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";

@@ -9,7 +9,7 @@ import { startRound } from "@/server/services/payouts/queue";
 import { takeFrom } from "@/server/services/payouts/reduce";
 import { closeMootCases } from "@/server/services/payouts/referrals";
 import { changePayouts } from "@/server/services/payouts/state";
-import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { noteOnPayouts } from "@/server/services/payouts/notices";
 
 async function lockNotSent(tx: Transaction, { allocation }: Locked): Promise<PayoutLock[]> {
   const locks = await lockUnpaid(tx, eq(payouts.allocationId, allocation.id), ne(payouts.status, "processing"));

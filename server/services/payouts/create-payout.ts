@@ -4,9 +4,9 @@ import { rowsInserter } from "@/server/db/many-rows";
 import type { Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 import { currentPayee } from "@/server/services/payouts/payee";
-import { announceDue, placeInQueue } from "@/server/services/payouts/queue";
+import { sendDueNotice, placeInQueue } from "@/server/services/payouts/queue";
 import { columnsAfter } from "@/server/services/payouts/state";
-import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { noteOnPayouts } from "@/server/services/payouts/notices";
 import { wakeSweeps } from "@/server/services/signals";
 import { instantAt } from "@/shared/rules/schedule";
 
@@ -40,7 +40,7 @@ export async function createPayout(tx: Transaction, locked: Locked, amountCents:
   const payout = { ...fresh, ...columnsAfter(fresh, placeInQueue(tx, fresh, payee), tx.now) };
   await addPayouts(tx.db, [payout]);
   if (payout.step === "send") wakeSweeps(tx);
-  await announceDue(tx, [{ payout }]);
+  await sendDueNotice(tx, [{ payout }]);
   await noteOnPayouts(tx, [{ payout }], { actorId: null, action: "payout_created" });
   return payout;
 }

@@ -17,7 +17,7 @@ import { closeMootCases, openTransferCase } from "@/server/services/payouts/refe
 import { settle, settleAllocations } from "@/server/services/payouts/settle";
 import { grossOf } from "@/server/services/payouts/start-transfers";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
 import { readTransfer } from "@/server/services/payouts/transfer-queries";
 import { badValue, conflict, found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/payments";

@@ -9,7 +9,7 @@ import { takeOffOverpaid } from "@/server/services/payouts/reduce";
 import { closeMootCases, openTransferCase, referToReviewers } from "@/server/services/payouts/referrals";
 import { settle } from "@/server/services/payouts/settle";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
 import {
   effectOf,
   gistOf,

@@ -7,7 +7,7 @@ import type { Context } from "@/server/services/context";
 import { lockUnpaid } from "@/server/services/payouts/lock";
 import { groupPayouts } from "@/server/services/payouts/queue";
 import { changePayouts } from "@/server/services/payouts/state";
-import { noteOnPayouts, sendDebtNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendDebtNotice } from "@/server/services/payouts/notices";
 import { conflict, found } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import { sweepBatch, sweepEach } from "@/server/services/sweep-each";

@@ -5,7 +5,7 @@ import { transact, type Context, type Transaction } from "@/server/services/cont
 import { refuseWhilePaymentsHeld } from "@/server/services/payment-hold";
 import { grossOf, lockOrders, placeOrders, type Order } from "@/server/services/payouts/start-transfers";
 import { changePayouts } from "@/server/services/payouts/state";
-import { refreshBothSides } from "@/server/services/payouts/tell";
+import { refreshBothSides } from "@/server/services/payouts/notices";
 import { badValue, conflict } from "@/server/services/refused";
 import { wakeSweeps } from "@/server/services/signals";
 import type { Read } from "@/shared/contracts/route";
@@ -22,7 +22,7 @@ async function lockOneOrder(tx: Transaction, actor: Actor, payoutIds: string[]):
 export function createTransfer(
   ctx: Context,
   actor: Actor,
-  { payoutIds, withholdings, rail }: Read<typeof contracts.createTransfer, "body">,
+  { payoutIds, withholdings, rail, asEntered }: Read<typeof contracts.createTransfer, "body">,
 ): Promise<string> {
   return transact(ctx, async (tx) => {
     await refuseWhilePaymentsHeld(tx);
@@ -31,7 +31,8 @@ export function createTransfer(
       if (!order.payee.automatic) throw conflict("rail_is_manual");
       wakeSweeps(tx);
     }
-    return onlyRow(await placeOrders(tx, [{ ...order, withholdings }], rail, actor.userId)).transfer.id;
+    return onlyRow(await placeOrders(tx, [asEntered ? order : { ...order, withholdings }], rail, actor.userId)).transfer
+      .id;
   });
 }
 

@@ -15,7 +15,7 @@ import { applyOutcome } from "@/server/services/payouts/outcomes";
 import { dayOf } from "@/server/services/payouts/settle";
 import { startTransfers } from "@/server/services/payouts/start-transfers";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
 import { badValue, conflict, notFound, type Refused } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import type { NotPaidReason } from "@/shared/contracts/payments";

@@ -13,7 +13,7 @@ import { eraseCompany, type PixKey } from "@/server/services/payouts/payee";
 import { queuePayouts, startRound } from "@/server/services/payouts/queue";
 import { referToReviewers } from "@/server/services/payouts/referrals";
 import { changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts, refreshBothSides, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, refreshBothSides, sendTransferNotice } from "@/server/services/payouts/notices";
 import { badValue, forbidden } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import type { PaidAs } from "@/shared/contracts/payouts";

@@ -5,7 +5,7 @@ import type { Transaction } from "@/server/services/context";
 import type { PayoutLock } from "@/server/services/payouts/lock";
 import { currentPayee, type Payee } from "@/server/services/payouts/payee";
 import { changePayouts, type PayoutChange } from "@/server/services/payouts/state";
-import { sendDebtNotice } from "@/server/services/payouts/tell";
+import { sendDebtNotice } from "@/server/services/payouts/notices";
 import { wakeSweeps } from "@/server/services/signals";
 
 export function groupPayouts<Lock extends PayoutLock>(locks: Lock[], by: (payout: PayoutRow) => unknown): Lock[][] {
@@ -43,7 +43,7 @@ export async function queuePayouts(
 }
 
 /** Tells each organisation what it has to pay by hand now. What has a later pay date is announced on that day. */
-export async function announceDue(tx: Transaction, locks: PayoutLock[]): Promise<void> {
+export async function sendDueNotice(tx: Transaction, locks: PayoutLock[]): Promise<void> {
   const due = locks.filter(({ payout }) => payout.step === "pay" && (payout.payDayAt ?? tx.now) <= tx.now);
   for (const debts of groupPayouts(due, ({ orgId }) => orgId)) await sendDebtNotice(tx, debts, "payout_to_pay");
 }
@@ -51,5 +51,5 @@ export async function announceDue(tx: Transaction, locks: PayoutLock[]): Promise
 /** Queues them again with all their retries. */
 export async function startRound(tx: Transaction, locks: PayoutLock[], change: PayoutChange = {}): Promise<void> {
   await queuePayouts(tx, locks, { faults: 0, failureReason: null, ...change });
-  await announceDue(tx, locks);
+  await sendDueNotice(tx, locks);
 }

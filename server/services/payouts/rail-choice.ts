@@ -11,7 +11,7 @@ import { freeFromRetries } from "@/server/services/payouts/call-off";
 import { lockPayouts, lockUnpaid } from "@/server/services/payouts/lock";
 import { currentPayee, railInUse } from "@/server/services/payouts/payee";
 import { queuePayouts } from "@/server/services/payouts/queue";
-import { noteOnPayouts, refreshBothSides } from "@/server/services/payouts/tell";
+import { noteOnPayouts, refreshBothSides } from "@/server/services/payouts/notices";
 import { badValue, conflict, found } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import type { PayTerms } from "@/shared/rules/pay-terms";

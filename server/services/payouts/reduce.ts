@@ -5,7 +5,7 @@ import type { Transaction } from "@/server/services/context";
 import type { LockedTransfer, PayoutLock } from "@/server/services/payouts/lock";
 import { groupPayouts } from "@/server/services/payouts/queue";
 import { changePayouts } from "@/server/services/payouts/state";
-import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { noteOnPayouts } from "@/server/services/payouts/notices";
 
 /** Takes from these payouts, which are in no transfer, the newest first. Answers what it could not take. */
 export async function takeFrom(tx: Transaction, locks: PayoutLock[], cents: number): Promise<number> {

@@ -7,7 +7,7 @@ import { openCase } from "@/server/services/cases/open-case";
 import type { Transaction } from "@/server/services/context";
 import type { LockedTransfer, PayoutLock } from "@/server/services/payouts/lock";
 import { changePayouts, type PayoutChange } from "@/server/services/payouts/state";
-import { sendTransferNotice } from "@/server/services/payouts/tell";
+import { sendTransferNotice } from "@/server/services/payouts/notices";
 import { refreshScreens } from "@/server/services/signals";
 import type { CaseKind } from "@/shared/rules/vocabulary";
 

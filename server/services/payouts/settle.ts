@@ -5,7 +5,7 @@ import type { LockedAttempt, LockedPayout } from "@/server/services/payouts/lock
 import { groupPayouts } from "@/server/services/payouts/queue";
 import { closeMootCases } from "@/server/services/payouts/referrals";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
-import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/tell";
+import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
 import { dateOfPayment } from "@/shared/rules/outcomes";
 import { siteDate } from "@/shared/rules/schedule";
 

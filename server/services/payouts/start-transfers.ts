@@ -11,7 +11,7 @@ import { lockPayouts, type PayoutLock, type TransferLock } from "@/server/servic
 import { currentPayees, type Payee } from "@/server/services/payouts/payee";
 import { groupPayouts } from "@/server/services/payouts/queue";
 import { changePayouts } from "@/server/services/payouts/state";
-import { noteOnPayouts } from "@/server/services/payouts/tell";
+import { noteOnPayouts } from "@/server/services/payouts/notices";
 import { badValue, conflict, found, notFound } from "@/server/services/refused";
 import type { PayoutRail } from "@/shared/rules/vocabulary";
 import { byKind, sumCents, withholdingsRefusal, type Withholding } from "@/shared/rules/withholdings";
