@@ -1,28 +1,21 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PayoutCard } from "@/components/payouts/payout-card";
+import { TransferCard } from "@/components/payouts/transfer-card";
 import { LoadFailure } from "@/components/ui/load-failure";
 import { Section } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { usePayouts } from "@/hooks/payouts";
+import { useTransfers } from "@/hooks/transfers";
 
-/** The oldest of those on their way, then the latest paid. Failed ones stand at the top of the screen. */
+/** The latest Pix, as her bank statement lists them. */
 export function LatestPayouts(): ReactElement {
   const { t } = useTranslation();
-  const owed = usePayouts({ status: "pending,processing", order: "asc", limit: 3 });
-  const paid = usePayouts({ status: "paid", limit: 2 });
-  const payouts = [...owed.items, ...paid.items.filter(({ id }) => !owed.items.some((one) => one.id === id))];
+  const paid = useTransfers({ status: "paid", limit: 3 }, { offline: true });
 
   function absence(): ReactElement {
-    const failed = [owed, paid].find(({ error }) => error);
-    if (failed) return <LoadFailure query={failed} />;
-    return owed.isPending || paid.isPending ? (
-      <Skeleton count={1} />
-    ) : (
-      <Text tone="quiet">{t("earnings.payouts.none")}</Text>
-    );
+    if (paid.error) return <LoadFailure query={paid} />;
+    return paid.isPending ? <Skeleton count={1} /> : <Text tone="quiet">{t("earnings.payouts.none")}</Text>;
   }
 
   return (
@@ -34,7 +27,7 @@ export function LatestPayouts(): ReactElement {
         onPress: () => router.push("/payouts"),
       }}
     >
-      {payouts.length > 0 ? payouts.map((payout) => <PayoutCard key={payout.id} payout={payout} />) : absence()}
+      {paid.items.length > 0 ? paid.items.map((one) => <TransferCard key={one.id} transfer={one} />) : absence()}
     </Section>
   );
 }

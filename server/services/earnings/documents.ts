@@ -116,7 +116,7 @@ export async function exportReceipt(request: Request, allocationId: string): Pro
     transfers.id,
     entry.payments.map(({ transferId }) => transferId),
   );
-  const content = allocationReceipt(wording, entry, {
+  const content = allocationReceipt(wording.t, entry, {
     person: await personLine(request, entry.professional.id),
     challenged: (await ctx.db.$count(transfers, and(itsTransfers, isChallenged))) > 0,
   });
@@ -140,7 +140,7 @@ export async function exportTransferReceipt(request: Request, transferId: string
 
   const entries = await readEntries(ctx, actor, [...new Set(covered.map(({ id }) => id))]);
   const person = await personLine(request, paid.professional.id);
-  const content = transferReceipt(wording, { ...paid, createdAt }, entries, { person, challenged });
+  const content = transferReceipt(wording.t, { ...paid, createdAt }, entries, { person, challenged });
   return pdfFile(request, `${wording.t("earnings.file.receipt")}-${paid.paidOn}-${paid.id.slice(-6)}`, content);
 }
 

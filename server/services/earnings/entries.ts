@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { awardLines, type AwardLineRow } from "@/drizzle/awards";
@@ -32,16 +33,24 @@ export interface Entry extends Figures, Parties {
   status: AllocationStatus;
   siteDate: string;
   payDate: string | null;
-  startsAt: Date;
-  endsAt: Date;
-  checkInAt: Date | null;
-  checkOutAt: Date | null;
+  /** These four read as the site's clock does: `10/02/2027 19:00`. */
+  start: string;
+  end: string;
+  checkIn: string | null;
+  checkOut: string | null;
+  scheduledMinutes: number;
   specialty: Specialty;
   payCents: number;
   site: SeenSite;
   lines: Line[];
   /** Its share of each transfer that paid it. */
   payments: Payment[];
+}
+
+export function paymentsOf(entries: Entry[]): Payment[] {
+  const all = [];
+  for (const { payments } of entries) all.push(...payments);
+  return all;
 }
 
 const { id, kind, amountCents, minutes, awardedAt } = awardLines;
@@ -65,18 +74,22 @@ const itsShares = sql<Parameters<typeof shareOf>[]>`(select coalesce(json_agg(
   from ${payouts} join ${transfers} on ${transfers.id} = ${payouts.transferId}
   where ${payouts.allocationId} = ${allocations.id} and ${isPaidTransfer})`;
 
+const atSite = (at: PgColumn): SQL<string> => sql`to_char(${at} at time zone ${sites.timeZone}, 'DD/MM/YYYY HH24:MI')`;
+
 const entryRows = statement((db, given: Given<{ ids: string[]; now: string }>) => {
   const { status, specialty, siteDate, payDate, startsAt, endsAt, payCents, checkInAt, checkOutAt } = allocations;
   return db
     .select({
       id: allocations.id,
-      ...{ status, specialty, siteDate, payDate, startsAt, endsAt, payCents, checkInAt, checkOutAt },
+      ...{ status, specialty, siteDate, payDate, payCents },
+      ...{ start: atSite(startsAt), end: atSite(endsAt), checkIn: atSite(checkInAt), checkOut: atSite(checkOutAt) },
+      scheduledMinutes: sql<number>`round(extract(epoch from ${endsAt} - ${startsAt}) / 60)::int`,
       ...allocationFigures,
       site: siteOfAllocation,
       organisation: { legalName: organisations.legalName, cnpj: organisations.cnpj },
       professional: { id: users.id, name: users.name },
       lines: itsLines,
-      payments: itsShares,
+      shares: itsShares,
     })
     .from(allocations)
     .innerJoin(sites, eq(sites.id, allocations.siteId))
@@ -93,11 +106,9 @@ const entryRows = statement((db, given: Given<{ ids: string[]; now: string }>) =
 export function readEntries(ctx: Context, actor: Actor, allIds: string[]): Promise<Entry[]> {
   const now = ctx.clock.now().toISOString();
   return readInBatches(allIds, async (ids) =>
-    (await entryRows(ctx.db, { ids, now })).map((row) => ({
-      ...row,
-      site: siteSeenBy(actor, row.site),
-      payments: row.payments.map((share) => shareOf(...share)),
-    })),
+    (await entryRows(ctx.db, { ids, now })).map((row) =>
+      Object.assign(row, { site: siteSeenBy(actor, row.site), payments: row.shares.map((share) => shareOf(...share)) }),
+    ),
   );
 }
 

@@ -6,7 +6,6 @@ import { day, lineWords, standingWord } from "@/server/services/earnings/wording
 import { formatDuration, formatMoney } from "@/shared/locales/format";
 import { addUp, excessParts, heldParts, undecidedCents, type Figures } from "@/shared/rules/earnings";
 import { groupedBy } from "@/shared/rules/grouped";
-import { siteTime } from "@/shared/rules/schedule";
 import { withholdingKinds } from "@/shared/rules/withholdings";
 
 /** Makes each row only when it is about to be drawn. */
@@ -48,9 +47,8 @@ export function excessWords(t: TFunction, entry: Entry): string[] {
 
 function* workRows(t: TFunction, entries: Entry[]): Generator<string[]> {
   for (const entry of entries) {
-    const { siteDate, startsAt, site, minutes, totalCents, extraCents } = entry;
-    const when = `${day(siteDate)} ${siteTime(startsAt, site.timeZone)}`;
-    yield [when, site.name, standingWord(t, entry), formatDuration(minutes), formatMoney(totalCents)];
+    const { start, site, minutes, totalCents, extraCents } = entry;
+    yield [start, site.name, standingWord(t, entry), formatDuration(minutes), formatMoney(totalCents)];
     const makeUp = entry.lines.length > 1 || extraCents > 0 ? makeUpOf(t, entry) : [];
     const details = [...makeUp.map(([words, cents]) => `${words}: ${formatMoney(cents)}`), ...excessWords(t, entry)];
     if (details.length > 0) yield ["", details.join("\n")];
@@ -112,7 +110,7 @@ export function pixTable(
     const [{ paidOn, reference }] = shares;
     const withheld = withheldKinds(t, shares).map(([kind, cents]) => `${kind}\u00a0${formatMoney(cents)}`);
     const details = [remarkOn?.(shares[0]), withheld.join(" · ")].filter(Boolean).join("\n");
-    return [[`${day(paidOn)} ${reference ?? ""}`, ...sums(shares)], ...(details ? [["", details]] : [])];
+    return [[`${day(paidOn)} ${reference ?? ""}`, ...sums(shares)], ...(details ? [[details]] : [])];
   });
   return {
     columns: sumColumns(t, t("earnings.paper.pix")),

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { Entry } from "@/server/services/earnings/entries";
+import { paymentsOf, type Entry } from "@/server/services/earnings/entries";
 import {
   pixTable,
   rowsOf,
@@ -27,8 +27,6 @@ export interface Wording {
   t: TFunction;
   language: string;
 }
-
-const paymentsOf = (entries: Entry[]): Payment[] => entries.flatMap(({ payments }) => payments);
 
 function withheldFacts(t: TFunction, payments: Payment[]): Pair[] {
   return withheldKinds(t, payments).map(([kind, cents]) => [kind, formatMoney(cents)]);

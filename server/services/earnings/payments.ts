@@ -32,9 +32,11 @@ export type PaidTransfer = Payment & Parties & { id: string };
 export const grossOf = (payments: Payment[]): number => payments.reduce((sum, one) => sum + one.grossCents, 0);
 
 export function withheldOf(payments: Payment[], kind?: Withholding["kind"]): number {
-  return payments
-    .flatMap(({ withholdings }) => withholdings)
-    .reduce((sum, one) => (kind && one.kind !== kind ? sum : sum + one.amountCents), 0);
+  let sum = 0;
+  for (const { withholdings } of payments) {
+    for (const one of withholdings) if (!kind || one.kind === kind) sum += one.amountCents;
+  }
+  return sum;
 }
 
 export const netOf = (payments: Payment[]): number => grossOf(payments) - withheldOf(payments);

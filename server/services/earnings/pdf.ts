@@ -1,12 +1,12 @@
-import { createRequire } from "node:module";
 import { inSteps } from "@/server/services/earnings/batches";
+import { Face, type Run } from "@/server/services/earnings/pdf-face";
 
 export type Pair = [label: string, value: string];
 
 export interface Table {
   /** `share` is the column's part of the page's width. Amounts stand at the right. */
   columns: { heading: string; share: number; right?: boolean }[];
-  /** A row with an empty first cell is a detail of the one above it. */
+  /** A row with an empty first cell is a detail of the one above it, and a row of one cell is a remark on it. */
   rows: Iterable<string[]>;
   total: string[];
 }
@@ -35,128 +35,145 @@ interface Paper extends Content {
   issuedAt: Date;
 }
 
-type Style = { font: "plain" | "bold"; color: string };
+type Style = { face: "plain" | "bold"; size: number; color: string };
 type Cell = { text: string; share: number; right?: boolean; style: Style };
 
 const margin = 44;
 const footerHeight = 34;
 const padding = 4;
-const ink = "#0F172A";
-const quiet = "#5E6D83";
-const green = "#1B5E3F";
-const wash = "#EAF4EF";
-const hairline = "#E2E8F0";
+const lineHeight = 1.17;
+const ascent = 0.93;
+
+/** `#FFFFFF` as a PDF writes it. */
+const rgb = (hex: string): string =>
+  [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(" ");
+
+const ink = rgb("#0F172A");
+const quiet = rgb("#5E6D83");
+const green = rgb("#1B5E3F");
+const wash = rgb("#EAF4EF");
+const hairline = rgb("#E2E8F0");
 
 const styles = {
-  plain: { font: "plain", color: ink },
-  quiet: { font: "plain", color: quiet },
-  heading: { font: "bold", color: quiet },
-  total: { font: "bold", color: ink },
-  warning: { font: "bold", color: "#B42318" },
+  brand: { face: "bold", size: 10, color: green },
+  title: { face: "bold", size: 20, color: ink },
+  subtitle: { face: "plain", size: 10, color: quiet },
+  label: { face: "plain", size: 10, color: wash },
+  amount: { face: "bold", size: 24, color: rgb("#FFFFFF") },
+  section: { face: "bold", size: 12, color: ink },
+  plain: { face: "plain", size: 9, color: ink },
+  quiet: { face: "plain", size: 9, color: quiet },
+  heading: { face: "bold", size: 9, color: quiet },
+  total: { face: "bold", size: 9, color: ink },
+  warning: { face: "bold", size: 9, color: rgb("#B42318") },
+  footer: { face: "plain", size: 8, color: quiet },
 } as const satisfies Record<string, Style>;
 
-// PDF's built-in fonts stop at Windows-1252, and would garble a name such as Nguyễn or Łukasz.
-const fontFile = (name: string): string => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+const rounded = (points: number): number => Math.round(points * 10) / 10;
 
 /** Draws a paper from the top down. */
 class Printer {
   private readonly width: number;
+  private readonly faces: Record<Style["face"], Face>;
   private pageNumber = 1;
-  /** The style in force among rows. Setting it again for each cell would take as long as the text. */
-  private style: Style | undefined;
+  private y = margin;
+  /** The page's drawing so far. */
+  private readonly operators: string[] = [];
 
   constructor(
     private readonly pdf: PDFKit.PDFDocument,
     private readonly paper: Paper,
   ) {
     this.width = pdf.page.width - 2 * margin;
+    this.faces = { plain: new Face(pdf, "DejaVuSansCondensed"), bold: new Face(pdf, "DejaVuSansCondensed-Bold") };
   }
 
   /** Pauses after each row. */
   *draw(): Generator<void> {
     this.drawHead();
     for (const section of this.paper.sections) yield* this.drawSection(section);
-    this.drawFooter();
+    this.endPage();
   }
 
-  private use(style: Style): PDFKit.PDFDocument {
-    if (style !== this.style) this.pdf.font(style.font).fontSize(9).fillColor(style.color);
-    this.style = style;
-    return this.pdf;
+  private linesOf(text: string, { face, size }: Style, width: number): Run[] {
+    return this.faces[face].lines(text, width / size);
   }
 
-  /** For drawing anything but a cell's text. */
-  private freely(): PDFKit.PDFDocument {
-    this.style = undefined;
-    return this.pdf;
+  /** `x` is where each line begins or, for `right`, ends. Answers their height. */
+  private drawLines(lines: Run[], { face, size, color }: Style, x: number, top: number, right = false): number {
+    const font = `/${this.faces[face].nameOn(this.pdf.page)} ${size} Tf ${color} rg`;
+    for (const [index, { glyphs, width }] of lines.entries()) {
+      const at = `${rounded(right ? x - width * size : x)} ${rounded(top + (index * lineHeight + ascent) * size)}`;
+      // PDFKit's page counts from the top, so the text's own axis is turned back.
+      if (glyphs) this.operators.push(`BT ${font} 1 0 0 -1 ${at} Tm <${glyphs}> Tj ET`);
+    }
+    return lines.length * lineHeight * size;
+  }
+
+  private drawText(text: string, style: Style, { indent = 0, after = 0 } = {}): void {
+    this.y += this.drawLines(this.linesOf(text, style, this.width - indent), style, margin + indent, this.y) + after;
+  }
+
+  private drawBand(top: number, height: number, color: string): void {
+    this.operators.push(`${color} rg ${margin} ${rounded(top)} ${rounded(this.width)} ${rounded(height)} re f`);
   }
 
   private drawHead(): void {
     const { brand, title, subtitle, headline, warning } = this.paper;
-    const pdf = this.freely();
-    pdf.font("bold").fontSize(10).fillColor(green).text(brand).moveDown(0.4);
-    pdf.fontSize(20).fillColor(ink).text(title).moveDown(0.1);
-    pdf.font("plain").fontSize(10).fillColor(quiet).text(subtitle);
-    const top = pdf.y + 14;
-    pdf.roundedRect(margin, top, this.width, 68, 10).fill(green);
-    pdf.fillColor(wash).text(headline[0], margin + 16, top + 13);
-    pdf.font("bold").fontSize(24).fillColor("white");
-    pdf.text(headline[1], margin + 16, top + 28);
-    pdf.lineWidth(0.5).strokeColor(hairline);
-    pdf.y = top + (warning ? 78 : 68);
-    if (warning) this.drawRow([{ text: warning, share: 1, style: styles.warning }], { fill: "#FEE4E2" });
+    this.drawText(brand, styles.brand, { after: 5 });
+    this.drawText(title, styles.title, { after: 2 });
+    this.drawText(subtitle, styles.subtitle, { after: 27 });
+    this.pdf
+      .addContent(`${green} rg`)
+      .roundedRect(margin, this.y - 13, this.width, 68, 10)
+      .fill();
+    this.drawText(headline[0], styles.label, { indent: 16, after: 3 });
+    this.drawText(headline[1], styles.amount, { indent: 16, after: warning ? 22 : 12 });
+    if (warning) this.drawRow([{ text: warning, share: 1, style: styles.warning }], { fill: rgb("#FEE4E2") });
   }
 
-  private drawFooter(): void {
-    const pdf = this.freely();
-    const top = pdf.page.height - margin - footerHeight + 14;
-    const box = { width: this.width, height: footerHeight };
-    pdf.font("plain").fontSize(8).fillColor(quiet);
-    pdf.text(this.paper.footer, margin, top, { ...box, width: box.width - 50 });
-    pdf.text(String(this.pageNumber++), margin, top, { ...box, align: "right" });
+  private endPage(): void {
+    const top = this.pdf.page.height - margin - footerHeight + 14;
+    const { footer } = styles;
+    this.drawLines(this.linesOf(this.paper.footer, footer, this.width - 50), footer, margin, top);
+    this.drawLines(this.linesOf(String(this.pageNumber++), footer, 50), footer, margin + this.width, top, true);
+    this.pdf.addContent(this.operators.splice(0).join("\n"));
   }
 
   /** Answers whether that took a new page. */
   private makeRoom(height: number): boolean {
-    if (this.pdf.y + height <= this.pdf.page.maxY()) return false;
-    this.drawFooter();
-    this.pdf.addPage().lineWidth(0.5).strokeColor(hairline);
+    if (this.y + height <= this.pdf.page.height - margin - footerHeight) return false;
+    this.endPage();
+    this.pdf.addPage();
+    this.y = margin;
     return true;
   }
 
   /** A row is never split. `onNewPage` draws what must stand above it when it moves to the next page. */
   private drawRow(cells: Cell[], { fill, onNewPage }: { fill?: string; onNewPage?: () => void } = {}): void {
-    const { pdf } = this;
-    // Wrapping is several times slower than a plain line, so only a text that needs it is wrapped.
-    const measured = cells.map((cell) => {
-      const width = cell.share * this.width - 2 * padding;
-      const spare = cell.text.includes("\n") ? -1 : width - this.use(cell.style).widthOfString(cell.text);
-      const height =
-        spare < 0 ? this.use(cell.style).heightOfString(cell.text, { width }) : pdf.currentLineHeight(true);
-      return { cell, width, spare, height };
-    });
-    const height = Math.max(...measured.map((one) => one.height)) + 2 * padding;
+    const set = cells.map((cell) => ({
+      cell,
+      lines: this.linesOf(cell.text, cell.style, cell.share * this.width - 2 * padding),
+    }));
+    const height = Math.max(...set.map(({ cell, lines }) => lines.length * cell.style.size)) * lineHeight + 2 * padding;
     if (this.makeRoom(height)) onNewPage?.();
 
-    const top = pdf.y;
-    if (fill) this.freely().rect(margin, top, this.width, height).fill(fill);
-    let left = margin + padding;
-    for (const { cell, width, spare } of measured) {
-      const { text, right, style } = cell;
-      if (spare < 0) this.use(style).text(text, left, top + padding, { width, align: right ? "right" : "left" });
-      else if (text) this.use(style).text(text, right ? left + spare : left, top + padding, { lineBreak: false });
-      left += width + 2 * padding;
+    if (fill) this.drawBand(this.y, height, fill);
+    let left = margin;
+    for (const { cell, lines } of set) {
+      const end = left + cell.share * this.width;
+      this.drawLines(lines, cell.style, cell.right ? end - padding : left + padding, this.y + padding, cell.right);
+      left = end;
     }
-    pdf.y = top + height;
-    pdf
-      .moveTo(margin, pdf.y)
-      .lineTo(margin + this.width, pdf.y)
-      .stroke();
+    this.y += height;
+    this.drawBand(this.y - 0.5, 0.5, hairline);
   }
 
   private *drawTable({ columns, rows, total }: Table): Generator<void> {
     const cells = (texts: string[], style: Style): Cell[] =>
-      columns.map(({ share, right }, index) => ({ share, right, style, text: texts[index] ?? "" }));
+      texts.length === 1
+        ? texts.map((text) => ({ text, share: 1, style: styles.quiet }))
+        : columns.map(({ share, right }, index) => ({ text: texts[index] ?? "", share, style, right }));
     const headings = columns.map(({ heading }) => heading);
     const onNewPage = (): void => this.drawRow(cells(headings, styles.heading), { fill: wash });
     onNewPage();
@@ -165,19 +182,16 @@ class Printer {
   }
 
   private *drawSection({ heading, facts = [], table }: PaperSection): Generator<void> {
-    const { pdf } = this;
-    pdf.y += heading ? 18 : 6;
+    this.y += heading ? 18 : 6;
     this.makeRoom(heading ? 90 : 60);
-    if (heading) {
-      this.freely().font("bold").fontSize(12).fillColor(ink).text(heading, margin, pdf.y);
-      pdf.y += 5;
-    }
+    if (heading) this.drawText(heading, styles.section, { after: 5 });
     for (const [label, value] of facts) {
       this.drawRow([
         { text: label, share: 0.3, style: styles.quiet },
         { text: value, share: 0.7, style: styles.plain },
       ]);
     }
+    yield;
     if (table) yield* this.drawTable(table);
   }
 }
@@ -187,13 +201,11 @@ export async function* writePdf(paper: Paper): AsyncGenerator<Buffer> {
   const { default: PdfDocument } = await import("pdfkit");
   const pdf = new PdfDocument({
     size: "A4",
-    margins: { top: margin, left: margin, right: margin, bottom: margin + footerHeight },
     // No default font, which would be parsed and never used.
     font: "",
     lang: paper.language,
     info: { Title: paper.title, Creator: paper.brand, CreationDate: paper.issuedAt },
   });
-  pdf.registerFont("plain", fontFile("DejaVuSansCondensed")).registerFont("bold", fontFile("DejaVuSansCondensed-Bold"));
   const rows = inSteps(new Printer(pdf, paper).draw());
   while (!(await rows.next()).done) {
     const drawn = pdf.read() as Buffer | null;

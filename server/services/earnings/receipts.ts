@@ -4,10 +4,8 @@ import { excessWords, makeUpOf, pixTable, standingFacts, withheldKinds } from "@
 import { netOf, type PaidTransfer, type Parties, type Payment } from "@/server/services/earnings/payments";
 import type { Content, Pair, PaperSection } from "@/server/services/earnings/pdf";
 import { companyLine, day, isCompany, lineWords, payeeOf } from "@/server/services/earnings/wording";
-import type { Wording } from "@/server/services/earnings/papers";
-import { formatMoney, formatSiteMoment } from "@/shared/locales/format";
+import { formatMoney } from "@/shared/locales/format";
 import { toReceiveCents } from "@/shared/rules/earnings";
-import { scheduledMinutes, siteTime } from "@/shared/rules/schedule";
 
 interface Circumstances {
   /** The professional, as the reader may see her. */
@@ -28,14 +26,9 @@ function partiesSection(t: TFunction, parties: Parties, person: string, payments
   };
 }
 
-export function allocationReceipt(
-  { t, language }: Wording,
-  entry: Entry,
-  { person, challenged }: Circumstances,
-): Content {
+export function allocationReceipt(t: TFunction, entry: Entry, { person, challenged }: Circumstances): Content {
   const { site, payments, minutes, payCents, totalCents, extraCents, paidCents } = entry;
-  const moment = (at: Date | null): string => (at ? formatSiteMoment(at, site.timeZone, language) : "—");
-  const scheduled = scheduledMinutes(entry);
+  const scheduled = entry.scheduledMinutes;
   const arithmetic = {
     minutes: Math.min(minutes, scheduled),
     scheduled,
@@ -43,8 +36,8 @@ export function allocationReceipt(
     amountCents: totalCents - extraCents,
   };
   const hours: Pair[] = [
-    [t("earnings.column.checkIn"), moment(entry.checkInAt)],
-    [t("earnings.column.checkOut"), moment(entry.checkOutAt)],
+    [t("earnings.column.checkIn"), entry.checkIn ?? "—"],
+    [t("earnings.column.checkOut"), entry.checkOut ?? "—"],
     [
       t("earnings.column.forHours"),
       t(minutes < scheduled ? "approvals.arithmetic.part" : "approvals.arithmetic.whole", arithmetic),
@@ -63,7 +56,7 @@ export function allocationReceipt(
           [t("earnings.column.date"), day(entry.siteDate)],
           [t("earnings.column.specialty"), t(`common.specialty.${entry.specialty}`)],
           [t("earnings.column.site"), `${site.name}\n${site.address}`],
-          [t("earnings.record.scheduled"), `${moment(entry.startsAt)} – ${moment(entry.endsAt)}`],
+          [t("earnings.record.scheduled"), `${entry.start} – ${entry.end}`],
           ...(entry.shifts > 0 ? hours : []),
         ],
       },
@@ -97,13 +90,13 @@ function itemRows(t: TFunction, entry: Entry, transferId: string, createdAt: Dat
     ...(restCents === 0 ? [] : [rest]),
     ...excessWords(t, entry).map((words) => [words]),
   ];
-  const shift = [`${day(entry.siteDate)} ${siteTime(entry.startsAt, entry.site.timeZone)}`, entry.site.name];
+  const shift = [entry.start, entry.site.name];
   return items.map((item, index) => [...(index === 0 ? shift : ["", ""]), ...item]);
 }
 
 /** Its headline is the amount of the one line in her bank statement. */
 export function transferReceipt(
-  { t }: Wording,
+  t: TFunction,
   transfer: PaidTransfer & { createdAt: Date },
   entries: Entry[],
   { person, challenged }: Circumstances,

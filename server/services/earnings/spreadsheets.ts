@@ -14,7 +14,6 @@ import { byPerson, day, payeeOf, personName, standingWord } from "@/server/servi
 import { formatCnpj } from "@/shared/rules/cnpj";
 import { addUp, earningParts, excessParts, undecidedCents } from "@/shared/rules/earnings";
 import { awardKinds, type AwardKind } from "@/shared/rules/extras";
-import { siteDate, siteTime } from "@/shared/rules/schedule";
 import { withholdingKinds } from "@/shared/rules/withholdings";
 
 /** A number is an amount in cents. `group` is the rows that this one is listed with. */
@@ -54,10 +53,6 @@ async function* writeCsv<Row>(columns: Column<Row>[], groups: Row[][]): Sheet {
     }
   }
   yield* inSteps(chunks());
-}
-
-function atSite(at: Date | null, { site }: Entry): string {
-  return at ? `${day(siteDate(at, site.timeZone))} ${siteTime(at, site.timeZone)}` : "";
 }
 
 /** Hours not yet approved have no award line, and count as hours so that the kinds add up to the gross amount. */
@@ -123,10 +118,10 @@ function workColumns(t: TFunction, who: Column<Parties>[]): Column<Entry>[] {
     ...payee,
     [t("earnings.column.site"), (entry) => entry.site.name],
     [t("earnings.column.specialty"), (entry) => t(`common.specialty.${entry.specialty}`)],
-    [t("earnings.column.start"), (entry) => atSite(entry.startsAt, entry)],
-    [t("earnings.column.end"), (entry) => atSite(entry.endsAt, entry)],
-    [t("earnings.column.checkIn"), (entry) => atSite(entry.checkInAt, entry)],
-    [t("earnings.column.checkOut"), (entry) => atSite(entry.checkOutAt, entry)],
+    [t("earnings.column.start"), (entry) => entry.start],
+    [t("earnings.column.end"), (entry) => entry.end],
+    [t("earnings.column.checkIn"), (entry) => entry.checkIn ?? ""],
+    [t("earnings.column.checkOut"), (entry) => entry.checkOut ?? ""],
     [t("earnings.column.minutes"), (entry) => String(entry.minutes)],
     [t("earnings.column.status"), (entry) => standingWord(t, entry)],
     ...awardKinds.map((kind): Column<Entry> => [

@@ -19,7 +19,7 @@ export function documentTexts(language: Language): TFunction {
 }
 
 /** `2027-02-10` as `10/02/2027`, in either language. */
-export const day = (date: string): string => date.split("-").reverse().join("/");
+export const day = (date: string): string => `${date.slice(8)}/${date.slice(5, 7)}/${date.slice(0, 4)}`;
 
 export const isCompany = ({ payeeDocument }: Payment): boolean => payeeDocument.length === 14;
 
