@@ -1,10 +1,9 @@
 import { EventEmitter, once } from "node:events";
-import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import { workerNumber } from "@/server/cluster/shared-limits";
 import type { Connection } from "@/server/db/database";
-import { createApp } from "@/server/http/app";
+import { createApp, serverFor } from "@/server/http/app";
 import { Live } from "@/server/http/live";
 import type { ServedRoute } from "@/server/http/serve";
 import { sweeps } from "@/server/jobs/all";
@@ -50,8 +49,7 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
   );
 
   const routes = withServiceRoutes([...productRoutes, ...extraRoutes]);
-  // Longer than the idle time of common proxies and clients, which would otherwise reuse a socket as it closes.
-  const http = createServer({ keepAliveTimeout: 75_000 }, createApp(ctx, settings, routes, controls?.(sweeper)));
+  const http = serverFor(createApp(ctx, settings, routes, controls?.(sweeper)));
   try {
     await once(http.listen(settings.port, settings.host), "listening");
   } catch (error) {

@@ -2,10 +2,9 @@
 // Planning the wide joins on every call took longer than running both.
 import { sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { given } from "@/server/db/database";
 
-/** As a subquery, their number is hidden from the planner, which then keeps one plan. */
-const ids = sql`(select ${given("ids")}::uuid[])::uuid[]`;
+/** The statement's value `ids`. As a subquery, their number is hidden from the planner, which then keeps one plan. */
+const ids = sql`(select ${sql.placeholder("ids")}::uuid[])::uuid[]`;
 
 export const amongGivenIds = (id: PgColumn): SQL => sql`${id} = any(${ids})`;
 

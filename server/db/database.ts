@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 interface RowsResult extends PgQueryResultHKT {
@@ -14,28 +13,6 @@ export interface Connection {
   /** `onResume` runs after a lost connection is restored, since messages sent meanwhile are gone. */
   listen(channel: string, onMessage: (payload: string) => void, onResume: () => void): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Stands for a value that a `prepared` query is given when it runs. */
-export const given = sql.placeholder;
-
-let statementCount = 0;
-
-/**
- * Builds and plans a hot query once for each connection, and for each variant if it has some: both take longer than
- * running a short statement. Its values are `given`. PostgreSQL may keep one plan for all values, so prepare only a
- * query that one plan suits, never one with optional filters that choose between indexes.
- */
-export function prepared<Query, Variant extends string | void = void>(
-  build: (db: Database, variant: Variant) => { prepare(name: string): Query },
-): (db: Database, variant: Variant) => Query {
-  const built = new WeakMap<object, Map<Variant, Query>>();
-  return (db, variant) => {
-    const variants = built.get(db._.session) ?? new Map<Variant, Query>();
-    const query = variants.get(variant) ?? build(db, variant).prepare(`s${++statementCount}`);
-    built.set(db._.session, variants.set(variant, query));
-    return query;
-  };
 }
 
 /** The row of a statement that cannot fail to return one, such as an insert. */

@@ -94,8 +94,19 @@ function bind(ctx: Context, { contract, handle, endsSignIns }: ServedRoute, mode
   };
 }
 
-export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): Router {
-  const router = Router();
-  for (const route of routes) router[route.contract.method](route.contract.path, bind(ctx, route, mode));
-  return router;
+const subjectOf = (path: string): string | undefined => /^\/([^/?]*)/.exec(path)?.[1]?.toLowerCase();
+
+/** Express tries a router's routes one by one, so there is a router for each first part of a path. */
+export function apiRouter(ctx: Context, routes: ServedRoute[], mode: Mode): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
+  for (const route of routes) {
+    const { method, path } = route.contract;
+    const router = routers.get(subjectOf(path)) ?? Router();
+    routers.set(subjectOf(path), router[method](path, bind(ctx, route, mode)));
+  }
+  return (request, response, next) => {
+    const router = routers.get(subjectOf(request.url));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

@@ -1,5 +1,4 @@
-import type { Placeholder } from "drizzle-orm";
-import { given } from "@/server/db/database";
+import { sql, type Placeholder } from "drizzle-orm";
 import { forbidden } from "@/server/services/refused";
 import type { Role } from "@/shared/rules/vocabulary";
 
@@ -18,8 +17,9 @@ export interface Viewer {
   orgId: string | Placeholder | null;
 }
 
+/** For a `statement` whose values include the actor's `userId` and `orgId`. */
 export function givenViewer(role: Role): Viewer {
-  return { role, userId: given("userId"), orgId: given("orgId") };
+  return { role, userId: sql.placeholder("userId"), orgId: sql.placeholder("orgId") };
 }
 
 export function orgIdOf<Id>(actor: { orgId: Id | null }): Id {

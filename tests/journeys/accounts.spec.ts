@@ -27,6 +27,42 @@ test("12. a deleted account cannot sign in, and its name no longer appears to ot
   await expect(desk.getByText("Ana Souza")).toHaveCount(0);
 });
 
+test("a deletion whose reply is lost is confirmed, and the next user starts at their own home", async ({
+  cast,
+  openAs,
+}) => {
+  const page = await openAs(await cast.professional(), { path: "/settings/delete" });
+  await page.route("**/api/v1/me", async (route) => {
+    if (route.request().method() !== "DELETE") return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByLabel("Your password").fill(password);
+  await button(page, "Delete my account").click();
+  await expect(page.getByText("Your account was deleted")).toBeVisible();
+  await signInByForm(page, await cast.professional());
+  await expect(page).toHaveURL("/feed");
+});
+
+test("when a sign-in ends with a check-in unsent, the sign-in screen says so, and it is sent afterwards", async ({
+  cast,
+  openAs,
+}) => {
+  const { professional, allocation, shift } = await cast.confirmed();
+  await cast.setClock(shift.startsAt);
+  await cast.controls.post("/faults", { path: `/allocations/${allocation.id}/check-in`, status: 503 });
+  const page = await openAs(professional, { path: `/check-in/${allocation.id}`, at: hospitalPoint });
+  await page.getByRole("button", { name: "Check in", exact: true }).click();
+  await expect(button(page, "Check out")).toBeVisible();
+
+  await professional.put("/me/password", { password, newPassword: password });
+  await expect(page.getByText("1 time recorded on this phone has not been sent")).toBeVisible();
+  await expectAccessible(page);
+  await cast.controls.delete("/faults");
+  await signInByForm(page, professional);
+  await expect.poll(async () => (await professional.get(`/allocations/${allocation.id}`)).status).toBe("checked_in");
+});
+
 test("the last manager is told what the organisation owes, and cannot delete yet", async ({ cast, openAs }) => {
   const { manager } = await cast.worked();
   const page = await openAs(manager, { path: "/org/profile" });
@@ -37,6 +73,15 @@ test("the last manager is told what the organisation owes, and cannot delete yet
   await button(page, "Delete account").click();
   await expect(page.getByText(/still owes R\$\s240,00/)).toBeVisible();
   await expect(button(page, "Delete my account")).toHaveCount(0);
+});
+
+test("the last manager waits out a no-show, and is shown until when", async ({ cast, openAs }) => {
+  const { manager, shift } = await cast.confirmed();
+  await cast.setClock(shift.endsAt);
+  const page = await openAs(manager, { path: "/settings/delete" });
+  await expect(page.getByText(/You can delete it after.*18/)).toBeVisible();
+  await button(page, "Invite another manager").click();
+  await expect(page).toHaveURL("/org/managers");
 });
 
 test("a professional edits their settings, takes their data and signs out", async ({ cast, openAs }) => {

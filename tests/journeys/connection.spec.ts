@@ -66,7 +66,10 @@ test("with no network the app reopens signed in, even on a route never visited",
   await expect(page.getByText("You are offline.")).toBeHidden();
 });
 
-test("a form survives a restart, and a write tapped again after a lost reply acts once", async ({ cast, openAs }) => {
+test("a form survives a restart, and acts once when it is sent again after a lost reply and a restart", async ({
+  cast,
+  openAs,
+}) => {
   const page = await openAs(await cast.newcomer("org_manager"));
   await page.getByLabel("Legal name").fill("Hospital Aurora Ltda");
   await page.getByLabel("CNPJ").fill("11.222.333/0001-81");
@@ -79,6 +82,7 @@ test("a form survives a restart, and a write tapped again after a lost reply act
   await cast.controls.post("/faults", { path: "/me", drop: true });
   await page.getByRole("button", { name: "Continue" }).click();
   await expect(page.getByText("We could not reach the server.")).toBeVisible();
+  await page.reload();
 
   await page.route("**/api/v1/organisations", async (route) => {
     await cast.controls.delete("/faults");

@@ -1,9 +1,11 @@
 import { readdirSync } from "node:fs";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { router } from "expo-router";
 import { Appearance, BackHandler, Dimensions, Platform } from "react-native";
 import { gone, nativeViews, see, systemEvent, tap, type } from "./support/gestures";
+import * as SecureStore from "./support/modules/secure-store";
 import { fromApp, withPhone } from "./support/phone";
 
 const phone = withPhone();
@@ -79,6 +81,41 @@ test("going back closes a sheet, then steps back through onboarding with nothing
   if (Platform.OS !== "android") return;
   await back();
   expect(exit).toHaveBeenCalledTimes(1);
+});
+
+test("going back from a changed setting asks first, and from an unchanged one does not", async () => {
+  const back = () => (Platform.OS === "android" ? systemEvent("hardwareBackPress") : tap("Back"));
+  await phone.launchAs(await phone.cast.professional(), "/profile");
+  await tap(/^Change password/);
+  await screen.findByLabelText("New password");
+  await back();
+  expect(phone.path()).toBe("/profile");
+
+  await tap(/^Change password/);
+  await type("New password", "outra-senha-boa-2");
+  expect(nativeViews("RNSScreen").at(-1)).toHaveProp("gestureEnabled", false);
+  await back();
+  await tap("Keep editing");
+  expect(screen.getByLabelText("New password")).toHaveDisplayValue("outra-senha-boa-2");
+  await back();
+  await tap(/^Discard/);
+  expect(phone.path()).toBe("/profile");
+});
+
+test("tokens are kept in this device's secure store alone, which is tried again when it throws", async () => {
+  const { loadTokens } = fromApp("lib/device/token-store");
+  SecureStore.setItemAsync.mockRejectedValueOnce(new Error("Keystore is busy"));
+  await phone.launchAs(await phone.cast.professional());
+  const tokens = JSON.parse(SecureStore.keychain.get("tokens"));
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith("tokens", expect.any(String), {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  expect(`${await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())}`).not.toContain(tokens.refreshToken);
+
+  SecureStore.deleteItemAsync.mockClear();
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Could not decrypt the value"));
+  expect(await waitFor(loadTokens)).toEqual(tokens);
+  expect(SecureStore.deleteItemAsync).not.toHaveBeenCalled();
 });
 
 test("a link opened while signed out is followed after signing in, and back leads home", async () => {

@@ -31,6 +31,17 @@ export class Fleet {
     await process.stop("SIGKILL");
   }
 
+  /** Kills one worker of the newest server, and waits for the one that replaces it. */
+  async killWorker(number) {
+    const { output } = this.serving.at(-1).process;
+    const pids = () => [
+      ...output().matchAll(new RegExp(`"pid":(\\d+),"worker":${number},"msg":"a worker is serving`, "g")),
+    ];
+    const before = pids();
+    process.kill(Number(before.at(-1)[1]), "SIGKILL");
+    while (pids().length === before.length) await delay(retryAfterMs);
+  }
+
   async killAll() {
     const processes = [...this.running];
     this.running.clear();

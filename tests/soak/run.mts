@@ -1,4 +1,5 @@
-// The whole job under load on two live servers, while they are killed and their database crashes. Then a backup and a restore.
+// The whole job under load on live servers of two workers each, while workers and servers are killed and their database
+// crashes. Then a backup and a restore.
 import assert from "node:assert/strict";
 import { randomInt } from "node:crypto";
 import { join } from "node:path";
@@ -34,9 +35,11 @@ async function disrupt(fleet: Fleet, cluster) {
   };
   for (let kill = 1; kill <= plan.kills; kill++) {
     await moreWrites();
-    await fleet.killOldest();
-    await fleet.add();
-    console.log(`Killed a server (${kill} of ${plan.kills}) after ${fleet.tally.acknowledged} writes`);
+    const victim = kill % 2 ? "worker" : "server";
+    // The first time it is worker 0, which runs the timed rules.
+    if (victim === "worker") await fleet.killWorker(Math.floor(kill / 2) % 2);
+    else await fleet.killOldest().then(() => fleet.add());
+    console.log(`Killed a ${victim} (${kill} of ${plan.kills}) after ${fleet.tally.acknowledged} writes`);
     if (!plan.crashAfterKills.includes(kill)) continue;
     await moreWrites();
     await cluster.crash();
@@ -52,13 +55,14 @@ async function untilAllPaid(rows) {
     // An unanswered transfer is asked about after half a minute. The short run brings that forward; a payout with no date stays lost.
     if (short)
       await rows(
-        `update payouts set due_at = now() where due_at > now(); notify ${signalChannel}, '{"type":"work_due"}'`,
+        `update payouts set due_at = now() where due_at > now();
+         update transfers set due_at = now() where due_at > now(); notify ${signalChannel}, '{"type":"work_due"}'`,
       );
     await delay(1000);
   }
 }
 
-/** By the commands of docs/operations.md, with the servers still running. */
+/** With the servers still running. */
 async function restoredCopy(cluster, url) {
   await cluster.tool("pg_dump", "--format=custom", "--file=plantonista.dump", url);
   const copy = await cluster.createDatabase("restored");
@@ -75,7 +79,7 @@ async function soak(fleet: Fleet, cluster) {
     SOAK_BANK_URL: bank.url,
     SOAK_PAYERS: payers.join(),
   };
-  Object.assign(fleet.settings, { DATABASE_URL: url, SECRET: strongSecret(), ...adapter });
+  Object.assign(fleet.settings, { DATABASE_URL: url, SECRET: strongSecret(), WORKERS: "2", ...adapter });
   await Promise.all([fleet.add(), fleet.add()]);
 
   const [cast, ledger, stop] = [fleet.cast(), newLedger(), new AbortController()];
@@ -100,7 +104,7 @@ async function soak(fleet: Fleet, cluster) {
 
   console.table({
     "seconds of load": seconds,
-    "servers killed": plan.kills,
+    "workers and servers killed": plan.kills,
     "database crashes": plan.crashAfterKills.length,
     "writes acknowledged": fleet.tally.acknowledged,
     "requests repeated": fleet.tally.retried,
