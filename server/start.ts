@@ -36,11 +36,12 @@ export async function startServer(assembly: Assembly): Promise<RunningServer> {
   const sweeper = new Sweeper(ctx, sweeps);
   const signals = new EventEmitter<{ signal: [Signal] }>();
   const isFirstWorker = (workerNumber ?? 0) === 0;
+  const deletions = settings.mode === "live" ? ctx.log.child({}, { level: "info" }) : ctx.log;
   signals.on("signal", (signal) => {
     if (signal.type === "work_due") sweeper.wake();
     // The log outlives the database, so a restore can learn from it who has left since the backup.
     if (signal.type === "account_deleted" && isFirstWorker)
-      ctx.log.info({ deletedUserId: signal.userId }, "account deleted");
+      deletions.info({ deletedUserId: signal.userId }, "account deleted");
   });
   await connection.listen(
     signalChannel,

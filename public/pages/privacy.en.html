@@ -13,7 +13,7 @@
       <h2>What is kept</h2>
       <p>
         Your name, e-mail and phone. For professionals, also the CPF, Pix key, home point, credentials and documents,
-        and the shifts, check-ins, payouts and ratings.
+        and the shifts, check-ins, payouts, ratings, teams and busy hours. Notifications are deleted after 90 days.
       </p>
       <p>
         Your position is read only while the app is open: to list shifts near you, to choose a point, and to check in
@@ -21,9 +21,15 @@
       </p>
       <h2>Who sees it</h2>
       <p>
-        Organisations see a professional's name, credential and rating, and the times and places of check-ins at their
-        own sites. Whoever pays sees the Pix key and CPF that the payment needs. They never see your home or documents.
+        An organisation sees your full name and registration number only once you apply to it or join its team. Before
+        that it sees your first name, an initial, your category, state and rating. It sees your phone from confirmation
+        until 7 days after the shift, and while you are on its team.
       </p>
+      <p>
+        It sees the times and places of check-ins at its own sites. Whoever pays sees the Pix key and CPF that the
+        payment needs. They never see your home, your documents or why you are busy.
+      </p>
+      <p>A patient's address is shown only to those confirmed on the shift.</p>
       <p>Reviewers see credentials, documents and cases. Each time a reviewer opens a document, it is logged.</p>
       <p>You can stop organisations from finding you, in Profile, then Work preferences.</p>
       <h2>Other companies</h2>
@@ -36,7 +42,8 @@
       <h2>Deleting your account</h2>
       <p>
         Open Profile, then Delete account. Your name, contacts, documents, home, check-in positions and comments are
-        erased, and future shifts are cancelled.
+        erased, and future shifts are cancelled. What you wrote in an open case stays, without your name, until it is
+        decided.
       </p>
       <p>
         Money that you are owed is still paid, and the payer sees your name until then. Payment records keep the name,

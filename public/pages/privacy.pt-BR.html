@@ -13,7 +13,8 @@
       <h2>O que é guardado</h2>
       <p>
         Seu nome, e-mail e telefone. Para profissionais, também o CPF, a chave Pix, o local de casa, os registros e
-        documentos, e os plantões, check-ins, pagamentos e avaliações.
+        documentos, e os plantões, check-ins, pagamentos, avaliações, equipes e horários ocupados. As notificações são
+        apagadas depois de 90 dias.
       </p>
       <p>
         Sua posição só é lida com o aplicativo aberto: para listar plantões perto de você, escolher um ponto e fazer
@@ -21,10 +22,15 @@
       </p>
       <h2>Quem vê</h2>
       <p>
-        As instituições veem o nome, o registro e a nota do profissional, e os horários e locais de check-in nas
-        próprias unidades. Quem paga vê a chave Pix e o CPF de que o pagamento precisa. Elas nunca veem onde você mora
-        nem os seus documentos.
+        Uma instituição só vê seu nome completo e o número do registro depois que você se candidata ou entra na equipe
+        dela. Antes disso, vê seu primeiro nome, uma inicial, a categoria, o estado e a nota. Ela vê seu telefone da
+        confirmação até 7 dias depois do plantão, e enquanto você estiver na equipe.
       </p>
+      <p>
+        Ela vê os horários e locais de check-in nas próprias unidades. Quem paga vê a chave Pix e o CPF de que o
+        pagamento precisa. Ela nunca vê onde você mora, seus documentos nem o motivo de um horário ocupado.
+      </p>
+      <p>O endereço de um paciente só aparece para quem está confirmado no plantão.</p>
       <p>
         Os revisores veem registros, documentos e casos. Cada vez que um revisor abre um documento, isso fica anotado.
       </p>
@@ -39,7 +45,8 @@
       <h2>Excluir a conta</h2>
       <p>
         Abra Perfil, Excluir conta. Seu nome, contatos, documentos, local de casa, posições de check-in e comentários
-        são apagados, e os plantões futuros são cancelados.
+        são apagados, e os plantões futuros são cancelados. O que você escreveu em um caso aberto fica, sem o seu nome,
+        até a decisão.
       </p>
       <p>
         O que você tem a receber continua sendo pago, e quem paga vê o seu nome até lá. Os comprovantes guardam nome,
