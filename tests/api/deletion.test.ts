@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { unfinishedDeletions } from "@/drizzle/accounts";
 import { notifications } from "@/drizzle/notifications";
+import { plannedPeople } from "@/drizzle/rota";
 import { fixAt, metresFromHospital, password, usualShift } from "@/tests/support/cast";
 import { withStandIn } from "@/tests/support/stand-in";
 import { routesShowing, tablesHolding } from "@/tests/support/traces";
@@ -232,6 +233,60 @@ describe("a professional", () => {
     await cast.setClock(usualShift.endsAt);
     expect(await tablesHolding(ctx, ["own words"])).toEqual([]);
     expect(await ctx.db.$count(unfinishedDeletions)).toBe(0);
+  });
+
+  test("has her teams, hours, company and reasons in her copy, and in no table once she has left", async () => {
+    const { cast, ctx } = world;
+    const professional = await zuleica();
+    const { manager, allocation } = await cast.worked({ professional, minutes: 780 });
+    const overtime = { kind: "overtime", amountCents: 2000, reason: "own overtime" };
+    const extra = await professional.post(`/allocations/${allocation.id}/extras`, overtime);
+    await manager.post(`/extras/${extra.id}/accept`);
+    await manager.post(`/allocations/${allocation.id}/extras`, {
+      kind: "bonus",
+      amountCents: 500,
+      reason: "For Zuleica",
+    });
+    await manager.post(`/allocations/${allocation.id}/approve`);
+    await runSweeps();
+    const ahead = await cast.confirmed({ manager, professional, ...nextWeek });
+    await professional.post(`/allocations/${ahead.allocation.id}/absence`, { reason: "own absence" });
+    await professional.patch("/me/professional", { experience: "own experience" });
+    await professional.post("/me/busy-hours", {
+      repeat: "weekly",
+      date: "2027-02-15",
+      startTime: "06:00",
+      endTime: "18:00",
+    });
+    const company = { legalName: "Cuidados ZQ Ltda", cnpj: "11222333000181" };
+    await professional.put("/me/payee", { company, pixKeyType: "cnpj", pixKey: company.cnpj, password });
+    await manager.put(`/team/${professional.id}`, { standing: "member" });
+    const open = await cast.publishedShift(manager, {
+      startsAt: "2027-02-20T07:00:00-03:00",
+      endsAt: "2027-02-20T19:00:00-03:00",
+    });
+    await manager.post(`/shifts/${open.id}/invitations`, { professionalId: professional.id, preConfirmed: true });
+    await ctx.db.insert(plannedPeople).values({ shiftId: open.id, professionalId: professional.id });
+
+    const own = ["own overtime", "own absence", "own experience", company.legalName, company.cnpj];
+    const copy = await professional.get("/me/data");
+    expect(copy).toMatchObject({
+      teams: [{}],
+      busyHours: [{}],
+      invitations: [{}],
+      plannedShifts: [{}],
+      awardLines: [{}, {}, {}],
+    });
+    expect([...own, manager.id].filter((value) => JSON.stringify(copy).includes(value))).toEqual(own);
+
+    await professional.delete("/me", { password });
+    expect(await tablesHolding(ctx, own)).toEqual([]);
+    expect(await tablesHolding(ctx, professional.traces)).toEqual(["payouts", "transfers"]);
+    // prettier-ignore
+    expect(await tablesHolding(ctx, [professional.id])).toEqual([
+      "allocations", "applications", "extras", "history", "notifications", "payouts", "professionals", "transfers",
+      "unfinished_deletions", "users",
+    ]);
   });
 
   test("racing a confirmation holds no slot", async () => {

@@ -10,6 +10,8 @@ import { mailRequests, notifications, shiftInvitations } from "@/drizzle/notific
 import { organisations, sites } from "@/drizzle/organisations";
 import { payeeCompanies, payouts } from "@/drizzle/payouts";
 import { ratings } from "@/drizzle/ratings";
+import { plannedPeople } from "@/drizzle/rota";
+import { shifts } from "@/drizzle/shifts";
 import { busyHours, teamStandings } from "@/drizzle/teams";
 import { transfers } from "@/drizzle/transfers";
 import { onlyRow } from "@/server/db/database";
@@ -25,6 +27,7 @@ async function workOf({ db }: Context, actor: Actor): Promise<object> {
   const { reviewedBy: _reviewer, ...credential } = getTableColumns(credentials);
   const { content: _content, ...document } = getTableColumns(credentialDocuments);
   const { cancelledBy: _canceller, ...allocation } = getTableColumns(allocations);
+  const { preConfirmedBy: _inviter, ...invitation } = getTableColumns(shiftInvitations);
   const { awardedBy: _awarder, ...awardLine } = getTableColumns(awardLines);
   const { createdBy: _creator, ...extra } = getTableColumns(extras);
   const theirIds = db.select({ id: allocations.id }).from(allocations).where(theirs);
@@ -45,7 +48,7 @@ async function workOf({ db }: Context, actor: Actor): Promise<object> {
       .select({ reason: suspensions.reason, suspendedAt: suspensions.suspendedAt })
       .from(suspensions)
       .where(eq(suspensions.userId, userId)),
-    invitations: await db.select().from(shiftInvitations).where(eq(shiftInvitations.professionalId, userId)),
+    invitations: await db.select(invitation).from(shiftInvitations).where(eq(shiftInvitations.professionalId, userId)),
     applications: await db.select().from(applications).where(eq(applications.professionalId, userId)),
     allocations: worked.map((row) => ({ ...row, site: siteSeenBy(actor, row.site).name })),
     attendanceEvents: await db.select().from(attendanceEvents).where(inArray(attendanceEvents.allocationId, theirIds)),
@@ -57,6 +60,12 @@ async function workOf({ db }: Context, actor: Actor): Promise<object> {
       .from(teamStandings)
       .innerJoin(organisations, eq(organisations.id, teamStandings.orgId))
       .where(and(eq(teamStandings.professionalId, userId), eq(teamStandings.standing, "member"))),
+    plannedShifts: await db
+      .select({ organisation: organisations.legalName, startsAt: shifts.startsAt, endsAt: shifts.endsAt })
+      .from(plannedPeople)
+      .innerJoin(shifts, eq(shifts.id, plannedPeople.shiftId))
+      .innerJoin(organisations, eq(organisations.id, shifts.orgId))
+      .where(eq(plannedPeople.professionalId, userId)),
     busyHours: await db.select().from(busyHours).where(eq(busyHours.professionalId, userId)),
     transfers: await db.select().from(transfers).where(eq(transfers.professionalId, userId)),
     company: await db.select().from(payeeCompanies).where(eq(payeeCompanies.professionalId, userId)),
