@@ -14,6 +14,12 @@ function cellOf(lat: string, lng: string): SQL {
 export const shiftCell = cellOf("shifts.lat", "shifts.lng");
 export const homeCell = cellOf("professionals.home_lat", "professionals.home_lng");
 
+/** The point of a site that anyone may know: a facility's own, or the middle of a home's square. */
+export const publicSitePoint = {
+  lat: sql`public_degrees(sites.kind, sites.lat)`,
+  lng: sql`public_degrees(sites.kind, sites.lng)`,
+};
+
 /** The rows, or columns, that a span of degrees crosses, each with its degree nearest to `aim`. */
 function strips(from: number, to: number, aim: number): { index: number; nearest: number }[] {
   const first = Math.floor(from * cellsADegree);

@@ -49,3 +49,5 @@ DROP INDEX "shifts_listed";--> statement-breakpoint
 CREATE INDEX "shifts_listed" ON "shifts" USING btree ((floor(shifts.lat * 5)::int * 2000 + floor(shifts.lng * 5)::int),"starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
 CREATE INDEX "shifts_listed_by_pay" ON "shifts" USING btree ((floor(shifts.lat * 5)::int * 2000 + floor(shifts.lng * 5)::int),(-shifts.pay_cents),"starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;--> statement-breakpoint
 CREATE INDEX "shifts_listed_by_site" ON "shifts" USING btree ("site_id","starts_at","id","site_date","night","pay_cents","lat","lng","specialty","urgent","ends_at","org_id") WHERE shifts.status in ('open', 'in_progress') and shifts.taken < shifts.slots;
+--> statement-breakpoint
+CREATE INDEX "sites_public_point" ON "sites" USING btree (public_degrees(sites.kind, sites.lat),public_degrees(sites.kind, sites.lng),"kind","lat","lng","id");

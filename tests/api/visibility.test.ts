@@ -90,7 +90,8 @@ describe("a patient's home", () => {
 
     const { items } = await (await cast.professional()).get("/shifts?period=day");
     expect(items.find(({ siteId }) => siteId === site.id).site).toMatchObject(rough);
-    expect((await manager.get(`/professionals/${professional.id}/ratings`)).name).toBe("Ana Souza");
+    const { user } = await professional.get("/me");
+    expect((await manager.get(`/professionals/${user.id}/ratings`)).name).toBe("Ana Souza");
   });
 });
 
@@ -105,7 +106,7 @@ describe("a professional", () => {
     expect(await found()).toMatchObject([
       { name: "Ângela Á.", badges: [{ category: "ENF", councilUf: "SP", councilNumber: null }] },
     ]);
-    expect([await nameSeen(manager, nurse), await nameSeen(await cast.professional(), nurse)]).toEqual([
+    expect([await nameSeen(manager, nurse), await nameSeen(await cast.newcomer("professional"), nurse)]).toEqual([
       "Ângela Á.",
       null,
     ]);

@@ -10,7 +10,7 @@ import { badValue, forbidden } from "@/server/services/refused";
 import { toShiftSummary } from "@/server/services/shifts/summary";
 import type * as contracts from "@/shared/contracts/feed";
 import type { Written } from "@/shared/contracts/route";
-import { distanceM } from "@/shared/rules/distance";
+import { boundingBox, distanceM } from "@/shared/rules/distance";
 import { rankOf } from "@/shared/rules/feed";
 
 const seeker = statement((db, given: Given<{ userId: string; now: string }>) =>
@@ -43,6 +43,21 @@ async function searchOf(ctx: Context, { userId }: Actor, query: contracts.FeedQu
   };
 }
 
+/** The page's rows, with one to spare if there is more. */
+async function readPage(ctx: Context, search: Search, now: Date): ReturnType<typeof feedPage> {
+  const plan = search.free ? (`${search.sort} free` as const) : search.sort;
+  const values = feedValues(search, now);
+  // In a city the nearest shifts fill a page within a few blocks, which spares measuring to all its other sites.
+  for (const aheadM of search.sort === "distance" ? [3000, 12_000] : []) {
+    // Ending on half a metre, it never parts two shifts whose distances round to the same number.
+    const radiusM = Math.max(0, values.afterRank) + aheadM + 0.5;
+    if (radiusM >= search.radiusM) break;
+    const rows = await feedPage(ctx.db, { ...values, ...boundingBox(search.origin, radiusM), radiusM }, plan);
+    if (rows.length > search.limit) return rows;
+  }
+  return feedPage(ctx.db, values, plan);
+}
+
 export async function listFeed(
   ctx: Context,
   actor: Actor,
@@ -51,7 +66,7 @@ export async function listFeed(
   const now = ctx.clock.now();
   const search = await searchOf(ctx, actor, query, now);
   const { origin, sort, limit } = search;
-  const rows = await feedPage(ctx.db, feedValues(search, now), search.free ? `${sort} free` : sort);
+  const rows = await readPage(ctx, search, now);
   const items = rows.slice(0, limit).map((row) =>
     Object.assign(toShiftSummary(row, actor), fitOf(row.shift, search.hours), {
       description: row.description,

@@ -3,6 +3,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { allocations } from "@/drizzle/allocations";
+import { publicSitePoint } from "@/drizzle/grid";
 import { sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import type { Actor, Viewer } from "@/server/services/actor";
@@ -28,7 +29,7 @@ interface Veil {
 /** Null for a facility, which hides nothing. */
 function veilOf(shiftId: PgColumn): SQL<Veil | null> {
   return sql`case when ${sites.kind} <> 'facility' then json_build_object('letIn', ${letIn(shiftId)},
-    'lat', public_degrees(${sites.kind}, ${sites.lat}), 'lng', public_degrees(${sites.kind}, ${sites.lng})) end`;
+    'lat', ${publicSitePoint.lat}, 'lng', ${publicSitePoint.lng}) end`;
 }
 
 const { id, kind, name, address, neighbourhood, town, uf, timeZone, lat, lng, geofenceM } = sites;
