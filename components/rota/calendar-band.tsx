@@ -15,6 +15,7 @@ import { Tick } from "@/components/ui/tick";
 import { Touchable } from "@/components/ui/touchable";
 import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/format";
+import { formatMoney } from "@/shared/locales/format";
 import { groupedBy } from "@/shared/rules/grouped";
 
 /** A slice of one week. A busy week is several, so that the list draws only what is near the screen. */
@@ -24,17 +25,19 @@ export interface Band {
   days: { date: string | null; all: ShownShift[]; shown: ShownShift[] }[];
 }
 
-const shiftsInABand = 4;
+const mostInOneBand = 42;
+const rowsInASlice = 2;
 
 export function bandsOf(weeks: (string | null)[][], shifts: readonly ShownShift[]): Band[] {
   const byDate = new Map(groupedBy(shifts, ({ siteDate }) => siteDate).map((group) => [group[0].siteDate, group]));
   return weeks.flatMap((week) => {
     const days = week.map((date) => ({ date, all: byDate.get(date ?? "") ?? [] }));
-    const length = Math.ceil(Math.max(1, ...days.map(({ all }) => all.length)) / shiftsInABand);
-    return Array.from({ length }, (_, index) => ({
+    const fullest = Math.max(1, ...days.map(({ all }) => all.length));
+    const rows = days.flatMap(({ all }) => all).length > mostInOneBand ? rowsInASlice : fullest;
+    return Array.from({ length: Math.ceil(fullest / rows) }, (_, index) => ({
       id: `${week.join()} ${index}`,
       opensWeek: index === 0,
-      days: days.map((day) => ({ ...day, shown: day.all.slice(index * shiftsInABand, (index + 1) * shiftsInABand) })),
+      days: days.map((day) => ({ ...day, shown: day.all.slice(index * rows, (index + 1) * rows) })),
     }));
   });
 }
@@ -84,6 +87,7 @@ function Entry({
           </Text>
         ))}
       </View>
+      {(roomy || !onOpen) && <Text variant="detail">{formatMoney(shift.payCents)}</Text>}
       {site ? (
         <Text variant="detail" className="italic">
           {site}
@@ -120,9 +124,10 @@ export function CalendarBand({ band, today, ...entry }: Props & { band: Band; to
     <View className={classes("-mb-2.5 flex-row gap-1", band.opensWeek && "mt-0.5")}>
       {band.days.map(({ date, all, shown }, weekday) => {
         const day = date ? format.day(date, "UTC") : "";
+        const title = date === today ? `${day} · ${t("rota.today")}` : day;
         const name = (
           <Text variant="badge" tone={date === today ? "accent" : "quiet"}>
-            {date === today ? `${day} · ${t("rota.today")}` : day}
+            {title}
           </Text>
         );
         return (
@@ -135,14 +140,14 @@ export function CalendarBand({ band, today, ...entry }: Props & { band: Band; to
           >
             {band.opensWeek && selection && all.length > 0 ? (
               <Touchable
-                aria-label={t("rota.select.day", { day })}
+                aria-label={t("rota.select.day", { day: title })}
                 onPress={() => selection.toggle(all)}
                 className={classes("justify-center", target)}
               >
                 {name}
               </Touchable>
             ) : (
-              band.opensWeek && name
+              band.opensWeek && <View className={classes("justify-center", selection && target)}>{name}</View>
             )}
             {shown.map((shift, index) => (
               <Entry key={index} shift={shift} day={day} {...entry} />

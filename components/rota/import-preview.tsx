@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { hasUnreadCode, isQuestion, noAnswers, sentAnswers } from "@/components/rota/import-answers";
 import { QuestionFields } from "@/components/rota/import-questions";
 import { RotaList } from "@/components/rota/rota-list";
-import { sumOver, type ShownShift } from "@/components/rota/shown-shift";
+import { labelsFor, sumOver, type ShownShift } from "@/components/rota/shown-shift";
 import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -36,7 +36,10 @@ function shownShifts(preview: ImportPreview | undefined): ShownShift[] {
 export function ImportPreviewScreen({ file, source }: { file: PickedFile; source: RotaSource }): ReactElement {
   const { t } = useTranslation();
   const sites = useSites();
-  const [answers, setAnswers, discardAnswers] = useDraft("rota-answers", noAnswers);
+  const unanswered = { ...noAnswers, fileName: file.name };
+  const [kept, setAnswers, discardAnswers] = useDraft("rota-answers", unanswered);
+  // They hold for the same file once it is corrected. Another file may be another month's.
+  const answers = kept.fileName === file.name ? kept : unanswered;
   const sent = sentAnswers(answers);
   const { query, isCurrent } = useImportPreview(file, sent);
   const write = useImportRota(file);
@@ -71,7 +74,10 @@ export function ImportPreviewScreen({ file, source }: { file: PickedFile; source
     showToast(t("rota.copy.done", { count: items.length }), "success");
   }
 
+  const labels = labelsFor(shifts, sites.items);
   const summary = [
+    !labels.sites && sites.items.find(({ id }) => id === shifts[0]?.siteId)?.name,
+    !labels.specialties && shifts[0] && t(`common.specialty.${shifts[0].specialty}`),
     shifts.length > 0 && t("rota.shifts", { count: shifts.length }),
     shifts.length > 0 && formatMoney(sumOver(shifts, ({ slots, payCents }) => slots * payCents)),
     shifts.length > fresh && t("rota.import.existing", { count: shifts.length - fresh }),

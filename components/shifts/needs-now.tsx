@@ -1,17 +1,22 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { WaitingQuestions } from "@/components/attendance/waiting-questions";
+import { Absences } from "@/components/cover/absence-card";
+import { UnansweredSites } from "@/components/organisations/site-kind-question";
+import { SuspensionNote } from "@/components/organisations/suspension-note";
+import { Loaded } from "@/components/ui/loaded";
 import { Note } from "@/components/ui/note";
 import { Tiles } from "@/components/ui/tiles";
 import { unfilledSoonHours, type Dashboard, type ShiftNeed } from "@/shared/contracts/shifts";
 
 interface Props {
-  counts: Dashboard;
   onShow: (need: ShiftNeed) => void;
 }
 
-/** What waits on the manager, the most pressing first. Each count leads to where it is dealt with. */
-export function NeedsNow({ counts, onShow }: Props): ReactElement {
+/** Each count leads to where it is dealt with. */
+function Counts({ counts, onShow }: Props & { counts: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const openLive = (): void => router.navigate("/org/live");
   const tiles = [
@@ -52,6 +57,21 @@ export function NeedsNow({ counts, onShow }: Props): ReactElement {
           onPress,
         }))}
       />
+    </>
+  );
+}
+
+/** What waits on the manager, the most pressing first. */
+export function NeedsNow({ query, onShow }: Props & { query: UseQueryResult<Dashboard> }): ReactElement {
+  return (
+    <>
+      <Absences />
+      <SuspensionNote />
+      <WaitingQuestions />
+      <UnansweredSites />
+      <Loaded query={query} skeletons={1}>
+        {(counts) => <Counts counts={counts} onShow={onShow} />}
+      </Loaded>
     </>
   );
 }

@@ -6,7 +6,11 @@ import { View } from "./view";
 
 export const InDetailPane = createContext(false);
 
-type Props = { list: ReactNode; detail: ReactNode; /** Shown while nothing is chosen. */ placeholder: EmptyStateProps };
+type Props = {
+  list: ReactNode;
+  detail: ReactNode;
+  /** Shown while nothing is chosen. */ placeholder?: EmptyStateProps;
+};
 
 /**
  * Two screens side by side on a desk, where the arrow keys move among the `DeskRow`s of the list.
@@ -22,7 +26,7 @@ export function SplitView({ list, detail, placeholder }: Props): ReactElement {
           <InDetailPane value>
             {detail || (
               <View className="w-full max-w-sheet flex-1 justify-center self-center p-6">
-                <EmptyState {...placeholder} />
+                {placeholder && <EmptyState {...placeholder} />}
               </View>
             )}
           </InDetailPane>

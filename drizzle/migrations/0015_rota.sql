@@ -22,3 +22,5 @@ ALTER TABLE "planned_people" ADD CONSTRAINT "planned_people_professional_id_user
 ALTER TABLE "rota_legends" ADD CONSTRAINT "rota_legends_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "shift_origins" ADD CONSTRAINT "shift_origins_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "planned_people_professional_id_index" ON "planned_people" USING btree ("professional_id");

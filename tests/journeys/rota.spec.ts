@@ -154,6 +154,9 @@ test("at a desk, a week is copied, exported and partly cancelled, and the Dashbo
 
   await page.goto("/org/dashboard?show=draft");
   const detail = page.getByRole("complementary");
+  await expect(detail).toContainText("Hours to approve");
+  await expect(page.getByTestId("own-shift")).toHaveCount(3);
+  await page.keyboard.press("ArrowDown");
   await expect(detail).toContainText("Mon 5 Apr");
   await page.keyboard.press("ArrowDown");
   await expect(detail).toContainText("Tue 6 Apr");

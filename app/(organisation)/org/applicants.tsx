@@ -85,11 +85,7 @@ export default function WaitingApplicantsScreen(): ReactElement {
   );
   return (
     <>
-      <SplitView
-        list={list}
-        detail={chosen && <ShiftPage key={chosen.shiftId} id={chosen.shiftId} />}
-        placeholder={{ title: t("shifts.dashboard.chooseTitle") }}
-      />
+      <SplitView list={list} detail={chosen && <ShiftPage key={chosen.shiftId} id={chosen.shiftId} />} />
       {write.data && <OutcomeSheet action="confirm" outcome={write.data} describe={describe} onClose={closeOutcome} />}
     </>
   );

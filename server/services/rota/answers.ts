@@ -46,6 +46,12 @@ function yearFor(month: number, rotaMonth: string): number {
   return yearOf(rotaMonth) + Math.trunc((Number(rotaMonth.slice(5)) - month) / 11);
 }
 
+/** 04/01, 04/02 and 04/03 under a title of April. Past the 12th, such a file has dates that do not exist. */
+function seemsMonthFirst(entries: Entry[]): boolean {
+  const repeatsTitle = entries.every(({ day, titleMonth }) => day.day === titleMonth?.month);
+  return repeatsTitle && new Set(entries.map(({ day }) => day.month)).size > 1;
+}
+
 const mostQuestionsOfAKind = 200;
 
 export class Answers {
@@ -71,6 +77,8 @@ export class Answers {
     private readonly setting: Setting,
   ) {
     this.problems = [...reading.problems];
+    if (reading.entries[0] && seemsMonthFirst(reading.entries))
+      this.lacks("rota_month_first", reading.entries[0].dayAt);
     this.known = {
       siteByName: byName(setting.sites),
       memberByName: byName(setting.team),

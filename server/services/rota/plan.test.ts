@@ -123,6 +123,10 @@ describe("what coordinators' files hold", () => {
     ["each person's own hours", "Nome;Horário;1;2\nAna;07-19;P;\nBia;19-07;P;férias", ["2027-04-01 07:00-19:00 x1 Ana", "2027-04-01 19:00-07:00 x1 Bia"]],
     ["a legend as a table", "Nome;1;2\nAna;M;T\n\nM;Manhã;07:00 às 13:00\nT;13-19", ["2027-04-01 07:00-13:00 x1 Ana", "2027-04-02 13:00-19:00 x1 Ana"]],
     ["posts by dates", "Turno;05/04;06/04;07/04\nNoite 19-07;Ana;;2", ["2027-04-05 19:00-07:00 x1 Ana", "2027-04-07 19:00-07:00 x2"]],
+    ["month-first dates under a title", "Abril de 2027\nData;Horário\n04/01/2027;7-19\n04/02/2027;7-19", ["A3 rota_month_first"]],
+    ["slots that may be none or unknown", "Data;Horário;Vagas\n05/04;7-19;n/a\n06/04;7-19;0", ["C2 not_a_count"]],
+    ["notes beside the posts", "Data;07-19;Ramal\n05/04;Ana (troca c/ Bia);4410", ["2027-04-05 07:00-19:00 x1 Ana (troca c/ Bia)"]],
+    ["two columns for each day", "Nome;1;;2;\n;Q;;S;\nAna;D;;;N", ["2027-04-01 07:00-19:00 x1 Ana", "2027-04-02 19:00-07:00 x1 Ana"]],
     ["an unknown code", "Nome;1;2\nAna;;MT\nBia;MT;", ["C2 rota_unknown_code"]],
   ])("%s", async (_, file, wanted) => {
     expect(outcome(await plan(file, { legend: { ...legend, dia: legend.D, Noite: legend.N } }))).toEqual(wanted);

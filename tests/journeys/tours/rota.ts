@@ -37,14 +37,24 @@ async function answerSample(visitor: Visitor) {
   await page.getByTestId("rota-shift").first().waitFor({ state: "attached" });
 }
 
+async function nextMonth(visitor: Visitor) {
+  await visitor.page.getByRole("tab", { name: visitor.t("rota.span.month") }).click();
+  await visitor.tap("rota.later.month");
+  // In a month's last days, the demo's rota is that of the month after next.
+  const [draft] = (await visitor.client.get("/organisation/shifts?status=draft")).items.slice(-1);
+  await visitor.page.waitForURL(/date=/);
+  if (!visitor.page.url().includes(draft.siteDate.slice(0, 7))) await visitor.tap("rota.later.month");
+}
+
 const rotaStops: Stop[] = [
   {
     route: "/org/rota",
     views: {
-      month: tap("rota.span.month", "rota.later.month"),
+      month: nextMonth,
       filter: tap("rota.filter.open"),
       copy: tap("rota.copy.open"),
       export: tap("rota.export.open"),
+      publish: tapCounted("rota.next.publish"),
       offer: tapCounted("rota.next.offer"),
       selecting: tap("rota.select.start", "rota.select.all"),
       cancel: tap("rota.select.cancel"),

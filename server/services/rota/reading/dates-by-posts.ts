@@ -67,7 +67,9 @@ export function postsReader(candidate: Candidate): RowReader | undefined {
       if (isNoShift(cell.plain) || weekdaysOf(cell).length > 0) return [];
       if (!posts.has(column)) posts.set(column, postAt(column));
       const post = posts.get(column);
-      return post ? [{ at: spotAt(row, column), post }] : [];
+      // A column that names neither hours nor a time of day may hold anything, such as phone numbers.
+      const isAside = post?.code && !isPeriod(post.code) && peopleIn(cell).refusal;
+      return post && !isAside ? [{ at: spotAt(row, column), post }] : [];
     });
     const dateCell = cellAt(row, date);
     const isNote =

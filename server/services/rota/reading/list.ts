@@ -27,6 +27,11 @@ function readTimed(cell: Cell): Reading<Timed> {
   return timed.code && !/^[a-z]/.test(cell.plain) ? { refusal: { code: "hours_format" } } : { value: timed };
 }
 
+/** Beside a date and hours, "n/a" may mean none or unknown. */
+function slotsIn(cell: Cell): Reading<number> {
+  return cell.plain === "n/a" ? { refusal: { code: "not_a_count" } } : countIn(cell);
+}
+
 function timedAt(at: Spot, row: Row, columns: Columns, findings: Findings): Timed | undefined {
   const endColumn = columns.end ?? columns.length;
   const isStart = at.column === columns.start || timeIn(at.cell).value;
@@ -98,7 +103,7 @@ export function listReader(candidate: Candidate): RowReader | undefined {
     }
 
     const timed = timedAt(at, row, columns, findings);
-    const count = countAt ? valueAt(countAt, countIn, findings) : 1;
+    const count = countAt ? valueAt(countAt, slotsIn, findings) : 1;
     const people = namesAt ? valueAt(namesAt, peopleIn, findings) : { slots: 0, names: [] };
     const terms = rowTerms(row, columns, findings);
     if (!dated || !timed || count === undefined || !people || !terms) return true;

@@ -21,19 +21,34 @@ import {
   weekdaysOf,
 } from "@/server/services/rota/reading/words";
 
-/** The longest run of days that rise from left to right. */
+/** A day may be merged over several columns, which a CSV file or the clipboard leaves blank. */
 function daysAcross(row: Row): Dated[] {
-  let longest: Dated[] = [];
-  let run: Dated[] = [];
+  const days: Dated[] = [];
   row.cells.forEach((cell, column) => {
-    const day = dayIn(cell);
-    if (!day || day.day < 1 || day.day > 31) return;
-    const before = run.at(-1);
-    const rolls = startsNextMonth(before?.day, day);
-    const rises = before && (day.month === before.day.month ? day.day > before.day.day : day.month && before.day.month);
-    if (!rises && !rolls) run = [];
-    run.push({ day, dayAt: spotAt(row, column), monthsOn: (run.at(-1)?.monthsOn ?? 0) + Number(rolls) });
-    if (run.length > longest.length) longest = run;
+    const [day, before] = [dayIn(cell), days.at(-1)];
+    if (cell === blank && before?.dayAt.column === column - 1) {
+      days.push({ ...before, dayAt: { ...before.dayAt, column } });
+    } else if (day && day.day >= 1 && day.day <= 31) {
+      const monthsOn = (before?.monthsOn ?? 0) + Number(startsNextMonth(before?.day, day));
+      days.push({ day, dayAt: spotAt(row, column), monthsOn });
+    }
+  });
+  // The row ends at its last filled cell, so the last day is taken to be as wide as the first.
+  const widthOf = (one?: Dated): number => days.filter(({ day }) => day === one?.day).length;
+  for (let last = days.at(-1); last && widthOf(last) < widthOf(days[0]); last = days.at(-1)) {
+    if (cellAt(row, last.dayAt.column + 1) !== blank) break;
+    days.push({ ...last, dayAt: { ...last.dayAt, column: last.dayAt.column + 1 } });
+  }
+  return days;
+}
+
+/** The most days in a row that follow one another, which tells a header from a row of counts. */
+function longestRun(days: Dated[]): number {
+  let [longest, run] = [0, 0];
+  days.forEach(({ day }, index) => {
+    const before = days[index - 1]?.day;
+    if (day !== before) run = day.day - 1 === before?.day || (day.day === 1 && (before?.day ?? 0) > 27) ? run + 1 : 1;
+    longest = Math.max(longest, run);
   });
   return longest;
 }
@@ -50,14 +65,15 @@ export function gridReader({ row: header, above, below, inTable }: Candidate): R
   const fewestDays = own.names !== undefined ? 1 : inTable ? 7 : 3;
   if (header.cells.length <= fewestDays) return undefined;
   const days = daysAcross(header);
-  if (days.length < fewestDays) return undefined;
+  if (longestRun(days) < fewestDays) return undefined;
   const firstDay = days[0]?.dayAt.column ?? 0;
   const cellsOf = (row: Row): Cell[] => days.map(({ dayAt }) => cellAt(row, dayAt.column));
 
   // Someone who works "D" every day has a name, which the row of weekdays has not.
   const isWeekdays = (row: Row | undefined): boolean =>
     row !== undefined &&
-    cellsOf(row).filter((cell) => weekdaysOf(cell).length > 0).length > days.length * 0.8 &&
+    cellsOf(row).filter((cell) => weekdaysOf(cell).length > 0).length >
+      new Set(days.map(({ day }) => day)).size * 0.8 &&
     row.cells
       .slice(0, firstDay)
       .every((cell, column) => [blank, header.cells[column]].includes(cell) || headingOf(cell));

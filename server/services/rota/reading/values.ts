@@ -44,13 +44,11 @@ function splitAtAnd(text: string): string[] {
   return isSurname ? [text] : parts;
 }
 
+// Not inside brackets, where "Ana (troca c/ Bia)" is a note about one person.
+const betweenNames = /[\r\n;,/+](?![^()]{0,100}\))/;
+
 function namesIn(text: string): string[] {
-  return text.trimEnd().endsWith(";")
-    ? text.split(";")
-    : text
-        .split(/[\r\n;,/+]/)
-        .map(visibleText)
-        .flatMap(splitAtAnd);
+  return text.trimEnd().endsWith(";") ? text.split(";") : text.split(betweenNames).map(visibleText).flatMap(splitAtAnd);
 }
 
 const longestName = 120;
