@@ -19,19 +19,18 @@ interface Props {
 export function OfferRow({ offer, chosen, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const schedule = format.schedule(offer, offer.site.timeZone);
-  const pay = offer.payDate
-    ? t("cover.offers.payOn", { payCents: offer.payCents, payDate: offer.payDate })
-    : formatMoney(offer.payCents);
+  const { startsAt, payCents, payDate, site } = offer;
+  const schedule = format.schedule(offer, site.timeZone);
   const lines = [
-    `${offer.site.name} · ${t(`common.specialty.${offer.specialty}`)}`,
+    `${site.name} · ${t(`common.specialty.${offer.specialty}`)}`,
+    payDate && t("cover.offers.payOn", { payDate }),
     offer.invitation === "plain" && t("cover.offers.managerDecides"),
   ];
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-1.5">
         <ChoiceRow
-          label={`${schedule}\n${pay}`}
+          label={`${format.day(startsAt, site.timeZone)} · ${formatMoney(payCents)}\n${format.hours(offer, site.timeZone)}`}
           description={lines.filter(Boolean).join("\n")}
           checked={chosen}
           onPress={onToggle}

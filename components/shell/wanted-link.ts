@@ -5,12 +5,16 @@ const storedAs = "shared-link";
 
 // The link that someone opened before they were asked to sign in.
 let wanted: string | undefined;
-const restored = readStored<string>(storedAs).then((href) => void (wanted ??= href));
 
 /** A link that was shared with them is also stored, since the page can be reloaded while they sign up. */
 export function rememberLink(href: string | undefined): void {
   wanted = href;
-  void restored.then(() => writeStored(storedAs, href?.startsWith("/open/") ? href : undefined));
+  if (!href || href.startsWith("/open/")) void writeStored(storedAs, href);
+}
+
+export async function restoreSharedLink(): Promise<void> {
+  const stored = await readStored<string>(storedAs);
+  if (stored && (!wanted || wanted === "/")) wanted = stored;
 }
 
 export function wantedLink(): string | undefined {

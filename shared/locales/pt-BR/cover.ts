@@ -89,7 +89,7 @@ export default {
       waiting_one: "{{count}} plantão oferecido a você",
       waiting_other: "{{count}} plantões oferecidos a você",
       invitedBy: "{{organisation}} convidou você para este plantão.",
-      payOn: "{{payCents, money}}, com pagamento em {{payDate, date}}",
+      payOn: "Pagamento em {{payDate, date}}",
       managerDecides: "Você se candidata, e a coordenação decide",
       details: "Detalhes: {{schedule}}",
       tickAll: "Marcar todos",
