@@ -38,6 +38,11 @@ function PaidAsForm({ current }: { current: PaidAs }): ReactElement {
     form.reset({ ...form.getValues(), company, pixKeyType: company ? "cnpj" : "cpf" });
   }
 
+  function offerCnpjAsKey(): void {
+    const { company, pixKeyType, pixKey } = form.getValues();
+    if (company && pixKeyType === "cnpj" && !pixKey) form.setValue("pixKey", company.cnpj);
+  }
+
   return (
     <Screen
       back
@@ -58,6 +63,7 @@ function PaidAsForm({ current }: { current: PaidAs }): ReactElement {
           <FormText
             form={form}
             name="company.cnpj"
+            onBlur={offerCnpjAsKey}
             label={t("payouts.key.companyCnpj")}
             autoCapitalize="characters"
             autoCorrect={false}

@@ -15,7 +15,11 @@ export function PayeeRow({ payee, cents, ...row }: RowProps & { payee: PayeeSums
   const { overdueCents, failedCents, dueCents, hasOpenCode, failureReason, nextPayDate: payDate } = payee;
   const parts = (["dueCents", "laterCents", "onTheWayCents", "heldCents", "failedCents", "withheldCents"] as const)
     .filter((part) => payee[part] > 0)
-    .map((part) => t(`payments.part.${part}`, { cents: payee[part], payDate }));
+    .map((part) =>
+      part === "dueCents" && dueCents === cents
+        ? t("payments.dueNow")
+        : t(`payments.part.${part}`, { cents: payee[part], payDate }),
+    );
   const resting = dueCents > 0 || hasOpenCode ? "waiting" : "neutral";
   const badges = [
     overdueCents > 0 && (

@@ -42,12 +42,12 @@ function Options(): ReactElement {
     })),
     choice && {
       icon: Settings2,
-      label: t("payments.rail.current", { rail: t(`payments.rail.name.${choice.rail}`) }),
+      label: t("payments.rail.title"),
       onPress: () => setSheet("rail"),
     },
     terms && {
       icon: CalendarDays,
-      label: t("payments.terms.current", { terms: t(`payments.terms.name.${terms.every}`) }),
+      label: t("payments.terms.title"),
       onPress: () => setSheet("terms"),
     },
   ];

@@ -112,6 +112,16 @@ export function PixCodePage({ transfer, frame, onPaid }: Props): ReactElement {
   return (
     <Screen {...frame} footer={footer}>
       <TransferHero transfer={transfer} />
+      {attempt && first && (
+        <Note
+          tone="waiting"
+          title={t("payments.pay.opened", {
+            moment: format.moment(attempt.startedAt, first.shift.site.timeZone),
+            name: attempt.startedByName ?? t("common.deletedPerson"),
+          })}
+          text={t("payments.pay.openedText")}
+        />
+      )}
       {pixCode ? (
         <Code transfer={transfer} code={pixCode} />
       ) : (
@@ -122,16 +132,6 @@ export function PixCodePage({ transfer, frame, onPaid }: Props): ReactElement {
         />
       )}
       <Section title={t(pixCode ? "payments.pay.stepRecord" : "payouts.recordOutcome")}>
-        {attempt && first && (
-          <Note
-            tone="waiting"
-            title={t("payments.pay.opened", {
-              moment: format.moment(attempt.startedAt, first.shift.site.timeZone),
-              name: attempt.startedByName ?? t("common.deletedPerson"),
-            })}
-            text={t("payments.pay.openedText")}
-          />
-        )}
         <ReceiptFields form={form} transfer={transfer} onSubmit={send} />
         <FormError form={form} />
         <Button variant="objection" label={t("payments.pay.notPaid")} onPress={() => setRefusing(true)} />

@@ -1,6 +1,8 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { transferLines } from "@/drizzle/transfers";
+import { lockAllocation } from "@/server/services/allocations/changes";
+import { awardHours } from "@/server/services/awards/award";
 import { transact } from "@/server/services/context";
 import { lockAttempt } from "@/server/services/payouts/lock";
 import { applyOutcome } from "@/server/services/payouts/outcomes";
@@ -260,7 +262,31 @@ describe("challenges", () => {
   });
 });
 
+test("a correction made while a code is open comes off the debt once the code is refused", async () => {
+  const { manager, payouts, start, standing } = await owed();
+  const { id } = await start();
+  for (const [index, minutes] of [0, 360].entries()) {
+    await transact(world.ctx, async (tx) => {
+      const locked = await lockAllocation(tx, payouts[index].allocationId);
+      await awardHours(tx, locked, { minutes, final: true }, { actorId: null, action: "hours_decided" });
+    });
+  }
+  const overpaid = async () => (await manager.get("/allocations?overpaid=true")).items;
+  expect(await overpaid()).toHaveLength(2);
+  await manager.post(`/transfers/${id}/refusal`, { reason: "no_funds" });
+  expect(await overpaid()).toEqual([]);
+  expect(await standing()).toMatchObject([{ status: "pending", amountCents: 12_000 }]);
+});
+
 describe("what the bank says", () => {
+  test("an unknown code about a voided file stops its shifts from being paid until a reviewer has looked", async () => {
+    const { manager, payoutIds, standing } = await owed({ rail: "bank_file" });
+    await report((await voidedFile(manager, payoutIds)).id, { type: "unclear", bankCode: "Q9" });
+    expect((await manager.refusal("post", "/transfers", { payoutIds })).code).toBe("payout_is_failed");
+    await decide("retry");
+    expect(await standing()).toMatchObject(Array(2).fill({ next: { step: "pay" } }));
+  });
+
   test.each([
     { type: "paid", bankReference: "78" },
     { type: "rejected", reason: "refused_key", bankCode: "PJ" },

@@ -59,6 +59,7 @@ test("a module that is not an adapter stops the start, naming the cause", async 
 test("an adapter pays for the organisations that it lists, and must list some", async () => {
   const rail = await loadOperatorRail(await moduleOf(bank("")));
   expect([rail.paysFor("12ABC34501DE35"), rail.paysFor("11222333000181")]).toEqual([true, false]);
+  expect(rail.paysCompanies).toBe(false);
   const listingNobody = await moduleOf("export default () => ({ send() {}, ask() {} })");
   await expect(loadOperatorRail(listingNobody)).rejects.toThrow(/`payers` must list/);
 });
@@ -66,7 +67,7 @@ test("an adapter pays for the organisations that it lists, and must list some", 
 test("a malformed or late answer is no answer", async () => {
   const rail = await loadOperatorRail(
     await moduleOf(
-      'export default () => ({ payers: ["12ABC34501DE35"], send: async () => ({ status: "failed" }), ask: () => new Promise(() => {}) })',
+      'export default () => ({ payers: ["12ABC34501DE35"], send: async () => ({ status: "failed" }), ask: (_, { signal }) => new Promise(() => (globalThis.askSignal = signal)) })',
     ),
   );
   await expect(rail.send(transfer)).rejects.toThrow();
@@ -74,5 +75,6 @@ test("a malformed or late answer is no answer", async () => {
   const asked = expect(rail.ask(transfer)).rejects.toThrow("No answer within 20 s");
   await vi.advanceTimersByTimeAsync(20_000);
   await asked;
+  expect(globalThis.askSignal.aborted).toBe(true);
   vi.useRealTimers();
 });

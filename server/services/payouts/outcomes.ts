@@ -90,6 +90,12 @@ async function stop(tx: Transaction, rivals: LockedTransfer[]): Promise<void> {
   }
 }
 
+/** Once a mismatch is open, queueing sends each payout that no transfer has to the reviewers. */
+function requeueIdle(tx: Transaction, { payouts }: LockedTransfer): Promise<void> {
+  const idle = payouts.filter(({ payout }) => payout.status !== "paid" && !payout.transferId);
+  return queuePayouts(tx, idle);
+}
+
 /** Money moved that does not fit the debt. Nothing more is sent for it until a reviewer has looked. */
 async function raiseMismatch(tx: Transaction, locked: LockedAttempt, rivals: LockedTransfer[]): Promise<void> {
   const ends = locked.attempt.status === "live" || locked.transfer.state === "retrying";
@@ -100,10 +106,7 @@ async function raiseMismatch(tx: Transaction, locked: LockedAttempt, rivals: Loc
     tx,
     rivals.filter(({ transfer }) => transfer.state !== "in_file"),
   );
-  await queuePayouts(
-    tx,
-    locked.payouts.filter(({ payout }) => payout.status !== "paid" && !payout.transferId),
-  );
+  await requeueIdle(tx, locked);
   await closeMootCases(tx, locked.transfer);
   await sendTransferNotice(tx, locked, "both", "payout_mismatch");
 }
@@ -155,9 +158,10 @@ export async function applyOutcome(
     await raiseMismatch(tx, locked, rivals);
   } else if (effect === "contradicts" || effect === "unclear") {
     const said = (outcome.type === "paid" ? (outcome.providerRef ?? outcome.bankReference) : outcome.bankCode) ?? "-";
-    const kind = effect === "unclear" ? "payout_unconfirmed" : "payout_mismatch";
+    const kind = attempt.status === "live" ? "payout_unconfirmed" : "payout_mismatch";
     await noteOnPayouts(tx, payouts, { actorId, action: `payout_reported_${outcome.type}`, facts: { said } });
     await openTransferCase(tx, locked, { kind });
+    await requeueIdle(tx, locked);
     await sendTransferNotice(tx, locked, "both", kind);
   }
   return effect;

@@ -10,7 +10,7 @@ import { sendNotice } from "@/server/services/notifications/send-notice";
 import { freeFromRetries, lockTransfersOf } from "@/server/services/payouts/call-off";
 import { lockTransfer, lockUnpaid, type PayoutLock } from "@/server/services/payouts/lock";
 import { eraseCompany, type PixKey } from "@/server/services/payouts/payee";
-import { queuePayouts, startRound } from "@/server/services/payouts/queue";
+import { queuePayouts, sendDueNotice, startRound } from "@/server/services/payouts/queue";
 import { referToReviewers } from "@/server/services/payouts/referrals";
 import { changePayouts, changeTransfer } from "@/server/services/payouts/state";
 import { noteOnPayouts, refreshBothSides, sendTransferNotice } from "@/server/services/payouts/notices";
@@ -78,7 +78,9 @@ export async function replaceKey(
   await changePayouts(tx, idle, { pixKeyType, pixKey });
   // The automatic rail may be able to pay a person and not a company.
   const queued = idle.filter(({ payout }) => payout.status === "pending" && !payout.failureReason);
+  const wereAutomatic = queued.filter(({ payout }) => payout.step === "send");
   await queuePayouts(tx, queued);
+  await sendDueNotice(tx, wereAutomatic);
   await withdrawOldKey(tx, unpaid, pixKey);
   await recordHistory(tx, "user", professionalId, { actorId, action: "pix_key_changed" });
   refreshBothSides(tx, unpaid);

@@ -37,7 +37,7 @@ const closeMoot = statement((db, given: Given<{ professionalId: string; now: str
   const waits = sql`exists (select from transfer_lines join payouts on payouts.id = transfer_lines.payout_id
     where transfer_lines.transfer_id = ${transfers.id} and payouts.step = 'review')`;
   const isMoot = sql`case ${cases.kind} when 'payout_failed' then not ${waits}
-    when 'payout_unconfirmed' then ${transfers.state} in ('paid', 'not_paid')
+    when 'payout_unconfirmed' then ${transfers.state} not in ('at_bank', 'in_file')
     when 'payout_mismatch' then false else ${transfers.state} <> 'paid' end`;
   const hers = and(eq(transfers.id, cases.transferId), eq(transfers.professionalId, given("professionalId")));
   return db

@@ -43,7 +43,6 @@ export default {
     rail: {
       way: "Way of paying",
       title: "How you pay",
-      current: "How: {{rail}}",
       save: "Use this way",
       saved: "Way of paying saved",
       sendsNow: "Everything that is due will be sent to the bank at once.",
@@ -57,7 +56,6 @@ export default {
     terms: {
       title: "When you pay",
       text: "Each shift shows its pay date before anyone applies. Whoever is already confirmed keeps the date that they were promised. You can always pay early.",
-      current: "When: {{terms}}",
       period: "Pay terms",
       weekday: "Day of the week",
       day: "Day of the month",

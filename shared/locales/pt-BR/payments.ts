@@ -48,8 +48,7 @@ export default {
     links: { closing: "Fechar o mês", bankFiles: "Arquivos bancários", statements: "Extratos", history: "Histórico" },
     rail: {
       way: "Forma de pagamento",
-      title: "Como você paga",
-      current: "Forma: {{rail}}",
+      title: "Como pagar",
       save: "Usar esta forma",
       saved: "Forma de pagamento salva",
       sendsNow: "Tudo o que já venceu será enviado ao banco na hora.",
@@ -61,9 +60,8 @@ export default {
       },
     },
     terms: {
-      title: "Quando você paga",
+      title: "Quando pagar",
       text: "Cada plantão mostra a data de pagamento antes da candidatura. Quem já está confirmado mantém a data prometida. Você sempre pode pagar antes.",
-      current: "Prazo: {{terms}}",
       period: "Prazo de pagamento",
       weekday: "Dia da semana",
       day: "Dia do mês",

@@ -43,8 +43,8 @@ export const tours: Tour[] = [
       {
         route: "/org/payments",
         views: {
-          rail: tap("payments.rail.current"),
-          terms: tap("payments.terms.current", "payments.terms.name.week"),
+          rail: tap("payments.rail.title"),
+          terms: tap("payments.terms.title", "payments.terms.name.week"),
           paid: tap("payments.paidLately"),
         },
       },
