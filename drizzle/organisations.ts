@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/accounts";
 import { instant, plainCopyOf, primaryId, ratingTotals } from "@/drizzle/columns";
+import { publicSitePoint } from "@/drizzle/grid";
 import type { PayTerms } from "@/shared/rules/pay-terms";
 import type { FormerFence, SiteKind } from "@/shared/rules/sites";
 import type { Uf } from "@/shared/rules/vocabulary";
@@ -83,5 +84,9 @@ export const sites = pgTable(
     createdAt: instant().notNull(),
     archivedAt: instant(),
   },
-  (t) => [index().on(t.orgId)],
+  (t) => [
+    index().on(t.orgId),
+    // Serves the feed's sort by distance.
+    index("sites_public_point").on(publicSitePoint.lat, publicSitePoint.lng, t.kind, t.lat, t.lng, t.id),
+  ],
 );

@@ -63,7 +63,7 @@ function Files({ value, picker, error, label }: FilesProps): ReactElement {
     <Field
       label={label}
       hint={t("credentials.form.documentHint")}
-      error={problem ?? error}
+      error={[error, problem].filter(Boolean).join("\n") || undefined}
       aside={preparing && <Spinner tone="accent" />}
     >
       <View className="gap-2">

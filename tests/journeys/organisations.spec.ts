@@ -141,3 +141,23 @@ test("an abandoned draft does not undo a colleague's correction, and a closed si
   await expect(page.getByText("This site is archived")).toBeVisible();
   expect((await manager.get("/sites")).items).toEqual([]);
 });
+
+test("a manager is asked whether a site from before there were kinds is a home", async ({ cast, openAs }) => {
+  const manager = await cast.manager();
+  // Only a migration sets this mark, so it is added to the replies until the site is first changed.
+  const asUpgraded = async (route) => {
+    const { items, nextCursor } = await (await route.fetch()).json();
+    const marked = items.map((site) => ({ ...site, kindUnanswered: site.version === 1 }));
+    await route.fulfill({ json: { items: marked, nextCursor } });
+  };
+  const page = await openAs(manager, { prepare: (opened) => opened.route(/\/api\/v1\/sites\?/, asUpgraded) });
+  await press(page, "Save the answer");
+  await expect(page.getByText("Say whether this is a patient's home.")).toBeVisible();
+  await page.getByRole("radio", { name: "A patient's home" }).click();
+  await field(page, "Neighbourhood").fill("Perdizes");
+  await expectAccessible(page);
+  await press(page, "Save the answer");
+  await expect(page.getByTestId("site-kind-question")).toBeHidden();
+  expect(await manager.get(`/sites/${manager.site.id}`)).toMatchObject({ kind: "home", neighbourhood: "Perdizes" });
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+});

@@ -151,9 +151,9 @@ test("a screen that crashes is reported to Bugsnag, and offers the way home", as
   await waitFor(() => expect(phone.path()).toBe("/feed"));
 });
 
-test("a keystore that refuses a write costs nothing while the app is open", async () => {
+test("a keystore that keeps refusing a write costs nothing while the app is open", async () => {
   keychain.set("tokens", "someone else's");
-  setItemAsync.mockRejectedValueOnce(new Error("Could not encrypt"));
+  for (let tries = 0; tries < 3; tries++) setItemAsync.mockRejectedValueOnce(new Error("Could not encrypt"));
   await phone.launchAs(await phone.cast.professional());
   await see(/^Within 20\skm/);
   expect(keychain.size).toBe(0);
