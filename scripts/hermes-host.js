@@ -1,6 +1,5 @@
 // Stands for a phone under Hermes's command line, which has the engine and nothing else. check-phone.mjs puts this before
 // a release bundle. Native modules answer as on a fresh install with no network. It prints each text that is drawn.
-/* global print */
 (function playThePhone() {
   const nothing = () => undefined;
   const never = () => new Promise(nothing);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -25,9 +26,11 @@ type Props = {
 };
 
 /** A pin stands where its professional checked in, or else on the site. Nobody's position is followed. */
-export function LiveMap({ allocations, now, onChoose }: Props): ReactElement | null {
+export function LiveMap({ allocations: listed, now, onChoose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string>();
+  // The rest of a month's rota would bury today's people.
+  const allocations = listed.filter(({ shift }) => Date.parse(shift.startsAt) - now.getTime() <= millisecondsInDay);
   const selected = allocations.find(({ id }) => id === selectedId);
   const [first] = allocations;
   if (!first) return null;

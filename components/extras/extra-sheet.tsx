@@ -62,7 +62,7 @@ export function ExtraSheet({ allocation, act, kinds, busy, onSend, onClose }: Pr
   return (
     <Sheet visible title={t(`extras.${act}.title`)} onClose={onClose} footer={footer}>
       <Text tone="quiet">{t(`extras.${act}.explanation`)}</Text>
-      {kinds.length > 1 && (
+      {act === "award" && (
         <FormField form={form} name="kind">
           {(field) => <ChipsField {...field} label={t("extras.kind")} options={options} />}
         </FormField>

@@ -12,6 +12,7 @@ import { AwardExtraButton } from "@/components/extras/award-extra-button";
 import { AwardLines } from "@/components/extras/award-lines";
 import { Overpaid } from "@/components/extras/overpaid";
 import { OvertimeOffer } from "@/components/extras/overtime-offer";
+import { askedOvertime } from "@/components/extras/overtime-question";
 import { CheckInButton } from "@/components/feed/confirmed-panel";
 import { SiteContact } from "@/components/feed/site-contact";
 import { RecordHero } from "@/components/history/record-hero";
@@ -24,7 +25,7 @@ import { Section } from "@/components/ui/section";
 import { useMe } from "@/hooks/accounts";
 import type { CurrentAllocation } from "@/hooks/attendance";
 import { useNow } from "@/hooks/now";
-import { claimedArrival, mayStillBeWorking, stageOf, termsOf } from "@/lib/allocation-times";
+import { claimedArrival, mayStillBeWorking, stageOf, termsOf, waitingRequests } from "@/lib/allocation-times";
 
 type Props = { allocation: CurrentAllocation };
 
@@ -48,8 +49,20 @@ export function AllocationRecord({ allocation }: Props): ReactElement {
   const { role } = useMe().user;
   const { status, shift, amountCents, awardLines, cancelReason, unsent } = allocation;
   const hasCome = claimedArrival(allocation) !== null;
+  const isAsked = waitingRequests(allocation).length > 0 || askedOvertime(allocation) !== undefined;
+  const toDecide = role === "org_manager" && (isAsked || status === "checked_out" || status === "disputed");
+  const hours = (
+    <Section title={t("earnings.stats.hours")}>
+      <Card>
+        <Evidence allocation={allocation} />
+        {role === "professional" && <AskManager allocation={allocation} withCorrections />}
+        {!unsent && <HoursActions allocation={allocation} />}
+      </Card>
+    </Section>
+  );
   return (
     <>
+      {toDecide && hours}
       <RecordHero allocation={allocation} />
       <Uncovered allocation={allocation} />
       {role === "professional" && <ProfessionalsNextStep allocation={allocation} />}
@@ -58,13 +71,7 @@ export function AllocationRecord({ allocation }: Props): ReactElement {
       {status === "cancelled" && cancelReason ? (
         <Note title={t("earnings.record.cancelled")} text={cancelReason} />
       ) : null}
-      <Section title={t("earnings.stats.hours")}>
-        <Card>
-          <Evidence allocation={allocation} />
-          {role === "professional" && <AskManager allocation={allocation} withCorrections />}
-          {!unsent && <HoursActions allocation={allocation} />}
-        </Card>
-      </Section>
+      {!toDecide && hours}
       <AwardLines allocation={allocation} />
       {role === "org_manager" && <AwardExtraButton allocation={allocation} />}
       {awardLines.some((line) => line.amountCents > 0) && <RecordPayouts allocation={allocation} />}

@@ -58,7 +58,7 @@ test("a dispute runs to its end: agreed part, answer, decision, and the rest pai
   await review.getByRole("button", { name: "Decide and close the case" }).click();
   await expect(review.getByText("No cases here")).toBeVisible();
 
-  await expect(phone.getByText("The ICU's book shows 05:18.")).toBeVisible();
+  await expect(phone.getByTestId("award-lines").getByText("The ICU's book shows 05:18.")).toBeVisible();
   await expect(phone.getByText("Paid in full: R$ 321,88")).toBeVisible();
 });
 

@@ -24,14 +24,14 @@ test("times asked for offline after the shift are answered from their notice, an
   await button(phone, "Save, and send when there is signal").click();
   await expect(text(phone, "When did you leave?")).toBeVisible();
   await button(phone, "Save, and send when there is signal").click();
-  await expect(text(phone, "Leaving: Thu 11 Feb, 07:00")).toBeVisible();
+  await expect(text(phone, "Leaving asked for: Thu 11 Feb, 07:00")).toBeVisible();
 
   await button(phone, "Withdraw the request").last().click();
   await button(phone.getByRole("dialog"), "Withdraw the request").click();
   await button(phone, "Ask the manager to confirm leaving").click();
   await phone.getByLabel("Time at the site").fill("06:00");
   await button(phone, "Save, and send when there is signal").click();
-  await expect(text(phone, "Leaving: Thu 11 Feb, 06:00")).toBeVisible();
+  await expect(text(phone, "Leaving asked for: Thu 11 Feb, 06:00")).toBeVisible();
   await phone.reload();
   await expect(text(phone, "Request saved on this phone")).toBeVisible();
   await expect(text(phone, "R$ 220,00")).toBeVisible();

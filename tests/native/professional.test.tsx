@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SplashScreen from "expo-splash-screen";
-import { Linking, Platform } from "react-native";
+import { Linking, Platform, View } from "react-native";
 import { metresFromHospital } from "@/tests/support/cast";
 import { night } from "@/tests/support/night";
-import { moveAppTo, see, tap, type } from "./support/gestures";
+import { moveAppTo, see, systemEvent, tap, type } from "./support/gestures";
 import { Accuracy, gps, watchPositionAsync } from "./support/modules/location";
 import { tapNotification, tray } from "./support/modules/notifee";
 import { keychain } from "./support/modules/secure-store";
@@ -180,4 +180,19 @@ test("the native slider sets the radius", async () => {
   fireEvent(await screen.findByLabelText("Radius"), "valueChange", 35);
   await tap(/^Save/);
   await waitFor(async () => expect((await nurse.get("/me")).professional.radiusKm).toBe(35));
+});
+
+test("the room for the keyboard counts from the top of the screen, above the status bar", async () => {
+  await phone.launch();
+  await screen.findByLabelText("E-mail");
+  const avoiding = screen.UNSAFE_root.findAllByProps({ behavior: "padding" }).at(-1);
+  const [room] = avoiding.findAllByType("View");
+  let frame = avoiding;
+  while (frame.type !== "View") frame = frame.parent;
+  View.prototype.measure.mockImplementationOnce((report) => report(0, 24, 390, 820, 0, 24));
+  await act(async () => frame.props.onLayout());
+  await act(() => room.props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: 820 } } }));
+  const keyboard = { endCoordinates: { screenY: 508, height: 336 } };
+  await systemEvent(Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow", keyboard);
+  expect(room).toHaveStyle({ paddingBottom: 336 });
 });

@@ -110,8 +110,8 @@ export default {
     request: {
       badge: "Time to confirm",
       all: "See all {{total}}",
-      check_in: "Arrival: {{moment}}",
-      check_out: "Leaving: {{moment}}",
+      check_in: "Arrival asked for: {{moment}}",
+      check_out: "Leaving asked for: {{moment}}",
       beforeApproval:
         "If confirmed: {{minutes, duration}}, {{amountCents, money}}. You approve the hours after answering.",
       afterApproval:

@@ -115,8 +115,8 @@ export default {
     request: {
       badge: "Horário a confirmar",
       all: "Ver os {{total}}",
-      check_in: "Chegada: {{moment}}",
-      check_out: "Saída: {{moment}}",
+      check_in: "Chegada informada: {{moment}}",
+      check_out: "Saída informada: {{moment}}",
       beforeApproval:
         "Se confirmar: {{minutes, duration}}, {{amountCents, money}}. Você aprova as horas depois de responder.",
       afterApproval:
