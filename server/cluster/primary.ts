@@ -6,6 +6,8 @@ import { referee, workerNumberVariable } from "@/server/cluster/shared-limits";
 import { StartupError, type Settings } from "@/server/settings";
 
 const replaceAfterMs = 1000;
+/** Without it, glibc keeps the memory of large freed buffers, and each worker would stay as big as its largest upload. */
+const returnLargeBlocks = { MALLOC_MMAP_THRESHOLD_: 4 * 2 ** 20, MALLOC_TRIM_THRESHOLD_: 8 * 2 ** 20 };
 
 export interface Workers {
   url: string;
@@ -20,7 +22,7 @@ export async function startWorkers({ host, workers: count }: Settings, log: Logg
   /** Answers the port once the worker listens, or nothing if it ended first. */
   const start = (number: number): Promise<number | undefined> =>
     new Promise((resolve) => {
-      const worker = cluster.fork({ [workerNumberVariable]: number, WORKERS: count });
+      const worker = cluster.fork({ [workerNumberVariable]: number, WORKERS: count, ...returnLargeBlocks });
       alive.add(worker);
       refereeFor(worker, referee);
       worker.on("error", ({ message }) => log.warn({ worker: number, reason: message }, "a worker cannot be reached"));

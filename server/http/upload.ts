@@ -9,6 +9,7 @@ import { promisify } from "node:util";
 import type { Request, Response } from "express";
 import multer, { MulterError, type StorageEngine } from "multer";
 import { inTurn } from "@/server/cluster/shared-limits";
+import { droppedChunk, droppedFiles } from "@/server/http/garbage";
 import { badValue, Refused } from "@/server/services/refused";
 import type { Contract } from "@/shared/contracts/route";
 
@@ -17,14 +18,16 @@ type Limits = NonNullable<Contract["upload"]>;
 const fromOneUser = { atOnce: 4, mostWaiting: 12 };
 const onDisk = { name: "uploads on disk", atOnce: 64, mostWaiting: 128 };
 const inMemory = { name: "uploads in memory", atOnce: 2 };
-export const stalledAfterMs = 20_000;
+/** Storing a file copies it a few times, so two of the largest uploads would not fit together. */
+const large = { name: "large uploads", atOnce: 1, fromBytes: 12 * 2 ** 20 };
+const stalledAfterMs = 20_000;
 
 const readable = (fileName = ""): string => [...fileName.replace(/\p{C}/gu, "")].slice(0, 120).join("");
 
 /** A temporary file that loses its name at once, so that no document is left on disk even by a crash. */
 class Spool {
   readonly hash = createHash("sha256");
-  private size = 0;
+  size = 0;
   private readonly file = Spool.openNameless();
 
   constructor(readonly name: string) {}
@@ -42,6 +45,7 @@ class Spool {
       this.hash.update(chunk);
       this.size += chunk.length;
       await file.appendFile(chunk);
+      droppedChunk(chunk.length);
     }
   }
 
@@ -121,7 +125,9 @@ export function withUpload<Result>(
     inTurn(onDisk, async () => {
       try {
         await receive(upload, request, response, spools);
-        return await inTurn(inMemory, handleInMemory);
+        const bytes = spools.reduce((sum, { size }) => sum + size, 0);
+        const inItsTurn = (): Promise<Result> => inTurn(inMemory, handleInMemory).finally(() => droppedFiles(bytes));
+        return await (bytes < large.fromBytes ? inItsTurn() : inTurn(large, inItsTurn));
       } finally {
         await Promise.allSettled(spools.map((spool) => spool.close()));
       }

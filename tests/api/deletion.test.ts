@@ -186,6 +186,7 @@ describe("a professional", () => {
     await cast.setClock(shift.endsAt);
     await professional.delete("/me", { password });
     await runSweeps();
+    expect(await tablesHolding(world.ctx, ["No GPS"])).toEqual([]);
     await manager.post(`/time-requests/${asked.id}/confirm`);
     await cast.setClock("2027-02-12T09:00:00-03:00");
     await cast.setClock("2027-02-16T09:00:00-03:00");

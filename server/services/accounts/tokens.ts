@@ -3,6 +3,8 @@ import { addDays } from "date-fns/addDays";
 import { and, eq, gt, inArray, isNull, ne, sql } from "drizzle-orm";
 import { deletedAccountTokens, refreshTokens, signIns, users } from "@/drizzle/accounts";
 import { orgMembers } from "@/drizzle/organisations";
+import { batched } from "@/server/db/batched";
+import { amongGivenIds } from "@/server/db/by-ids";
 import { onlyRow } from "@/server/db/database";
 import { statement, type Given } from "@/server/db/statement";
 import { accessTokenFor, signInIdOf } from "@/server/services/accounts/access-tokens";
@@ -110,7 +112,7 @@ export interface Caller extends Actor {
   answered: boolean;
 }
 
-const callerBySignIn = statement((db, given: Given<{ signInId: string; key?: string }>, kind: "keyed" | "plain") => {
+const callers = statement((db, given: Given<{ ids: string[]; key?: string }>, kind: "keyed" | "plain") => {
   const answered =
     kind === "keyed"
       ? sql<boolean>`exists (select from answered_writes where answered_writes.user_id = users.id and key = ${given("key")})`
@@ -120,11 +122,16 @@ const callerBySignIn = statement((db, given: Given<{ signInId: string; key?: str
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .leftJoin(orgMembers, eq(orgMembers.userId, users.id))
-    .where(eq(signIns.id, given("signInId")));
+    .where(amongGivenIds(signIns.id));
 });
 
+const callerOf = batched(
+  (db, ids) => callers(db, { ids }, "plain"),
+  ({ signInId }) => signInId,
+);
+
 export async function actorOfSignIn(ctx: Context, signInId: string, key?: string): Promise<Caller | undefined> {
-  return (await callerBySignIn(ctx.db, { signInId, key }, key ? "keyed" : "plain"))[0];
+  return key ? (await callers(ctx.db, { ids: [signInId], key }, "keyed"))[0] : callerOf(ctx.db, signInId);
 }
 
 /** The sign-in is looked up on every call, so that deletion, a reset or a removal takes effect at once. */

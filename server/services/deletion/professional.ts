@@ -20,6 +20,9 @@ import { conflict } from "@/server/services/refused";
 import { refreshScreens } from "@/server/services/signals";
 import { credentialTimeZone } from "@/shared/rules/credential-validity";
 
+const shiftsOf = (tx: Transaction, theirs: SQL): SQL =>
+  inArray(shifts.id, tx.db.select({ id: allocations.shiftId }).from(allocations).where(theirs));
+
 async function leaveShifts(tx: Transaction, userId: string): Promise<void> {
   const theirs = eq(allocations.professionalId, userId);
   const ahead = tx.db
@@ -27,8 +30,14 @@ async function leaveShifts(tx: Transaction, userId: string): Promise<void> {
     .from(allocations)
     .where(and(theirs, stillAhead(tx.now)))
     .orderBy(allocations.shiftId);
-  // Locked and then read again, so that a racing check-in either refuses the deletion or finds its shift cancelled.
-  for (const { id } of await ahead) await lockAllocation(tx, id);
+  // Every act on an allocation locks its shift first. So a racing check-in either refuses the deletion or finds its
+  // shift cancelled, and a racing approval cannot deadlock with it.
+  await tx.db
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(shiftsOf(tx, theirs))
+    .orderBy(shifts.id)
+    .for("no key update");
   if ((await tx.db.$count(allocations, and(theirs, atWork(tx.now)))) > 0) throw conflict("checked_in_now");
   for (const { id } of await ahead) {
     await cancelAllocation(tx, await lockAllocation(tx, id), { actorId: userId, cause: "account_deleted" });
@@ -71,9 +80,11 @@ export async function eraseProfessional(tx: Transaction, userId: string, { name,
   await tx.db.update(ratings).set({ comment: null }).where(eq(ratings.targetId, userId));
 
   const identity = { name, contacts: [...contacts, cpf, pixKey] };
-  const theirShifts = inArray(shifts.id, tx.db.select({ id: allocations.shiftId }).from(allocations).where(theirs));
   await strikeFromAllocations(tx, anyMention(identity), theirs);
-  await eraseAnswersMentioning(tx, [userId, ...(await strikeFromShifts(tx, clearMention(identity), theirShifts))]);
+  await eraseAnswersMentioning(tx, [
+    userId,
+    ...(await strikeFromShifts(tx, clearMention(identity), shiftsOf(tx, theirs))),
+  ]);
   await erasePayeeIfSettled(tx, userId);
   await refreshOrganisations(tx, userId);
   return theirs;

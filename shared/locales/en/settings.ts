@@ -32,7 +32,8 @@ export default {
       title: "Work preferences",
       subtitle: "They set your feed and your urgent alerts.",
       findable: "Let organisations find me",
-      findableHint: "They see your name, credential and rating, and can invite you to apply. They never see your home.",
+      findableHint:
+        "They see your first name and initial, category and rating, and can invite you. They never see your home.",
     },
     organisation: { title: "Organisation name" },
     appearance: {

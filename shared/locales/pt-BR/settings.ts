@@ -35,7 +35,8 @@ export default {
       title: "Preferências de trabalho",
       subtitle: "Elas definem os plantões e os alertas urgentes que você recebe.",
       findable: "Deixar que instituições me encontrem",
-      findableHint: "Elas veem seu nome, registro e nota, e podem convidar você. Nunca veem onde você mora.",
+      findableHint:
+        "Elas veem seu primeiro nome e inicial, categoria e nota, e podem convidar você. Nunca veem onde você mora.",
     },
     organisation: { title: "Nome da instituição" },
     appearance: {
