@@ -11,6 +11,7 @@ import { useFormat } from "@/hooks/format";
 import type { BankFile } from "@/shared/contracts/bank-files";
 import { formatMoney } from "@/shared/locales/format";
 import { bankTimeZone } from "@/shared/rules/bank-account";
+import { siteDate } from "@/shared/rules/schedule";
 
 const tones = {
   unsent: "waiting",
@@ -33,7 +34,7 @@ export function FileSummary({ file, onPress }: { file: BankFile; onPress?: () =>
   const { count, paidCount, number } = file;
   const standing = standingOf(file);
   const made = {
-    moment: format.moment(file.createdAt, bankTimeZone),
+    moment: `${format.date(siteDate(file.createdAt, bankTimeZone))} ${format.time(file.createdAt, bankTimeZone)}`,
     name: file.createdByName ?? t("common.deletedPerson"),
   };
   return (

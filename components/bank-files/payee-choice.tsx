@@ -13,10 +13,11 @@ export function PayeeChoice({ line: { payee, payoutIds, netCents }, ...choice }:
     payee.withheldCents > 0 && t("bank.new.withheld", { cents: payee.withheldCents }),
     payee.overdueCents > 0 && t("earnings.overdue", { cents: payee.overdueCents }),
   ];
+  const lines = [facts.filter(Boolean).join(" · "), payee.failureReason && t(`payouts.reason.${payee.failureReason}`)];
   return (
     <ChoiceRow
       label={`${payee.name ?? t("common.deletedPerson")} · ${formatMoney(netCents)}`}
-      description={facts.filter(Boolean).join(" · ")}
+      description={lines.filter(Boolean).join("\n")}
       {...choice}
     />
   );

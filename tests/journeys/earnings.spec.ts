@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Cast } from "@/tests/support/cast";
 import { csvRows } from "@/tests/support/exports";
+import { approved } from "@/tests/support/payouts";
 import { expect, expectAccessible, keptForOffline, test } from "./support/fixtures";
 import { startServer } from "./support/server";
 
@@ -39,7 +40,7 @@ test("A disputed shift comes first, and its record leads to a receipt, online an
   await expect(page.getByText("R$ 180,00 paid so far")).toBeVisible();
   await expect(page.getByText("Careful work")).toBeVisible();
   await expectAccessible(page);
-  await page.getByTestId("payout").filter({ visible: true }).click();
+  await button(page, "See the Pix and receipt").click();
   expect((await downloaded(page, "Download receipt")).name).toMatch(/^plantonista-receipt-2027-02-11-.*\.pdf$/);
 
   await page.goto("/history");
@@ -56,6 +57,26 @@ test("A disputed shift comes first, and its record leads to a receipt, online an
   await expect(page.getByText(/Saved copy, fetched on/)).toBeVisible();
   await button(page, "Shift history").click();
   await expect(entries(page)).toHaveText([/Disputed/]);
+});
+
+test("A debt past its time is called overdue on both sides, and the closing page leads to it", async ({
+  cast,
+  openAs,
+}) => {
+  const { professional, manager } = await approved(cast, { rail: "pix_code" });
+  await cast.setClock("2027-03-02T12:00:00Z");
+  const page = await openAs(professional, { path: "/history" });
+  await expect(entries(page)).toHaveText([/Overdue/]);
+
+  const desk = await openAs(manager, { path: "/org/closing" });
+  await expect(desk.getByText("1 thing left to settle")).toBeVisible();
+  await expectAccessible(desk);
+  await button(desk, /^Overpaid/).click();
+  await expect(desk.getByText("None left in this month")).toBeVisible();
+  await button(desk, "Back").click();
+  await button(desk, /^Overdue/).click();
+  await expect(desk).toHaveURL(/org\/payments.*show=overdue/);
+  await expect(desk.getByText("Ana Souza").filter({ visible: true })).toBeVisible();
 });
 
 const veteran = test.extend<{

@@ -207,7 +207,7 @@ export default {
       then: {
         pay: "It goes back to your list to pay.",
         send: "It is sent again automatically.",
-        correct_key: "The professional is asked to correct it.",
+        correct_key: "The professional is asked to correct the Pix key.",
         review: "It is still owed, and a case opens for a reviewer.",
       },
     },

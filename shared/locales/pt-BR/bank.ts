@@ -212,7 +212,7 @@ export default {
       then: {
         pay: "Ele volta para a sua lista a pagar.",
         send: "Ele é reenviado automaticamente.",
-        correct_key: "O profissional é avisado para corrigi-la.",
+        correct_key: "O profissional é avisado para corrigir a chave Pix.",
         review: "Ele continua devido, e um caso é aberto para análise.",
       },
     },

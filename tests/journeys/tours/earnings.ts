@@ -4,8 +4,8 @@ import { type Visitor } from "../support/visitor";
 
 async function waitingBankFile({ client }: Visitor) {
   const [made] = (await client.get("/bank-files")).items.filter(({ status }) => status === "waiting");
-  const [owed] = (await client.get("/payouts?status=pending")).items;
-  return made ?? client.post("/bank-files", { payoutIds: [owed.id] });
+  const { items: owed } = await client.get("/payouts?status=pending");
+  return made ?? client.post("/bank-files", { payoutIds: owed.map(({ id }) => id) });
 }
 
 async function previewReturn(visitor: Visitor) {
@@ -15,6 +15,12 @@ async function previewReturn(visitor: Visitor) {
   const file = { name: "PX000001.RET", mimeType: "text/plain", through: visitor.t("bank.return.choose") };
   await chooseFile(visitor.page, answer, file);
   await visitor.page.getByTestId("return-line").first().waitFor();
+}
+
+/** Early in a month the page opens on the one before. */
+async function toThisMonth({ page, t }: Visitor) {
+  const onward = page.getByRole("button", { name: t("earnings.step.monthOn") });
+  if (await onward.isEnabled()) await onward.click();
 }
 
 export const tours: Tour[] = [
@@ -37,7 +43,7 @@ export const tours: Tour[] = [
       { route: "/allocations/[id]", from: "/allocations?status=disputed" },
       { route: "/org/history" },
       { route: "/org/statements" },
-      { route: "/org/closing" },
+      { route: "/org/closing", views: { "this-month": toThisMonth } },
     ],
   },
   {
