@@ -127,6 +127,7 @@ describe("what coordinators' files hold", () => {
     ["slots that may be none or unknown", "Data;Horário;Vagas\n05/04;7-19;n/a\n06/04;7-19;0", ["C2 not_a_count"]],
     ["notes beside the posts", "Data;07-19;Ramal\n05/04;Ana (troca c/ Bia);4410", ["2027-04-05 07:00-19:00 x1 Ana (troca c/ Bia)"]],
     ["two columns for each day", "Nome;1;;2;\n;Q;;S;\nAna;D;;;N", ["2027-04-01 07:00-19:00 x1 Ana", "2027-04-02 19:00-07:00 x1 Ana"]],
+    ["cells that sound like headings", "Data;Turno;Horário;Obs\n05/04;Dia;07-19;\n06/04;Noite;19-07;Plantonista", ["2027-04-05 07:00-19:00 x1", "2027-04-06 19:00-07:00 x1"]],
     ["an unknown code", "Nome;1;2\nAna;;MT\nBia;MT;", ["C2 rota_unknown_code"]],
   ])("%s", async (_, file, wanted) => {
     expect(outcome(await plan(file, { legend: { ...legend, dia: legend.D, Noite: legend.N } }))).toEqual(wanted);

@@ -3,6 +3,7 @@ import { blank, cellAt, cellOf, columnName, textsOf, type Cell, type Row } from 
 import { dateColumn } from "@/server/services/rota/reading/date-column";
 import { dayIn } from "@/server/services/rota/reading/days";
 import {
+  holdsDate,
   rowTerms,
   spotAt,
   valueAt,
@@ -36,12 +37,13 @@ function headerRows({ row, above, below }: Candidate, date: number): Row[] {
 }
 
 export function postsReader(candidate: Candidate): RowReader | undefined {
-  const { row: header, below, inTable } = candidate;
+  const { row: header, below, earlier } = candidate;
   const columns = columnsOf(header);
   const underBlankCorner = (cell: Cell, column: number): boolean =>
     cellAt(header, column) === blank && dayIn(cell)?.month !== undefined;
-  const date = columns.date ?? columns.day ?? (inTable ? -1 : (below?.cells.findIndex(underBlankCorner) ?? -1));
-  if (date < 0) return undefined;
+  const date = columns.date ?? columns.day ?? (earlier ? -1 : (below?.cells.findIndex(underBlankCorner) ?? -1));
+  const isDayShift = earlier && columns.date === undefined && columnsOf(earlier).day !== date;
+  if (date < 0 || isDayShift || holdsDate(header)) return undefined;
   const rows = headerRows(candidate, date);
   if (!rows.some(({ cells }) => cells.some(isPeriod))) return undefined;
   const width = Math.max(...rows.map(({ cells }) => cells.findLastIndex((cell) => cell !== blank) + 1));

@@ -1,5 +1,5 @@
 import { blank, cellAt, type Cell, type Row } from "@/server/services/rota/reading/cells";
-import type { Day, NamedMonth } from "@/server/services/rota/reading/days";
+import { dayIn, type Day, type NamedMonth } from "@/server/services/rota/reading/days";
 import { hoursIn, payIn, type People } from "@/server/services/rota/reading/values";
 import type { Columns } from "@/server/services/rota/reading/words";
 import type { Reading, Refusal } from "@/shared/rules/refusal";
@@ -61,9 +61,12 @@ export interface Candidate {
   row: Row;
   above?: Row;
   below?: Row;
-  /** Under an earlier header a row is most likely data, so only a clear header starts a new table. */
-  inTable: boolean;
+  /** The header in force. Under one, a row is most likely data, so only a clear header starts a new table. */
+  earlier?: Row;
 }
+
+/** A row with a date is data, even if "Dia" or "Plantonista" stands in it. */
+export const holdsDate = (row: Row): boolean => row.cells.some((cell) => dayIn(cell) && !hoursIn(cell));
 
 /** The cell's value, or undefined after noting why it has none. */
 export function valueAt<Value>(at: Spot, read: (cell: Cell) => Reading<Value>, findings: Findings): Value | undefined {

@@ -5,6 +5,7 @@ import { dateColumn } from "@/server/services/rota/reading/date-column";
 import { dayIn, timeAfterDay, type Day } from "@/server/services/rota/reading/days";
 import {
   filledSpot,
+  holdsDate,
   rowTerms,
   spotAt,
   timedBy,
@@ -75,7 +76,8 @@ function listColumns({ row, below }: Candidate): Columns & { endDate?: number } 
 
 export function listReader(candidate: Candidate): RowReader | undefined {
   const { start, hours, period } = columnsOf(candidate.row);
-  if ((start ?? hours ?? period) === undefined || candidate.row.cells.some(hoursIn)) return undefined;
+  if ((start ?? hours ?? period) === undefined || candidate.row.cells.some(hoursIn) || holdsDate(candidate.row))
+    return undefined;
   const columns = listColumns(candidate);
   if (columns.date === undefined) return undefined;
   const timeColumns = [columns.start, hours, period].filter((column) => column !== undefined);

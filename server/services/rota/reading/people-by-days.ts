@@ -58,11 +58,14 @@ const isNumber = ({ plain }: Cell): boolean => /^[\d,.]+$/.test(plain);
 /** Beside a column of hours, these only mark the days on which that person works. */
 const isMark = ({ plain }: Cell): boolean => plain === "x" || plain === "p";
 
+const fewestDaysInHeader = { first: { named: 1, unnamed: 3 }, later: { named: 2, unnamed: 7 } };
 const longestCode = 12;
 
-export function gridReader({ row: header, above, below, inTable }: Candidate): RowReader | undefined {
+export function gridReader({ row: header, above, below, earlier }: Candidate): RowReader | undefined {
   const own = columnsOf(header);
-  const fewestDays = own.names !== undefined ? 1 : inTable ? 7 : 3;
+  const isNamed = own.names !== undefined && !header.cells.slice(0, own.names).some(dayIn);
+  const repeats = isNamed && cellAt(earlier, own.names) === cellAt(header, own.names);
+  const fewestDays = fewestDaysInHeader[earlier && !repeats ? "later" : "first"][isNamed ? "named" : "unnamed"];
   if (header.cells.length <= fewestDays) return undefined;
   const days = daysAcross(header);
   if (longestRun(days) < fewestDays) return undefined;

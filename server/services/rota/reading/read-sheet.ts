@@ -30,6 +30,7 @@ export async function readSheet({ name, rows }: Sheet): Promise<SheetReading | u
   const rowAt = (index: number): Row | undefined =>
     rows[index] && { line: rows[index].line, cells: rows[index].values.map(cellFor) };
   let readRow: RowReader | undefined;
+  let header: Row | undefined;
   let latestMonth = monthIn(plainText(name));
   let titleMonth = latestMonth;
   let [above, row, below] = [rowAt(-1), rowAt(0), rowAt(1)];
@@ -42,11 +43,11 @@ export async function readSheet({ name, rows }: Sheet): Promise<SheetReading | u
       Object.assign(reading.legend, legendIn(row));
       continue;
     }
-    const candidate = { row, above, below, inTable: readRow !== undefined };
+    const candidate = { row, above, below, earlier: header };
     const opened = listReader(candidate) ?? gridReader(candidate) ?? postsReader(candidate);
     const entriesBefore = reading.entries.length;
     if (opened) {
-      [readRow, titleMonth] = [opened, latestMonth];
+      [readRow, header, titleMonth] = [opened, row, latestMonth];
     } else if (readRow?.(row, reading)) {
       for (const entry of reading.entries.slice(entriesBefore)) entry.titleMonth = titleMonth;
     } else {
