@@ -101,7 +101,7 @@ test("a professional edits their settings, takes their data and signs out", asyn
 
   await button(page, "Personal details").click();
   await page.getByLabel("Full name").fill("Ana Souza Reis");
-  await expect(page.getByText("A new name needs a new review")).toBeVisible();
+  await expect(page.getByText("A new name or CPF needs a new review")).toBeVisible();
   await button(page, "Save and send for review").click();
   await expect(page.getByText("Under review", { exact: true })).toBeVisible();
 

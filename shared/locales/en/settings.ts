@@ -24,7 +24,6 @@ export default {
     details: {
       title: "Personal details",
       emailHint: "You sign in with this e-mail. It cannot be changed.",
-      reviewTitle: "A new name needs a new review",
       reviewText: "Your credentials go back to the reviewers, and you cannot apply until they approve them again.",
       saveAndReview: "Save and send for review",
     },

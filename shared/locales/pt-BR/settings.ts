@@ -27,7 +27,6 @@ export default {
     details: {
       title: "Dados pessoais",
       emailHint: "Você entra com este e-mail. Ele não pode ser alterado.",
-      reviewTitle: "Um novo nome exige nova análise",
       reviewText: "Seus registros voltam para os revisores, e você só pode se candidatar depois da nova aprovação.",
       saveAndReview: "Salvar e enviar para análise",
     },
