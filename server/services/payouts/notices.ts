@@ -1,15 +1,11 @@
-import { v7 } from "uuid";
-import { history } from "@/drizzle/history";
 import { onlyRow } from "@/server/db/database";
-import { rowsInserter } from "@/server/db/many-rows";
 import { sendAllocationNotice, type AllocationAct } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
+import { recordHistories } from "@/server/services/history/record-many";
 import { sendNotice, type Message } from "@/server/services/notifications/send-notice";
 import type { LockedTransfer, PayoutLock } from "@/server/services/payouts/lock";
 import { refreshScreens } from "@/server/services/signals";
 import { sumCents } from "@/shared/rules/withholdings";
-
-const addLines = rowsInserter(history);
 
 export function refreshBothSides(tx: Transaction, locks: PayoutLock[]): void {
   const orgIds = new Set(locks.map(({ payout }) => payout.orgId));
@@ -21,16 +17,11 @@ export function refreshBothSides(tx: Transaction, locks: PayoutLock[]): void {
 /** Adds a line to the timeline of each payout's allocation. Its sentence can use the payout's `{{amountCents}}`. */
 export async function noteOnPayouts(tx: Transaction, locks: PayoutLock[], act: AllocationAct): Promise<void> {
   const lines = locks.map(({ payout: { id: payoutId, allocationId, amountCents } }) => ({
-    id: v7(),
-    actorId: act.actorId,
-    action: act.action,
-    recordType: "allocation" as const,
+    ...act,
     recordId: allocationId,
     facts: { payoutId, amountCents, ...act.facts },
-    note: act.note ?? null,
-    at: tx.now,
   }));
-  await addLines(tx.db, lines);
+  await recordHistories(tx, "allocation", lines);
   refreshBothSides(tx, locks);
 }
 
