@@ -4,7 +4,7 @@ import { Answers, type Member, type Setting } from "@/server/services/rota/answe
 import { termsKey, type Wanted } from "@/server/services/rota/drafts";
 import { blank } from "@/server/services/rota/reading/cells";
 import type { Entry, Problem } from "@/server/services/rota/reading/entries";
-import { stepsInOneTurn, type SheetReading } from "@/server/services/rota/reading/read-sheet";
+import type { SheetReading } from "@/server/services/rota/reading/read-sheet";
 import type { RotaShiftView } from "@/shared/contracts/rota";
 import type { ImportAnswers, ImportQuestions } from "@/shared/contracts/rota-imports";
 import { maxRotaShifts, type Legend } from "@/shared/rules/rota";
@@ -14,6 +14,9 @@ import { timesOf } from "@/shared/rules/typed-hours";
 
 type PlannedShift = Wanted & Pick<RotaShiftView, "hours" | "people"> & { line: number };
 type Slots = Omit<PlannedShift, "professionalIds">;
+
+/** Other requests get a turn after this many. */
+const entriesInOneTurn = 250;
 
 export interface Plan {
   shifts: PlannedShift[];
@@ -91,7 +94,7 @@ export async function planImport(
   const ended = new Set<string>();
   let shiftCount = 0;
   for (const [index, entry] of reading.entries.entries()) {
-    if (index % stepsInOneTurn === stepsInOneTurn - 1) await setImmediate();
+    if (index % entriesInOneTurn === entriesInOneTurn - 1) await setImmediate();
     const more = slotsOf(entry, answers, schedules);
     if (!more) continue;
     const key = termsKey(more);

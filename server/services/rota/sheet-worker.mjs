@@ -1,9 +1,10 @@
 // Turns a file into rows of cells, in the decoder's process. Plain JavaScript, so that it loads without a build.
+import { Buffer } from "node:buffer";
+
 const maxInflatedBytes = 24 * 2 ** 20;
 const maxFilledCells = 300_000;
 const maxLines = 110_000;
 const maxColumns = 400;
-const separators = ["\t", ";", "|", ","];
 
 class Unreadable extends Error {}
 
@@ -56,8 +57,7 @@ async function workbookSheets(file, isZip) {
     .map((sheet) => ({ name: sheet.name.trim(), rows: filledRows(withMergesFilled(sheet)) }));
 }
 
-/** One unnamed sheet for each separator that the text has. Titles and decimal commas defeat counting them. */
-async function textSheets(file) {
+async function textSheets(file, delimiter) {
   const [{ detect }, { default: iconv }, { parse }] = await Promise.all([
     import("jschardet"),
     import("iconv-lite"),
@@ -67,18 +67,16 @@ async function textSheets(file) {
   if (!encoding) throw new Unreadable("rota_not_recognised");
   const text = iconv.decode(file, encoding);
   const options = { relax_column_count: true, relax_quotes: true, record_delimiter: ["\r\n", "\n", "\r"] };
-  return separators
-    .filter((delimiter) => text.includes(delimiter))
-    .map((delimiter) => {
-      const rows = parse(text, { ...options, delimiter, ltrim: delimiter !== "\t", to: maxLines });
-      if (rows.length === maxLines) throw new Unreadable("rota_too_large");
-      return { name: "", rows: filledRows(rows) };
-    });
+  const rows = parse(text, { ...options, delimiter, ltrim: delimiter !== "\t", to: maxLines });
+  if (rows.length === maxLines) throw new Unreadable("rota_too_large");
+  return [{ name: "", rows: filledRows(rows) }];
 }
 
-export async function readSheets({ file, kind }) {
+export async function readSheets({ file, kind, separator }) {
   try {
-    return { sheets: await (kind === "text" ? textSheets(Buffer.from(file)) : workbookSheets(file, kind === "zip")) };
+    return {
+      sheets: await (kind === "text" ? textSheets(Buffer.from(file), separator) : workbookSheets(file, kind === "zip")),
+    };
   } catch (error) {
     if (error.code === "CSV_QUOTE_NOT_CLOSED") return { code: "rota_open_quote", details: { line: error.records + 1 } };
     return { code: error instanceof Unreadable ? error.message : "rota_damaged" };

@@ -6,7 +6,7 @@ import type { Legend } from "@/shared/rules/rota";
 import { readHours } from "@/shared/rules/typed-hours";
 
 /** A code is the same in any case, and with or without accents. */
-export const codeKey = (text: string): string => plainText(text.slice(0, 60)).toUpperCase();
+export const codeKey = (text: string): string => plainText(/^.{0,60}/su.exec(text)?.[0] ?? "").toUpperCase();
 
 const heading = /^legenda?\b:? ?/i;
 const betweenMeanings = /[,;|/] ?(?=[a-z]\w{0,2}(?:[ =:(-]))| (?=[a-z]\w{0,2} ?[=:])/i;
