@@ -15,7 +15,6 @@ import { Note } from "@/components/ui/note";
 import { Section } from "@/components/ui/section";
 import { Stars } from "@/components/ui/stars";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/components/ui/toast";
 import { useMe } from "@/hooks/accounts";
 import type { OfferedShift } from "@/hooks/feed";
 import { useNow } from "@/hooks/now";

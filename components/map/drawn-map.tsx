@@ -59,7 +59,7 @@ function PlaceName({ name }: { name: string }): ReactElement {
         center
         numberOfLines={2}
         {...barText}
-        className={classes(barText.className, "bg-card px-0.5 font-semibold")}
+        className={classes(barText.className, "font-semibold")}
       >
         {name}
       </Text>

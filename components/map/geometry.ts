@@ -26,7 +26,7 @@ const touchSize = 44;
 const taggedWidth = 88;
 
 /** A pin with the name of its place under it. */
-export const placedSize = { width: 108, height: 50 };
+export const placedSize = { width: 100, height: 52 };
 
 /** The frame that shows every pin and the whole ring, unless a reach is given. */
 export function frameFor({ center, pins, ring, reachM }: MapContent, size: Size): Frame {
@@ -51,6 +51,9 @@ export function pointOf(frame: Frame, { x, y }: Spot): Point {
   );
 }
 
+/** The viewer's dot comes first, so that it is drawn under the others. */
+const precedence = ({ tone, value = 0 }: Pin): number => (tone === "self" ? Number.MAX_SAFE_INTEGER : value);
+
 function roomFor({ tag, place }: Pin): Size {
   return place ? placedSize : { width: tag ? taggedWidth : touchSize, height: touchSize };
 }
@@ -58,7 +61,7 @@ function roomFor({ tag, place }: Pin): Size {
 /** Joins pins that would cover each other, so that each can be reached. The viewer's dot stays apart. */
 export function groupPins(frame: Frame, pins: readonly Pin[], mergeNeighbours = true): PinGroup[] {
   const groups: PinGroup[] = [];
-  for (const pin of [...pins].sort((a, b) => (b.value ?? 0) - (a.value ?? 0))) {
+  for (const pin of [...pins].sort((a, b) => precedence(b) - precedence(a))) {
     const spot = spotOf(frame, pin.point);
     const { width, height } = mergeNeighbours ? roomFor(pin) : { width: 0, height: 0 };
     const covering = groups.find(

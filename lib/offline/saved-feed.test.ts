@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
-import { feedFromSaved } from "@/lib/offline/saved-feed";
+import { feedFromSaved, type FeedKey } from "@/lib/offline/saved-feed";
 
 const shift = (id, day, fields = {}) => {
   const startsAt = `2027-02-${day}T22:00:00.000Z`;
   return { id, startsAt, specialty: "nursing", night: true, payCents: 100, distanceM: 2000, clash: null, ...fields };
 };
-const key = (choices = {}): any => ({ radiusKm: 20, specialties: ["nursing"], ...choices });
+const key = (choices = {}): FeedKey => ({ radiusKm: 20, specialties: ["nursing"], ...choices });
 const list = (savedAtMs, choices, items, hasMore = false) => ({ savedAtMs, key: key(choices), items, hasMore });
 const shown = (saved, choices) => feedFromSaved(saved, key(choices), new Date("2027-02-09")).map(({ id }) => id);
 

@@ -276,7 +276,7 @@ describe("sorts", () => {
     expect((await professional.get("/shifts?sort=distance")).items[0].distanceM).toBe(300);
 
     const filters = [{}, { period: "night" }, { minPayCents: 30_000 }, { date: "2027-02-10" }, { urgent: true }];
-    for (const choices of feedSorts.flatMap((sort) => filters.map((filter): any => ({ sort, ...filter })))) {
+    for (const choices of feedSorts.flatMap((sort) => filters.map((filter) => ({ sort, ...filter }) as never))) {
       const paged = [];
       for (let cursor = ""; cursor !== null;) {
         const page = await professional.get(`/shifts?limit=4&cursor=${cursor}&${new URLSearchParams(choices)}`);

@@ -4,7 +4,6 @@ import { allocations } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
 import { shifts } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
-import type { Download } from "@/server/http/serve";
 import type { Actor } from "@/server/services/actor";
 import { readAllocation } from "@/server/services/allocations/queries";
 import type { Context } from "@/server/services/context";
@@ -16,7 +15,12 @@ import type { Language } from "@/shared/locales/translator";
 const asText = (typed: string): string => typed.replace(/\r\n?/g, "\n").replace(/[^\P{Cc}\n]/gu, " ");
 
 /** An iCalendar file for an allocation. Opening a later one replaces the event, or cancels it after a release. */
-export async function calendarEvent(ctx: Context, actor: Actor, id: string, language: Language): Promise<Download> {
+export async function calendarEvent(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  language: Language,
+): Promise<Record<"content" | "contentType" | "fileName", string>> {
   const { shift, cancelledAt } = await readAllocation(ctx, actor, id);
   const versions = onlyRow(
     await ctx.db

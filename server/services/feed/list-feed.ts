@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import { professionals } from "@/drizzle/accounts";
+import { batched } from "@/server/db/batched";
 import { statement, type Given } from "@/server/db/statement";
 import type { Actor } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
@@ -13,22 +14,29 @@ import type { Written } from "@/shared/contracts/route";
 import { boundingBox, distanceM } from "@/shared/rules/distance";
 import { rankOf } from "@/shared/rules/feed";
 
-const seeker = statement((db, given: Given<{ userId: string; now: string }>) =>
+/** Each is asked for by its user's id and the instant of the request, with a space between. */
+const seekers = statement((db, given: Given<{ keys: string[] }>) =>
   db
     .select({
+      key: sql<string>`asked.key`,
       lat: professionals.homeLat,
       lng: professionals.homeLng,
       radiusKm: professionals.radiusKm,
       specialties: professionals.specialties,
       // A listed shift may have started a day ago.
-      hours: ownHours(given("userId"), sql`(${given("now")}::timestamptz - interval '1 day')`),
+      hours: ownHours(professionals.userId, sql`(split_part(asked.key, ' ', 2)::timestamptz - interval '1 day')`),
     })
-    .from(professionals)
-    .where(eq(professionals.userId, given("userId"))),
+    .from(sql`unnest((select ${given("keys")}::text[])) as asked (key)`)
+    .innerJoin(professionals, eq(professionals.userId, sql`split_part(asked.key, ' ', 1)::uuid`)),
+);
+
+const seeker = batched(
+  (db, keys) => seekers(db, { keys }),
+  ({ key }) => key,
 );
 
 async function searchOf(ctx: Context, { userId }: Actor, query: contracts.FeedQuery, now: Date): Promise<Search> {
-  const [profile] = await seeker(ctx.db, { userId, now: now.toISOString() });
+  const profile = await seeker(ctx.db, `${userId} ${now.toISOString()}`);
   if (!profile) throw forbidden("onboarding_needed");
   const lat = query.lat ?? profile.lat;
   const lng = query.lng ?? profile.lng;

@@ -12,6 +12,6 @@ export async function relabelPastNotices(tx: Transaction, site: typeof sites.$in
       union all select id from cases where allocation_id in (select id from held))
     update notifications set payload = jsonb_set(payload, '{site}', to_jsonb(${siteLabel(site)}::text))
     where payload ? 'site' and user_id in (select user_id from professionals)
-      and (record_id in (select id from records)
+      and (record_id in (select id from records) or payload ->> 'allocationId' in (select id::text from held)
         or payload ->> 'site' = ${site.name} and record_id in (select id from shifts where org_id = ${site.orgId}))`);
 }

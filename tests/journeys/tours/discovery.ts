@@ -17,7 +17,16 @@ export const tours: Tour[] = [
           },
         },
       },
-      { route: "/shifts/[id]", from: "/shifts" },
+      {
+        route: "/shifts/[id]",
+        from: "/shifts",
+        views: {
+          home: async ({ page, client }) => {
+            const { items } = await client.get("/shifts?limit=100");
+            await page.goto(`/shifts/${items.find(({ site }) => site.rough).id}`);
+          },
+        },
+      },
       { route: "/my-shifts", views: { applied: tap("feed.mine.applied") } },
       { route: "/my-month" },
     ],

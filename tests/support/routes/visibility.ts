@@ -34,7 +34,7 @@ const markers = {
 const allOf = (subject = "") => Object.keys(markers).filter((field) => field.startsWith(subject));
 
 /** Whoever is not named here gets none. */
-export const sees: Record<string, string[]> = {
+const sees: Record<string, string[]> = {
   manager: [...allOf("home"), ...allOf("worker"), "applicant.surname", "applicant.number", "stranger.firstName"],
   otherManager: ["stranger.firstName"],
   reviewer: allOf(),
@@ -44,6 +44,12 @@ export const sees: Record<string, string[]> = {
   stranger: ["home.texts", ...allOf("stranger")],
   released: ["home.texts"],
 };
+
+/** What a route's own act entitles its caller to. */
+const earns: Record<string, typeof sees> = { "post /applications/:id/confirm": { manager: ["applicant.phone"] } };
+
+export const maySee = (viewer, field, route) =>
+  [sees, earns[route]].some((granted) => granted?.[viewer]?.includes(field));
 
 /** Those who try every route on the marked records, with their roles. */
 export const onlookers = {
@@ -136,12 +142,13 @@ export async function arrange({ manager, professional, people, suspended }, { ca
     }));
   }
 
-  /** Live messages and e-mail are worded from these same values. */
-  async function professionalsNotices() {
+  /** Professionals' notices that hold a marker. Live messages and e-mail are worded from these same values. */
+  async function markedNotices() {
     await cast.setClock(sceneTime);
-    return (await ctx.db.execute(sql`select notice, payload from notifications join professionals using (user_id)`))
-      .rows;
+    const { rows } = await ctx.db.execute(sql`select notice, record_type, payload::text
+      from notifications join professionals using (user_id)`);
+    return rows.filter(({ payload }) => Object.values(markers).some((marker) => marker.test(payload)));
   }
 
-  return { marked: { people: viewers, samplesLike, professionalsNotices } };
+  return { marked: { people: viewers, samplesLike, markedNotices } };
 }
