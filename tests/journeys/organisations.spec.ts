@@ -146,9 +146,10 @@ test("a manager is asked whether a site from before there were kinds is a home",
   const manager = await cast.manager();
   // Only a migration sets this mark, so it is added to the replies until the site is first changed.
   const asUpgraded = async (route) => {
-    const { items, nextCursor } = await (await route.fetch()).json();
+    const response = await route.fetch();
+    const { items, nextCursor } = await response.json();
     const marked = items.map((site) => ({ ...site, kindUnanswered: site.version === 1 }));
-    await route.fulfill({ json: { items: marked, nextCursor } });
+    await route.fulfill({ response, json: { items: marked, nextCursor } });
   };
   const page = await openAs(manager, { prepare: (opened) => opened.route(/\/api\/v1\/sites\?/, asUpgraded) });
   await press(page, "Save the answer");
