@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { professionals, users } from "@/drizzle/accounts";
+import { professionals } from "@/drizzle/accounts";
 import { allocations } from "@/drizzle/allocations";
 import { instant, primaryId } from "@/drizzle/columns";
 import { organisations } from "@/drizzle/organisations";

@@ -7,7 +7,6 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { showToast } from "@/components/ui/toast";
 import { useContractForm } from "@/hooks/contract-form";
 import { messageRoutes, useTransferMessage, type TransferMessage } from "@/hooks/transfers";
-import { amountCents } from "@/shared/rules/pay";
 
 type Props = { transferId: string; action: TransferMessage; amountCents: number };
 

@@ -25,7 +25,6 @@ import { pixReceipt } from "@/shared/contracts/payments";
 import type { PixCode } from "@/shared/contracts/payouts";
 import type { Transfer } from "@/shared/contracts/transfers";
 import { formatCnpj } from "@/shared/rules/cnpj";
-import { amountCents } from "@/shared/rules/pay";
 
 export type PageFrame = Omit<ComponentProps<typeof Screen>, "children" | "footer">;
 

@@ -11,7 +11,6 @@ import { useContractForm } from "@/hooks/contract-form";
 import { messageRoutes, useConfirmReceived, useCorrectPayment, type TransferMessage } from "@/hooks/transfers";
 import { pixReceipt } from "@/shared/contracts/payments";
 import type { Transfer } from "@/shared/contracts/transfers";
-import { amountCents } from "@/shared/rules/pay";
 import type { TransferAction } from "@/shared/rules/transfers";
 
 type Props = { transfer: Transfer };

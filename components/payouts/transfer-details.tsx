@@ -15,7 +15,6 @@ import { useFormat } from "@/hooks/format";
 import type { Transfer } from "@/shared/contracts/transfers";
 import { formatMoney } from "@/shared/locales/format";
 import { formatCnpj } from "@/shared/rules/cnpj";
-import { amountCents } from "@/shared/rules/pay";
 import { maskPixKey } from "@/shared/rules/pix-key";
 
 export function TransferHero({ transfer }: { transfer: Transfer }): ReactElement {

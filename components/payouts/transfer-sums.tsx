@@ -6,7 +6,6 @@ import { Text } from "@/components/ui/text";
 import { View } from "@/components/ui/view";
 import type { Transfer } from "@/shared/contracts/transfers";
 import { formatMoney } from "@/shared/locales/format";
-import { amountCents } from "@/shared/rules/pay";
 import { sumCents } from "@/shared/rules/withholdings";
 
 type HeroProps = { cents: number; party: string; lines: (string | false | null | undefined)[] };

@@ -9,7 +9,6 @@ import { Text } from "@/components/ui/text";
 import { useContractForm, type ContractForm } from "@/hooks/contract-form";
 import { reportRefusal } from "@/shared/contracts/fields";
 import { moneyAsTyped, readMoney } from "@/shared/rules/money";
-import { amountCents } from "@/shared/rules/pay";
 import {
   byKind,
   sumCents,

@@ -3,12 +3,14 @@ import { allocations, type AllocationRow } from "@/drizzle/allocations";
 import { sites } from "@/drizzle/organisations";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
+import { rowsUpdater } from "@/server/db/many-rows";
 import { statement, type Given } from "@/server/db/statement";
 import { rowUpdater } from "@/server/db/update-row";
 import type { Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
-import { recordHistory, type Act } from "@/server/services/history/record";
+import type { Act } from "@/server/services/history/record";
+import { recordHistories } from "@/server/services/history/record-many";
 import { sendNotice, type Message } from "@/server/services/notifications/send-notice";
 import { found } from "@/server/services/refused";
 import { lockingShift, settleShiftStatus } from "@/server/services/shifts/status";
@@ -65,36 +67,68 @@ export async function lockAllocation(tx: Transaction, allocationId: string, acto
   return { ...onlyRow(await allocationAtSite(tx.db, { allocationId })), shift };
 }
 
-/** Adds a line to the timeline, and refreshes both sides' screens. */
-export async function noteOnAllocation(tx: Transaction, { allocation }: Locked, act: AllocationAct): Promise<void> {
-  await recordHistory(tx, "allocation", allocation.id, act);
-  const bothSides = { userIds: [allocation.professionalId], orgId: allocation.orgId };
-  refreshScreens(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
+/** Adds a line to each one's timeline, and refreshes both sides' screens. */
+async function noteOnAllocations(tx: Transaction, notes: { locked: Locked; act: AllocationAct }[]): Promise<void> {
+  const lines = notes.map(({ locked, act }) => ({ ...act, recordId: locked.allocation.id }));
+  await recordHistories(tx, "allocation", lines);
+  for (const { locked } of notes) {
+    const bothSides = { userIds: [locked.allocation.professionalId], orgId: locked.allocation.orgId };
+    refreshScreens(tx, bothSides, ["allocations", "shifts", "applications", "earnings", "payouts"]);
+  }
 }
 
-const updateRow = rowUpdater(allocations);
+export function noteOnAllocation(tx: Transaction, locked: Locked, act: AllocationAct): Promise<void> {
+  return noteOnAllocations(tx, [{ locked, act }]);
+}
 
 /** A status is never set: it follows from a move in `allocationMoves`. */
 export type AllocationChanges = Partial<Omit<AllocationRow, "id" | "status">> & { move?: AllocationMove };
 
-/**
- * The one way that an allocation changes, so that its timeline, its shift's status and open screens always follow.
- * Bookkeeping that nobody sees has no `act`.
- */
-export async function changeAllocation(
+export interface AllocationChange {
+  locked: Locked;
+  changes: AllocationChanges;
+  /** Bookkeeping that nobody sees has none. */
+  act?: AllocationAct;
+}
+
+const updateRow = rowUpdater(allocations);
+const updateRows = rowsUpdater(allocations);
+
+async function store(tx: Transaction, all: { locked: Locked; columns: Partial<AllocationRow> }[]): Promise<void> {
+  if (all.length === 1) {
+    const { locked, columns } = onlyRow(all);
+    locked.allocation = await updateRow(tx.db, locked.allocation.id, columns);
+    return;
+  }
+  const rows = all.map(({ locked, columns }) => (locked.allocation = { ...locked.allocation, ...columns }));
+  const names = new Set(all.flatMap(({ columns }) => Object.keys(columns) as (keyof AllocationRow)[]));
+  await updateRows(tx.db, rows, [...names]);
+}
+
+/** The one way that allocations change, so that their timelines, their shifts' statuses and open screens always follow. */
+export async function changeAllocations(tx: Transaction, all: AllocationChange[]): Promise<void> {
+  const planned = all.map(({ locked, changes: { move, ...fields } }) => {
+    const from = locked.allocation.status;
+    const shapesItsShift = move && (from === "confirmed" || from === "no_show" || from === "checked_in");
+    return {
+      locked,
+      shapesItsShift,
+      columns: { ...fields, ...(move && { status: afterMove(allocationMoves, from, move) }) },
+    };
+  });
+  await store(tx, planned);
+  for (const { locked, shapesItsShift } of planned) if (shapesItsShift) await settleShiftStatus(tx, locked.shift.id);
+  const notes = all.flatMap(({ locked, act }) => (act ? { locked, act } : []));
+  await noteOnAllocations(tx, notes);
+}
+
+export function changeAllocation(
   tx: Transaction,
   locked: Locked,
-  { move, ...changes }: AllocationChanges,
+  changes: AllocationChanges,
   act?: AllocationAct,
 ): Promise<void> {
-  const { id, status: from } = locked.allocation;
-  locked.allocation = await updateRow(tx.db, id, {
-    ...changes,
-    status: move && afterMove(allocationMoves, from, move),
-  });
-  const shapesItsShift = from === "confirmed" || from === "no_show" || from === "checked_in";
-  if (move && shapesItsShift) await settleShiftStatus(tx, locked.shift.id);
-  if (act) await noteOnAllocation(tx, locked, act);
+  return changeAllocations(tx, [{ locked, changes, act }]);
 }
 
 /** For account deletion, which empties points and words on many allocations and changes nothing else. */

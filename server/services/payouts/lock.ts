@@ -47,7 +47,7 @@ export function transfersVisibleTo({ role, userId, orgId }: Viewer): SQL {
   return sql`exists (select from ${cases} where ${cases.transferId} = ${transfers.id})`;
 }
 
-const lockPayoutRows = statement((db, _: Given<{ ids: string[] }>) =>
+const lockPayoutRows = statement((db, _given: Given<{ ids: string[] }>) =>
   db
     .select({ payout: payouts })
     .from(payouts)
@@ -87,7 +87,7 @@ const lockItsShifts = statement((db, given: Given<TransferKey>, role: Role | "ti
     .for("no key update", { of: shifts });
 });
 
-const lockWithAllocations = statement((db, _: Given<{ ids: string[] }>) =>
+const lockWithAllocations = statement((db, _given: Given<{ ids: string[] }>) =>
   db
     .select({ payout: payouts, allocation: allocations, shift: shifts, site: sites })
     .from(payouts)

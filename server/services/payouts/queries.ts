@@ -35,7 +35,7 @@ function payoutsVisibleTo(viewer: Viewer): SQL {
   return sql`(${allocationsVisibleTo(viewer)} or exists (select from ${casesOfItsTransfers}))`;
 }
 
-const payoutsByIds = statement((db, _: Given<Actor & { ids: string[] }>, role: Role) =>
+const payoutsByIds = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
       ...agreedShiftColumns,

@@ -1,5 +1,5 @@
 import { onlyRow } from "@/server/db/database";
-import { settlePaidStatus } from "@/server/services/allocations/settle-paid";
+import { settlePaidStatuses } from "@/server/services/allocations/settle-paid";
 import type { Transaction } from "@/server/services/context";
 import type { LockedAttempt, LockedPayout } from "@/server/services/payouts/lock";
 import { groupPayouts } from "@/server/services/payouts/queue";
@@ -10,9 +10,8 @@ import { dateOfPayment } from "@/shared/rules/outcomes";
 import { siteDate } from "@/shared/rules/schedule";
 
 /** Call it whenever payouts become paid or stop being so. */
-export async function settleAllocations(tx: Transaction, locks: LockedPayout[]): Promise<void> {
-  for (const group of groupPayouts(locks, ({ allocationId }) => allocationId))
-    await settlePaidStatus(tx, onlyRow(group));
+export function settleAllocations(tx: Transaction, locks: LockedPayout[]): Promise<void> {
+  return settlePaidStatuses(tx, groupPayouts(locks, ({ allocationId }) => allocationId).map(onlyRow));
 }
 
 /** A transfer keeps the calendar of its first payout's site. */

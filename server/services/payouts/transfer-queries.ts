@@ -47,7 +47,7 @@ export async function caseKindsOf(ctx: Context, id: string): Promise<Record<keyo
   return onlyRow(await readCaseKinds(ctx.db, { id }));
 }
 
-const transfersByIds = statement((db, _: Given<Actor & { ids: string[] }>, role: Role) =>
+const transfersByIds = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
       record: transfers,
