@@ -10,9 +10,8 @@ export const notifications = pgTable(
   "notifications",
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** No foreign key: its check would run once for each of thousands of alerts, and users' rows are never removed. */
+    userId: uuid().notNull(),
     kind: text().$type<NotificationKind>().notNull(),
     /** Names the message in the locales. It is worded when read, in the reader's language. */
     notice: text().notNull(),
@@ -36,12 +35,9 @@ export const notifications = pgTable(
   (t) => [
     index().on(t.userId, t.sentAt, t.id),
     index().on(t.batchId),
-    index("notifications_unread")
+    index("notifications_outstanding")
       .on(t.userId)
-      .where(sql`read_at is null`),
-    index("notifications_needing_answer")
-      .on(t.userId)
-      .where(sql`needs_answer`),
+      .where(sql`read_at is null or needs_answer`),
     index("notifications_mail_due")
       .on(t.mailDueAt)
       .where(sql`mail_due_at is not null`),
@@ -74,7 +70,7 @@ export const roundBatches = pgTable(
 export const urgentAlertDays = pgTable(
   "urgent_alert_days",
   {
-    /** No foreign key: its check would run once for each of thousands of alerts, and users' rows are never removed. */
+    /** No foreign key, as in `notifications`. */
     userId: uuid().notNull(),
     day: date().notNull(),
     sent: integer().notNull(),

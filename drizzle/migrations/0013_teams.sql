@@ -79,7 +79,11 @@ UPDATE "notifications" SET "needs_answer" = true WHERE "notice" IN (
 --> statement-breakpoint
 DROP INDEX "notifications_one_urgent_alert";
 --> statement-breakpoint
-CREATE INDEX "notifications_needing_answer" ON "notifications" USING btree ("user_id") WHERE needs_answer;
+DROP INDEX "notifications_unread";
+--> statement-breakpoint
+ALTER TABLE "notifications" DROP CONSTRAINT "notifications_user_id_users_id_fk";
+--> statement-breakpoint
+CREATE INDEX "notifications_outstanding" ON "notifications" USING btree ("user_id") WHERE read_at is null or needs_answer;
 --> statement-breakpoint
 CREATE INDEX "notifications_mail_due" ON "notifications" USING btree ("mail_due_at") WHERE mail_due_at is not null;
 --> statement-breakpoint

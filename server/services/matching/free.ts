@@ -30,8 +30,10 @@ export function isMarkedBusy(professionalId: Id, hours: Hours): SQL<boolean> {
   return sql`exists (select from ${busyHours} busy where ${overlapping})`;
 }
 
-const heldDuring = (hours: Hours): SQL =>
-  sql`tstzrange(held.starts_at, held.ends_at) && tstzrange(${at(hours.startsAt)}, ${at(hours.endsAt)})`;
+/** No shift is longer than a day, so bounding the start lets the index pass over all her other work. */
+const heldDuring = ({ startsAt, endsAt }: Hours): SQL =>
+  sql`held.starts_at < ${at(endsAt)} and held.ends_at > ${at(startsAt)}
+    and held.starts_at > ${at(startsAt)} - interval '24 hours'`;
 
 /**
  * Whether the professional could be offered the shift's hours: not confirmed anywhere for them, not marked busy, and

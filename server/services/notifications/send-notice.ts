@@ -54,13 +54,15 @@ const insertBatch = statement((db, given: Given<Batch>) => {
     union select id from ${users} where ${given("reviewers")}::boolean and role = 'reviewer' and deleted_at is null`;
   // Counts up from the batch's id, so that it is as time-ordered as that.
   const messageId = sql`(left(${given("batchId")}::text, 28) || lpad(to_hex(row_number() over ()), 8, '0'))::uuid`;
+  // As a subquery it is parsed once, and not again for each member.
+  const payload = sql`(select ${given("payload")}::text::jsonb)`;
   const mailDueAt = sql`(select ${given("mailDueAt")}::timestamptz from ${mailRequests} asked
     where ${given("mailDueAt")}::timestamptz is not null and asked.user_id = members.id)`;
   const inserting = db
     .insert(notifications)
     .select(
       sql`select ${messageId}, members.id, ${given("kind")}::text, ${given("notice")}::text, ${given("recordType")}::text,
-        ${given("recordId")}::uuid, ${given("payload")}::text::jsonb, ${given("batchId")}::uuid,
+        ${given("recordId")}::uuid, ${payload}, ${given("batchId")}::uuid,
         ${given("sentAt")}::timestamptz, null, ${given("personId")}::uuid, ${given("needsAnswer")}::boolean, null,
         ${mailDueAt} from (${members} order by 1) as members`,
     )
