@@ -13,15 +13,15 @@ export const tokenTransportHeaders: Record<string, string> = {};
 const retryDelaysMs = [100, 500];
 
 /** The keystore throws now and then while it starts up, most of all just after the phone does. */
-async function patiently<Result>(use: () => Promise<Result>): Promise<Result> {
+async function patiently<Result>(access: () => Promise<Result>): Promise<Result> {
   for (const delayMs of retryDelaysMs) {
     try {
-      return await use();
+      return await access();
     } catch {
       await new Promise((resume) => setTimeout(resume, delayMs));
     }
   }
-  return use();
+  return access();
 }
 
 /** Throws if the store cannot be read, which is not the same as its holding nothing. */

@@ -14,6 +14,7 @@ function asRefused(error: unknown): Refused | undefined {
 }
 
 export function errorStep(log: Logger): ErrorRequestHandler {
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express knows an error step by its four parameters.
   return (error, request, response, _next) => {
     const refused = asRefused(error);
     if (!refused) log.error({ requestId: response.get("x-request-id"), error: describeError(error) }, "request failed");

@@ -5,7 +5,7 @@ import type { Context } from "@/server/services/context";
 const ctx = { log: { error: vi.fn() } } as unknown as Context;
 
 test("a rule that hangs holds up no other, and is run again for the waking that it missed", async () => {
-  let answer = (_handled: number) => {};
+  let answer;
   const bank = vi.fn(async () => 0).mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
   const alerts = vi.fn(async () => 0);
   const sweeper = new Sweeper(ctx, [bank, alerts]);

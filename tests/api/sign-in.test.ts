@@ -44,8 +44,8 @@ describe("signing up and in", () => {
 
 describe("wrong guesses", () => {
   const signIn = (fields, headers?) => world.cast.nobody.send("post", "/auth/sign-in", { ...ana, ...fields }, headers);
-  const statusesOf = async (count, fields, headersFor = (_index) => ({})) =>
-    (await Promise.all(Array.from({ length: count }, (_, index) => signIn(fields, headersFor(index))))).map(
+  const statusesOf = async (count, fields, headersFor?) =>
+    (await Promise.all(Array.from({ length: count }, (_, index) => signIn(fields, headersFor?.(index))))).map(
       ({ status }) => status,
     );
 
