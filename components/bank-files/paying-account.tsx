@@ -16,7 +16,7 @@ export function PayingAccount(): ReactElement | null {
     if (!details) return t("bank.details.missing");
     if (details.problem) return t(`bank.details.${details.problem}`);
     const branch = details.branch && t("bank.details.branchIs", details);
-    return [branch, t("bank.details.accountIs", details)].filter(Boolean).join(" · ");
+    return [branch, t("bank.details.accountIs", details)].filter(Boolean).join("\n");
   }
 
   return (

@@ -270,7 +270,9 @@ describe("a return", () => {
       await world.cast.setClock("2027-02-10T20:00:00-03:00");
       await makeFile(manager, payouts);
       expect(await apply(manager, refusal)).toEqual(["known"]);
-      const ofAnotherSystem = overwritten(refusal, 1, 152, "010101000099");
+      const numberedByTheBank = overwritten(refusal, 1, 152, "193000000002");
+      expect(await apply(manager, numberedByTheBank)).toEqual([]);
+      const ofAnotherSystem = overwritten(refusal, 1, 152, "210000000099");
       expect(await manager.post("/bank-returns", asUpload(ofAnotherSystem))).toMatchObject({
         batches: [{ fileNumber: null, meanings: [{ code: "HA" }] }],
         lines: [],

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
+import { and, eq, gte, sql } from "drizzle-orm";
 import { subDays } from "date-fns/subDays";
 import { bankFiles } from "@/drizzle/bank-files";
 import { idsOf } from "@/server/db/by-ids";
@@ -8,6 +8,9 @@ import { stampOf } from "@/server/services/bank-files/write-remittance";
 import type { Transaction } from "@/server/services/context";
 
 const searchedDays = 90;
+
+/** A header's date and time, year first. */
+const inOrder = (stamp: string): string => stamp.replace(/^(..)(..)(....)/, "$3$2$1");
 
 /**
  * The file that a bank refused without listing its payments. A wrong guess would free payments that the bank is about to
@@ -19,18 +22,20 @@ export async function fileOfBatch(
   said: BankReturn,
   { totalCents }: BatchAnswer,
 ): Promise<SummedFile | undefined> {
-  const downloaded = await tx.db
+  const recent = await tx.db
     .select()
     .from(bankFiles)
     .where(
       and(
         eq(bankFiles.orgId, orgId),
         gte(bankFiles.createdAt, subDays(tx.now, searchedDays)),
-        isNotNull(bankFiles.downloadedAt),
         sql`${bankFiles.payer}->>'bankCode' = ${said.bankCode}`,
       ),
     );
-  const sent = downloaded.filter(({ payer }) => parseInt(payer.account) === said.account);
+  const sent = recent.filter(
+    ({ payer, downloadedAt }) =>
+      parseInt(payer.account) === said.account && downloadedAt && inOrder(stampOf(downloadedAt)) <= inOrder(said.stamp),
+  );
   const unanswered = sent.filter(({ answeredAt, voidedAt }) => !answeredAt && !voidedAt);
   const hasStamp = ({ downloadedAt }: Pick<SummedFile, "downloadedAt">): boolean =>
     downloadedAt !== null && stampOf(downloadedAt) === said.stamp;
