@@ -97,7 +97,7 @@ describe("a remittance", () => {
     const newKey = { pixKeyType: "email", pixKey: "new@example.com", password: professional.password };
     await professional.put("/me/pix-key", newKey);
     await professional.patch("/me", { name: "Ana Souza Prado" });
-    await world.cast.setClock("2027-02-10T23:59:00-03:00");
+    await world.cast.setClock("2027-02-11T23:59:00-03:00");
 
     const again = await manager.send("get", `/bank-files/${file.id}/remittance`);
     expect(`${again.body}`).toBe(file.remittance);
@@ -267,7 +267,7 @@ describe("a return", () => {
         lines: [{ result: "rejects", forReviewer: false, payout: { step: "pay" } }],
       });
 
-      await world.cast.setClock("2027-02-10T20:00:00-03:00");
+      await world.cast.setClock("2027-02-11T20:00:00-03:00");
       await makeFile(manager, payouts);
       expect(await apply(manager, refusal)).toEqual(["known"]);
       const numberedByTheBank = overwritten(refusal, 1, 152, "193000000002");
