@@ -32,6 +32,7 @@ test("a newcomer abroad finishes the core job on the demo's accounts", async ({ 
     viewport: { width: 360, height: 640 },
   });
   await expect(shown(page, "Demo: no money moves")).toBeVisible();
+  await expect(shown(page, "A whole shift in three minutes")).toBeInViewport({ ratio: 1 });
   await expect(button(page, /^Try as a reviewer/)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 

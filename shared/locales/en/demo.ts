@@ -16,9 +16,9 @@ export default {
     tour: {
       title: "A whole shift in three minutes",
       apply: "As the professional, apply to the short shift at Ambulatório Aurora.",
-      confirm: "As the organisation, open its applicants and confirm Ana.",
+      confirm: "As the organisation, open it and confirm Ana.",
       work: "As the professional, check in, let the clock count a minute, and check out.",
-      approve: "As the organisation, approve the hours. The Pix shows in Ana's earnings.",
+      approve: "As the organisation, approve. Ana gets the Pix.",
     },
     smallPrint: "All people and organisations here are invented. Every sample account's password is “{{password}}”.",
   },

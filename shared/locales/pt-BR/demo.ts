@@ -19,9 +19,9 @@ export default {
     tour: {
       title: "Um plantão inteiro em três minutos",
       apply: "Como profissional, candidate-se ao plantão curto do Ambulatório Aurora.",
-      confirm: "Como instituição, abra as candidaturas dele e confirme a Ana.",
+      confirm: "Como instituição, abra-o e confirme a Ana.",
       work: "Como profissional, faça o check-in, deixe o relógio contar um minuto e faça o check-out.",
-      approve: "Como instituição, aprove as horas. O Pix aparece nos ganhos da Ana.",
+      approve: "Como instituição, aprove. A Ana recebe o Pix.",
     },
     smallPrint: "Todas as pessoas e instituições aqui são fictícias. A senha das contas de exemplo é “{{password}}”.",
   },
