@@ -60,7 +60,10 @@ interface HeardAttempt {
   heard: string[];
 }
 
-/** `taken`: a payout was paid another way, or is at a bank that we cannot stop. `changed`: one was corrected since. */
+/**
+ * `taken`: a payout was paid another way, or is at a bank that we cannot stop.
+ * `changed`: one was corrected since, or a reviewer has set the transfer aside.
+ */
 export type DebtStanding = "open" | "taken" | "changed";
 
 function isAnotherPayment(attempt: HeardAttempt, payment: Payment): boolean {

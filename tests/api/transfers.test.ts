@@ -281,10 +281,14 @@ test("a correction made while a code is open comes off the debt once the code is
 describe("what the bank says", () => {
   test("an unknown code about a voided file stops its shifts from being paid until a reviewer has looked", async () => {
     const { manager, payoutIds, standing } = await owed({ rail: "bank_file" });
-    await report((await voidedFile(manager, payoutIds)).id, { type: "unclear", bankCode: "Q9" });
+    const { id } = await voidedFile(manager, payoutIds);
+    await report(id, { type: "unclear", bankCode: "Q9" });
     expect((await manager.refusal("post", "/transfers", { payoutIds })).code).toBe("payout_is_failed");
     await decide("retry");
     expect(await standing()).toMatchObject(Array(2).fill({ next: { step: "pay" } }));
+    // The money may have been given back, so a late "paid" goes to the reviewers and settles nothing.
+    await report(id, { type: "paid" });
+    expect(await standing()).toMatchObject(Array(2).fill({ status: "failed", openCases: ["payout_mismatch"] }));
   });
 
   test.each([

@@ -10,6 +10,7 @@ import { closeMootCases, openTransferCase, referToReviewers } from "@/server/ser
 import { settle } from "@/server/services/payouts/settle";
 import { changeAttempt, changePayouts, changeTransfer } from "@/server/services/payouts/state";
 import { noteOnPayouts, sendTransferNotice } from "@/server/services/payouts/notices";
+import { caseKindsOf } from "@/server/services/payouts/transfer-queries";
 import {
   effectOf,
   gistOf,
@@ -83,6 +84,11 @@ function standingOf({ transfer, payouts, lineCents, attempt }: LockedAttempt, ri
   return isTaken || isOvertaken ? "taken" : "open";
 }
 
+/** A reviewer who had its debts paid again found that its money never moved, or was given back. */
+async function wasSetAside(tx: Transaction, { transfer }: LockedTransfer): Promise<boolean> {
+  return transfer.state === "not_paid" && (await caseKindsOf(tx, transfer.id)).decidedCases.includes("payout_mismatch");
+}
+
 async function stop(tx: Transaction, rivals: LockedTransfer[]): Promise<void> {
   for (const rival of rivals) {
     await dropTransfer(tx, rival, null);
@@ -138,7 +144,8 @@ export async function applyOutcome(
   if (attempt.heard.includes(gistOf(outcome))) return "none";
   const { netCents } = locked.transfer;
   const rivals = outcome.type === "paid" ? await stoppableRivals(tx, locked) : [];
-  const effect = effectOf({ netCents, standing: standingOf(locked, rivals) }, attempt, outcome);
+  const standing = (await wasSetAside(tx, locked)) ? "changed" : standingOf(locked, rivals);
+  const effect = effectOf({ netCents, standing }, attempt, outcome);
   const kept = effect === "contradicts" ? {} : evidenceIn(outcome, attempt, netCents);
   await changeAttempt(tx, attempt, { ...kept, heard: [...attempt.heard, gistOf(outcome)] });
 

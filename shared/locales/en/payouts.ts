@@ -284,7 +284,7 @@ export default {
     payout_recorded: "Pix of {{amountCents, money}} recorded as paid by the organisation",
     payout_rejected: "{{amountCents, money}} not paid. $t(payouts.reason.{{reason}})",
     payout_paid_twice: "Another {{paidCents, money}} was paid for a payout that was already paid",
-    payout_amount_differs: "The bank paid {{paidCents, money}} for a Pix whose debt is another amount",
+    payout_amount_differs: "The bank paid {{paidCents, money}}, which does not fit the debt as it stands",
     payout_key_corrected: "Pix key corrected; {{amountCents, money}} will be paid to it",
     payout_retried: "New attempt to pay {{amountCents, money}} requested",
     payout_overdue: "{{amountCents, money}} is overdue",

@@ -289,7 +289,7 @@ export default {
     payout_recorded: "Pix de {{amountCents, money}} registrado como pago pela instituição",
     payout_rejected: "{{amountCents, money}} não foram pagos. $t(payouts.reason.{{reason}})",
     payout_paid_twice: "Mais {{paidCents, money}} foram pagos por um pagamento já quitado",
-    payout_amount_differs: "O banco pagou {{paidCents, money}} em um Pix cuja dívida tem outro valor",
+    payout_amount_differs: "O banco pagou {{paidCents, money}}, o que não confere com a dívida atual",
     payout_key_corrected: "Chave Pix corrigida; {{amountCents, money}} serão pagos nela",
     payout_retried: "Nova tentativa de pagar {{amountCents, money}} solicitada",
     payout_overdue: "{{amountCents, money}} em atraso",
