@@ -84,7 +84,7 @@ export default {
       waiting_one: "{{count}} shift is offered to you",
       waiting_other: "{{count}} shifts are offered to you",
       invitedBy: "{{organisation}} invited you to this shift.",
-      payOn: "Paid on {{payDate, date}}",
+      payOn: "Pay date: {{payDate, date}}",
       managerDecides: "You apply, and a manager decides",
       details: "Details: {{schedule}}",
       tickAll: "Tick all",
