@@ -87,7 +87,7 @@ function Entry({
           </Text>
         ))}
       </View>
-      {(roomy || !onOpen) && <Text variant="detail">{formatMoney(shift.payCents)}</Text>}
+      {!onOpen && <Text variant="detail">{formatMoney(shift.payCents)}</Text>}
       {site ? (
         <Text variant="detail" className="italic">
           {site}

@@ -73,9 +73,13 @@ describe("a demo", { timeout: 240_000 }, () => {
     expect(dashboard).toMatchObject({ checkedIn: 2, late: 1 });
     expect(dashboard.applicantsWaiting).toBeGreaterThan(0);
     // The timed rules may still be approving what fell due during a pause.
-    await expect
-      .poll(() => manager.get("/approvals/summary"), { timeout: 30_000, interval: 250 })
-      .toMatchObject({ flaggedCount: 1, disputedCount: 1 });
+    // Whoever asked for a leaving time is flagged too, but only from two hours after her shift.
+    const flagged = async () =>
+      (await manager.get("/allocations?status=checked_out")).items.filter(
+        ({ flags, timeRequests }) => flags.length > 0 && timeRequests.length === 0,
+      );
+    await expect.poll(flagged, { timeout: 30_000, interval: 250 }).toHaveLength(1);
+    expect(await manager.get("/approvals/summary")).toMatchObject({ disputedCount: 1 });
     expect((await reviewer.get("/review/credentials")).items).toHaveLength(3);
     expect((await (await tap("refusedKey")).get("/payouts?status=failed")).items).toHaveLength(1);
     for (const account of ["pixCodeManager", "bankFileManager"]) {

@@ -62,7 +62,11 @@ test("a newcomer abroad finishes the core job on the demo's accounts", async ({ 
 
   await switchTo(page, "Try as an organisation");
   await tab(page, "Approve");
-  await button(page, /^Approve R\$\s?4,00 for Ana Souza/).click();
+  // Hers are the newest hours, at the end of a list that draws only what is near the screen.
+  const approveHers = button(page, /^Approve R\$\s?4,00 for Ana Souza/);
+  await page.mouse.move(180, 320);
+  await expect.poll(() => page.mouse.wheel(0, 600).then(() => approveHers.count()), { intervals: [200] }).toBe(1);
+  await approveHers.click();
   await expect(button(page, /^Approve R\$.* for Ana Souza/)).toBeHidden();
 
   await switchTo(page, "Try as a professional");
