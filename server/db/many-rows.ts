@@ -39,7 +39,7 @@ export function rowsUpdater<Row extends { id: string }>(
         .set(Object.fromEntries(joinedNames.split(",").map((name) => [name, valueOf(name)])))
         // The inner select and `offset 0` have the text parsed once, not for each row and column.
         .from(sql`(select (select ${given("byId")}::text::jsonb) as by_id offset 0) as given`)
-        .where(amongGivenIds(table.id))
+        .where(amongGivenIds(table.id, given))
     );
   });
   return async (db, rows, names) => {

@@ -1,4 +1,4 @@
-import { sql, type Placeholder } from "drizzle-orm";
+import type { Placeholder } from "drizzle-orm";
 import { forbidden } from "@/server/services/refused";
 import type { Role } from "@/shared/rules/vocabulary";
 
@@ -18,8 +18,8 @@ export interface Viewer {
 }
 
 /** For a `statement` whose values include the actor's `userId` and `orgId`. */
-export function givenViewer(role: Role): Viewer {
-  return { role, userId: sql.placeholder("userId"), orgId: sql.placeholder("orgId") };
+export function givenViewer(role: Role, given: (name: "userId" | "orgId") => Placeholder): Viewer {
+  return { role, userId: given("userId"), orgId: given("orgId") };
 }
 
 export function orgIdOf<Id>(actor: { orgId: Id | null }): Id {

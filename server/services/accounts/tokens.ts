@@ -122,7 +122,7 @@ const callers = statement((db, given: Given<{ ids: string[]; key?: string }>, ki
     .from(signIns)
     .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
     .leftJoin(orgMembers, eq(orgMembers.userId, users.id))
-    .where(amongGivenIds(signIns.id));
+    .where(amongGivenIds(signIns.id, given));
 });
 
 const callerOf = batched(

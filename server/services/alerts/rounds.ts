@@ -15,7 +15,7 @@ export function toldInRound(shiftId: string): SQL {
 }
 
 /** Tells people that these shifts want someone, which spares them the same round's urgent alert. */
-export async function tellInRound(
+export async function sendNoticeInRound(
   tx: Transaction,
   shiftIds: string[],
   userIds: string[],

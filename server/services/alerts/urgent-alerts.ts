@@ -5,7 +5,7 @@ import { shiftInvitations, urgentAlertDays } from "@/drizzle/notifications";
 import { shifts, type ShiftRow } from "@/drizzle/shifts";
 import { onlyRow } from "@/server/db/database";
 import { metresBetween } from "@/server/db/distance";
-import { tellInRound, toldInRound } from "@/server/services/alerts/rounds";
+import { sendNoticeInRound, toldInRound } from "@/server/services/alerts/rounds";
 import type { Context, Transaction } from "@/server/services/context";
 import { isFreeFor } from "@/server/services/matching/free";
 import { verifiedAround, worksAs } from "@/server/services/matching/nearby";
@@ -66,7 +66,7 @@ async function alertMatches(tx: Transaction, { id }: { id: string }): Promise<bo
   // After downtime the shift may be gone, and an alert would only spend someone's cap.
   if (closedRefusal(shift, tx.now) || fullRefusal(shift)) return true;
   const message = { kind: "urgent_shift", notice: "urgent_shift", ...(await aboutShift(tx, shift)) } as const;
-  await tellInRound(tx, [id], await spendAlerts(tx, shift), message);
+  await sendNoticeInRound(tx, [id], await spendAlerts(tx, shift), message);
   return true;
 }
 

@@ -6,7 +6,7 @@ import { onlyRow } from "@/server/db/database";
 import { rowsUpdater } from "@/server/db/many-rows";
 import { statement, type Given } from "@/server/db/statement";
 import { rowUpdater } from "@/server/db/update-row";
-import type { Actor } from "@/server/services/actor";
+import { givenViewer, type Actor } from "@/server/services/actor";
 import { allocationsVisibleTo } from "@/server/services/allocations/queries";
 import type { Transaction } from "@/server/services/context";
 import type { Act } from "@/server/services/history/record";
@@ -36,10 +36,7 @@ export interface AllocationAct extends Act {
 
 const lockItsShift = statement(
   (db, given: Given<Partial<Actor> & { allocationId: string }>, role: Role | "timed_rule") => {
-    const visible =
-      role === "timed_rule"
-        ? undefined
-        : allocationsVisibleTo({ role, userId: given("userId"), orgId: given("orgId") });
+    const visible = role === "timed_rule" ? undefined : allocationsVisibleTo(givenViewer(role, given));
     const thisOne = and(eq(allocations.id, given("allocationId")), visible);
     return lockingShift(
       db.select().from(shifts).$dynamic(),

@@ -12,7 +12,7 @@ import { shifts } from "@/drizzle/shifts";
 import { amongGivenIds, idsOf, inGivenOrder } from "@/server/db/by-ids";
 import { nestedRows } from "@/server/db/nested-rows";
 import { statement, type Given } from "@/server/db/statement";
-import type { Actor, Viewer } from "@/server/services/actor";
+import { givenViewer, type Actor, type Viewer } from "@/server/services/actor";
 import type { Context } from "@/server/services/context";
 import { isCovered } from "@/server/services/credentials/covered";
 import { siteContact } from "@/server/services/organisations/site-contact";
@@ -52,7 +52,7 @@ const itsAwardLines = nestedRows(
 );
 
 const allocationRows = statement((db, given: Given<Actor & { ids: string[]; now: string }>, role: Role) => {
-  const viewer = { role, userId: given("userId"), orgId: given("orgId") };
+  const viewer = givenViewer(role, given);
   const ratedSide = role === "professional" ? "organisation" : "professional";
   const itsPayouts = sql`${payouts} where ${payouts.allocationId} = ${allocations.id}`;
   const centsThatAre = (status: PayoutStatus): SQL<number> =>
@@ -83,8 +83,8 @@ const allocationRows = statement((db, given: Given<Actor & { ids: string[]; now:
     .innerJoin(sites, eq(sites.id, allocations.siteId))
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
-    .where(and(allocationsVisibleTo(viewer), amongGivenIds(allocations.id)))
-    .orderBy(inGivenOrder(allocations.id));
+    .where(and(allocationsVisibleTo(viewer), amongGivenIds(allocations.id, given)))
+    .orderBy(inGivenOrder(allocations.id, given));
 });
 
 /** Those of these allocations that the actor may see, in the same order. */

@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { applications } from "@/drizzle/applications";
 import { shiftInvitations } from "@/drizzle/notifications";
 import type { ShiftRow } from "@/drizzle/shifts";
-import { announceReopening } from "@/server/services/alerts/reopen";
+import { startNewRound } from "@/server/services/alerts/reopen";
 import { changeAllocation, sendAllocationNotice, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 import { refreshShiftScreens } from "@/server/services/shifts/changes";
@@ -40,6 +40,6 @@ export async function cancelAllocation(
     .where(and(eq(shiftInvitations.professionalId, professionalId), eq(shiftInvitations.shiftId, shiftId)));
   const payload = { shiftId };
   await sendAllocationNotice(tx, locked, sideToTell[cause], { kind: "application_update", notice: action, payload });
-  if (cause !== "shift_cancelled") await announceReopening(tx, shiftId, offerFirst);
+  if (cause !== "shift_cancelled") await startNewRound(tx, shiftId, offerFirst);
   await refreshShiftScreens(tx, locked.shift);
 }

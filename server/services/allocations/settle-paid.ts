@@ -5,11 +5,11 @@ import { statement, type Given } from "@/server/db/statement";
 import { changeAllocations, type AllocationChange, type Locked } from "@/server/services/allocations/changes";
 import type { Transaction } from "@/server/services/context";
 
-const stillOwed = statement((db, _given: Given<{ ids: string[] }>) =>
+const stillOwed = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({ id: payouts.allocationId })
     .from(payouts)
-    .where(and(amongGivenIds(payouts.allocationId), ne(payouts.status, "paid"))),
+    .where(and(amongGivenIds(payouts.allocationId, given), ne(payouts.status, "paid"))),
 );
 
 /**

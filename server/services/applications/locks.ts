@@ -14,7 +14,7 @@ import type { Role } from "@/shared/rules/vocabulary";
 type Asked = Given<Actor & { applicationId: string | undefined }>;
 
 const thisApplication = (given: Asked, role: Role): SQL | undefined =>
-  and(eq(applications.id, given("applicationId")), applicationsVisibleTo(givenViewer(role)));
+  and(eq(applications.id, given("applicationId")), applicationsVisibleTo(givenViewer(role, given)));
 
 const holdCredentials = statement((db, given: Asked, role: Role) => {
   const applicant = sql`(select ${applications.professionalId} from ${applications} where ${thisApplication(given, role)})`;

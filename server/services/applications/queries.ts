@@ -47,13 +47,13 @@ export function applicationsVisibleTo(viewer: Viewer): SQL {
     : eq(applications.orgId, orgIdOf(viewer));
 }
 
-const applicationRows = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
+const applicationRows = statement((db, given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
       ...candidacyColumns(applications.professionalId),
       application: applications,
       person: {
-        name: nameSeenBy(givenViewer(role)),
+        name: nameSeenBy(givenViewer(role, given)),
         verification: professionals.verification,
         experience: professionals.experience,
         ...reputationOf(professionals),
@@ -66,8 +66,8 @@ const applicationRows = statement((db, _given: Given<Actor & { ids: string[] }>,
     .innerJoin(organisations, eq(organisations.id, shifts.orgId))
     .innerJoin(professionals, eq(professionals.userId, applications.professionalId))
     .innerJoin(users, eq(users.id, applications.professionalId))
-    .where(and(applicationsVisibleTo(givenViewer(role)), amongGivenIds(applications.id)))
-    .orderBy(inGivenOrder(applications.id)),
+    .where(and(applicationsVisibleTo(givenViewer(role, given)), amongGivenIds(applications.id, given)))
+    .orderBy(inGivenOrder(applications.id, given)),
 );
 
 export function toApplication(

@@ -93,8 +93,8 @@ const filesByIds = statement((db, given: Given<{ orgId: string; ids: string[] }>
     .innerJoin(users, eq(users.id, bankFiles.createdBy))
     .leftJoin(downloader, eq(downloader.id, bankFiles.downloadedBy))
     .crossJoinLateral(totals)
-    .where(and(eq(bankFiles.orgId, given("orgId")), amongGivenIds(bankFiles.id)))
-    .orderBy(inGivenOrder(bankFiles.id));
+    .where(and(eq(bankFiles.orgId, given("orgId")), amongGivenIds(bankFiles.id, given)))
+    .orderBy(inGivenOrder(bankFiles.id, given));
 });
 
 export async function selectFiles(ctx: Context, orgId: string, ids: string[]): Promise<SummedFile[]> {

@@ -42,7 +42,7 @@ async function declineWaiting(tx: Transaction, actor: Actor, professionalId: str
   for (const { id } of waiting) await declineApplication(tx, actor, id);
 }
 
-async function tellAdded(tx: Transaction, orgId: string, userId: string): Promise<void> {
+async function sendAddedNotice(tx: Transaction, orgId: string, userId: string): Promise<void> {
   const named = tx.db.select({ organisation: organisations.legalName }).from(organisations);
   const payload = onlyRow(await named.where(eq(organisations.id, orgId)));
   const about = { kind: "application_update", recordType: "user", recordId: userId } as const;
@@ -67,7 +67,7 @@ export function setTeamStanding(
       .insert(teamStandings)
       .values({ orgId, professionalId, ...changed })
       .onConflictDoUpdate({ target: [teamStandings.orgId, teamStandings.professionalId], set: changed });
-    if (standing === "member") await tellAdded(tx, orgId, before.id);
+    if (standing === "member") await sendAddedNotice(tx, orgId, before.id);
     else await dropInvitations(tx, orgId, professionalId);
     if (standing === "blocked") await declineWaiting(tx, actor, professionalId);
     refreshScreens(tx, { orgId, userIds: [before.id] }, ["teams", "shifts", "applications"]);

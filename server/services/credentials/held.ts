@@ -29,11 +29,11 @@ export function present(row: CredentialRow): HeldCredential {
   };
 }
 
-const currentCredentials = statement((db, _given: Given<{ ids: string[] }>) =>
+const currentCredentials = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select()
     .from(credentials)
-    .where(and(amongGivenIds(credentials.userId), isNull(credentials.replacedAt)))
+    .where(and(amongGivenIds(credentials.userId, given), isNull(credentials.replacedAt)))
     .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
 );
 

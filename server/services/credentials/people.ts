@@ -11,7 +11,7 @@ import type { Written } from "@/shared/contracts/route";
 type Person = Omit<Written<typeof readProfessional, "output">, "standing" | "credentials" | "history">;
 
 /** Professionals as reviewers see them, who see everything. */
-export const peopleByIds = statement((db, _given: Given<{ ids: string[] }>) =>
+export const peopleByIds = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({
       id: users.id,
@@ -27,8 +27,8 @@ export const peopleByIds = statement((db, _given: Given<{ ids: string[] }>) =>
     .from(users)
     .innerJoin(professionals, eq(professionals.userId, users.id))
     .leftJoin(suspensions, eq(suspensions.userId, users.id))
-    .where(and(isNull(users.deletedAt), amongGivenIds(users.id)))
-    .orderBy(inGivenOrder(users.id)),
+    .where(and(isNull(users.deletedAt), amongGivenIds(users.id, given)))
+    .orderBy(inGivenOrder(users.id, given)),
 );
 
 export async function readPerson(ctx: Context, userId: string): Promise<Person> {

@@ -27,12 +27,12 @@ function continuesSitting(act: Act, later?: Act): boolean {
   );
 }
 
-const actRows = statement((db, _given: Given<{ ids: string[] }>) =>
+const actRows = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({ act: history, reviewerName: users.name })
     .from(history)
     .leftJoin(users, and(eq(users.id, history.actorId), eq(users.role, "reviewer"), isNull(users.deletedAt)))
-    .where(amongGivenIds(history.recordId))
+    .where(amongGivenIds(history.recordId, given))
     .orderBy(desc(history.at), desc(history.id))
     .limit(mostActs),
 );
@@ -53,12 +53,12 @@ const sentBy = statement((db, given: Given<{ userId: string }>) =>
     .orderBy(desc(credentials.submittedAt), desc(credentials.id)),
 );
 
-const documentsOf = statement((db, _given: Given<{ ids: string[] }>) => {
+const documentsOf = statement((db, given: Given<{ ids: string[] }>) => {
   const { id, credentialId, contentType, pages } = credentialDocuments;
   return db
     .select({ id, credentialId, contentType, pages })
     .from(credentialDocuments)
-    .where(amongGivenIds(credentialId))
+    .where(amongGivenIds(credentialId, given))
     .orderBy(asc(id));
 });
 

@@ -96,7 +96,7 @@ const entryRows = statement((db, given: Given<{ ids: string[]; now: string }>) =
     .innerJoin(organisations, eq(organisations.id, allocations.orgId))
     .innerJoin(users, eq(users.id, allocations.professionalId))
     .crossJoinLateral(payoutSums(given("now")))
-    .where(amongGivenIds(allocations.id));
+    .where(amongGivenIds(allocations.id, given));
 });
 
 /**

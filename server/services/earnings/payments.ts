@@ -3,7 +3,7 @@ import { users } from "@/drizzle/accounts";
 import { organisations } from "@/drizzle/organisations";
 import { transfers } from "@/drizzle/transfers";
 import { amongGivenIds } from "@/server/db/by-ids";
-import { statement } from "@/server/db/statement";
+import { statement, type Given } from "@/server/db/statement";
 import type { Context } from "@/server/services/context";
 import { readInBatches } from "@/server/services/earnings/batches";
 import type { DateRange } from "@/shared/rules/months";
@@ -70,7 +70,7 @@ export const paymentColumns = {
   withholdings: transfers.withholdings,
 };
 
-const transferRows = statement<{ ids: string[] }, PaidTransfer[]>((db) =>
+const transferRows = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({
       id: sql<string>`${transfers.id}`,
@@ -81,7 +81,7 @@ const transferRows = statement<{ ids: string[] }, PaidTransfer[]>((db) =>
     .from(transfers)
     .innerJoin(organisations, eq(organisations.id, transfers.orgId))
     .innerJoin(users, eq(users.id, transfers.professionalId))
-    .where(and(amongGivenIds(transfers.id), sql`${transfers.paidOn} is not null`)),
+    .where(and(amongGivenIds(transfers.id, given), sql`${transfers.paidOn} is not null`)),
 );
 
 /** Oldest payment first. `where` must limit them to what the caller may see. */

@@ -5,7 +5,7 @@ import type { ShiftRow } from "@/drizzle/shifts";
 import { idsOf } from "@/server/db/by-ids";
 import { onlyRow } from "@/server/db/database";
 import { orgIdOf, type Actor } from "@/server/services/actor";
-import { tellInRound } from "@/server/services/alerts/rounds";
+import { sendNoticeInRound } from "@/server/services/alerts/rounds";
 import type { Context, Transaction } from "@/server/services/context";
 import { credentialsOf, type HeldCredential } from "@/server/services/credentials/held";
 import { readProspects, type Pair, type Prospect } from "@/server/services/invitations/prospects";
@@ -146,7 +146,7 @@ export async function inviteToShifts(
       const [{ offered }] = alike;
       // An invitation sent weeks ahead must not spare anyone the alert, should the shift become urgent.
       const inRound = offered.filter((shift) => terms.renew || isUrgent(shift, tx.now));
-      await tellInRound(tx, idsOf(inRound), idsOf(alike), await messageFor(tx, offered, terms.preConfirmed));
+      await sendNoticeInRound(tx, idsOf(inRound), idsOf(alike), await messageFor(tx, offered, terms.preConfirmed));
     }
     refreshScreens(tx, { orgId }, ["applications", "shifts"]);
   }

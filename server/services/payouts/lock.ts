@@ -47,11 +47,11 @@ export function transfersVisibleTo({ role, userId, orgId }: Viewer): SQL {
   return sql`exists (select from ${cases} where ${cases.transferId} = ${transfers.id})`;
 }
 
-const lockPayoutRows = statement((db, _given: Given<{ ids: string[] }>) =>
+const lockPayoutRows = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({ payout: payouts })
     .from(payouts)
-    .where(amongGivenIds(payouts.id))
+    .where(amongGivenIds(payouts.id, given))
     .orderBy(payouts.id)
     .for("no key update"),
 );
@@ -74,7 +74,7 @@ export function lockUnpaid(tx: Transaction, ...which: (SQL | undefined)[]): Prom
 type TransferKey = Partial<Actor> & { transferId: string };
 
 const lockItsShifts = statement((db, given: Given<TransferKey>, role: Role | "timed_rule") => {
-  const visible = role === "timed_rule" ? undefined : transfersVisibleTo(givenViewer(role));
+  const visible = role === "timed_rule" ? undefined : transfersVisibleTo(givenViewer(role, given));
   return db
     .select({ payoutId: transferLines.payoutId, amountCents: transferLines.amountCents })
     .from(transfers)
@@ -87,14 +87,14 @@ const lockItsShifts = statement((db, given: Given<TransferKey>, role: Role | "ti
     .for("no key update", { of: shifts });
 });
 
-const lockWithAllocations = statement((db, _given: Given<{ ids: string[] }>) =>
+const lockWithAllocations = statement((db, given: Given<{ ids: string[] }>) =>
   db
     .select({ payout: payouts, allocation: allocations, shift: shifts, site: sites })
     .from(payouts)
     .innerJoin(allocations, eq(allocations.id, payouts.allocationId))
     .innerJoin(shifts, eq(shifts.id, allocations.shiftId))
     .innerJoin(sites, eq(sites.id, allocations.siteId))
-    .where(amongGivenIds(payouts.id))
+    .where(amongGivenIds(payouts.id, given))
     .orderBy(payouts.id)
     .for("no key update", { of: payouts }),
 );

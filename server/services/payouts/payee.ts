@@ -71,7 +71,7 @@ const holdPayees = statement((db, given: Given<{ orgId: string; ids: string[] }>
     .innerJoin(organisations, eq(organisations.id, given("orgId")))
     .leftJoin(railChoices, eq(railChoices.orgId, organisations.id))
     .leftJoin(payeeCompanies, eq(payeeCompanies.professionalId, professionals.userId))
-    .where(amongGivenIds(professionals.userId))
+    .where(amongGivenIds(professionals.userId, given))
     .for("share", { of: professionals });
 });
 

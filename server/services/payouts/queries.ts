@@ -35,7 +35,7 @@ function payoutsVisibleTo(viewer: Viewer): SQL {
   return sql`(${allocationsVisibleTo(viewer)} or exists (select from ${casesOfItsTransfers}))`;
 }
 
-const payoutsByIds = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
+const payoutsByIds = statement((db, given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
       ...agreedShiftColumns,
@@ -61,8 +61,8 @@ const payoutsByIds = statement((db, _given: Given<Actor & { ids: string[] }>, ro
     .leftJoin(railChoices, eq(railChoices.orgId, payouts.orgId))
     .leftJoin(payeeCompanies, eq(payeeCompanies.professionalId, payouts.professionalId))
     .leftJoin(transfers, eq(transfers.id, payouts.transferId))
-    .where(and(payoutsVisibleTo(givenViewer(role)), amongGivenIds(payouts.id)))
-    .orderBy(inGivenOrder(payouts.id)),
+    .where(and(payoutsVisibleTo(givenViewer(role, given)), amongGivenIds(payouts.id, given)))
+    .orderBy(inGivenOrder(payouts.id, given)),
 );
 
 /** In the order given, without those that the actor may not see. */

@@ -47,7 +47,7 @@ export async function caseKindsOf(ctx: Context, id: string): Promise<Record<keyo
   return onlyRow(await readCaseKinds(ctx.db, { id }));
 }
 
-const transfersByIds = statement((db, _given: Given<Actor & { ids: string[] }>, role: Role) =>
+const transfersByIds = statement((db, given: Given<Actor & { ids: string[] }>, role: Role) =>
   db
     .select({
       record: transfers,
@@ -65,8 +65,8 @@ const transfersByIds = statement((db, _given: Given<Actor & { ids: string[] }>, 
     .innerJoin(users, eq(users.id, transfers.professionalId))
     .innerJoin(professionals, eq(professionals.userId, transfers.professionalId))
     .innerJoin(organisations, eq(organisations.id, transfers.orgId))
-    .where(and(transfersVisibleTo(givenViewer(role)), amongGivenIds(transfers.id)))
-    .orderBy(inGivenOrder(transfers.id)),
+    .where(and(transfersVisibleTo(givenViewer(role, given)), amongGivenIds(transfers.id, given)))
+    .orderBy(inGivenOrder(transfers.id, given)),
 );
 
 async function readSummaries(ctx: Context, actor: Actor, ids: string[]): Promise<Summary[]> {

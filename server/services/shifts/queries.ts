@@ -51,22 +51,22 @@ const shiftRows = statement((db, given: Given<{ ids: string[]; userId: string; o
     .select({
       ...shiftSummaryColumns,
       details: {
-        ...shiftTextsSeenBy(givenViewer(role)),
+        ...shiftTextsSeenBy(givenViewer(role, given)),
         version: shifts.version,
         publishedAt: shifts.publishedAt,
       },
       staffing: {
         started: hasStarted,
         applicantsWaiting: waitingCount,
-        confirmedNames: namesAmong(confirmedIds, givenViewer(role)),
-        plannedNames: namesAmong(plannedIds, givenViewer(role)),
+        confirmedNames: namesAmong(confirmedIds, givenViewer(role, given)),
+        plannedNames: namesAmong(plannedIds, givenViewer(role, given)),
       },
     })
     .from(shifts)
     .innerJoin(sites, eq(sites.id, shifts.siteId))
     .innerJoin(organisations, eq(organisations.id, shifts.orgId))
-    .where(and(shiftsVisibleTo(givenViewer(role)), amongGivenIds(shifts.id)))
-    .orderBy(inGivenOrder(shifts.id)),
+    .where(and(shiftsVisibleTo(givenViewer(role, given)), amongGivenIds(shifts.id, given)))
+    .orderBy(inGivenOrder(shifts.id, given)),
 );
 
 /** Those of these shifts that the actor may see, in the same order. */

@@ -119,7 +119,7 @@ function noticesOf(before: SiteRow, after: SiteRow): Message["notice"][] {
 }
 
 /** Each person is told once, by their next shift here, however many they hold. */
-async function tellPeople(tx: Transaction, siteId: string, notices: Message["notice"][]): Promise<void> {
+async function sendSiteNotices(tx: Transaction, siteId: string, notices: Message["notice"][]): Promise<void> {
   const people = await tx.db
     .selectDistinctOn([applications.professionalId], { userId: applications.professionalId, shift: shifts })
     .from(applications)
@@ -160,7 +160,7 @@ export function updateSite(ctx: Context, actor: Actor, id: string, change: Chang
       await recordHistory(tx, "organisation", orgId, { actorId: actor.userId, action: "fence_changed", facts });
     }
     if (after.kind === "home" && before.kind !== "home") await relabelPastNotices(tx, after);
-    await tellPeople(tx, id, noticesOf(before, after));
+    await sendSiteNotices(tx, id, noticesOf(before, after));
     refreshScreens(tx, { orgId }, ["organisations", "shifts"]);
     return readSite(tx, actor, id);
   });
