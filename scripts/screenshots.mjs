@@ -1,4 +1,4 @@
-// Writes the README's pictures to docs/images/, from a fresh demo of its own.
+// Writes the README's and the guide's pictures to docs/images/, from a fresh demo of its own.
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
@@ -21,7 +21,7 @@ const press = (page, name) => page.getByRole("button", { name }).first().click()
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 
-async function open(browser, url) {
+async function open(browser, url, options = {}) {
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 2,
@@ -29,6 +29,7 @@ async function open(browser, url) {
     timezoneId: "America/Sao_Paulo",
     serviceWorkers: "block",
     permissions: ["notifications"],
+    ...options,
   });
   await page.goto(url);
   return page;
@@ -49,6 +50,8 @@ async function capture(page, name) {
 async function captureScreens(browser, url) {
   const manager = await open(browser, url);
   await press(manager, "Testar como instituição");
+  await see(manager, "Tirar da escala e oferecer à equipe");
+  await capture(manager, "sick-call");
   await openTab(manager, /^Aprovar/);
   await see(manager, "Aguardando aprovação");
   const approve = await capture(manager, "approve");
@@ -71,6 +74,18 @@ async function captureScreens(browser, url) {
   return [feed, await capture(onShift, "check-in"), approve, earnings];
 }
 
+async function captureDesk(browser, url) {
+  const manager = await open(browser, url, { viewport: { width: 1280, height: 900 }, deviceScaleFactor: 1 });
+  await press(manager, "Testar como instituição");
+  await openTab(manager, /^Escala/);
+  await openTab(manager, /^Mês/);
+  await press(manager, "Próximo mês");
+  await capture(manager, "rota");
+  await manager.goto(`${url}/org/closing?month=${new Date().toISOString().slice(0, 7)}`);
+  await see(manager, "Fechar o mês");
+  await capture(manager, "closing");
+}
+
 async function joinInStrip(pictures) {
   const [width, height] = [viewport.width * 2, viewport.height * 2];
   const canvas = { width: pictures.length * (width + gap) + gap, height: height + 2 * gap };
@@ -88,6 +103,7 @@ const dataDir = await mkdtemp(join(tmpdir(), "plantonista-screenshots-"));
 const server = await startServer("demo", { DATA_DIR: dataDir });
 try {
   await joinInStrip(await captureScreens(browser, server.url));
+  await captureDesk(browser, server.url);
 } finally {
   await Promise.all([browser.close(), server.stop()]);
   await rm(dataDir, { recursive: true });
