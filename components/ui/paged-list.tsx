@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -49,16 +50,25 @@ function useItemType(isEmpty: boolean): number {
   return last.type;
 }
 
+/** FlashList cannot lay out on a covered screen, and throws if its items then become fewer. They wait until it shows. */
+function useItemsWhileShown<Item>(items: readonly Item[]): readonly Item[] {
+  const isShown = useIsFocused();
+  const [held, setHeld] = useState<readonly Item[]>();
+  if (isShown === (held !== undefined)) setHeld(isShown ? undefined : items);
+  return held ?? items;
+}
+
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
   const { query, renderItem, empty, header, groupOf, groupAside, onRefresh, wide, recycled } = props;
   const { t } = useTranslation();
   const { control, refresh, refreshing } = usePullToRefresh(onRefresh ?? query.refetch);
-  const { items, error } = query;
+  const { error } = query;
+  const items = useItemsWhileShown(query.items);
   const itemType = useItemType(items.length === 0);
   const drawDistance = useDrawDistance(items.length > 0);
 
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+    if (items === query.items && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
   }
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {

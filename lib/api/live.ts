@@ -52,7 +52,11 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
       token = await accessToken(rejected);
       rejected = undefined;
       socket.auth = { token };
-      if (!closed) socket.connect();
+      if (closed) return;
+      // socket.io would wait out its 20 s limit on a line that is closed before the server's first word.
+      const { engine } = socket.connect().io;
+      if (engine.readyState === "opening")
+        engine.once("close", connectLater).once("open", () => engine.off("close", connectLater));
     } catch {
       connectLater();
     }
@@ -60,10 +64,10 @@ export function openLive({ changed, notified, catchUp }: LiveHandlers): () => vo
 
   function connectLater(): void {
     if (closed || retry) return;
-    socket.disconnect();
     // Spread out, so that a restarted server is not met by every phone at once.
     const waitMs = Math.min(firstRetryMs * 2 ** failures++, longestRetryMs) * (0.5 + Math.random() / 2);
     retry = setTimeout(connect, waitMs);
+    socket.disconnect();
   }
 
   socket.on("changed", changed).on("notified", notified).on("moved", catchUp);

@@ -1,15 +1,6 @@
 import { z } from "zod";
 import { allocation, requestOfAllocation } from "@/shared/contracts/allocations";
-import {
-  id,
-  instant,
-  pageOf,
-  pageQuery,
-  point,
-  reportRefusal,
-  requiredText,
-  sentInstant,
-} from "@/shared/contracts/fields";
+import { id, pageOf, pageQuery, point, reportRefusal, requiredText, sentInstant } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
 import type { PhoneTimes } from "@/shared/rules/event-time";
 import { eventKinds } from "@/shared/rules/hours";

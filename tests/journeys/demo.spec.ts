@@ -71,7 +71,7 @@ test("a newcomer abroad finishes the core job on the demo's accounts", async ({ 
 
   await switchTo(page, "Try as a professional");
   await tab(page, "Earnings");
-  await expect(button(page, /(?=.*Ambulatório Aurora)(?=.*R\$\s?4,00)(?=.*Paid)/s).first()).toBeVisible();
+  await expect(button(page, /(?=.*Hospital Aurora)(?=.*R\$\s?4,00)(?=.*Paid)/s).first()).toBeVisible();
 
   await test.step("with location denied, the pretended position still checks in", async () => {
     const denied = await openAs(undefined);

@@ -10,7 +10,7 @@ export async function saveTables(db) {
     `execute (select string_agg(format('${statement}', tablename, ${writtenColumns}), ';') ${tableNames});`;
   await db.execute(
     sql.raw(
-      `do $$ begin create schema saved; ${forEachTable("create table saved.%1$I as select %2$s from %1$I")} end $$`,
+      `do $$ begin drop schema if exists saved cascade; create schema saved; ${forEachTable("create table saved.%1$I as select %2$s from %1$I")} end $$`,
     ),
   );
   return () =>

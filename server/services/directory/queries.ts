@@ -10,7 +10,6 @@ import { peopleByIds, readPerson } from "@/server/services/credentials/people";
 import { actsOn, recordsOf } from "@/server/services/credentials/records";
 import { hasWords, matchesPerson } from "@/server/services/credentials/search";
 import { cutPage, keyset } from "@/server/services/paging";
-import { found } from "@/server/services/refused";
 import type * as contracts from "@/shared/contracts/directory";
 import type { Read, Written } from "@/shared/contracts/route";
 import { readCnpj } from "@/shared/rules/cnpj";

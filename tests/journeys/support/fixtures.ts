@@ -56,6 +56,11 @@ export const test = base.extend<Fixtures, { standIn: Awaited<ReturnType<typeof s
     const ourHost = new URL(baseURL!).host;
     await provide(async (context) => {
       context.on("weberror", (error) => faults.push(`${error.error().stack}`));
+      // React reports a failed render by a number, with what went wrong as its cause.
+      await context.exposeFunction("reportCause", (cause) => faults.push(cause));
+      await context.addInitScript(
+        "addEventListener('error', ({ error }) => error?.cause && reportCause(error.cause.stack))",
+      );
       await context.route(
         (url) => url.protocol.startsWith("http") && url.host !== ourHost,
         (route) => {
