@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, instant, point, requiredText, typed } from "@/shared/contracts/fields";
+import { id, instant, point, requiredText, text, typed } from "@/shared/contracts/fields";
 import { route } from "@/shared/contracts/route";
 import { readPhone } from "@/shared/rules/phone";
 import {
@@ -103,7 +103,7 @@ export const signIn = route({
     email,
     password: givenPassword,
     /** From an earlier sign-in on this device: strangers' wrong guesses then do not count against it. */
-    deviceToken: z.string().max(200).optional(),
+    deviceToken: text(200).optional(),
   }),
   output: signedIn,
 });
