@@ -83,3 +83,16 @@ test("Back in a new site's steps keeps what was typed, and the kind has to be ch
   expect(await screen.findByLabelText("Site name")).toHaveDisplayValue("Casa de Dona Alzira");
   expect(screen.getByRole("radio", { name: /^A patient's home/ })).toBeChecked();
 });
+
+test("pasted cells become a rota's drafts", async () => {
+  const manager = await phone.cast.manager();
+  await phone.launchAs(manager, "/org/rota-import");
+  await type(
+    "Or paste the cells, with their headings",
+    "Data\tHorário\tFunção\tValor\n02/04/2027\t19:00-07:00\tTécnica\t240",
+  );
+  await tap("Read the pasted cells");
+  await tap("Make 1 draft");
+  const drafts = async () => (await manager.get("/organisation/shifts?status=draft")).items;
+  await waitFor(async () => expect(await drafts()).toMatchObject([{ siteDate: "2027-04-02", payCents: 24_000 }]));
+});
