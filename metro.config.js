@@ -26,6 +26,9 @@ function webSubstitute({ dependency, originModulePath }, moduleName) {
   return listed ? "components/shell/web-screens.ts" : undefined;
 }
 
+// A second pass shortens what the first one left.
+config.transformer.minifierConfig.compress.passes = 2;
+
 // In a browser a module runs when it is first used, so a screen does not wait for the code of every other.
 config.transformer.getTransformOptions = async (_, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },

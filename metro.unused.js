@@ -19,13 +19,17 @@ const everywhere = [
 ];
 
 const onTheWeb = [
-  { folder: "zod", files: ["json-schema-processors", "to-json-schema"], gone: ["toJSONSchema"] },
+  {
+    folder: "zod",
+    files: ["json-schema-processors", "to-json-schema", "deep-partial", "in-out"],
+    gone: ["toJSONSchema", "deepPartial", "input", "output"],
+  },
   // It sends by XMLHttpRequest.
   { folder: "axios", files: ["adapters/fetch"], gone: ["getAdapter"] },
   {
     folder: "react-i18next",
-    files: ["TransWithoutContext", "IcuTransWithoutContext"],
-    gone: ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext"],
+    files: ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext", "withSSR", "useSSR"],
+    gone: ["Trans", "TransWithoutContext", "IcuTrans", "IcuTransWithoutContext", "withSSR", "useSSR"],
   },
   {
     folder: "@tanstack",
@@ -79,13 +83,31 @@ const onTheWeb = [
   ...[
     ["FlatList", "SectionList", "VirtualizedList"],
     ["Touchable", "TouchableHighlight", "TouchableOpacity", "TouchableWithoutFeedback", "Button"],
-    ["PanResponder", "CheckBox", "Switch", "Picker", "ProgressBar", "LayoutAnimation"],
+    [
+      "PanResponder",
+      "CheckBox",
+      "Switch",
+      "Picker",
+      "ProgressBar",
+      "LayoutAnimation",
+      "ImageBackground",
+      "StyleSheet/validate",
+    ],
   ].map((files) => ({ folder: "react-native-web/dist/exports", files, from: "react-native", gone: files })),
   {
     folder: "react-native-web/dist/vendor",
-    files: ["AnimatedFlatList", "AnimatedSectionList", "AnimatedMock", "SpringAnimation", "DecayAnimation"],
+    files: [
+      "AnimatedFlatList",
+      "AnimatedSectionList",
+      "AnimatedMock",
+      "SpringAnimation",
+      "DecayAnimation",
+      ...["Addition", "Subtraction", "Multiplication", "Division", "Modulo", "DiffClamp"].map(
+        (sum) => `Animated${sum}`,
+      ),
+    ],
     from: "react-native",
-    gone: ["spring", "decay"],
+    gone: ["spring", "decay", "add", "subtract", "multiply", "divide", "modulo", "diffClamp"],
   },
   // With no token there is no street map, and Expo would still link its stylesheet from the page.
   ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [] : [{ folder: "@rnmapbox/maps", files: ["lib"], gone: [] }]),

@@ -10,7 +10,7 @@ export async function buildManifest(output) {
   for (const side of [192, 512]) {
     await sharp(join(root, "assets/icon.png"))
       .resize(side)
-      .png({ palette: true })
+      .png({ colours: 8, dither: 0 })
       .toFile(join(output, `icon-${side}.png`));
     icons.push({ src: `/icon-${side}.png`, sizes: `${side}x${side}`, type: "image/png" });
   }

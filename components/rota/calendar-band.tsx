@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   spokenFor,
@@ -115,7 +115,11 @@ function Entry({
   );
 }
 
-export function CalendarBand({ band, today, ...entry }: Props & { band: Band; today: string }): ReactElement {
+export const CalendarBand = memo(function CalendarBand({
+  band,
+  today,
+  ...entry
+}: Props & { band: Band; today: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { selection } = entry;
@@ -158,4 +162,4 @@ export function CalendarBand({ band, today, ...entry }: Props & { band: Band; to
       })}
     </View>
   );
-}
+});

@@ -26,11 +26,14 @@ export function RotaList({ query, shifts, sites, weeks, header, footer, empty, .
   const isWide = useIsWide();
   const format = useFormat();
   const today = useToday();
-  const labels = labelsFor(shifts, sites);
+  const labels = useMemo(() => labelsFor(shifts, sites), [shifts, sites]);
   const { isPending, isFetching, error, refetch } = query;
   // By start alone, sites in different time zones would split a day in two.
   const byDay = useMemo(() => [...shifts].sort((a, b) => Date.parse(a.siteDate) - Date.parse(b.siteDate)), [shifts]);
-  const items = isWide && shifts.length > 0 ? bandsOf(weeks, shifts) : byDay;
+  const items = useMemo(
+    () => (isWide && shifts.length > 0 ? bandsOf(weeks, shifts) : byDay),
+    [isWide, weeks, shifts, byDay],
+  );
   return (
     <ScreenFrame wide={isWide} footer={footer}>
       <PagedList<(typeof items)[number]>

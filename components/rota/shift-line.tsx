@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   spokenFor,
@@ -15,7 +15,7 @@ import { useFormat } from "@/hooks/format";
 import { formatMoney } from "@/shared/locales/format";
 
 /** A shift in the phone's list by day. */
-export function ShiftLine({
+export const ShiftLine = memo(function ShiftLine({
   shift,
   labels,
   onOpen,
@@ -47,4 +47,4 @@ export function ShiftLine({
       {shift.status === "draft" && <Badge label={t("rota.draft")} />}
     </DeskRow>
   );
-}
+});
