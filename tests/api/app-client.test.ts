@@ -191,6 +191,7 @@ describe("what the device keeps", () => {
     expect(app.queryClient.getQueryData(["me"])).toBeUndefined();
     expect([app.readDraft("new-site"), app.readDraft("new-site-progress")]).toEqual([ward, { onPoint: true }]);
     expect((await readForOffline(app)).user.id).toBe(id);
+    await expect.poll(() => device.storage.get(`cache:${id}`) ?? "", { timeout: 20_000 }).toContain('"version"');
   });
 
   it("warns before sign-out, then keeps nothing of the user and ends the sign-in", async () => {
