@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { Button } from "./button";
 import { Column } from "./column";
 import { EmptyState, type EmptyStateProps } from "./empty-state";
+import { ListCell } from "./list-cell";
 import { LoadFailure, type Loadable } from "./load-failure";
 import { Section } from "./section";
 import { Skeleton } from "./skeleton";
@@ -115,6 +116,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyExtractor={(item) => item.id}
       getItemType={() => itemType}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       refreshControl={control}
       onEndReached={error ? undefined : loadMore}
       // Further ahead than items are drawn: a page that comes later has many of its items drawn in one go.
